@@ -1,0 +1,72 @@
+import { MINUTE, SECOND } from '@family-sos/contract';
+import type { Cancel, Clock } from '../clock/clock.js';
+import type { QueuedCommand } from './report.js';
+import type { WatchSession } from './session.js';
+
+const QUICK_TRIES = 3;
+const QUICK_WAIT_MS = 30 * SECOND;
+export const SLOW_WAIT_MS = 15 * MINUTE;
+
+/**
+ * The one command in flight on a connection. It is repeated unchanged until it is released: three
+ * tries 30 s apart, then one every 15 min. What to send, and which acknowledgement to believe, is
+ * for the feature to say.
+ */
+export class CommandSlot {
+  /** The quick tries are spent. */
+  unanswered = false;
+
+  private command: QueuedCommand | null = null;
+  private messagesBeforeSending = 0;
+  private cancelTimer?: Cancel;
+
+  constructor(
+    private readonly session: WatchSession,
+    private readonly clock: Clock,
+    private readonly onUnanswered: () => unknown,
+  ) {}
+
+  send(command: QueuedCommand): void {
+    this.command = command;
+    this.messagesBeforeSending = this.session.messagesReceived;
+    this.startTries();
+  }
+
+  /** A message that was already here when the command left cannot be its answer. */
+  couldBeAnsweredBy(messageNumber: number): boolean {
+    return this.command !== null && messageNumber > this.messagesBeforeSending;
+  }
+
+  tryAgain(): void {
+    if (this.unanswered) this.startTries();
+  }
+
+  release(): void {
+    this.cancelTimer?.();
+    this.command = null;
+    this.unanswered = false;
+  }
+
+  private startTries(): void {
+    this.cancelTimer?.();
+    this.unanswered = false;
+    this.tryQuickly(QUICK_TRIES);
+  }
+
+  private tryQuickly(triesLeft: number): unknown {
+    if (triesLeft > 0) return this.transmit(QUICK_WAIT_MS, () => this.tryQuickly(triesLeft - 1));
+    this.unanswered = true;
+    this.cancelTimer = this.clock.after(SLOW_WAIT_MS, () => this.trySlowly());
+    return this.onUnanswered();
+  }
+
+  private trySlowly(): void {
+    this.transmit(SLOW_WAIT_MS, () => this.trySlowly());
+  }
+
+  private transmit(waitMs: number, then: () => unknown): void {
+    if (this.command && this.session.send(this.command)) {
+      this.cancelTimer = this.clock.after(waitMs, then);
+    }
+  }
+}

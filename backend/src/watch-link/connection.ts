@@ -1,0 +1,168 @@
+import type { Socket } from 'node:net';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { Logger } from '@nestjs/common';
+import { decode } from './decoder.js';
+import { Framer, writeFrame, type Address, type Frame } from './framer.js';
+import type { InstantCommand, QueuedCommand } from './report.js';
+import type { WatchHandler, WatchSession } from './session.js';
+import { commandContent, toReport } from './translation.js';
+
+// These two measure the network, so they run on real time and not on the product's clock.
+const PAUSE_MS = 500;
+const IDENTIFY_MS = 60_000;
+
+const MAX_UNSENT_BYTES = 64 * 1024;
+const ENCRYPTED_OPENING = '\xFFAQSH';
+const COMMAND_INDEX = '0001';
+
+const log = new Logger('WatchLink');
+
+/** One socket: it becomes a watch's session with its first frame, and handles frames in order. */
+export class Connection implements WatchSession {
+  imei = '';
+  messagesReceived = 0;
+  messageInHand = 0;
+  /** Resolves when the socket has closed and all that it brought has been handled. */
+  readonly finished: Promise<void>;
+
+  private readonly framer = new Framer();
+  private readonly identifyTimer: NodeJS.Timeout;
+  private pauseTimer?: NodeJS.Timeout;
+  private address: Address | null = null;
+  private opening = '';
+  private waiting: Frame[] = [];
+  private working: Promise<void> | null = null;
+  private inputEnded = false;
+  private refused = false;
+
+  constructor(
+    private readonly socket: Socket,
+    private readonly handler: WatchHandler,
+    private readonly onIdentified: (connection: Connection) => void,
+  ) {
+    this.identifyTimer = setTimeout(() => this.close(), IDENTIFY_MS);
+    socket.on('data', (chunk: Buffer) => this.receive(chunk.toString('latin1')));
+    socket.on('end', () => this.endInput());
+    // Resets are routine on mobile networks, and 'close' follows.
+    socket.on('error', () => {});
+    this.finished = new Promise(resolve => socket.on('close', () => resolve(this.finish())));
+  }
+
+  get isOpen(): boolean {
+    return !this.inputEnded && !this.socket.destroyed;
+  }
+
+  send(command: InstantCommand | QueuedCommand): boolean {
+    if (!this.address || !this.isOpen) return false;
+    const index = this.address.index && COMMAND_INDEX;
+    this.write({ ...this.address, index }, commandContent(command));
+    return true;
+  }
+
+  close(): void {
+    // Whatever a pause has held back is still handled.
+    while (this.socket.isPaused() && this.socket.read() !== null);
+    this.socket.destroy();
+  }
+
+  private write(address: Address, content: string): void {
+    if (this.socket.writableLength > MAX_UNSENT_BYTES) this.socket.destroy();
+    if (this.socket.writable) this.socket.write(writeFrame(address, content), 'latin1');
+  }
+
+  private refuse(reason: string): void {
+    log.warn(`Closed the connection from ${this.socket.remoteAddress}: ${reason}`);
+    this.socket.destroy();
+  }
+
+  private receive(chunk: string): void {
+    if (this.opening.length < ENCRYPTED_OPENING.length) {
+      this.opening = (this.opening + chunk).slice(0, ENCRYPTED_OPENING.length);
+      if (this.opening === ENCRYPTED_OPENING) {
+        return this.refuse('encrypted firmware, ask the supplier for the plain protocol');
+      }
+    }
+    if (this.working) this.socket.pause();
+    this.accept(this.framer.push(chunk));
+    if (this.framer.overflowed) this.refuse('more than 64 KiB without a whole frame');
+  }
+
+  private endInput(): void {
+    if (this.inputEnded) return;
+    this.inputEnded = true;
+    this.accept(this.framer.end());
+  }
+
+  private accept(frames: Frame[]): void {
+    clearTimeout(this.pauseTimer);
+    this.messagesReceived += frames.length;
+    this.waiting = this.waiting.concat(frames);
+    if (this.working) return;
+    if (frames.length > 0) this.working = this.work();
+    else this.rest();
+  }
+
+  private async work(): Promise<void> {
+    while (this.waiting.length > 0) {
+      const frames = this.waiting;
+      this.waiting = [];
+      for (const frame of frames) {
+        await this.handle(frame);
+        // One frame a turn, so that a flood cannot keep other watches waiting.
+        if (this.messageInHand < this.messagesReceived) await nextTurn();
+      }
+    }
+    this.working = null;
+    this.rest();
+  }
+
+  private rest(): void {
+    if (this.inputEnded) return this.socket.destroySoon();
+    this.socket.resume();
+    if (this.framer.holdsFrame) {
+      this.pauseTimer = setTimeout(() => this.endFrameAtPause(), PAUSE_MS);
+    }
+  }
+
+  private endFrameAtPause(): void {
+    const frames = this.framer.pause();
+    if (frames.length > 0) this.accept(frames);
+  }
+
+  private async handle(frame: Frame): Promise<void> {
+    this.messageInHand += 1;
+    const isFirst = !this.address;
+    try {
+      if (isFirst && !this.refused) await this.identify(frame);
+      if (frame.id !== this.address?.id) return;
+      const message = decode(frame.content);
+      await this.handler.report(this, toReport(message));
+      if (message.reply) this.write(frame, message.reply);
+    } catch (error) {
+      log.error(`Left a message from watch ${frame.id} unanswered`, (error as Error).stack);
+    }
+    if (isFirst && this.address && this.isOpen) this.handler.connected(this);
+  }
+
+  private async identify({ prefix, id, index }: Frame): Promise<void> {
+    const imei = await this.handler.lookUp(id);
+    if (imei === undefined) {
+      this.refused = true;
+      return this.refuse(`no watch is registered with the id ${id}`);
+    }
+    clearTimeout(this.identifyTimer);
+    this.imei = imei;
+    this.address = { prefix, id, index };
+    if (this.isOpen) this.onIdentified(this);
+  }
+
+  private async finish(): Promise<void> {
+    clearTimeout(this.identifyTimer);
+    this.endInput();
+    await this.working;
+    if (!this.address) return;
+    await this.handler.disconnected(this).catch((error: Error) => {
+      log.error(`Could not record that watch ${this.imei} disconnected`, error.stack);
+    });
+  }
+}

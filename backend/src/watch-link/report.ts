@@ -1,0 +1,65 @@
+import type { EmergencyType } from '@family-sos/contract';
+
+export interface Fix {
+  lat: number;
+  lng: number;
+  /** Null when the watch does not say. */
+  accuracyM: number | null;
+}
+
+export interface AccessPoint {
+  /** Lower case, with colons. */
+  mac: string;
+  signalDbm: number;
+}
+
+export interface Cell {
+  radio: 'gsm' | 'wcdma' | 'lte';
+  countryCode: number;
+  networkCode: number;
+  areaCode: number;
+  cellId: number;
+}
+
+/** What the watch could tell of its whereabouts at one moment. */
+export interface Sighting {
+  /** By the watch's clock. Null when its date is impossible. */
+  recordedAt: number | null;
+  /** Stored while out of coverage and sent later. */
+  buffered: boolean;
+  /** Only a valid satellite fix: never a repeated old one, and never 0,0. */
+  fix: Fix | null;
+  accessPoints: AccessPoint[];
+  cells: Cell[];
+}
+
+/** A fall sensitivity in the watch's own terms: step 1 of `scale` is the most sensitive. */
+export interface FallStep {
+  step: number;
+  scale: number;
+}
+
+/** A setting that is repeated until the watch acknowledges it. */
+export type QueuedCommand =
+  { kind: 'fall-switch'; on: boolean } | ({ kind: 'fall-step' } & FallStep);
+
+/** The kind of command that was acknowledged, with as many of its values as the watch repeated. */
+export type Acknowledgement =
+  { kind: 'fall-switch'; on?: boolean } | ({ kind: 'fall-step' } & Partial<FallStep>);
+
+/** One message from a watch, in terms of no particular protocol. Each is a sign of life. */
+export interface WatchReport {
+  batteryPct: number | null;
+  sighting: Sighting | null;
+  /** The emergencies that the message carries. An alarm of no known kind counts as an SOS. */
+  emergencies: EmergencyType[];
+  /** The message is an alarm in itself. Otherwise `emergencies` are flags, which may be sticky. */
+  isAlarm: boolean;
+  poweredOff: boolean;
+  /** The watch describes itself, as it does on connecting and after a reset. */
+  settings: { fall: FallStep | null } | null;
+  acknowledgement: Acknowledgement | null;
+}
+
+/** Commands that are sent at once or not at all, and never wait for an acknowledgement. */
+export type InstantCommand = 'ring' | 'locate' | 'probe';

@@ -1,0 +1,26 @@
+import type { InstantCommand, QueuedCommand, WatchReport } from './report.js';
+
+/** One connection of a registered watch. */
+export interface WatchSession {
+  readonly imei: string;
+  readonly isOpen: boolean;
+  /** How many messages have arrived, those that wait for their turn included. */
+  readonly messagesReceived: number;
+  /** The number of the message that is being handled, counted like `messagesReceived`. */
+  readonly messageInHand: number;
+  /** False when the connection is no longer open. */
+  send(command: InstantCommand | QueuedCommand): boolean;
+  close(): void;
+}
+
+/** What the link is handed. The calls for one session come in order, one at a time. */
+export interface WatchHandler {
+  /** The IMEI of the registered watch that uses this id, which may be the IMEI or a part of it. */
+  lookUp(wireId: string): Promise<string | undefined>;
+  /** The watch is answered once this resolves. After a rejection it is not, and so it repeats. */
+  report(session: WatchSession, report: WatchReport): Promise<void>;
+  /** Follows the first report and its answer, so that it never delays an alarm. */
+  connected(session: WatchSession): void;
+  /** Follows the last report. */
+  disconnected(session: WatchSession): Promise<void>;
+}

@@ -1,0 +1,72 @@
+import { once } from 'node:events';
+import { createServer, type AddressInfo, type Server, type Socket } from 'node:net';
+import { Injectable, Logger } from '@nestjs/common';
+import { Connection } from './connection.js';
+import type { InstantCommand } from './report.js';
+import type { WatchHandler } from './session.js';
+
+interface ListenOptions {
+  host: string;
+  port: number;
+  /** Decides by its source address whether a connection is let in. */
+  allows?: (address: string) => boolean;
+}
+
+/** Room for a whole fleet that reconnects at once after a restart. */
+const BACKLOG = 4096;
+
+/** The TCP listener that watches connect to. It knows no feature. */
+@Injectable()
+export class WatchLink {
+  private readonly log = new Logger(WatchLink.name);
+  private readonly connections = new Set<Connection>();
+  private readonly byImei = new Map<string, Connection>();
+  private handler?: WatchHandler;
+  private server?: Server;
+
+  handOver(handler: WatchHandler): void {
+    this.handler = handler;
+  }
+
+  /** Resolves with the port, which the system picks when asked for 0. */
+  async listen({ host, port, allows }: ListenOptions): Promise<number> {
+    const { handler } = this;
+    if (!handler) throw new Error('The watch link has no handler yet.');
+
+    // Half-open, so that a watch which hangs up after its report still gets the reply.
+    const server = createServer({ noDelay: true, allowHalfOpen: true }, socket => {
+      if (allows && !allows(socket.remoteAddress ?? '')) socket.destroy();
+      else this.admit(socket, handler);
+    });
+    await once(server.listen({ host, port, backlog: BACKLOG }), 'listening');
+    server.on('error', error => this.log.error('Could not accept a watch', error.stack));
+    this.server = server;
+    return (server.address() as AddressInfo).port;
+  }
+
+  /** False when this process holds no open connection to the watch. */
+  send(imei: string, command: InstantCommand): boolean {
+    return this.byImei.get(imei)?.send(command) ?? false;
+  }
+
+  /** Resolves once all that has arrived is handled, so call it before closing the database. */
+  async close(): Promise<void> {
+    this.server?.close();
+    this.server = undefined;
+    const connections = [...this.connections];
+    for (const connection of connections) connection.close();
+    await Promise.all(connections.map(connection => connection.finished));
+  }
+
+  private admit(socket: Socket, handler: WatchHandler): void {
+    const connection = new Connection(socket, handler, identified => {
+      this.byImei.get(identified.imei)?.close();
+      this.byImei.set(identified.imei, identified);
+    });
+    this.connections.add(connection);
+    void connection.finished.then(() => {
+      this.connections.delete(connection);
+      if (this.byImei.get(connection.imei) === connection) this.byImei.delete(connection.imei);
+    });
+  }
+}
