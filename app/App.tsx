@@ -1,0 +1,28 @@
+import { useFonts } from 'expo-font';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { NotificationShade } from './src/components/notifications/NotificationShade';
+import { Toasts } from './src/components/ui/Toasts';
+import { SessionProvider } from './src/contexts/session';
+import { Navigation } from './src/navigation';
+import { FONT_FILES } from './src/styles/fonts';
+import { usePalette } from './src/styles/tokens';
+
+export function App() {
+  const palette = usePalette();
+  // A font that fails to load must not keep anyone from an alert.
+  const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
+
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: palette.ground }]}>
+      <SafeAreaProvider>
+        <SessionProvider>{(fontsLoaded || fontFailure) && <Navigation />}</SessionProvider>
+        <Toasts />
+        <NotificationShade />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

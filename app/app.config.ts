@@ -1,0 +1,67 @@
+import type { ExpoConfig } from 'expo/config';
+
+const { APP_ID = 'org.example.familysos', SERVER_ADDRESS, GOOGLE_MAPS_ANDROID_KEY } = process.env;
+/** Signing fails with this entitlement until Apple has granted it to the developer account. */
+const criticalAlerts = process.env.IOS_CRITICAL_ALERTS === '1';
+
+const config: ExpoConfig = {
+  name: 'Family SOS',
+  slug: 'family-sos',
+  scheme: 'familysos',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './src/assets/images/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    entitlements: {
+      'com.apple.developer.usernotifications.time-sensitive': true,
+      ...(criticalAlerts && { 'com.apple.developer.usernotifications.critical-alerts': true }),
+    },
+  },
+  android: {
+    package: APP_ID,
+    // The cache holds the wearer's position, which must not be copied to a cloud backup.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './src/assets/images/mark.png',
+      monochromeImage: './src/assets/images/mark.png',
+      backgroundColor: '#0D4C92',
+    },
+    permissions: [
+      'android.permission.POST_NOTIFICATIONS',
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+    ],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { output: 'single', favicon: './src/assets/images/icon.png' },
+  plugins: [
+    [
+      'expo-notifications',
+      {
+        icon: './src/assets/images/notification.png',
+        color: '#0D4C92',
+        sounds: ['./src/assets/sounds/alarm.wav'],
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'The camera scans the code on the watch and takes the wearer’s photo.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ['expo-contacts', { contactsPermission: 'Saves the watch’s number to your contacts.' }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],
+  ],
+  extra: { serverAddress: SERVER_ADDRESS, hasAndroidMapsKey: Boolean(GOOGLE_MAPS_ANDROID_KEY) },
+};
+
+export default config;

@@ -1,0 +1,70 @@
+import { plainText, SIGN_IN_CODE_LENGTH } from '@family-sos/contract';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { RADIUS, SPACE, usePalette } from '../../styles/tokens';
+import { Problem } from '../ui/Problem';
+import { Words } from '../ui/Words';
+import { useRuledInput, type RuledInput } from './Field';
+
+/** Six boxes drawn under one real input, so that pasting, autofill and screen readers all work. */
+export function CodeBoxes<Values extends FieldValues>(
+  props: RuledInput<Values> & { onFilled(): void },
+) {
+  const palette = usePalette();
+  const { input, focused, problem } = useRuledInput(props);
+  const cursor = Math.min(input.value.length, SIGN_IN_CODE_LENGTH - 1);
+
+  function type(typed: string) {
+    const digits = plainText(typed).replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+    input.onChangeText(digits);
+    if (digits.length === SIGN_IN_CODE_LENGTH && digits !== input.value) props.onFilled();
+  }
+
+  return (
+    <View style={styles.field}>
+      <View>
+        <View aria-hidden style={styles.boxes}>
+          {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (
+            <View
+              key={index}
+              style={[
+                styles.box,
+                { backgroundColor: palette.card, borderColor: palette.fieldOutline },
+                focused && index === cursor && { borderColor: palette.brand, borderWidth: 2 },
+                !!problem && { borderColor: palette.bad },
+              ]}
+            >
+              <Words variant="headline">{input.value[index]}</Words>
+            </View>
+          ))}
+        </View>
+        <TextInput
+          {...input}
+          onChangeText={type}
+          aria-label="Sign-in code"
+          autoFocus
+          caretHidden
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          style={[StyleSheet.absoluteFill, styles.input]}
+        />
+      </View>
+      <Problem message={problem} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.s },
+  boxes: { flexDirection: 'row', gap: SPACE.s },
+  box: {
+    flex: 1,
+    minHeight: 56,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  // iOS sends no touches to a view that is fully transparent.
+  input: { opacity: 0.02, color: 'transparent' },
+});

@@ -1,0 +1,62 @@
+import type { Push } from '@family-sos/contract';
+import { useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { previewShade } from '../../services/preview-shade';
+import { SPACE, usePalette } from '../../styles/tokens';
+import { RoundButton } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconSquare } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
+import { Words } from '../ui/Words';
+
+const MOST_SHOWN = 2;
+
+export function NotificationShade() {
+  const pushes = useSyncExternalStore(previewShade.pushes.subscribe, previewShade.pushes.get);
+  const urgentFirst = [
+    ...pushes.filter(push => push.priority === 'high'),
+    ...pushes.filter(push => push.priority !== 'high'),
+  ];
+  return (
+    <View role="log" aria-label="Notifications" style={styles.shade}>
+      {urgentFirst.slice(0, MOST_SHOWN).map(push => (
+        <Notification key={push.id} push={push} />
+      ))}
+    </View>
+  );
+}
+
+function Notification({ push }: { push: Push }) {
+  const { raisedShadow } = usePalette();
+  const urgent = push.priority === 'high';
+  const dismiss = () => previewShade.remove(shown => shown === push);
+  return (
+    <Card style={[styles.notification, { boxShadow: raisedShadow }]}>
+      <Tappable
+        style={styles.open}
+        onPress={() => {
+          dismiss();
+          previewShade.tapped.set(push);
+        }}
+      >
+        <IconSquare name={urgent ? 'alert-triangle' : 'bell'} solid={urgent ? 'red' : 'navy'} />
+        <View style={styles.text}>
+          <Words variant="label" numberOfLines={2}>
+            {push.title}
+          </Words>
+          <Words variant="small" ink="secondary" numberOfLines={2}>
+            {push.body}
+          </Words>
+        </View>
+      </Tappable>
+      <RoundButton label="Dismiss" icon="x" onPress={dismiss} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  shade: { position: 'absolute', top: SPACE.s, left: SPACE.s, right: SPACE.s, gap: SPACE.s },
+  notification: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.s },
+  open: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.m, padding: SPACE.m },
+  text: { flex: 1 },
+});

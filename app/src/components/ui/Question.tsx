@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SIZE, SPACE, usePalette } from '../../styles/tokens';
+import { Button } from './Button';
+import { Words } from './Words';
+
+interface Props {
+  title: string;
+  body: string;
+  confirm: string;
+  cancel?: string;
+  busy?: boolean;
+  /** The confirming button cannot be used now. */
+  disabled?: boolean;
+  onConfirm(): void;
+  onCancel(): void;
+  children?: ReactNode;
+}
+
+/** A sheet that asks before something that matters. It shows for as long as it is mounted. */
+export function Question({ title, body, cancel = 'Cancel', onCancel, children, ...yes }: Props) {
+  const { ground, scrim } = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onCancel}
+      aria-label={title}
+    >
+      <View style={[styles.scrim, { backgroundColor: scrim, paddingTop: insets.top }]}>
+        <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={onCancel} />
+        <ScrollView
+          style={[styles.sheet, { backgroundColor: ground }]}
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.l }]}
+        >
+          <Words role="heading" variant="headline">
+            {title}
+          </Words>
+          <Words ink="secondary">{body}</Words>
+          {children}
+          <View style={styles.buttons}>
+            <Button
+              label={yes.confirm}
+              busy={yes.busy}
+              disabled={yes.disabled}
+              onPress={yes.onConfirm}
+            />
+            <Button kind="outline" label={cancel} onPress={onCancel} />
+          </View>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1 },
+  outside: { flexGrow: 1, minHeight: SIZE.target },
+  sheet: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: SIZE.page,
+    alignSelf: 'center',
+    borderTopLeftRadius: RADIUS.tile,
+    borderTopRightRadius: RADIUS.tile,
+  },
+  content: { padding: SPACE.gutter, paddingTop: SPACE.xl, gap: SPACE.m },
+  buttons: { marginTop: SPACE.s, gap: SPACE.m },
+});

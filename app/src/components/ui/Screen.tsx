@@ -1,0 +1,110 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StatusBar,
+  StyleSheet,
+  useColorScheme,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { gradient } from '../../styles/gradient';
+import { SIZE, SOLID, SPACE, usePalette, type Solid } from '../../styles/tokens';
+import { RoundButton } from './Button';
+import { Words } from './Words';
+
+interface Props {
+  /** Puts a bar with the back button at the top. */
+  title?: string;
+  /** A round button at the end of that bar. */
+  action?: ReactNode;
+  /** Fills the top of the screen with a colour, and scrolls with the rest. */
+  banner?: { solid: Solid; content: ReactNode };
+  wash?: boolean;
+  /** Stays at the bottom, under the thumb. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen: clear of the system's bars and the keyboard, and scrolling. */
+export function Screen({ title, action, banner, wash, footer, children }: Props) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const darkTop = useColorScheme() === 'dark' || !!banner;
+  const top = banner && { backgroundColor: SOLID[banner.solid] };
+  const bottom = { paddingBottom: insets.bottom + SPACE.l };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: palette.ground }, wash && gradient(palette.wash)]}
+    >
+      {focused && <StatusBar barStyle={darkTop ? 'light-content' : 'dark-content'} />}
+      <View style={[{ paddingTop: insets.top }, top]}>
+        {title !== undefined && (
+          <View style={[styles.page, styles.bar]}>
+            <RoundButton
+              label="Back"
+              icon="chevron-left"
+              onSolid={!!banner}
+              onPress={navigation.goBack}
+            />
+            <Words
+              role="heading"
+              variant="title"
+              ink={banner ? 'onSolid' : 'brand'}
+              centred
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+              style={styles.fill}
+            >
+              {title}
+            </Words>
+            {action ?? <View style={styles.noAction} />}
+          </View>
+        )}
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
+        {banner && (
+          <View style={top}>
+            <View style={[styles.page, styles.banner]}>{banner.content}</View>
+          </View>
+        )}
+        <View style={[styles.page, styles.grow, styles.content, !footer && bottom]}>
+          {children}
+        </View>
+      </ScrollView>
+      {footer && (
+        <View style={[styles.footer, { backgroundColor: palette.card, borderColor: palette.line }]}>
+          <View style={[styles.page, styles.footerContent, bottom]}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  page: {
+    width: '100%',
+    maxWidth: SIZE.page,
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.gutter,
+  },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingTop: SPACE.m,
+    paddingBottom: SPACE.s,
+  },
+  noAction: { width: SIZE.target },
+  banner: { paddingTop: SPACE.xs, paddingBottom: SPACE.l, gap: SPACE.xs },
+  content: { paddingTop: SPACE.m, paddingBottom: SPACE.l, gap: SPACE.l },
+  footer: { borderTopWidth: 1 },
+  footerContent: { paddingTop: SPACE.m, gap: SPACE.m },
+});

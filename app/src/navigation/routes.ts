@@ -1,0 +1,35 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+type ForWatch = { watchId: string };
+
+export type SignedOutRoutes = {
+  SignIn: undefined;
+  SignInCode: { email: string };
+  ServerAddress: undefined;
+};
+
+export type SignedInRoutes = {
+  YourName: undefined;
+  WatchList: undefined;
+  PairWatch: undefined;
+  AddContacts: ForWatch;
+  RedeemInvite: undefined;
+  Home: ForWatch;
+  AlertDetail: ForWatch & { alertId: string };
+  Settings: ForWatch;
+  FallDetection: ForWatch;
+  InviteRelative: ForWatch;
+};
+
+type Routes = SignedOutRoutes & SignedInRoutes;
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+// Types `useNavigation()` everywhere.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,79 @@
+import { isEmergency, type AlertDetail } from '@family-sos/contract';
+import { useEffect, type ReactNode } from 'react';
+import { AlertContacts } from '../../components/alert/AlertContacts';
+import { AlertHeading } from '../../components/alert/AlertHeading';
+import { AlertStatus } from '../../components/alert/AlertStatus';
+import { Timeline } from '../../components/alert/Timeline';
+import { useAlertControls } from '../../components/alert/useAlertControls';
+import { ALERT_KINDS, solidOf } from '../../components/alert/wording';
+import { PositionCard } from '../../components/map/PositionCard';
+import { Button } from '../../components/ui/Button';
+import { Freshness, Loaded } from '../../components/ui/Loaded';
+import { Screen } from '../../components/ui/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { dismissNotifications } from '../../services/notifications';
+import { dial } from '../../services/other-apps';
+import { useAlert } from '../../services/queries/alerts';
+import { useWatch } from '../../services/queries/watches';
+import { useCramped } from '../../styles/type';
+
+export function AlertDetailScreen({ route }: ScreenProps<'AlertDetail'>) {
+  const { watchId, alertId } = route.params;
+  const query = useAlert(watchId, alertId);
+  const watch = useWatch(watchId).data;
+
+  useEffect(() => {
+    void dismissNotifications(alertId);
+  }, [alertId]);
+
+  if (query.data)
+    return <Alert key={alertId} alert={query.data} freshness={<Freshness of={[query]} />} />;
+  // The wearer can be called even when the alert cannot be loaded.
+  return (
+    <Screen
+      title="Alert"
+      footer={
+        watch && (
+          <Button
+            icon="phone"
+            label={`Call ${watch.wearerName}'s watch`}
+            onPress={() => dial(watch.phoneNumber)}
+          />
+        )
+      }
+    >
+      <Loaded query={query} what="this alert">
+        {() => null}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function Alert({ alert, freshness }: { alert: AlertDetail; freshness: ReactNode }) {
+  const controls = useAlertControls(alert);
+  // With large text, only the one button that matters most keeps a fixed place.
+  const onlyClaimFits = useCramped() && controls.claim;
+  const urgent = isEmergency(alert.type) && alert.state !== 'resolved';
+
+  return (
+    <Screen
+      title={ALERT_KINDS[alert.type].name}
+      banner={{ solid: solidOf(alert), content: <AlertHeading alert={alert} /> }}
+      footer={
+        <>
+          {controls.problem}
+          {controls.claim}
+          {!onlyClaimFits && controls.others}
+        </>
+      }
+    >
+      {freshness}
+      <AlertStatus alert={alert} />
+      {onlyClaimFits && controls.others}
+      <PositionCard position={alert.position} emergency={urgent} />
+      {urgent && <AlertContacts contacts={alert.contacts} />}
+      <Timeline lines={alert.timeline} />
+      {controls.question}
+    </Screen>
+  );
+}

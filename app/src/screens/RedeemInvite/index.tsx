@@ -1,0 +1,40 @@
+import { readInviteCode } from '@family-sos/contract';
+import { useForm } from 'react-hook-form';
+import { Field } from '../../components/forms/Field';
+import { SendButton } from '../../components/forms/SendButton';
+import { Intro } from '../../components/ui/Intro';
+import { Screen } from '../../components/ui/Screen';
+import { useSubmit } from '../../hooks/useSubmit';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRedeemInvite } from '../../services/queries/watches';
+import { toast } from '../../services/toast';
+
+export function RedeemInviteScreen({ navigation }: ScreenProps<'RedeemInvite'>) {
+  const redeem = useRedeemInvite();
+  const form = useForm({ defaultValues: { code: '' } });
+  const { submit, busy, problem } = useSubmit(form, async invite => {
+    const watch = await redeem.mutateAsync(invite);
+    toast(`You joined ${watch.wearerName}'s family.`);
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  return (
+    <Screen title="Join a family">
+      <Intro
+        title="Enter your invite code"
+        body="The relative who paired the watch can make one for you. You will get the same alerts as they do."
+      />
+      <Field
+        control={form.control}
+        name="code"
+        rule={readInviteCode}
+        label="Invite code"
+        hint="8 letters and digits."
+        keyboard="code"
+        onEnter={submit}
+        last
+      />
+      <SendButton label="Join family" busy={busy} problem={problem} onPress={submit} />
+    </Screen>
+  );
+}

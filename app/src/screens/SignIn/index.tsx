@@ -1,0 +1,61 @@
+import { readEmail } from '@family-sos/contract';
+import { useForm } from 'react-hook-form';
+import { Field } from '../../components/forms/Field';
+import { AppMark } from '../../components/ui/AppMark';
+import { Button } from '../../components/ui/Button';
+import { Intro } from '../../components/ui/Intro';
+import { Notice } from '../../components/ui/Notice';
+import { Problem } from '../../components/ui/Problem';
+import { Screen } from '../../components/ui/Screen';
+import { useSession } from '../../contexts/session';
+import { useSubmit } from '../../hooks/useSubmit';
+import type { ScreenProps } from '../../navigation/routes';
+import { useSendSignInCode } from '../../services/queries/account';
+import { builtInServer } from '../../services/storage';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const { wasSignedOut } = useSession();
+  const sendCode = useSendSignInCode();
+  const form = useForm({ defaultValues: { email: '' } });
+  const { submit, busy, problem } = useSubmit(form, async ({ email }) => {
+    await sendCode.mutateAsync(email);
+    navigation.navigate('SignInCode', { email: email.trim() });
+  });
+
+  return (
+    <Screen wash>
+      {wasSignedOut && (
+        <Notice
+          tone="alarm"
+          icon="bell-off"
+          title="You were signed out"
+          body="Alerts cannot reach this phone until you sign in again."
+        />
+      )}
+      <Intro
+        picture={<AppMark />}
+        title="Family SOS"
+        body="When someone you love needs help, the whole family knows."
+      />
+      <Field
+        control={form.control}
+        name="email"
+        rule={readEmail}
+        label="Email"
+        hint="We email you a code. There is no password."
+        keyboard="email"
+        onEnter={submit}
+        last
+      />
+      <Problem message={problem} />
+      <Button label="Send code" busy={busy} onPress={submit} />
+      {builtInServer.changeable && (
+        <Button
+          kind="quiet"
+          label="Change server"
+          onPress={() => navigation.navigate('ServerAddress')}
+        />
+      )}
+    </Screen>
+  );
+}

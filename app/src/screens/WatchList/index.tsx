@@ -1,0 +1,53 @@
+import type { Watch } from '@family-sos/contract';
+import { emergencyOf } from '../../components/alert/wording';
+import { BlockedAlertsBanner } from '../../components/notifications/BlockedAlertsBanner';
+import { AppMark } from '../../components/ui/AppMark';
+import { Button } from '../../components/ui/Button';
+import { Intro } from '../../components/ui/Intro';
+import { Freshness, Loaded } from '../../components/ui/Loaded';
+import { Screen } from '../../components/ui/Screen';
+import { Greeting } from '../../components/watch/Greeting';
+import { WatchCard } from '../../components/watch/WatchCard';
+import type { ScreenProps } from '../../navigation/routes';
+import { useWatchList } from '../../services/queries/watches';
+
+function emergenciesFirst(watches: Watch[]): Watch[] {
+  return [...watches.filter(emergencyOf), ...watches.filter(watch => !emergencyOf(watch))];
+}
+
+export function WatchListScreen({ navigation }: ScreenProps<'WatchList'>) {
+  const query = useWatchList();
+  return (
+    <Screen wash>
+      <Greeting />
+      <BlockedAlertsBanner />
+      <Freshness of={[query]} />
+      <Loaded query={query} what="your watches">
+        {watches => (
+          <>
+            {watches.length === 0 && (
+              <Intro
+                picture={<AppMark />}
+                title="No watch yet"
+                body="Pair your relative's SOS watch, or join with a code from someone who already has."
+              />
+            )}
+            {emergenciesFirst(watches).map(watch => (
+              <WatchCard key={watch.id} watch={watch} />
+            ))}
+            <Button
+              icon="plus"
+              label="Pair a watch"
+              onPress={() => navigation.navigate('PairWatch')}
+            />
+            <Button
+              kind="outline"
+              label="Enter invite code"
+              onPress={() => navigation.navigate('RedeemInvite')}
+            />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ProfileChange, SignedIn, User } from '@family-sos/contract';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useSession } from '../../contexts/session';
+import { showAnswer } from './cache';
+import { keys } from './keys';
+
+export function useSendSignInCode() {
+  const { server } = useSession();
+  return useMutation({
+    mutationFn: (email: string) => server.request('POST', 'sign-in/codes', { email }),
+  });
+}
+
+export function useSignIn() {
+  const { server, begin } = useSession();
+  return useMutation({
+    mutationFn: (proof: { email: string; code: string }) =>
+      server.request<SignedIn>('POST', 'sign-in/sessions', proof),
+    onSuccess: signedIn => begin(signedIn),
+  });
+}
+
+export function useMe() {
+  const { server } = useSession();
+  return useQuery({ queryKey: keys.me, queryFn: () => server.request<User>('GET', 'me') });
+}
+
+export function useChangeProfile() {
+  const { server } = useSession();
+  const cache = useQueryClient();
+  return useMutation({
+    mutationFn: (change: ProfileChange) => server.request<User>('PATCH', 'me', change),
+    onSuccess: user => showAnswer(cache, keys.me, () => user),
+  });
+}

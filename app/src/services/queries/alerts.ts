@@ -1,0 +1,29 @@
+import type { AlertDetail, ResolveRequest } from '@family-sos/contract';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useSession } from '../../contexts/session';
+import { readWatchAgain, showAnswer } from './cache';
+import { keys } from './keys';
+
+export type AlertCommand =
+  { action: 'claim' | 'release'; body?: undefined } | { action: 'resolve'; body: ResolveRequest };
+
+export function useAlert(watchId: string, alertId: string) {
+  const { server } = useSession();
+  return useQuery({
+    queryKey: keys.watch(watchId, 'alerts', alertId),
+    queryFn: () => server.request<AlertDetail>('GET', `alerts/${alertId}`),
+  });
+}
+
+export function useAlertCommand(watchId: string, alertId: string) {
+  const { server } = useSession();
+  const cache = useQueryClient();
+  return useMutation({
+    mutationFn: ({ action, body }: AlertCommand) =>
+      server.request<AlertDetail>('POST', `alerts/${alertId}/${action}`, body),
+    async onSuccess(alert) {
+      await showAnswer(cache, keys.watch(watchId, 'alerts', alertId), () => alert);
+      readWatchAgain(cache, watchId);
+    },
+  });
+}

@@ -1,0 +1,26 @@
+import type { FallLevel, FallSensitivity } from '@family-sos/contract';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useSession } from '../../contexts/session';
+import { readWatchAgain, showAnswer } from './cache';
+import { keys } from './keys';
+import { useWatchPart } from './watches';
+
+const PART = 'fall-sensitivity';
+
+export function useFallSensitivity(watchId: string) {
+  return useWatchPart<FallSensitivity>(watchId, PART);
+}
+
+/** Nothing is shown ahead of the server's answer: only the server knows what the watch holds. */
+export function useChooseFallLevel(watchId: string) {
+  const { server } = useSession();
+  const cache = useQueryClient();
+  return useMutation({
+    mutationFn: (level: FallLevel) =>
+      server.request<FallSensitivity>('PUT', `watches/${watchId}/${PART}`, { level }),
+    async onSuccess(sensitivity) {
+      await showAnswer(cache, keys.watch(watchId, PART), () => sensitivity);
+      readWatchAgain(cache, watchId);
+    },
+  });
+}

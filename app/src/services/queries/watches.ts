@@ -1,0 +1,65 @@
+import type { LatestPosition, PairingRequest, Watch, WatchEvent } from '@family-sos/contract';
+import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useSession } from '../../contexts/session';
+import type { Server } from '../server';
+import { readAgain, showAnswer } from './cache';
+import { keys } from './keys';
+
+export function watchListQuery(server: Server) {
+  return queryOptions({
+    queryKey: keys.watchList,
+    queryFn: () => server.request<Watch[]>('GET', 'watches'),
+  });
+}
+
+export function useWatchList() {
+  return useQuery(watchListQuery(useSession().server));
+}
+
+/** Its data is null when the person is no longer in this watch's family. */
+export function useWatch(watchId: string) {
+  return useQuery({
+    ...watchListQuery(useSession().server),
+    select: list => list.find(watch => watch.id === watchId) ?? null,
+  });
+}
+
+/** Reads `watches/:id/<part>`. */
+export function useWatchPart<T>(watchId: string, part: string) {
+  const { server } = useSession();
+  return useQuery({
+    queryKey: keys.watch(watchId, part),
+    queryFn: () => server.request<T>('GET', `watches/${watchId}/${part}`),
+  });
+}
+
+export function useLatestPosition(watchId: string) {
+  return useWatchPart<LatestPosition>(watchId, 'positions/latest');
+}
+
+export function useWatchEvents(watchId: string) {
+  return useWatchPart<WatchEvent[]>(watchId, 'events');
+}
+
+function useAddWatch<Body extends object>(path: string) {
+  const { server } = useSession();
+  const cache = useQueryClient();
+  return useMutation({
+    mutationFn: (body: Body) => server.request<Watch>('POST', path, body),
+    async onSuccess(added) {
+      await showAnswer<Watch[]>(cache, keys.watchList, (list = []) => [
+        ...list.filter(watch => watch.id !== added.id),
+        added,
+      ]);
+      readAgain(cache, keys.watchList);
+    },
+  });
+}
+
+export function usePairWatch() {
+  return useAddWatch<PairingRequest>('watches');
+}
+
+export function useRedeemInvite() {
+  return useAddWatch<{ code: string }>('invites/redeem');
+}

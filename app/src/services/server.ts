@@ -1,0 +1,91 @@
+import { SECOND, SERVER_TIME_HEADER, type ErrorBody, type ErrorCode } from '@family-sos/contract';
+import { Observable } from '../utils/observable';
+
+const TIMEOUT_MS = 15 * SECOND;
+
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+/** A request that was refused or never answered. Its message is fit to show. */
+export class RequestError extends Error {
+  constructor(
+    readonly code: ErrorCode | 'unreachable' | 'timed_out',
+    message: string,
+    readonly field?: string,
+  ) {
+    super(message);
+  }
+}
+
+export function failedWith(error: unknown, code: RequestError['code']): boolean {
+  return error instanceof RequestError && error.code === code;
+}
+
+/** The HTTP API as one session sees it, with what its answers reveal: the time, and reachability. */
+export class Server {
+  /** False from a request that the server failed to serve until the next one that it serves. */
+  readonly reachable = new Observable(true);
+  /** Turns true when the server stops accepting the token. */
+  readonly sessionEnded = new Observable(false);
+  /** How far the server's clock is ahead of the phone's. */
+  clockOffsetMs = 0;
+  /** The session is ending because the person asked. */
+  signingOut = false;
+
+  constructor(
+    readonly address: string,
+    readonly token: string | null,
+  ) {}
+
+  now(): number {
+    return Date.now() + this.clockOffsetMs;
+  }
+
+  async request<T = void>(method: Method, path: string, body?: object): Promise<T> {
+    const { status, answer } = await this.exchange(method, path, body);
+    this.reachable.set(status < 500);
+    if (status < 400) return answer as T;
+
+    const {
+      code = 'server_error',
+      message = 'The server could not do that. Try again.',
+      field,
+    } = (answer ?? {}) as Partial<ErrorBody>;
+    if (code === 'signed_out') this.sessionEnded.set(true);
+    throw new RequestError(code, message, field);
+  }
+
+  /** Ends the session on this phone even if the server is gone, or nobody could change servers. */
+  async signOut(): Promise<void> {
+    this.signingOut = true;
+    await this.request('DELETE', 'sign-in/sessions/current').catch(() => {});
+    this.sessionEnded.set(true);
+  }
+
+  private async exchange(method: Method, path: string, body?: object) {
+    const timeout = new AbortController();
+    const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+    try {
+      const response = await fetch(`${this.address}/api/${path}`, {
+        method,
+        headers: {
+          ...(this.token && { authorization: `Bearer ${this.token}` }),
+          ...(body && { 'content-type': 'application/json' }),
+        },
+        body: body && JSON.stringify(body),
+        signal: timeout.signal,
+      });
+      const serverTime = response.headers.get(SERVER_TIME_HEADER);
+      if (serverTime) this.clockOffsetMs = Date.parse(serverTime) - Date.now();
+      // A page that is not JSON comes from something in between, such as a hotel's wifi.
+      const text = await response.text();
+      return { status: response.status, answer: (text ? JSON.parse(text) : undefined) as unknown };
+    } catch {
+      this.reachable.set(false);
+      throw timeout.signal.aborted
+        ? new RequestError('timed_out', 'The server took too long to answer. Try again.')
+        : new RequestError('unreachable', 'The server cannot be reached. Check your connection.');
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+}

@@ -1,0 +1,7 @@
+import Toast from 'react-native-toast-message';
+import { announce } from './announce';
+
+export function toast(message: string): void {
+  Toast.show({ type: 'message', text1: message });
+  announce(message);
+}

@@ -1,0 +1,5 @@
+import type { ViewStyle } from 'react-native';
+
+export function gradient(css: string): ViewStyle {
+  return { experimental_backgroundImage: css };
+}

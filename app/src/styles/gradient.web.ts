@@ -1,0 +1,3 @@
+export function gradient(css: string) {
+  return { backgroundImage: css };
+}

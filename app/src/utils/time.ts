@@ -1,0 +1,31 @@
+import { DAY, describeSpan, MINUTE, type Instant } from '@family-sos/contract';
+
+export function describeAge(ms: number): string {
+  return ms < MINUTE ? 'just now' : `${describeSpan(ms)} ago`;
+}
+
+export function ageOf(instant: Instant, now: number): number {
+  return now - Date.parse(instant);
+}
+
+function midnightBefore(time: number): number {
+  return new Date(time).setHours(0, 0, 0, 0);
+}
+
+/** In the phone's time zone: "09:41" today, then "Yesterday 18:42", "Monday 07:10", "12 Dec 08:15". */
+export function describeMoment(instant: Instant, now: number): string {
+  const date = new Date(instant);
+  const clock = date.toLocaleTimeString(undefined, { timeStyle: 'short' });
+  const daysAgo = Math.round((midnightBefore(now) - midnightBefore(date.getTime())) / DAY);
+  if (daysAgo === 0) return clock;
+  if (daysAgo === 1) return `Yesterday ${clock}`;
+  const day: Intl.DateTimeFormatOptions =
+    daysAgo > 0 && daysAgo < 7 ? { weekday: 'long' } : { day: 'numeric', month: 'short' };
+  return `${date.toLocaleDateString(undefined, day)} ${clock}`;
+}
+
+export function greeting(now: number): string {
+  const hour = new Date(now).getHours();
+  if (hour >= 5 && hour < 12) return 'Good morning';
+  return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
+}
