@@ -4,7 +4,7 @@ import type { QueuedCommand } from './report.js';
 import type { WatchSession } from './session.js';
 
 const QUICK_TRIES = 3;
-const QUICK_WAIT_MS = 30 * SECOND;
+export const QUICK_WAIT_MS = 30 * SECOND;
 export const SLOW_WAIT_MS = 15 * MINUTE;
 
 /**

@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import type { Socket } from 'node:net';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { Logger } from '@nestjs/common';
+import type { Log } from '../log/log.js';
 import { decode } from './decoder.js';
 import { Framer, writeFrame, type Address, type Frame } from './framer.js';
 import type { InstantCommand, QueuedCommand } from './report.js';
@@ -15,10 +16,9 @@ const MAX_UNSENT_BYTES = 64 * 1024;
 const ENCRYPTED_OPENING = '\xFFAQSH';
 const COMMAND_INDEX = '0001';
 
-const log = new Logger('WatchLink');
-
 /** One socket: it becomes a watch's session with its first frame, and handles frames in order. */
 export class Connection implements WatchSession {
+  readonly id = randomUUID();
   imei = '';
   messagesReceived = 0;
   messageInHand = 0;
@@ -38,6 +38,7 @@ export class Connection implements WatchSession {
   constructor(
     private readonly socket: Socket,
     private readonly handler: WatchHandler,
+    private readonly log: Log,
     private readonly onIdentified: (connection: Connection) => void,
   ) {
     this.identifyTimer = setTimeout(() => this.close(), IDENTIFY_MS);
@@ -70,8 +71,9 @@ export class Connection implements WatchSession {
     if (this.socket.writable) this.socket.write(writeFrame(address, content), 'latin1');
   }
 
-  private refuse(reason: string): void {
-    log.warn(`Closed the connection from ${this.socket.remoteAddress}: ${reason}`);
+  private refuse(reason: string, wireId = this.address?.id): void {
+    const from = this.socket.remoteAddress;
+    this.log.warn({ from, wireId }, `Closed a watch connection: ${reason}`);
     this.socket.destroy();
   }
 
@@ -131,24 +133,22 @@ export class Connection implements WatchSession {
 
   private async handle(frame: Frame): Promise<void> {
     this.messageInHand += 1;
-    const isFirst = !this.address;
     try {
-      if (isFirst && !this.refused) await this.identify(frame);
+      if (!this.address && !this.refused) await this.identify(frame);
       if (frame.id !== this.address?.id) return;
       const message = decode(frame.content);
       await this.handler.report(this, toReport(message));
       if (message.reply) this.write(frame, message.reply);
-    } catch (error) {
-      log.error(`Left a message from watch ${frame.id} unanswered`, (error as Error).stack);
+    } catch (err) {
+      this.log.error({ err, wireId: frame.id }, 'A message from a watch was left unanswered');
     }
-    if (isFirst && this.address && this.isOpen) this.handler.connected(this);
   }
 
   private async identify({ prefix, id, index }: Frame): Promise<void> {
     const imei = await this.handler.lookUp(id);
     if (imei === undefined) {
       this.refused = true;
-      return this.refuse(`no watch is registered with the id ${id}`);
+      return this.refuse('no watch is registered with its id', id);
     }
     clearTimeout(this.identifyTimer);
     this.imei = imei;
@@ -161,8 +161,8 @@ export class Connection implements WatchSession {
     this.endInput();
     await this.working;
     if (!this.address) return;
-    await this.handler.disconnected(this).catch((error: Error) => {
-      log.error(`Could not record that watch ${this.imei} disconnected`, error.stack);
+    await this.handler.disconnected(this).catch((err: unknown) => {
+      this.log.error({ err, imei: this.imei }, 'A disconnection was not recorded');
     });
   }
 }

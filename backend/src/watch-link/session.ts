@@ -2,6 +2,8 @@ import type { InstantCommand, QueuedCommand, WatchReport } from './report.js';
 
 /** One connection of a registered watch. */
 export interface WatchSession {
+  /** Unique across processes and restarts. */
+  readonly id: string;
   readonly imei: string;
   readonly isOpen: boolean;
   /** How many messages have arrived, those that wait for their turn included. */
@@ -10,7 +12,6 @@ export interface WatchSession {
   readonly messageInHand: number;
   /** False when the connection is no longer open. */
   send(command: InstantCommand | QueuedCommand): boolean;
-  close(): void;
 }
 
 /** What the link is handed. The calls for one session come in order, one at a time. */
@@ -19,8 +20,6 @@ export interface WatchHandler {
   lookUp(wireId: string): Promise<string | undefined>;
   /** The watch is answered once this resolves. After a rejection it is not, and so it repeats. */
   report(session: WatchSession, report: WatchReport): Promise<void>;
-  /** Follows the first report and its answer, so that it never delays an alarm. */
-  connected(session: WatchSession): void;
   /** Follows the last report. */
   disconnected(session: WatchSession): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo, type Server, type Socket } from 'node:net';
-import { Injectable, Logger } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
+import { Log } from '../log/log.js';
 import { Connection } from './connection.js';
 import type { InstantCommand } from './report.js';
 import type { WatchHandler } from './session.js';
@@ -18,11 +19,12 @@ const BACKLOG = 4096;
 /** The TCP listener that watches connect to. It knows no feature. */
 @Injectable()
 export class WatchLink {
-  private readonly log = new Logger(WatchLink.name);
   private readonly connections = new Set<Connection>();
   private readonly byImei = new Map<string, Connection>();
   private handler?: WatchHandler;
   private server?: Server;
+
+  constructor(private readonly log: Log) {}
 
   handOver(handler: WatchHandler): void {
     this.handler = handler;
@@ -39,7 +41,7 @@ export class WatchLink {
       else this.admit(socket, handler);
     });
     await once(server.listen({ host, port, backlog: BACKLOG }), 'listening');
-    server.on('error', error => this.log.error('Could not accept a watch', error.stack));
+    server.on('error', err => this.log.error({ err }, 'A watch connection was not accepted'));
     this.server = server;
     return (server.address() as AddressInfo).port;
   }
@@ -47,6 +49,12 @@ export class WatchLink {
   /** False when this process holds no open connection to the watch. */
   send(imei: string, command: InstantCommand): boolean {
     return this.byImei.get(imei)?.send(command) ?? false;
+  }
+
+  /** Closes this session if it is here and still open. */
+  drop(imei: string, sessionId: string): void {
+    const connection = this.byImei.get(imei);
+    if (connection?.id === sessionId) connection.close();
   }
 
   /** Resolves once all that has arrived is handled, so call it before closing the database. */
@@ -59,7 +67,7 @@ export class WatchLink {
   }
 
   private admit(socket: Socket, handler: WatchHandler): void {
-    const connection = new Connection(socket, handler, identified => {
+    const connection = new Connection(socket, handler, this.log, identified => {
       this.byImei.get(identified.imei)?.close();
       this.byImei.set(identified.imei, identified);
     });

@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
-import { Logger } from '@nestjs/common';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { WatchLink } from '../../src/watch-link/watch-link.js';
 
@@ -14,14 +13,13 @@ const until = check => vi.waitFor(check, { timeout: 10_000, interval: 5 });
 let link, port, reports, store, warn;
 
 async function listen(options = {}) {
-  link = new WatchLink();
+  link = new WatchLink({ warn, error: () => {} });
   link.handOver({
     lookUp: async wireId => [ANN, BEN].find(w => w.id === wireId || w.imei === wireId)?.imei,
     report: async ({ imei }, report) => {
       await store(report);
       reports.push({ imei, ...report });
     },
-    connected: () => {},
     disconnected: async () => {},
   });
   port = await link.listen({ host: '127.0.0.1', port: 0, ...options });
@@ -46,15 +44,13 @@ async function dialAs(id) {
 beforeEach(async () => {
   reports = [];
   store = async () => {};
-  warn = vi.spyOn(Logger.prototype, 'warn').mockImplementation(() => {});
-  vi.spyOn(Logger.prototype, 'error').mockImplementation(() => {});
+  warn = vi.fn();
   await listen();
 });
 
 afterEach(async () => {
   vi.useRealTimers();
   await link.close();
-  vi.restoreAllMocks();
 });
 
 test('an alarm is answered only once it is stored, and later frames wait their turn', async () => {
@@ -140,7 +136,7 @@ test.each([
   other.socket.write(bytes, 'latin1');
   await other.closed;
   expect(other.heard).toBe('');
-  expect(warn).toHaveBeenCalledExactlyOnceWith(expect.stringContaining(reason));
+  expect(warn).toHaveBeenCalledExactlyOnceWith(expect.anything(), expect.stringContaining(reason));
 
   ann.socket.write(frame(ANN.id, SOS));
   await until(() => expect(ann.heard).toBe(frame(ANN.id, 'AL')));

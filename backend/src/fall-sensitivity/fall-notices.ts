@@ -1,0 +1,78 @@
+import { describeSpan, FALL_LEVEL_NAMES, MINUTE } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import type { Tx } from '../database/database.js';
+import type { JobKind } from '../jobs/job-kind.js';
+import { Jobs } from '../jobs/jobs.js';
+import { Notifier, type Notice } from '../phones/notifier.js';
+import { Watches, type WatchRow } from '../watches/watches.js';
+
+const LONG_PENDING: JobKind<{ watchId: string }> = { name: 'fall-long-pending', lane: 'routine' };
+const LONG_PENDING_MS = 15 * MINUTE;
+
+const scopeOf = (watch: WatchRow): string => `fall-pending:${watch.id}`;
+
+function about(watch: WatchRow, topic: string): Pick<Notice, 'watchId' | 'subject' | 'opens'> {
+  return { watchId: watch.id, subject: `${topic}:${watch.id}`, opens: 'fall-sensitivity' };
+}
+
+function describeHeld({ fallConfirmed }: WatchRow): string {
+  if (fallConfirmed === null) return 'What it is using is not known, and it may not detect falls.';
+  if (fallConfirmed === 'off') return 'Its fall detection is still off.';
+  return `It last confirmed ${FALL_LEVEL_NAMES[fallConfirmed]}.`;
+}
+
+/** The pushes about a watch's fall setting. */
+@Injectable()
+export class FallNotices {
+  constructor(
+    private readonly notifier: Notifier,
+    private readonly jobs: Jobs,
+    watches: Watches,
+  ) {
+    watches.onDue(LONG_PENDING, (tx, watch) => this.tellOfLongWait(tx, watch));
+  }
+
+  async pendingBegan(tx: Tx, watch: WatchRow): Promise<void> {
+    const timing = { dueAt: tx.now + LONG_PENDING_MS, key: watch.id, scope: scopeOf(watch) };
+    await this.jobs.schedule(tx, LONG_PENDING, { watchId: watch.id }, timing);
+  }
+
+  async pendingEnded(tx: Tx, watch: WatchRow, ownersWereTold: boolean): Promise<void> {
+    if (!ownersWereTold) return this.jobs.cancel(tx, scopeOf(watch));
+    const notice = {
+      ...about(watch, 'fall-pending'),
+      title: 'Fall sensitivity is confirmed',
+      body: `${watch.wearerName}'s watch has confirmed ${FALL_LEVEL_NAMES[watch.fallRequested]}.`,
+    };
+    await this.notifier.tell(tx, notice, { ownersOnly: true });
+  }
+
+  async offChosen(tx: Tx, watch: WatchRow, userId: string): Promise<void> {
+    const { displayName } = await tx.sql
+      .selectFrom('users')
+      .select('displayName')
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow();
+    const notice = {
+      ...about(watch, 'fall-off'),
+      title: `${displayName || 'An owner'} turned off ${watch.wearerName}'s fall detection`,
+      body: 'Once the watch has confirmed it, a fall will not alert anyone. The SOS button still works.',
+    };
+    await this.notifier.tell(tx, notice, { except: userId });
+  }
+
+  private async tellOfLongWait(tx: Tx, watch: WatchRow): Promise<void> {
+    await tx.sql
+      .updateTable('fallSettings')
+      .set({ ownersToldAt: tx.now })
+      .where('watchId', '=', watch.id)
+      .execute();
+    const level = FALL_LEVEL_NAMES[watch.fallRequested];
+    const notice = {
+      ...about(watch, 'fall-pending'),
+      title: `Fall sensitivity is still pending after ${describeSpan(LONG_PENDING_MS)}`,
+      body: `${watch.wearerName}'s watch has not confirmed ${level}. ${describeHeld(watch)}`,
+    };
+    await this.notifier.tell(tx, notice, { ownersOnly: true });
+  }
+}

@@ -1,0 +1,39 @@
+import type { FallSensitivity } from '@family-sos/contract';
+import { Body, Controller, Get, Put } from '@nestjs/common';
+import { Clock } from '../clock/clock.js';
+import { Database } from '../database/database.js';
+import { Allow } from '../http/access.js';
+import { CurrentCaller } from '../watches/membership.guard.js';
+import type { Caller } from '../watches/membership.js';
+import { Watches } from '../watches/watches.js';
+import { FallLevelDto } from './dto/fall-level.dto.js';
+import { FallSettings } from './fall-settings.js';
+import { viewSensitivity } from './view.js';
+
+@Controller('watches/:watchId/fall-sensitivity')
+export class FallSensitivityController {
+  constructor(
+    private readonly database: Database,
+    private readonly watches: Watches,
+    private readonly settings: FallSettings,
+    private readonly clock: Clock,
+  ) {}
+
+  @Get()
+  @Allow('member')
+  read(@CurrentCaller() { watchId }: Caller): Promise<FallSensitivity> {
+    return viewSensitivity(this.database.sql, watchId, this.clock.now());
+  }
+
+  @Put()
+  @Allow('owner')
+  choose(
+    @CurrentCaller() caller: Caller,
+    @Body() { level }: FallLevelDto,
+  ): Promise<FallSensitivity> {
+    return this.watches.change(caller, async (tx, watch) => {
+      await this.settings.choose(tx, watch, level, caller.userId);
+      return viewSensitivity(tx.sql, watch.id, tx.now);
+    });
+  }
+}

@@ -1,0 +1,43 @@
+import type { FallPendingReason, FallSensitivity } from '@family-sos/contract';
+import type { Sql } from '../database/engine.js';
+import { instant } from '../database/instant.js';
+import { notAMember } from '../watches/membership.js';
+import { isReachable } from '../watches/presence.js';
+import type { WatchRow } from '../watches/watches.js';
+import { listChanges } from './history.js';
+import { tallyFalls } from './tally.js';
+
+async function whyPending(
+  sql: Sql,
+  watch: WatchRow & { unansweredOn: string | null },
+  now: number,
+): Promise<FallPendingReason | null> {
+  if (watch.fallStatus === 'confirmed') return null;
+  if (!(await isReachable(sql, watch, now))) return 'watch_offline';
+  return watch.unansweredOn === watch.connectionId ? 'no_reply' : 'awaiting_reply';
+}
+
+export async function viewSensitivity(
+  sql: Sql,
+  watchId: string,
+  now: number,
+): Promise<FallSensitivity> {
+  // One statement, so that the status and its times belong together.
+  const watch = await sql
+    .selectFrom('watches')
+    .innerJoin('fallSettings', 'fallSettings.watchId', 'watches.id')
+    .selectAll('watches')
+    .select(['unansweredOn', 'pendingSince', 'confirmedAt'])
+    .where('id', '=', watchId)
+    .executeTakeFirstOrThrow(notAMember);
+  return {
+    requested: watch.fallRequested,
+    confirmed: watch.fallConfirmed,
+    status: watch.fallStatus,
+    pendingReason: await whyPending(sql, watch, now),
+    pendingSince: instant(watch.pendingSince),
+    confirmedAt: watch.fallStatus === 'confirmed' ? instant(watch.confirmedAt) : null,
+    changes: await listChanges(sql, watchId),
+    ...(await tallyFalls(sql, watchId, watch.fallRequested, now)),
+  };
+}

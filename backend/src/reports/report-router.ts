@@ -1,0 +1,95 @@
+import { Injectable } from '@nestjs/common';
+import { Alarms } from '../alerts/alarms.js';
+import { Database, type Tx } from '../database/database.js';
+import type { Topic } from '../database/signals.js';
+import type { Revision } from '../fall-sensitivity/courier.js';
+import { Couriers } from '../fall-sensitivity/couriers.js';
+import { FallSettings } from '../fall-sensitivity/fall-settings.js';
+import { Positions } from '../positions/positions.js';
+import type { WatchReport } from '../watch-link/report.js';
+import type { WatchHandler, WatchSession } from '../watch-link/session.js';
+import { WatchLink } from '../watch-link/watch-link.js';
+import { isOnline, Presence } from '../watches/presence.js';
+import { Registry } from '../watches/registry.js';
+import { lockWatch, type WatchRow } from '../watches/watches.js';
+
+/** A newer connection has taken over, perhaps in another process than the one with this session. */
+const SESSION_REPLACED: Topic<{ imei: string; sessionId: string }> = { name: 'session-replaced' };
+
+/** Takes what a watch says to the features, in one transaction for each report. */
+@Injectable()
+export class ReportRouter implements WatchHandler {
+  constructor(
+    private readonly database: Database,
+    private readonly registry: Registry,
+    private readonly presence: Presence,
+    private readonly positions: Positions,
+    private readonly alarms: Alarms,
+    private readonly fallSettings: FallSettings,
+    private readonly couriers: Couriers,
+    link: WatchLink,
+  ) {
+    link.handOver(this);
+    database.signals.on(SESSION_REPLACED, ({ imei, sessionId }) => link.drop(imei, sessionId));
+  }
+
+  lookUp(wireId: string): Promise<string | undefined> {
+    return this.registry.identify(wireId);
+  }
+
+  async report(session: WatchSession, report: WatchReport): Promise<void> {
+    const courier = this.couriers.of(session);
+    const record = async (revision?: Revision): Promise<void> => {
+      const tookOver = await this.record(session, report, revision);
+      // After the reply, so that a first report which is an alarm waits for nothing.
+      if (tookOver) setImmediate(() => void courier.wake());
+    };
+    if (report.settings || report.acknowledgement) return courier.hear(report, record);
+    await record();
+    // The reply to a heartbeat then follows every command that was due before it.
+    if (report.emergencies.length === 0) await courier.settled();
+  }
+
+  async disconnected(session: WatchSession): Promise<void> {
+    await this.couriers.dismiss(session);
+    await this.database.transaction(async tx => {
+      const watch = await lockWatch(tx, 'imei', session.imei);
+      if (watch) await this.presence.disconnected(tx, watch, session.id);
+    });
+  }
+
+  /** Resolves with whether this report made the session the watch's connection. */
+  private record(
+    session: WatchSession,
+    report: WatchReport,
+    revision?: Revision,
+  ): Promise<boolean> {
+    const { imei } = session;
+    return this.database.transaction(async tx => {
+      const watch = await lockWatch(tx, 'imei', imei);
+      if (!watch) throw new Error('The watch is no longer registered');
+      const earlier = watch.connectionId;
+      const wasOnline = isOnline(watch, tx.now);
+      await this.route(tx, watch, session, report);
+      if (revision) await this.fallSettings.revise(tx, watch, revision);
+
+      const tookOver = watch.connectionId !== earlier;
+      if (tookOver && earlier !== null) tx.signal(SESSION_REPLACED, { imei, sessionId: earlier });
+      if (!tookOver && !wasOnline) await this.fallSettings.watchReturned(tx, watch);
+      return tookOver;
+    });
+  }
+
+  private async route(
+    tx: Tx,
+    watch: WatchRow,
+    session: WatchSession,
+    report: WatchReport,
+  ): Promise<void> {
+    const types = await this.presence.heard(tx, watch, session.isOpen ? session.id : null, report);
+    if (watch.pairedAt === null) return;
+    const positionId = report.sighting && (await this.positions.record(tx, watch, report.sighting));
+    if (types.length > 0) await this.alarms.raise(tx, watch, { types, report, positionId });
+    if (types.includes('fall')) await this.fallSettings.fallReported(tx, watch);
+  }
+}
