@@ -1,0 +1,113 @@
+import type { FallLevel, FallOutcome } from './fall-sensitivity.js';
+import type { EmergencyContact } from './family.js';
+import type { Position } from './positions.js';
+import type { Instant } from './time.js';
+
+export type EmergencyType = 'sos' | 'fall';
+export type AlertType = EmergencyType | 'low_battery' | 'offline';
+export type AlertState = 'open' | 'claimed' | 'escalating' | 'resolved';
+
+export function isEmergency(type: AlertType): type is EmergencyType {
+  return type === 'sos' || type === 'fall';
+}
+
+/** What happened, as the title of a push, a text and Alert detail. */
+export function alertHeadline(type: AlertType, wearerName: string): string {
+  return {
+    sos: `${wearerName} pressed SOS`,
+    fall: `${wearerName} may have fallen`,
+    low_battery: `${wearerName}'s watch battery is low`,
+    offline: `${wearerName}'s watch is offline`,
+  }[type];
+}
+
+export interface Alert {
+  id: string;
+  watchId: string;
+  type: AlertType;
+  state: AlertState;
+  /** When the server first heard of it. */
+  startedAt: Instant;
+  /** When the watch raised it. Earlier than `startedAt` if the watch was out of coverage. */
+  raisedAt: Instant;
+  lastAlarmAt: Instant;
+  /** When the contacts are texted and called. Null unless it is an open emergency. */
+  escalatesAt: Instant | null;
+  claimedBy: string | null;
+  claimedAt: Instant | null;
+  claimerName: string | null;
+  /** Null on a resolved alert when it cleared itself. */
+  resolvedBy: string | null;
+  resolvedAt: Instant | null;
+  resolverName: string | null;
+  positionId: string | null;
+  /** For a fall: the level that the watch was known to hold, or null if that was not known. */
+  fallLevel: FallLevel | null;
+  fallOutcome: FallOutcome | null;
+}
+
+export type StepKind = 'sms' | 'call';
+export type StepStatus = 'pending' | 'sent' | 'answered' | 'no_answer' | 'failed';
+
+/** What more is known about a step's status. */
+export type StepNote =
+  | 'queued'
+  | 'delivered'
+  | 'undeliverable'
+  | 'ringing'
+  | 'cancelled'
+  | 'cut_short'
+  | 'channel_error'
+  | 'channel_off';
+
+export interface EscalationStep {
+  id: string;
+  alertId: string;
+  contactId: string;
+  contactName: string;
+  contactPhone: string;
+  kind: StepKind;
+  status: StepStatus;
+  note: StepNote | null;
+  at: Instant;
+}
+
+export type TimelineKind =
+  'alarm' | 'push' | 'claim' | 'escalation' | 'sms' | 'call' | 'reminder' | 'resolve';
+
+export interface TimelineLine {
+  id: string;
+  at: Instant;
+  kind: TimelineKind;
+  tone: 'neutral' | 'good' | 'waiting' | 'bad';
+  text: string;
+  detail: string | null;
+}
+
+/** `GET alerts/:id`, and the answer to a claim, a release and a resolve. */
+export interface AlertDetail extends Alert {
+  wearerName: string;
+  watchPhoneNumber: string;
+  timeZone: string;
+  /** The newest position while unresolved, and the last one known at the resolve afterwards. */
+  position: Position | null;
+  contacts: EmergencyContact[];
+  /** Oldest first. */
+  steps: EscalationStep[];
+  /** Newest first. */
+  timeline: TimelineLine[];
+  /** Whether the caller may resolve it. */
+  canResolve: boolean;
+}
+
+/** `POST alerts/:id/resolve` */
+export interface ResolveRequest {
+  /** The `lastAlarmAt` that was on screen. A newer alarm refuses the resolve with `newer_alarm`. */
+  lastAlarmAt?: Instant;
+  fallOutcome?: FallOutcome;
+}
+
+/** `POST alerts/:id/receipt`. With no id, it confirms all of that alert's pushes to this phone. */
+export interface ReceiptRequest {
+  pushId?: string;
+}

@@ -1,0 +1,45 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const EXPO_PUSH_SERVICE = '/^(getExpoPushTokenAsync|setAutoServerRegistrationEnabledAsync)$/';
+
+export default defineConfig(
+  globalIgnores(['**/dist/', 'app/ios/', 'app/android/', '**/.expo/', 'data/']),
+  {
+    ignores: ['app/**'],
+    extends: [js.configs.recommended, typescript.configs.recommended],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['{backend,contract,stand-in}/src/**/*.ts'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  { files: ['stand-in/page/**', 'test/browser/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['app/**/*.{js,mjs,cjs,ts,tsx}'],
+    extends: [expo],
+    settings: { 'import/resolver': { typescript: { project: 'app/tsconfig.json' } } },
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `Identifier[name=${EXPO_PUSH_SERVICE}]`,
+          message: "This contacts Expo's push service, which the app does not use.",
+        },
+      ],
+    },
+  },
+  { files: ['app/**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['app/test/**', 'app/scripts/**', 'app/*.js'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+);
