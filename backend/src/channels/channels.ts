@@ -1,0 +1,56 @@
+import type { Platform, Push } from '@family-sos/contract';
+
+export interface Email {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface MailChannel {
+  send(email: Email): Promise<void>;
+}
+
+export interface AddressedPush extends Push {
+  pushToken: string;
+  platform: Platform;
+}
+
+/** A way to a phone whose app is closed. An open app gets each push over its live socket too. */
+export interface PushChannel {
+  send(push: AddressedPush, signal: AbortSignal): Promise<void>;
+}
+
+export interface Text {
+  /** Random and secret, and the same on each try. */
+  id: string;
+  to: string;
+  text: string;
+}
+
+export interface SmsChannel {
+  /** `queued`: the gateway holds the text, and has not passed it on. */
+  send(text: Text, signal: AbortSignal): Promise<'sent' | 'queued'>;
+}
+
+export interface Call {
+  id: string;
+  to: string;
+  speech: string;
+  ringMs: number;
+}
+
+export interface VoiceChannel {
+  /**
+   * Settles when the call is over, and hangs up when `signal` aborts. Only the digit 1 is
+   * `answered`. It rejects when the call could not be placed.
+   */
+  call(call: Call, signal: AbortSignal): Promise<'answered' | 'no_answer'>;
+}
+
+/** The ways out of the server. Null is a channel that is turned off. A failure is a rejection. */
+export abstract class Channels {
+  abstract readonly mail: MailChannel | null;
+  abstract readonly push: PushChannel | null;
+  abstract readonly sms: SmsChannel | null;
+  abstract readonly voice: VoiceChannel | null;
+}

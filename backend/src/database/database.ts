@@ -1,0 +1,109 @@
+import { Kysely, Migrator } from 'kysely';
+import type { Clock } from '../clock/clock.js';
+import type { Log } from '../log/log.js';
+import type { Engine, Locker, Sql } from './engine.js';
+import { MIGRATIONS } from './migrations/index.js';
+import { Notes } from './notes.js';
+import { Signals, type Signal, type Topic } from './signals.js';
+
+export type Mode = 'demo' | 'production';
+
+/** One transaction. Query only through its `sql`, and never call outside the process in it. */
+export interface Tx {
+  readonly sql: Sql;
+  /** The one time of everything that the transaction does. */
+  readonly now: number;
+  readonly lock: Locker;
+  readonly lockFree: Locker;
+  /** Tells every serving process, this one included, once the transaction has committed. */
+  signal<Payload>(topic: Topic<Payload>, payload: Payload): void;
+}
+
+export interface DatabaseOptions {
+  /** A file path, `:memory:` or `postgres://…`. */
+  databaseUrl: string;
+  mode: Mode;
+  clock: Clock;
+  log: Log;
+}
+
+async function openEngine({ databaseUrl, log }: DatabaseOptions): Promise<Engine> {
+  return /^postgres(ql)?:\/\//.test(databaseUrl)
+    ? (await import('./postgres.js')).postgresEngine(databaseUrl, log)
+    : (await import('./sqlite.js')).sqliteEngine(databaseUrl);
+}
+
+export class Database {
+  /** For statements outside a transaction. Inside one, it hangs on SQLite. */
+  readonly sql: Sql;
+  readonly signals: Signals;
+  readonly notes: Notes;
+
+  private constructor(
+    private readonly engine: Engine,
+    private readonly clock: Clock,
+    log: Log,
+  ) {
+    this.sql = new Kysely({ dialect: engine.dialect });
+    this.signals = new Signals(log);
+    this.notes = new Notes(this.sql);
+  }
+
+  /** A server hears signals, and has a SQLite file to itself. An operator's command does not. */
+  static async open(options: DatabaseOptions, user: 'server' | 'operator'): Promise<Database> {
+    const engine = await openEngine(options);
+    const database = new Database(engine, options.clock, options.log);
+    try {
+      if (user === 'server') await engine.serve(database.signals);
+      await database.migrate();
+      await database.requireMode(options.mode);
+      return database;
+    } catch (error) {
+      await database.close();
+      throw error;
+    }
+  }
+
+  /** Whether other servers may be using the database. */
+  get shared(): boolean {
+    return this.engine.shared;
+  }
+
+  async transaction<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+    const signals: Signal[] = [];
+    const result = await this.sql.transaction().execute(async sql => {
+      const outcome = await work({
+        sql,
+        now: this.clock.now(),
+        lock: this.engine.lock,
+        lockFree: this.engine.lockFree,
+        signal: (topic, payload) => signals.push([topic.name, payload]),
+      });
+      if (signals.length > 0) {
+        await this.engine.broadcast(sql, () => signals.map(signal => this.signals.encode(signal)));
+      }
+      return outcome;
+    });
+    for (const signal of signals) this.signals.deliver(signal);
+    return result;
+  }
+
+  async close(): Promise<void> {
+    await this.sql.destroy();
+    await this.engine.close();
+  }
+
+  private async migrate(): Promise<void> {
+    const provider = { getMigrations: async () => MIGRATIONS };
+    const { error } = await new Migrator({ db: this.sql, provider }).migrateToLatest();
+    if (error) throw error;
+  }
+
+  /** Keeps real alerts out of a pretend outbox, and sample people off real channels. */
+  private async requireMode(mode: Mode): Promise<void> {
+    const marked = await this.notes.settle('mode', mode);
+    if (marked !== mode) {
+      throw new Error(`This is a ${marked} database. Set DATABASE_URL to a ${mode} one.`);
+    }
+  }
+}

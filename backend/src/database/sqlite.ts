@@ -1,0 +1,73 @@
+import { closeSync, mkdirSync, openSync, realpathSync } from 'node:fs';
+import { dirname } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { SqliteAdapter, SqliteDialect, type DialectAdapter, type SqliteDatabase } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Engine } from './engine.js';
+
+const IN_MEMORY = ':memory:';
+
+/** SQLite rolls schema changes back, so a migration that is cut short leaves nothing behind. */
+class AtomicMigrations extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+class Dialect extends SqliteDialect {
+  override createAdapter(): DialectAdapter {
+    return new AtomicMigrations();
+  }
+}
+
+function connect(path: string): SqliteDatabase {
+  if (path !== IN_MEMORY) {
+    mkdirSync(dirname(path), { recursive: true });
+    // The file holds locations, so only its owner may read it. SQLite's side files follow it.
+    closeSync(openSync(path, 'a', 0o600));
+  }
+  const file = new Sqlite(path);
+  file.pragma('journal_mode = WAL');
+  file.pragma('synchronous = FULL');
+  file.pragma('foreign_keys = ON');
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 500,
+    // An operator's command may be writing too. Only an immediate transaction waits its turn.
+    memoMethod: text => file.prepare(text === 'begin' ? 'begin immediate' : text),
+  });
+  return {
+    // A full disk ends the transaction by itself, and a second rollback would hide that error.
+    prepare: text =>
+      statements.memo(text === 'rollback' && !file.inTransaction ? 'select 1' : text),
+    close: () => file.close(),
+  };
+}
+
+/** The operating system drops this lock when the process dies. */
+function lockOutOtherServers(path: string): Sqlite.Database {
+  const lock = new Sqlite(`${realpathSync(path)}.lock`, { timeout: 0 });
+  try {
+    lock.pragma('journal_mode = MEMORY');
+    return lock.exec('begin exclusive');
+  } catch (cause) {
+    lock.close();
+    throw new Error(`Another server is using ${path}. Several servers need PostgreSQL.`, { cause });
+  }
+}
+
+export function sqliteEngine(path: string): Engine {
+  let serverLock: Sqlite.Database | undefined;
+  return {
+    dialect: new Dialect({ database: connect(path) }),
+    shared: false,
+    lock: query => query,
+    lockFree: query => query,
+    async broadcast() {},
+    async serve() {
+      if (path !== IN_MEMORY) serverLock = lockOutOtherServers(path);
+    },
+    async close() {
+      serverLock?.close();
+    },
+  };
+}

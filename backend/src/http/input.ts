@@ -1,0 +1,68 @@
+import type { InputRule } from '@family-sos/contract';
+import { applyDecorators, ValidationPipe, type ValidationError } from '@nestjs/common';
+import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
+import { Transform } from 'class-transformer';
+import { IsIn, ValidateBy, ValidateIf } from 'class-validator';
+import { Refusal } from './refusal.js';
+
+const MAX_TYPED_LENGTH = 1000;
+
+class Unreadable {
+  constructor(readonly problem: string) {}
+}
+
+function read(rule: InputRule, typed: unknown): string | Unreadable {
+  if (typeof typed !== 'string') return new Unreadable('Enter this as text.');
+  if (typed.length > MAX_TYPED_LENGTH) return new Unreadable('That is too long.');
+  const reading = rule(typed);
+  return reading.problem === undefined ? reading.value : new Unreadable(reading.problem);
+}
+
+/** Text that a person typed. The handler gets it tidied by the rule. Null reads as empty. */
+export function Typed(rule: InputRule): PropertyDecorator {
+  const problemWith = (value: unknown): string | undefined => {
+    const outcome = value === undefined ? read(rule, '') : value;
+    return outcome instanceof Unreadable ? outcome.problem : undefined;
+  };
+  return applyDecorators(
+    ApiProperty({ type: String }),
+    Transform(({ value }) => (value === undefined ? value : read(rule, value ?? ''))),
+    ValidateBy({
+      name: 'typed',
+      validator: {
+        validate: value => problemWith(value) === undefined,
+        defaultMessage: field => problemWith(field?.value) ?? '',
+      },
+    }),
+  );
+}
+
+export function OneOf(choices: readonly string[]): PropertyDecorator {
+  return applyDecorators(
+    ApiProperty({ enum: choices }),
+    IsIn(choices, { message: `Choose one of: ${choices.join(', ')}.` }),
+  );
+}
+
+/** May be left out. Unlike `IsOptional`, it does not let null through. Put it first. */
+export function Omittable(): PropertyDecorator {
+  return applyDecorators(
+    ApiPropertyOptional(),
+    ValidateIf((_, value) => value !== undefined),
+  );
+}
+
+/** An id or token that the app passes on as it got it. */
+export const readOpaque: InputRule = value =>
+  /^[!-~]+$/.test(value) ? { value } : { problem: 'This value is missing or damaged.' };
+
+export function inputPipe(): ValidationPipe {
+  return new ValidationPipe({
+    whitelist: true,
+    transform: true,
+    exceptionFactory([error]: ValidationError[]) {
+      const [message = 'The request could not be read.'] = Object.values(error?.constraints ?? {});
+      return new Refusal('invalid_input', message, error?.property);
+    },
+  });
+}

@@ -1,0 +1,91 @@
+import { SECOND } from '@family-sos/contract';
+import type { Clock } from '../clock/clock.js';
+import type { Tx } from '../database/database.js';
+import type { Sql } from '../database/engine.js';
+import type { Row } from '../database/tables/index.js';
+import type { RunningJob } from './job-kind.js';
+
+const MAX_BACK_OFF_MS = 30 * SECOND;
+
+export type LeasedJob = Row<'jobs'> & { lease: string };
+
+/** One try at one job. Each write names the lease, so a run that lost it changes nothing. */
+export class JobRun implements RunningJob<unknown> {
+  /** Whether the handler is waiting on someone outside the process. */
+  isOut = false;
+  private finished = false;
+  private readonly stopper = new AbortController();
+
+  constructor(
+    readonly row: LeasedJob,
+    private readonly clock: Clock,
+  ) {}
+
+  get payload(): unknown {
+    return JSON.parse(this.row.payload);
+  }
+
+  get isAborted(): boolean {
+    return this.stopper.signal.aborted;
+  }
+
+  abort(): void {
+    this.stopper.abort(new Error('The job was stopped'));
+  }
+
+  async isHeld({ sql }: Pick<Tx, 'sql'>): Promise<boolean> {
+    const held = await sql
+      .selectFrom('jobs')
+      .select('id')
+      .where('id', '=', this.row.id)
+      .where('lease', '=', this.row.lease)
+      .executeTakeFirst();
+    return held !== undefined;
+  }
+
+  async finish({ sql }: Pick<Tx, 'sql'>): Promise<boolean> {
+    this.finished = true;
+    const { numDeletedRows } = await sql
+      .deleteFrom('jobs')
+      .where('id', '=', this.row.id)
+      .where('lease', '=', this.row.lease)
+      .executeTakeFirstOrThrow();
+    return numDeletedRows > 0n;
+  }
+
+  async complete(sql: Sql): Promise<void> {
+    if (!this.finished) await this.finish({ sql });
+  }
+
+  async retryLater(sql: Sql): Promise<void> {
+    const backOff = Math.min(SECOND * 2 ** (this.row.tries - 1), MAX_BACK_OFF_MS);
+    await sql
+      .updateTable('jobs')
+      .set({ workerId: null, lease: null, dueAt: this.clock.now() + backOff })
+      .where('id', '=', this.row.id)
+      .where('lease', '=', this.row.lease)
+      .execute();
+  }
+
+  async callOut<Result>(
+    limitMs: number,
+    call: (signal: AbortSignal) => Promise<Result>,
+  ): Promise<Result> {
+    const limit = new AbortController();
+    const signal = AbortSignal.any([this.stopper.signal, limit.signal]);
+    signal.throwIfAborted();
+    const cancelLimit = this.clock.after(limitMs, () =>
+      limit.abort(new Error('No answer in time')),
+    );
+    this.isOut = true;
+    try {
+      return await new Promise<Result>((resolve, reject) => {
+        signal.addEventListener('abort', () => reject(signal.reason), { once: true });
+        call(signal).then(resolve, reject);
+      });
+    } finally {
+      this.isOut = false;
+      cancelLimit();
+    }
+  }
+}

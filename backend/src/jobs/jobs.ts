@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { SECOND } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import type { Tx } from '../database/database.js';
+import type { Topic } from '../database/signals.js';
+import type { JobKind, LaneName } from './job-kind.js';
+
+export const JOBS_DUE: Topic<LaneName> = { name: 'jobs-due' };
+export const LEASE_ENDED: Topic<string> = { name: 'lease-ended' };
+
+/** Every lane looks for work this often, so only sooner jobs need to wake it. */
+export const POLL_MS = SECOND;
+
+export interface Timing {
+  /** Now, unless given. */
+  dueAt?: number;
+  /** Jobs with one scope are cancelled together. */
+  scope?: string;
+  /** There is at most one job of a kind with one key. */
+  key?: string;
+  /** With a key: whether a job that is already there stays as it is. It is replaced otherwise. */
+  keepExisting?: boolean;
+}
+
+const keyedId = (kind: JobKind<unknown>, key: string): string => `${kind.name}:${key}`;
+
+/** Deadlines and outgoing messages, stored with the change that causes them. */
+@Injectable()
+export class Jobs {
+  schedule<Payload>(
+    tx: Tx,
+    kind: JobKind<Payload>,
+    payload: Payload,
+    timing: Timing = {},
+  ): Promise<void> {
+    return this.scheduleEach(tx, kind, [payload], timing);
+  }
+
+  async scheduleEach<Payload>(
+    tx: Tx,
+    kind: JobKind<Payload>,
+    payloads: Payload[],
+    { dueAt = tx.now, scope, key, keepExisting }: Timing = {},
+  ): Promise<void> {
+    if (payloads.length === 0) return;
+    const fresh = { dueAt, scope: scope ?? null, tries: 0, workerId: null, lease: null };
+    await tx.sql
+      .insertInto('jobs')
+      .values(
+        payloads.map(payload => ({
+          id: key === undefined ? randomUUID() : keyedId(kind, key),
+          kind: kind.name,
+          lane: kind.lane,
+          payload: JSON.stringify(payload),
+          ...fresh,
+        })),
+      )
+      .$if(key !== undefined, insert =>
+        insert.onConflict(conflict =>
+          keepExisting
+            ? conflict.column('id').doNothing()
+            : conflict.column('id').doUpdateSet({ ...fresh, payload: JSON.stringify(payloads[0]) }),
+        ),
+      )
+      .execute();
+    if (dueAt <= tx.now + POLL_MS) tx.signal(JOBS_DUE, kind.lane);
+  }
+
+  async has(tx: Tx, kind: JobKind<unknown>, key: string): Promise<boolean> {
+    const job = await tx.sql
+      .selectFrom('jobs')
+      .select('id')
+      .where('id', '=', keyedId(kind, key))
+      .executeTakeFirst();
+    return job !== undefined;
+  }
+
+  /** Makes a job that has not started due now. */
+  async hasten(tx: Tx, kind: JobKind<unknown>, key: string): Promise<void> {
+    await tx.sql
+      .updateTable('jobs')
+      .set({ dueAt: tx.now })
+      .where('id', '=', keyedId(kind, key))
+      .where('dueAt', '>', tx.now)
+      .execute();
+    tx.signal(JOBS_DUE, kind.lane);
+  }
+
+  /** Deletes the jobs of these scopes, and aborts those that are running, in any process. */
+  async cancel(tx: Tx, ...scopes: string[]): Promise<void> {
+    const cancelled = await tx.sql
+      .deleteFrom('jobs')
+      .where('scope', 'in', scopes)
+      .returning('lease')
+      .execute();
+    for (const { lease } of cancelled) if (lease) tx.signal(LEASE_ENDED, lease);
+  }
+}
