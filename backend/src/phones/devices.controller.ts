@@ -1,0 +1,24 @@
+import type { Device } from '@family-sos/contract';
+import { Body, Controller, Delete, HttpCode, Put } from '@nestjs/common';
+import { Allow } from '../http/access.js';
+import { CurrentSession } from '../sign-in/session.guard.js';
+import type { Session } from '../sign-in/sessions.js';
+import { Devices } from './devices.js';
+import { DeviceDto } from './dto/device.dto.js';
+
+@Controller('devices/current')
+@Allow('signed-in')
+export class DevicesController {
+  constructor(private readonly devices: Devices) {}
+
+  @Put()
+  register(@CurrentSession() session: Session, @Body() device: DeviceDto): Promise<Device> {
+    return this.devices.register(session, device);
+  }
+
+  @Delete()
+  @HttpCode(204)
+  remove(@CurrentSession() session: Session): Promise<void> {
+    return this.devices.remove(session);
+  }
+}

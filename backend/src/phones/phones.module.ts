@@ -1,0 +1,17 @@
+import { Module } from '@nestjs/common';
+import { SignInModule } from '../sign-in/sign-in.module.js';
+import { ChangeHints } from './change-hints.js';
+import { DevicesController } from './devices.controller.js';
+import { Devices } from './devices.js';
+import { KeptPushes } from './kept-pushes.js';
+import { LiveGateway } from './live-gateway.js';
+import { Notifier } from './notifier.js';
+import { OpenApps } from './open-apps.js';
+
+@Module({
+  imports: [SignInModule],
+  controllers: [DevicesController],
+  providers: [ChangeHints, Devices, KeptPushes, LiveGateway, Notifier, OpenApps],
+  exports: [KeptPushes, Notifier],
+})
+export class PhonesModule {}

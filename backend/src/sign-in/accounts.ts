@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import type { ProfileChange, User } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../clock/clock.js';
+import { Database } from '../database/database.js';
+import type { Sql } from '../database/engine.js';
+import { instant } from '../database/instant.js';
+import type { Topic } from '../database/signals.js';
+import type { Row } from '../database/tables/index.js';
+
+/** Something about this user that their families see has changed. */
+export const USER_CHANGED: Topic<string> = { name: 'user-changed' };
+
+const toUser = (row: Row<'users'>): User => ({ ...row, createdAt: instant(row.createdAt) });
+
+/** How a person is named to their family, also before they have given a name. */
+export const shownName = (displayName: string | null): string => displayName || 'A family member';
+
+export async function nameOf(sql: Sql, userId: string): Promise<string> {
+  const user = await sql
+    .selectFrom('users')
+    .select('displayName')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return shownName(user.displayName);
+}
+
+@Injectable()
+export class Accounts {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  async findOrCreate(email: string): Promise<User> {
+    const row = await this.database.sql
+      .insertInto('users')
+      .values({
+        id: randomUUID(),
+        authSubject: email,
+        displayName: '',
+        createdAt: this.clock.now(),
+      })
+      .onConflict(conflict => conflict.column('authSubject').doUpdateSet({ authSubject: email }))
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    return toUser(row);
+  }
+
+  async read(userId: string): Promise<User> {
+    const query = this.database.sql.selectFrom('users').selectAll().where('id', '=', userId);
+    return toUser(await query.executeTakeFirstOrThrow());
+  }
+
+  async change(userId: string, { displayName, phone }: ProfileChange): Promise<User> {
+    if (displayName !== undefined || phone !== undefined) {
+      await this.database.transaction(async tx => {
+        await tx.sql
+          .updateTable('users')
+          .set({ displayName, phone: phone === '' ? null : phone })
+          .where('id', '=', userId)
+          .execute();
+        tx.signal(USER_CHANGED, userId);
+      });
+    }
+    return this.read(userId);
+  }
+}

@@ -1,0 +1,50 @@
+import {
+  createParamDecorator,
+  Injectable,
+  type CanActivate,
+  type ExecutionContext,
+} from '@nestjs/common';
+import type { Request, RequestHandler, Response } from 'express';
+import passport from 'passport';
+import { Strategy } from 'passport-http-bearer';
+import { accessOf } from '../http/access.js';
+import { Refusal } from '../http/refusal.js';
+import { Sessions, type Session } from './sessions.js';
+
+@Injectable()
+export class SessionGuard implements CanActivate {
+  /** Passed by value: passport's registry of names is shared by every server in a process. */
+  private readonly strategy: passport.Strategy;
+
+  constructor(sessions: Sessions) {
+    this.strategy = new Strategy((token, done) => {
+      sessions.find(token).then(session => done(null, session ?? false), done);
+    });
+  }
+
+  async canActivate(context: ExecutionContext): Promise<boolean> {
+    if (accessOf(context) === 'public') return true;
+    const http = context.switchToHttp();
+    const request = http.getRequest<Request>();
+    // Passport would also take a token from the URL, which proxies log.
+    const session = request.headers.authorization && (await this.find(request, http.getResponse()));
+    if (!session) throw new Refusal('signed_out', 'You are signed out. Sign in again.');
+    request.user = session;
+    return true;
+  }
+
+  private find(request: Request, response: Response): Promise<Session | false> {
+    return new Promise((resolve, reject) => {
+      const check = passport.authenticate(
+        this.strategy,
+        (error: unknown, found: Session | false) => (error ? reject(error) : resolve(found)),
+      ) as RequestHandler;
+      check(request, response, reject);
+    });
+  }
+}
+
+export const sessionOf = (context: ExecutionContext): Session =>
+  context.switchToHttp().getRequest<{ user: Session }>().user;
+
+export const CurrentSession = createParamDecorator((_, context) => sessionOf(context));

@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, HOUR } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import { Interval } from '@nestjs/schedule';
+import { Clock } from '../clock/clock.js';
+import { Database } from '../database/database.js';
+import type { Topic } from '../database/signals.js';
+import { USER_CHANGED } from './accounts.js';
+import { hashSecret, newToken } from './secrets.js';
+
+export interface Session {
+  sessionId: string;
+  userId: string;
+}
+
+export const SESSION_ENDED: Topic<string> = { name: 'session-ended' };
+
+const IDLE_LIFE_MS = 90 * DAY;
+
+@Injectable()
+export class Sessions {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Returns the token, which is stored only as a hash. */
+  async begin(userId: string): Promise<string> {
+    const token = newToken();
+    const lastUsedAt = this.clock.now();
+    await this.database.sql
+      .insertInto('sessions')
+      .values({ id: randomUUID(), userId, tokenHash: hashSecret(token), lastUsedAt })
+      .execute();
+    return token;
+  }
+
+  async find(token: string): Promise<Session | undefined> {
+    const { sql } = this.database;
+    const found = await sql
+      .selectFrom('sessions')
+      .select(['id', 'userId', 'lastUsedAt'])
+      .where('tokenHash', '=', hashSecret(token))
+      .executeTakeFirst();
+    if (!found) return undefined;
+    const now = this.clock.now();
+    if (now - found.lastUsedAt > DAY) {
+      // Only housekeeping reads this, so full storage must not turn the request down.
+      const touch = sql.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', found.id);
+      await touch.execute().catch(() => {});
+    }
+    return { sessionId: found.id, userId: found.userId };
+  }
+
+  async end({ sessionId, userId }: Session): Promise<void> {
+    await this.database.transaction(async tx => {
+      await tx.sql.deleteFrom('sessions').where('id', '=', sessionId).execute();
+      tx.signal(SESSION_ENDED, sessionId);
+      tx.signal(USER_CHANGED, userId);
+    });
+  }
+
+  /** A session with a phone never expires: that phone may wait a year for its first alert. */
+  @Interval(HOUR)
+  async endAbandoned(): Promise<void> {
+    const { sql } = this.database;
+    await sql
+      .deleteFrom('sessions')
+      .where('lastUsedAt', '<', this.clock.now() - IDLE_LIFE_MS)
+      .where('id', 'not in', sql.selectFrom('devices').select('sessionId'))
+      .execute();
+  }
+}

@@ -1,0 +1,58 @@
+import type { SignedIn, User } from '@family-sos/contract';
+import { Body, Controller, Delete, Get, HttpCode, Ip, Patch, Post } from '@nestjs/common';
+import { Allow } from '../http/access.js';
+import { Accounts } from './accounts.js';
+import { ProfileDto } from './dto/profile.dto.js';
+import { CodeRequestDto, SessionRequestDto } from './dto/sign-in.dto.js';
+import { EmailCodes } from './email-codes.js';
+import { RateLimits } from './rate-limits.js';
+import { CurrentSession } from './session.guard.js';
+import { Sessions, type Session } from './sessions.js';
+
+@Controller()
+@Allow('signed-in')
+export class SignInController {
+  constructor(
+    private readonly codes: EmailCodes,
+    private readonly accounts: Accounts,
+    private readonly sessions: Sessions,
+    private readonly limits: RateLimits,
+  ) {}
+
+  @Post('sign-in/codes')
+  @Allow('public')
+  @HttpCode(204)
+  async emailCode(@Body() { email }: CodeRequestDto, @Ip() address: string): Promise<void> {
+    await this.limits.spend({ 'codes-for-email': email, 'codes-from-address': address });
+    await this.codes.send(email);
+  }
+
+  @Post('sign-in/sessions')
+  @Allow('public')
+  async signIn(
+    @Body() { email, code }: SessionRequestDto,
+    @Ip() address: string,
+  ): Promise<SignedIn> {
+    await this.limits.limitFailures({ 'sign-ins-from-address': address }, () =>
+      this.codes.redeem(email, code),
+    );
+    const user = await this.accounts.findOrCreate(email);
+    return { token: await this.sessions.begin(user.id), user };
+  }
+
+  @Delete('sign-in/sessions/current')
+  @HttpCode(204)
+  signOut(@CurrentSession() session: Session): Promise<void> {
+    return this.sessions.end(session);
+  }
+
+  @Get('me')
+  readProfile(@CurrentSession() { userId }: Session): Promise<User> {
+    return this.accounts.read(userId);
+  }
+
+  @Patch('me')
+  changeProfile(@CurrentSession() { userId }: Session, @Body() change: ProfileDto): Promise<User> {
+    return this.accounts.change(userId, change);
+  }
+}

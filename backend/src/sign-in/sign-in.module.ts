@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { Accounts } from './accounts.js';
+import { EmailCodes } from './email-codes.js';
+import { RateLimits } from './rate-limits.js';
+import { Sessions } from './sessions.js';
+import { SignInController } from './sign-in.controller.js';
+
+@Module({
+  controllers: [SignInController],
+  providers: [Accounts, EmailCodes, RateLimits, Sessions],
+  exports: [RateLimits, Sessions],
+})
+export class SignInModule {}

@@ -1,0 +1,59 @@
+import { MINUTE, type EmergencyType } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import type { Tx } from '../database/database.js';
+import type { Sql } from '../database/engine.js';
+import { Worker } from '../jobs/worker.js';
+import type { WatchReport } from '../watch-link/report.js';
+import { updateWatch, WATCH_CHANGED, type WatchRow } from './watches.js';
+
+export const OFFLINE_AFTER_MS = 15 * MINUTE;
+
+/** A flag seen again after a longer gap may well be a new alarm, so it counts as one. */
+const FLAG_MEMORY_MS = 30 * MINUTE;
+
+/** Judged by the last message, since a watch may hang up between reports or die with a socket open. */
+export function isOnline({ lastSeenAt, poweredOffAt }: WatchRow, now: number): boolean {
+  return lastSeenAt !== null && poweredOffAt === null && now - lastSeenAt < OFFLINE_AFTER_MS;
+}
+
+/** Whether a command sent now would go down an open connection of a living process. */
+export async function isReachable(sql: Sql, watch: WatchRow, now: number): Promise<boolean> {
+  if (watch.connectionWorkerId === null || !isOnline(watch, now)) return false;
+  const holder = sql.selectFrom('workers').select('id').where('id', '=', watch.connectionWorkerId);
+  return (await holder.executeTakeFirst()) !== undefined;
+}
+
+/** What the last messages say about the watch itself. */
+@Injectable()
+export class Presence {
+  constructor(private readonly worker: Worker) {}
+
+  /** Records a report in one statement, and returns the emergencies that it newly raises. */
+  async heard(
+    tx: Tx,
+    watch: WatchRow,
+    connectionId: string | null,
+    report: WatchReport,
+  ): Promise<EmergencyType[]> {
+    const { sighting, emergencies } = report;
+    const sightedAt = Math.min(sighting?.recordedAt ?? tx.now, tx.now);
+    const remembered = Math.abs(sightedAt - (watch.flagsAt ?? 0)) < FLAG_MEMORY_MS;
+    const sticky = remembered && !report.isAlarm ? watch.flags.split(',') : [];
+    await updateWatch(tx, watch, {
+      lastSeenAt: tx.now,
+      poweredOffAt: report.poweredOff ? tx.now : null,
+      batteryPct: sighting?.buffered ? watch.batteryPct : (report.batteryPct ?? watch.batteryPct),
+      ...(connectionId !== null && { connectionId, connectionWorkerId: this.worker.id }),
+      ...((sighting || report.isAlarm) && { flags: emergencies.join(','), flagsAt: sightedAt }),
+    });
+    tx.signal(WATCH_CHANGED, watch.id);
+    return emergencies.filter(type => !sticky.includes(type));
+  }
+
+  /** Does nothing if a newer connection has taken over. */
+  async disconnected(tx: Tx, watch: WatchRow, connectionId: string): Promise<void> {
+    if (watch.connectionId !== connectionId) return;
+    await updateWatch(tx, watch, { connectionId: null, connectionWorkerId: null });
+    tx.signal(WATCH_CHANGED, watch.id);
+  }
+}

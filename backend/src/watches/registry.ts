@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { readImei, type PlanStatus } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import { Database } from '../database/database.js';
+import { Refusal } from '../http/refusal.js';
+import type { JobKind } from '../jobs/job-kind.js';
+import { Jobs } from '../jobs/jobs.js';
+import { hashSecret, newCode, newDigits } from '../sign-in/secrets.js';
+import { lockWatch, updateWatch } from './watches.js';
+
+/** A job, because the operator's command runs in a process with no phones attached. */
+export const PLAN_CHANGED: JobKind<{ watchId: string; planStatus: PlanStatus }> = {
+  name: 'plan-changed',
+  lane: 'routine',
+};
+
+function cleanImei(typed: string): string {
+  const reading = readImei(typed);
+  if (reading.problem !== undefined) throw new Refusal('invalid_input', reading.problem, 'imei');
+  return reading.value;
+}
+
+/** The operator's list of the watches that may connect and be paired. */
+@Injectable()
+export class Registry {
+  constructor(
+    private readonly database: Database,
+    private readonly jobs: Jobs,
+  ) {}
+
+  /** With no IMEI it makes one up, for a pretend watch. */
+  async register(typed = `99${newDigits(13)}`): Promise<{ imei: string; pairingCode: string }> {
+    const imei = cleanImei(typed);
+    const pairingCode = newCode();
+    const added = await this.database.sql
+      .insertInto('watches')
+      .values({
+        id: randomUUID(),
+        imei,
+        shortId: imei.slice(4, 14),
+        pairingCodeHash: hashSecret(imei, pairingCode),
+        planStatus: 'active',
+      })
+      .onConflict(conflict => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (!added) {
+      const message = 'That IMEI, or one with the same digits 5 to 14, is already registered.';
+      throw new Refusal('duplicate', message, 'imei');
+    }
+    return { imei, pairingCode };
+  }
+
+  /** The IMEI of the watch that calls itself `wireId`: its IMEI or its short id. */
+  async identify(wireId: string): Promise<string | undefined> {
+    const watch = await this.database.sql
+      .selectFrom('watches')
+      .select('imei')
+      .where(eb => eb.or([eb('imei', '=', wireId), eb('shortId', '=', wireId)]))
+      .executeTakeFirst();
+    return watch?.imei;
+  }
+
+  async setPlan(typedImei: string, planStatus: PlanStatus): Promise<void> {
+    const imei = cleanImei(typedImei);
+    await this.database.transaction(async tx => {
+      const watch = await lockWatch(tx, 'imei', imei);
+      if (!watch) throw new Refusal('not_found', 'No watch with that IMEI is registered.');
+      if (watch.planStatus === planStatus) return;
+      await updateWatch(tx, watch, { planStatus });
+      await this.jobs.schedule(tx, PLAN_CHANGED, { watchId: watch.id, planStatus }, { key: imei });
+    });
+  }
+}

@@ -1,0 +1,83 @@
+import type { Role } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import { Database, type Tx } from '../database/database.js';
+import type { Sql } from '../database/engine.js';
+import type { Topic } from '../database/signals.js';
+import type { Row } from '../database/tables/index.js';
+import type { JobKind } from '../jobs/job-kind.js';
+import { JobRunner } from '../jobs/job-runner.js';
+import { notAMember, requireRole, type Caller } from './membership.js';
+
+export type WatchRow = Row<'watches'>;
+
+/** Makes the family's open apps read this watch again. */
+export const WATCH_CHANGED: Topic<string> = { name: 'watch-changed' };
+
+/** Every change to a watch's data takes this lock first, so changes happen one after another. */
+export function lockWatch(tx: Tx, by: 'id' | 'imei', value: string): Promise<WatchRow | undefined> {
+  return tx.lock(tx.sql.selectFrom('watches').selectAll().where(by, '=', value)).executeTakeFirst();
+}
+
+export async function readWatch(sql: Sql, watchId: string): Promise<WatchRow> {
+  const query = sql.selectFrom('watches').selectAll().where('id', '=', watchId);
+  return query.executeTakeFirstOrThrow(notAMember);
+}
+
+/** Writes to a locked watch, and keeps the row in hand up to date. */
+export async function updateWatch(
+  tx: Tx,
+  watch: WatchRow,
+  change: Partial<WatchRow>,
+): Promise<void> {
+  await tx.sql.updateTable('watches').set(change).where('id', '=', watch.id).execute();
+  Object.assign(watch, change);
+}
+
+/** Transactions on one locked watch. */
+@Injectable()
+export class Watches {
+  constructor(
+    private readonly database: Database,
+    private readonly runner: JobRunner,
+  ) {}
+
+  /** A member's change. Their role is checked again under the lock, and the family's apps refresh. */
+  change<Result>(
+    caller: Caller,
+    work: (tx: Tx, watch: WatchRow, role: Role) => Promise<Result>,
+  ): Promise<Result> {
+    return this.database.transaction(async tx => {
+      const watch = await lockWatch(tx, 'id', caller.watchId);
+      if (!watch) throw notAMember();
+      const result = await work(tx, watch, await requireRole(tx.sql, caller));
+      tx.signal(WATCH_CHANGED, watch.id);
+      return result;
+    });
+  }
+
+  /** The server's own change. It is skipped if the watch has been unpaired. */
+  changeById<Result>(
+    watchId: string,
+    work: (tx: Tx, watch: WatchRow) => Promise<Result>,
+  ): Promise<Result | undefined> {
+    return this.database.transaction(async tx => {
+      const watch = await lockWatch(tx, 'id', watchId);
+      if (!watch) return undefined;
+      const result = await work(tx, watch);
+      tx.signal(WATCH_CHANGED, watchId);
+      return result;
+    });
+  }
+
+  /** Handles a job that only changes the database: exactly once, and never after a cancel. */
+  onDue<Payload extends { watchId: string }>(
+    kind: JobKind<Payload>,
+    work: (tx: Tx, watch: WatchRow, payload: Payload) => Promise<void>,
+  ): void {
+    this.runner.handle(kind, job =>
+      this.changeById(job.payload.watchId, async (tx, watch) => {
+        if (await job.finish(tx)) await work(tx, watch, job.payload);
+      }),
+    );
+  }
+}
