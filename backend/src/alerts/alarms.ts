@@ -1,0 +1,164 @@
+import { randomUUID } from 'node:crypto';
+import {
+  alertHeadline,
+  describeSpan,
+  MINUTE,
+  SECOND,
+  type EmergencyType,
+} from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import type { Tx } from '../database/database.js';
+import type { JobKind } from '../jobs/job-kind.js';
+import { Jobs } from '../jobs/jobs.js';
+import { believedTime } from '../positions/positions.js';
+import type { WatchReport } from '../watch-link/report.js';
+import { Watches, type WatchRow } from '../watches/watches.js';
+import { wearerTime } from '../watches/wearer-time.js';
+import {
+  ESCALATE_AGAIN,
+  refTo,
+  untilResolved,
+  untilResponse,
+  type AlertRef,
+} from './alert-jobs.js';
+import { AlertPushes } from './alert-pushes.js';
+import {
+  findUnresolved,
+  insertAlert,
+  readAlert,
+  updateAlert,
+  type AlertRow,
+} from './alert-rows.js';
+import { AlertStates, RESPONSE_WINDOW_MS } from './alert-states.js';
+import { LiveTracking } from './live-tracking.js';
+import { addLine } from './timeline.js';
+
+const PUSH_GAP_MS = 30 * SECOND;
+/** The same alarm this soon after a claim is the wearer still pressing, not something new. */
+const CLAIM_GRACE_MS = 60 * SECOND;
+const REST_BETWEEN_ROUNDS_MS = 5 * MINUTE;
+
+const HELD_PUSH: JobKind<AlertRef> = { name: 'held-alarm-push', lane: 'deadlines' };
+
+export interface Raised {
+  types: EmergencyType[];
+  report: WatchReport;
+  positionId: string | null;
+}
+
+interface Alarm {
+  type: EmergencyType;
+  raisedAt: number;
+  positionId: string | null;
+  /** Says how old it is, if it was held up on the watch. */
+  lateness: string | null;
+}
+
+function readAlarm(now: number, { types, report, positionId }: Raised): Alarm {
+  // A live alarm is dated by our clock: a wrong date on the watch must not make it look old.
+  const dated = report.sighting && !report.isAlarm ? believedTime(report.sighting, now) : null;
+  const age = now - (dated ?? now);
+  const isLate = age >= MINUTE;
+  return {
+    type: types.includes('sos') ? 'sos' : 'fall',
+    raisedAt: isLate ? now - age : now,
+    positionId,
+    lateness: isLate ? `raised on the watch ${describeSpan(age)} before it reached us` : null,
+  };
+}
+
+/** Turns what a watch raises into its one unresolved emergency. */
+@Injectable()
+export class Alarms {
+  constructor(
+    private readonly jobs: Jobs,
+    private readonly states: AlertStates,
+    private readonly pushes: AlertPushes,
+    private readonly tracking: LiveTracking,
+    watches: Watches,
+  ) {
+    watches.onDue(HELD_PUSH, async (tx, watch, { alertId }) => {
+      await this.pushAgain(tx, watch, await readAlert(tx.sql, alertId));
+    });
+  }
+
+  async raise(tx: Tx, watch: WatchRow, raised: Raised): Promise<void> {
+    const alarm = readAlarm(tx.now, raised);
+    let alert = await findUnresolved(tx.sql, watch.id, 'emergency');
+    if (alert) await this.join(tx, watch, alert, alarm);
+    else if (watch.planStatus === 'active') alert = await this.open(tx, watch, alarm);
+    else return this.listAsMissed(tx, watch, alarm);
+    return this.tracking.begin(tx, alert);
+  }
+
+  private async open(tx: Tx, watch: WatchRow, alarm: Alarm): Promise<AlertRow> {
+    const { type, raisedAt, positionId, lateness } = alarm;
+    const alert = await insertAlert(tx, watch.id, type, {
+      raisedAt,
+      positionId,
+      escalatesAt: tx.now + RESPONSE_WINDOW_MS,
+      fallLevel: type === 'fall' ? watch.fallConfirmed : null,
+    });
+    const text = alertHeadline(type, watch.wearerName);
+    await addLine(tx, alert.id, { kind: 'alarm', tone: 'bad', text, detail: lateness });
+    const when = `At ${wearerTime(watch, raisedAt)}${lateness ? `, ${lateness}` : ''}`;
+    await this.pushes.send(tx, watch, alert, {
+      subject: 'alarm',
+      body: `${when}. Tap to respond.`,
+    });
+    await this.states.startDeadline(tx, alert);
+    return alert;
+  }
+
+  private async join(tx: Tx, watch: WatchRow, alert: AlertRow, alarm: Alarm): Promise<void> {
+    const isWorse = alarm.type === 'sos' && alert.type === 'fall';
+    const reopens =
+      alert.claimedAt !== null &&
+      (alarm.type !== alert.type || tx.now - alert.claimedAt > CLAIM_GRACE_MS);
+    await updateAlert(tx, alert, {
+      type: isWorse ? 'sos' : alert.type,
+      // Always later than the last, so that a resolve can tell whether it has seen this alarm.
+      lastAlarmAt: Math.max(tx.now, alert.lastAlarmAt + 1),
+      positionId: alarm.positionId ?? alert.positionId,
+    });
+    await addLine(tx, alert.id, {
+      kind: 'alarm',
+      tone: 'bad',
+      text: `Another alarm: ${alertHeadline(alarm.type, watch.wearerName)}`,
+      detail:
+        [alarm.lateness, reopens && 'the alert is open again'].filter(Boolean).join(', ') || null,
+    });
+    if (reopens) await this.states.reopen(tx, alert);
+
+    const pushAt = alert.lastAlarmPushAt + PUSH_GAP_MS;
+    if (isWorse || reopens || pushAt <= tx.now) {
+      await this.pushAgain(tx, watch, alert);
+    } else {
+      const timing = { dueAt: pushAt, scope: untilResolved(alert.id), key: alert.id };
+      await this.jobs.schedule(tx, HELD_PUSH, refTo(alert), timing);
+    }
+
+    if (alert.state === 'escalating' && alert.callsEndedAt !== null) {
+      await this.jobs.schedule(tx, ESCALATE_AGAIN, refTo(alert), {
+        dueAt: alert.callsEndedAt + REST_BETWEEN_ROUNDS_MS,
+        scope: untilResponse(alert.id),
+        key: alert.id,
+        keepExisting: true,
+      });
+    }
+  }
+
+  private async pushAgain(tx: Tx, watch: WatchRow, alert: AlertRow): Promise<void> {
+    await updateAlert(tx, alert, { lastAlarmPushAt: tx.now });
+    const body = `Another alarm at ${wearerTime(watch, alert.lastAlarmAt)}. Tap to respond.`;
+    await this.pushes.send(tx, watch, alert, { subject: 'alarm', body });
+  }
+
+  private async listAsMissed(tx: Tx, watch: WatchRow, { type, raisedAt }: Alarm): Promise<void> {
+    const text = `${alertHeadline(type, watch.wearerName)}. Nobody was alerted: the plan had lapsed`;
+    await tx.sql
+      .insertInto('watchEvents')
+      .values({ id: randomUUID(), watchId: watch.id, at: raisedAt, kind: 'missed_alarm', text })
+      .execute();
+  }
+}

@@ -1,0 +1,78 @@
+import { isEmergency, SECOND } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import type { Tx } from '../database/database.js';
+import { Jobs } from '../jobs/jobs.js';
+import { ESCALATE, refTo, untilResolved, untilResponse } from './alert-jobs.js';
+import { AlertPushes } from './alert-pushes.js';
+import { dropWaitingCalls, updateAlert, type AlertRow } from './alert-rows.js';
+
+export const RESPONSE_WINDOW_MS = 120 * SECOND;
+
+/** The moves between states, each with the jobs, steps and pushes that it ends or begins. */
+@Injectable()
+export class AlertStates {
+  constructor(
+    private readonly jobs: Jobs,
+    private readonly pushes: AlertPushes,
+  ) {}
+
+  async startDeadline(tx: Tx, alert: AlertRow): Promise<void> {
+    if (alert.escalatesAt === null) return;
+    const timing = { dueAt: alert.escalatesAt, scope: untilResponse(alert.id) };
+    await this.jobs.schedule(tx, ESCALATE, refTo(alert), timing);
+  }
+
+  async claim(tx: Tx, alert: AlertRow, claimedBy: string): Promise<void> {
+    await this.jobs.cancel(tx, untilResponse(alert.id));
+    await this.closeSteps(tx, alert);
+    await this.pushes.withdraw(tx, alert, 'nudge');
+    await updateAlert(tx, alert, {
+      state: 'claimed',
+      claimedBy,
+      claimedAt: tx.now,
+      escalatesAt: null,
+    });
+  }
+
+  /** From claimed back to open, with a fresh deadline. */
+  async reopen(tx: Tx, alert: AlertRow): Promise<void> {
+    await this.jobs.cancel(tx, untilResponse(alert.id));
+    await this.pushes.withdraw(tx, alert, 'news');
+    const escalatesAt = isEmergency(alert.type) ? tx.now + RESPONSE_WINDOW_MS : null;
+    await updateAlert(tx, alert, { state: 'open', claimedBy: null, claimedAt: null, escalatesAt });
+    await this.startDeadline(tx, alert);
+  }
+
+  /** With no `resolvedBy`, the alert cleared itself. */
+  async resolve(tx: Tx, alert: AlertRow, resolvedBy: string | null): Promise<void> {
+    await this.jobs.cancel(tx, untilResponse(alert.id), untilResolved(alert.id));
+    await this.closeSteps(tx, alert);
+    await this.pushes.withdraw(tx, alert);
+    await updateAlert(tx, alert, {
+      state: 'resolved',
+      slot: null,
+      resolvedBy,
+      resolvedAt: tx.now,
+      escalatesAt: null,
+    });
+  }
+
+  /** Calls that never began are dropped. A text that a gateway has queued is out of our hands. */
+  private async closeSteps({ sql }: Tx, alert: AlertRow): Promise<void> {
+    if (alert.state !== 'escalating') return;
+    const steps = sql
+      .updateTable('escalationSteps')
+      .where('alertId', '=', alert.id)
+      .where('status', '=', 'pending');
+    await steps
+      .where('note', '=', 'ringing')
+      .set({ status: 'no_answer', note: 'cancelled' })
+      .execute();
+    await steps
+      .where('kind', '=', 'sms')
+      .where('note', 'is', null)
+      .set({ status: 'failed', note: 'cancelled' })
+      .execute();
+    await dropWaitingCalls(sql, alert.id);
+  }
+}

@@ -1,0 +1,135 @@
+import type { Alert, AlertDetail, EscalationStep } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../clock/clock.js';
+import { listContacts } from '../contacts/contacts.js';
+import { Database } from '../database/database.js';
+import { instant } from '../database/instant.js';
+import type { Row } from '../database/tables/index.js';
+import { Positions } from '../positions/positions.js';
+import { shownName } from '../sign-in/accounts.js';
+import { notAMember, requireRole, type Caller } from '../watches/membership.js';
+import { readWatch } from '../watches/watches.js';
+import type { AlertRow } from './alert-rows.js';
+import { mayResolve } from './responses.js';
+import { MAX_LINES, readTimeline } from './timeline-view.js';
+
+export const PAGE_SIZE = 30;
+
+type NamedRow = AlertRow & { claimerName: string | null; resolverName: string | null };
+
+function toAlert(row: NamedRow): Alert {
+  const { id, watchId, type, state, claimedBy, resolvedBy, positionId, fallLevel, fallOutcome } =
+    row;
+  return {
+    ...{ id, watchId, type, state, claimedBy, resolvedBy, positionId, fallLevel, fallOutcome },
+    startedAt: instant(row.startedAt),
+    raisedAt: instant(row.raisedAt),
+    lastAlarmAt: instant(row.lastAlarmAt),
+    escalatesAt: instant(row.escalatesAt),
+    claimedAt: instant(row.claimedAt),
+    claimerName: claimedBy && shownName(row.claimerName),
+    resolvedAt: instant(row.resolvedAt),
+    resolverName: resolvedBy && shownName(row.resolverName),
+  };
+}
+
+function toStep(row: Row<'escalationSteps'>): EscalationStep {
+  const { id, alertId, contactId, contactName, contactPhone, kind, status, note } = row;
+  return {
+    id,
+    alertId,
+    contactId,
+    contactName,
+    contactPhone,
+    kind,
+    status,
+    note,
+    at: instant(row.at),
+  };
+}
+
+/** Alerts as the app reads them. */
+@Injectable()
+export class AlertViews {
+  constructor(
+    private readonly database: Database,
+    private readonly positions: Positions,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Newest first, beginning after the alert `before`. */
+  async page(watchId: string, before?: string): Promise<Alert[]> {
+    const rows = await this.named()
+      .where('alerts.watchId', '=', watchId)
+      .$if(before !== undefined, query =>
+        query.where(({ eb, refTuple, selectFrom }) =>
+          eb(
+            refTuple('alerts.startedAt', 'alerts.id'),
+            '<',
+            selectFrom('alerts as last')
+              .select(['last.startedAt', 'last.id'])
+              .where('last.id', '=', before ?? '')
+              .where('last.watchId', '=', watchId)
+              .$asTuple('startedAt', 'id'),
+          ),
+        ),
+      )
+      .orderBy('alerts.startedAt', 'desc')
+      .orderBy('alerts.id', 'desc')
+      .limit(PAGE_SIZE)
+      .execute();
+    return rows.map(toAlert);
+  }
+
+  /** Emergencies first. */
+  async unresolved(watchIds: string[]): Promise<Alert[]> {
+    if (watchIds.length === 0) return [];
+    const rows = await this.named()
+      .where('alerts.watchId', 'in', watchIds)
+      .where('slot', 'in', ['emergency', 'low_battery', 'offline'])
+      .orderBy('slot')
+      .execute();
+    return rows.map(toAlert);
+  }
+
+  async detail(caller: Caller, alertId: string): Promise<AlertDetail> {
+    const { sql } = this.database;
+    const alert = await this.named()
+      .where('alerts.id', '=', alertId)
+      .executeTakeFirstOrThrow(notAMember);
+    const [watch, role, contacts, newestSteps] = await Promise.all([
+      readWatch(sql, alert.watchId),
+      requireRole(sql, caller),
+      listContacts(sql, alert.watchId),
+      sql
+        .selectFrom('escalationSteps')
+        .selectAll()
+        .where('alertId', '=', alertId)
+        .orderBy('number', 'desc')
+        .limit(MAX_LINES)
+        .execute(),
+    ]);
+    const steps = newestSteps.reverse();
+    const now = this.clock.now();
+    return {
+      ...toAlert(alert),
+      wearerName: watch.wearerName,
+      watchPhoneNumber: watch.phoneNumber,
+      timeZone: watch.timeZone,
+      position: await this.positions.latest(sql, watch, now, alert.resolvedAt ?? now),
+      contacts,
+      steps: steps.map(toStep),
+      timeline: await readTimeline(sql, alert, steps),
+      canResolve: mayResolve(alert, caller.userId, role),
+    };
+  }
+
+  private named() {
+    return this.database.sql
+      .selectFrom('alerts')
+      .leftJoin('users as claimer', 'claimer.id', 'claimedBy')
+      .leftJoin('users as resolver', 'resolver.id', 'resolvedBy')
+      .selectAll('alerts')
+      .select(['claimer.displayName as claimerName', 'resolver.displayName as resolverName']);
+  }
+}

@@ -1,0 +1,76 @@
+import type { Alert, AlertDetail, WatchEvent } from '@family-sos/contract';
+import { Body, Controller, Get, HttpCode, Param, Post, Query } from '@nestjs/common';
+import { Allow } from '../http/access.js';
+import { KeptPushes } from '../phones/kept-pushes.js';
+import { CurrentSession } from '../sign-in/session.guard.js';
+import type { Session } from '../sign-in/sessions.js';
+import { CurrentCaller } from '../watches/membership.guard.js';
+import type { Caller } from '../watches/membership.js';
+import { AlertViews } from './alert-views.js';
+import { AlertPageDto, ReceiptDto, ResolveDto } from './dto/alert.dto.js';
+import { RecentEvents } from './recent-events.js';
+import { Responses } from './responses.js';
+
+@Controller()
+@Allow('member')
+export class AlertsController {
+  constructor(
+    private readonly views: AlertViews,
+    private readonly events: RecentEvents,
+    private readonly responses: Responses,
+    private readonly pushes: KeptPushes,
+  ) {}
+
+  @Get('watches/:watchId/alerts')
+  list(@CurrentCaller() { watchId }: Caller, @Query() { before }: AlertPageDto): Promise<Alert[]> {
+    return this.views.page(watchId, before);
+  }
+
+  @Get('watches/:watchId/events')
+  listEvents(@CurrentCaller() { watchId }: Caller): Promise<WatchEvent[]> {
+    return this.events.of(watchId);
+  }
+
+  @Get('alerts/:alertId')
+  read(@CurrentCaller() caller: Caller, @Param('alertId') id: string): Promise<AlertDetail> {
+    return this.views.detail(caller, id);
+  }
+
+  @Post('alerts/:alertId/claim')
+  @HttpCode(200)
+  async claim(@CurrentCaller() caller: Caller, @Param('alertId') id: string): Promise<AlertDetail> {
+    await this.responses.claim(caller, id);
+    return this.views.detail(caller, id);
+  }
+
+  @Post('alerts/:alertId/release')
+  @HttpCode(200)
+  async release(
+    @CurrentCaller() caller: Caller,
+    @Param('alertId') id: string,
+  ): Promise<AlertDetail> {
+    await this.responses.release(caller, id);
+    return this.views.detail(caller, id);
+  }
+
+  @Post('alerts/:alertId/resolve')
+  @HttpCode(200)
+  async resolve(
+    @CurrentCaller() caller: Caller,
+    @Param('alertId') id: string,
+    @Body() request: ResolveDto,
+  ): Promise<AlertDetail> {
+    await this.responses.resolve(caller, id, request);
+    return this.views.detail(caller, id);
+  }
+
+  @Post('alerts/:alertId/receipt')
+  @HttpCode(204)
+  confirmReceipt(
+    @CurrentSession() { sessionId }: Session,
+    @Param('alertId') alertId: string,
+    @Body() { pushId }: ReceiptDto,
+  ): Promise<void> {
+    return this.pushes.confirm(sessionId, { alertId, ...(pushId && { id: pushId }) });
+  }
+}

@@ -1,0 +1,20 @@
+import { Module } from '@nestjs/common';
+import { PhonesModule } from '../phones/phones.module.js';
+import { PositionsModule } from '../positions/positions.module.js';
+import { WatchesModule } from '../watches/watches.module.js';
+import { Alarms } from './alarms.js';
+import { AlertPushes } from './alert-pushes.js';
+import { AlertStates } from './alert-states.js';
+import { AlertViews } from './alert-views.js';
+import { AlertsController } from './alerts.controller.js';
+import { LiveTracking } from './live-tracking.js';
+import { RecentEvents } from './recent-events.js';
+import { Responses } from './responses.js';
+
+@Module({
+  imports: [WatchesModule, PhonesModule, PositionsModule],
+  controllers: [AlertsController],
+  providers: [Alarms, AlertPushes, AlertStates, AlertViews, LiveTracking, RecentEvents, Responses],
+  exports: [Alarms, AlertPushes, AlertViews, Responses],
+})
+export class AlertsModule {}

@@ -1,0 +1,34 @@
+import {
+  FALL_OUTCOMES,
+  type FallOutcome,
+  type InputRule,
+  type ReceiptRequest,
+  type ResolveRequest,
+} from '@family-sos/contract';
+import { Omittable, OneOf, readOpaque, Typed } from '../../http/input.js';
+
+const readInstant: InputRule = value =>
+  Number.isNaN(Date.parse(value)) ? { problem: 'Give the time in ISO 8601 form.' } : { value };
+
+export class AlertPageDto {
+  /** The id of the last alert of the page before. */
+  @Omittable()
+  @Typed(readOpaque)
+  before?: string;
+}
+
+export class ResolveDto implements ResolveRequest {
+  @Omittable()
+  @Typed(readInstant)
+  lastAlarmAt?: string;
+
+  @Omittable()
+  @OneOf(FALL_OUTCOMES)
+  fallOutcome?: FallOutcome;
+}
+
+export class ReceiptDto implements ReceiptRequest {
+  @Omittable()
+  @Typed(readOpaque)
+  pushId?: string;
+}

@@ -1,0 +1,128 @@
+import {
+  alertHeadline,
+  isEmergency,
+  MINUTE,
+  type ResolveRequest,
+  type Role,
+} from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import type { Tx } from '../database/database.js';
+import { Refusal } from '../http/refusal.js';
+import type { JobKind } from '../jobs/job-kind.js';
+import { Jobs } from '../jobs/jobs.js';
+import { nameOf } from '../sign-in/accounts.js';
+import type { Caller } from '../watches/membership.js';
+import { Watches, type WatchRow } from '../watches/watches.js';
+import { refTo, untilResponse, type AlertRef } from './alert-jobs.js';
+import { AlertPushes } from './alert-pushes.js';
+import { readAlert, updateAlert, type AlertRow } from './alert-rows.js';
+import { AlertStates } from './alert-states.js';
+import { addLine } from './timeline.js';
+
+const CLAIM_REMINDER_MS = 15 * MINUTE;
+
+const REMIND_CLAIMER: JobKind<AlertRef & { claimerId: string; isFirst: boolean }> = {
+  name: 'remind-claimer',
+  lane: 'deadlines',
+};
+
+export const mayResolve = (alert: AlertRow, userId: string, role: Role): boolean =>
+  alert.state !== 'resolved' && (role === 'owner' || alert.claimedBy === userId);
+
+const OUTCOME_WORDS = { real: 'a real fall', false_alarm: 'a false alarm' };
+
+/** What members do about an alert. The watch's lock makes each of these atomic. */
+@Injectable()
+export class Responses {
+  constructor(
+    private readonly watches: Watches,
+    private readonly jobs: Jobs,
+    private readonly states: AlertStates,
+    private readonly pushes: AlertPushes,
+  ) {
+    watches.onDue(REMIND_CLAIMER, async (tx, watch, { alertId, claimerId, isFirst }) => {
+      const alert = await readAlert(tx.sql, alertId);
+      const name = await nameOf(tx.sql, claimerId);
+      await pushes.send(tx, watch, alert, {
+        subject: 'news',
+        body: `${name} is on it, and it is not resolved yet.`,
+        only: isFirst ? undefined : claimerId,
+      });
+      await this.remindLater(tx, alert, claimerId, false);
+    });
+  }
+
+  /** The first claim wins. Any later one changes nothing. */
+  claim(caller: Caller, alertId: string): Promise<void> {
+    const { userId } = caller;
+    return this.watches.change(caller, async (tx, watch) => {
+      const alert = await readAlert(tx.sql, alertId);
+      if (alert.state === 'claimed' || alert.state === 'resolved') return;
+      await this.states.claim(tx, alert, userId);
+      const text = `${await nameOf(tx.sql, userId)} is on it`;
+      await addLine(tx, alertId, { kind: 'claim', tone: 'good', text });
+      await this.tellOthers(tx, watch, alert, userId, text);
+      if (isEmergency(alert.type)) await this.remindLater(tx, alert, userId, true);
+    });
+  }
+
+  release(caller: Caller, alertId: string): Promise<void> {
+    return this.watches.change(caller, async (tx, watch) => {
+      const alert = await readAlert(tx.sql, alertId);
+      if (alert.state !== 'claimed') return;
+      if (alert.claimedBy !== caller.userId) {
+        throw new Refusal('not_allowed', 'Only the person who is on it can hand it back.');
+      }
+      const text = `${await nameOf(tx.sql, caller.userId)} handed it back`;
+      await this.reopen(tx, watch, alert, text);
+    });
+  }
+
+  resolve(caller: Caller, alertId: string, request: ResolveRequest): Promise<void> {
+    const { userId } = caller;
+    return this.watches.change(caller, async (tx, watch, role) => {
+      const alert = await readAlert(tx.sql, alertId);
+      if (alert.state === 'resolved') return;
+      if (!mayResolve(alert, userId, role)) {
+        throw new Refusal(
+          'not_allowed',
+          'Only the person who is on it, or an owner, can resolve it.',
+        );
+      }
+      if (request.lastAlarmAt && Date.parse(request.lastAlarmAt) < alert.lastAlarmAt) {
+        throw new Refusal('newer_alarm', 'The watch has raised another alarm. Check again first.');
+      }
+      const fallOutcome = alert.type === 'fall' ? request.fallOutcome : undefined;
+      if (fallOutcome) await updateAlert(tx, alert, { fallOutcome });
+      await this.states.resolve(tx, alert, userId);
+      const text = `Resolved by ${await nameOf(tx.sql, userId)}`;
+      const detail = fallOutcome && OUTCOME_WORDS[fallOutcome];
+      await addLine(tx, alertId, { kind: 'resolve', tone: 'good', text, detail: detail ?? null });
+      await this.tellOthers(tx, watch, alert, userId, text);
+    });
+  }
+
+  /** Opens a claimed alert again and pushes everyone. `reason` names who let go of it, and how. */
+  async reopen(tx: Tx, watch: WatchRow, alert: AlertRow, reason: string): Promise<void> {
+    await this.states.reopen(tx, alert);
+    await addLine(tx, alert.id, { kind: 'claim', tone: 'bad', text: reason, detail: 'open again' });
+    const body = `${reason}. Somebody needs to respond.`;
+    await this.pushes.send(tx, watch, alert, { subject: 'nudge', body });
+  }
+
+  private tellOthers(
+    tx: Tx,
+    watch: WatchRow,
+    alert: AlertRow,
+    except: string,
+    title: string,
+  ): Promise<void> {
+    const body = alertHeadline(alert.type, watch.wearerName);
+    return this.pushes.send(tx, watch, alert, { subject: 'news', title, body, except });
+  }
+
+  private remindLater(tx: Tx, alert: AlertRow, claimerId: string, isFirst: boolean): Promise<void> {
+    const timing = { dueAt: tx.now + CLAIM_REMINDER_MS, scope: untilResponse(alert.id) };
+    return this.jobs.schedule(tx, REMIND_CLAIMER, { ...refTo(alert), claimerId, isFirst }, timing);
+  }
+}

@@ -1,0 +1,14 @@
+import { Module } from '@nestjs/common';
+import { AlertsModule } from '../alerts/alerts.module.js';
+import { PositionsModule } from '../positions/positions.module.js';
+import { WatchesModule } from '../watches/watches.module.js';
+import { Calls } from './calls.js';
+import { Escalation } from './escalation.js';
+import { Messages } from './messages.js';
+import { Texts } from './texts.js';
+
+@Module({
+  imports: [WatchesModule, PositionsModule, AlertsModule],
+  providers: [Calls, Escalation, Messages, Texts],
+})
+export class EscalationModule {}

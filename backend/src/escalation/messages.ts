@@ -1,0 +1,63 @@
+import {
+  alertHeadline,
+  describeCoordinates,
+  describeSpan,
+  DAY,
+  POSITION_FRESH_MS,
+  type Position,
+} from '@family-sos/contract';
+import { Inject, Injectable } from '@nestjs/common';
+import type { AlertRow } from '../alerts/alert-rows.js';
+import type { Tx } from '../database/database.js';
+import { Positions } from '../positions/positions.js';
+import type { WatchRow } from '../watches/watches.js';
+import { wearerTime } from '../watches/wearer-time.js';
+
+/** A URL with `{lat}` and `{lng}` in it, or null for texts with no link. */
+export const MAP_LINK = Symbol('MAP_LINK');
+
+function whatHappened(watch: WatchRow, alert: AlertRow, now: number): string {
+  const age = now - alert.raisedAt;
+  const when =
+    wearerTime(watch, alert.raisedAt) + (age > DAY / 2 ? `, ${describeSpan(age)} ago` : '');
+  return `${alertHeadline(alert.type, watch.wearerName)} at ${when}. No family member has responded.`;
+}
+
+function whereLabel(position: Position, now: number): string {
+  const age = now - Date.parse(position.recordedAt);
+  return age > POSITION_FRESH_MS ? `Last known position, ${describeSpan(age)} old` : 'Position';
+}
+
+const NO_POSITION = 'No position is known.';
+
+/** What emergency contacts read and hear. Worded when sent, so that no location is stored twice. */
+@Injectable()
+export class Messages {
+  constructor(
+    private readonly positions: Positions,
+    @Inject(MAP_LINK) private readonly mapLink: string | null,
+  ) {}
+
+  async text({ sql, now }: Tx, watch: WatchRow, alert: AlertRow): Promise<string> {
+    const position = await this.positions.latest(sql, watch, now);
+    const parts = [whatHappened(watch, alert, now), `Watch: ${watch.phoneNumber}.`];
+    if (!position) return [...parts, NO_POSITION].join(' ');
+    const near = position.address ? `near ${position.address}, ` : '';
+    const place = `${near}${describeCoordinates(position)} (within ${position.accuracyM} m)`;
+    const link = this.mapLink
+      ?.replaceAll('{lat}', position.lat.toFixed(5))
+      .replaceAll('{lng}', position.lng.toFixed(5));
+    return [...parts, `${whereLabel(position, now)}: ${place}.`, link].filter(Boolean).join(' ');
+  }
+
+  async speech({ sql, now }: Tx, watch: WatchRow, alert: AlertRow): Promise<string> {
+    const position = await this.positions.latest(sql, watch, now);
+    const place = position?.address
+      ? `near ${position.address}`
+      : position && describeCoordinates(position);
+    const where = position ? `${whereLabel(position, now)}: ${place}.` : NO_POSITION;
+    return `Emergency. ${whatHappened(watch, alert, now)} ${where} Press 1 if you will help.`
+      .replace(/(\d) min\b/g, '$1 minutes')
+      .replace(/(\d) h\b/g, '$1 hours');
+  }
+}

@@ -1,0 +1,50 @@
+import type { Invite, Member, Watch } from '@family-sos/contract';
+import { Body, Controller, Get, HttpCode, Ip, Post } from '@nestjs/common';
+import { Allow } from '../http/access.js';
+import { WatchViews } from '../overview/watch-views.js';
+import { RateLimits } from '../sign-in/rate-limits.js';
+import { CurrentSession } from '../sign-in/session.guard.js';
+import type { Session } from '../sign-in/sessions.js';
+import { CurrentCaller } from '../watches/membership.guard.js';
+import type { Caller } from '../watches/membership.js';
+import { RedeemDto } from './dto/family.dto.js';
+import { Invites } from './invites.js';
+import { Members } from './members.js';
+
+@Controller()
+export class FamilyController {
+  constructor(
+    private readonly members: Members,
+    private readonly invites: Invites,
+    private readonly views: WatchViews,
+    private readonly limits: RateLimits,
+  ) {}
+
+  @Get('watches/:watchId/members')
+  @Allow('member')
+  list(@CurrentCaller() { watchId }: Caller): Promise<Member[]> {
+    return this.members.list(watchId);
+  }
+
+  @Post('watches/:watchId/invites')
+  @Allow('owner')
+  async invite(@CurrentCaller() caller: Caller): Promise<Invite> {
+    await this.limits.spend({ 'invites-by-user': caller.userId });
+    return this.invites.create(caller);
+  }
+
+  @Post('invites/redeem')
+  @Allow('signed-in')
+  @HttpCode(200)
+  async redeem(
+    @CurrentSession() { userId }: Session,
+    @Body() { code }: RedeemDto,
+    @Ip() address: string,
+  ): Promise<Watch> {
+    const watchId = await this.limits.limitFailures(
+      { 'redemptions-by-user': userId, 'redemptions-from-address': address },
+      () => this.invites.redeem(userId, code),
+    );
+    return this.views.read(userId, watchId);
+  }
+}

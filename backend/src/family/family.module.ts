@@ -1,0 +1,15 @@
+import { Module } from '@nestjs/common';
+import { OverviewModule } from '../overview/overview.module.js';
+import { PhonesModule } from '../phones/phones.module.js';
+import { SignInModule } from '../sign-in/sign-in.module.js';
+import { WatchesModule } from '../watches/watches.module.js';
+import { FamilyController } from './family.controller.js';
+import { Invites } from './invites.js';
+import { Members } from './members.js';
+
+@Module({
+  imports: [SignInModule, WatchesModule, PhonesModule, OverviewModule],
+  controllers: [FamilyController],
+  providers: [Invites, Members],
+})
+export class FamilyModule {}

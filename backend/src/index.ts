@@ -1,0 +1,9 @@
+import 'reflect-metadata';
+
+export * from './channels/channels.js';
+export { Clock, SystemClock, type Cancel } from './clock/clock.js';
+export type { Notes } from './database/notes.js';
+export { Refusal } from './http/refusal.js';
+export { createLog, type Log } from './log/log.js';
+export { startBackend, type Backend, type BackendOptions } from './server/backend.js';
+export { readSettings, type Settings } from './server/settings.js';

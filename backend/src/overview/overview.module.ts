@@ -1,0 +1,12 @@
+import { Module } from '@nestjs/common';
+import { AlertsModule } from '../alerts/alerts.module.js';
+import { OverviewController } from './overview.controller.js';
+import { WatchViews } from './watch-views.js';
+
+@Module({
+  imports: [AlertsModule],
+  controllers: [OverviewController],
+  providers: [WatchViews],
+  exports: [WatchViews],
+})
+export class OverviewModule {}

@@ -1,0 +1,62 @@
+import type { Watch } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import { AlertViews } from '../alerts/alert-views.js';
+import { Clock } from '../clock/clock.js';
+import { Database } from '../database/database.js';
+import { instant } from '../database/instant.js';
+import { notAMember } from '../watches/membership.js';
+import { isOnline } from '../watches/presence.js';
+
+/** A watch at a glance, gathered from the features before this one. */
+@Injectable()
+export class WatchViews {
+  constructor(
+    private readonly database: Database,
+    private readonly alerts: AlertViews,
+    private readonly clock: Clock,
+  ) {}
+
+  async list(userId: string, onlyId?: string): Promise<Watch[]> {
+    const rows = await this.database.sql
+      .selectFrom('memberships')
+      .innerJoin('watches', 'watches.id', 'watchId')
+      .selectAll('watches')
+      .select(eb => [
+        'role',
+        eb
+          .selectFrom('contacts')
+          .select(eb.fn.countAll<number>().as('count'))
+          .whereRef('contacts.watchId', '=', 'watches.id')
+          .as('contactCount'),
+      ])
+      .where(eb => eb.and({ userId, ...(onlyId && { watchId: onlyId }) }))
+      .orderBy('joinedAt')
+      .execute();
+    const alerts = await this.alerts.unresolved(rows.map(row => row.id));
+    const now = this.clock.now();
+    return rows.map(row => ({
+      id: row.id,
+      imei: row.imei,
+      wearerName: row.wearerName,
+      wearerPhotoUrl: null,
+      phoneNumber: row.phoneNumber,
+      timeZone: row.timeZone,
+      planStatus: row.planStatus,
+      fallSensitivity: row.fallRequested,
+      fallStatus: row.fallStatus,
+      lowBatteryPct: row.lowBatteryPct,
+      batteryPct: row.batteryPct,
+      online: isOnline(row, now),
+      lastSeenAt: instant(row.lastSeenAt),
+      role: row.role,
+      contactCount: row.contactCount ?? 0,
+      openAlerts: alerts.filter(alert => alert.watchId === row.id),
+    }));
+  }
+
+  async read(userId: string, watchId: string): Promise<Watch> {
+    const [watch] = await this.list(userId, watchId);
+    if (!watch) throw notAMember();
+    return watch;
+  }
+}

@@ -1,0 +1,46 @@
+import type { PairingRequest } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import { Database } from '../database/database.js';
+import { FallSettings } from '../fall-sensitivity/fall-settings.js';
+import { Refusal } from '../http/refusal.js';
+import { hashSecret } from '../sign-in/secrets.js';
+import { lockWatch, updateWatch, WATCH_CHANGED } from '../watches/watches.js';
+
+@Injectable()
+export class Pairing {
+  constructor(
+    private readonly database: Database,
+    private readonly fallSettings: FallSettings,
+  ) {}
+
+  /** Makes the user the watch's first owner, and returns its id. */
+  pair(userId: string, { imei, pairingCode, ...wearer }: PairingRequest): Promise<string> {
+    return this.database.transaction(async tx => {
+      const watch = await lockWatch(tx, 'imei', imei);
+      if (watch?.pairingCodeHash !== hashSecret(imei, pairingCode)) {
+        const message = 'That IMEI and pairing code do not match a watch. Check both on its label.';
+        throw new Refusal('wrong_code', message, 'pairingCode');
+      }
+      if (watch.pairedAt !== null) {
+        throw new Refusal(
+          'already_paired',
+          'This watch is already paired. Ask its owner for an invite.',
+        );
+      }
+      if (watch.planStatus !== 'active') {
+        throw new Refusal(
+          'plan_lapsed',
+          'This watch has no active service plan. Renew it, then pair.',
+        );
+      }
+      await updateWatch(tx, watch, { ...wearer, pairedAt: tx.now });
+      await tx.sql
+        .insertInto('memberships')
+        .values({ watchId: watch.id, userId, role: 'owner', joinedAt: tx.now })
+        .execute();
+      await this.fallSettings.startPairing(tx, watch, userId);
+      tx.signal(WATCH_CHANGED, watch.id);
+      return watch.id;
+    });
+  }
+}

@@ -1,0 +1,71 @@
+import type { AddressInfo } from 'node:net';
+import { Responses } from '../alerts/responses.js';
+import { Database, type DatabaseOptions } from '../database/database.js';
+import type { Notes } from '../database/notes.js';
+import { JobRunner } from '../jobs/job-runner.js';
+import { ChangeHints } from '../phones/change-hints.js';
+import { LiveGateway } from '../phones/live-gateway.js';
+import { WatchLink } from '../watch-link/watch-link.js';
+import { Registry } from '../watches/registry.js';
+import { createHttpApp, type HttpOptions } from './http-app.js';
+
+export interface BackendOptions extends DatabaseOptions, HttpOptions {
+  host: string;
+  port: number;
+  watchPort: number;
+  /** Runs once the database is open, before anything reads the clock. */
+  prepare?: (notes: Notes) => Promise<void>;
+}
+
+export interface Backend {
+  url: string;
+  port: number;
+  watchPort: number;
+  database: Database;
+  notes: Notes;
+  registry: Registry;
+  responses: Responses;
+  jobs: JobRunner;
+  live: ChangeHints;
+  close(): Promise<void>;
+}
+
+/** Starts the API, the watch listener and the jobs. If one cannot start, the rest are stopped. */
+export async function startBackend(options: BackendOptions): Promise<Backend> {
+  const { host } = options;
+  const database = await Database.open(options, 'server');
+  const stops: (() => unknown)[] = [() => database.close()];
+  const close = async (): Promise<void> => {
+    for (const stop of stops.splice(0).reverse()) await stop();
+  };
+  try {
+    await options.prepare?.(database.notes);
+    const app = await createHttpApp(database, options);
+    const [jobs, link, gateway] = [app.get(JobRunner), app.get(WatchLink), app.get(LiveGateway)];
+    stops.push(
+      () => app.close(),
+      () => gateway.close(),
+      () => jobs.stop(),
+      () => link.close(),
+    );
+    await jobs.start();
+    const watchPort = await link.listen({ host, port: options.watchPort });
+    gateway.attach(app.getHttpServer());
+    const { port } = (await app.listen(options.port, host)).address() as AddressInfo;
+    return {
+      url: `http://${host.includes(':') ? `[${host}]` : host}:${port}`,
+      port,
+      watchPort,
+      database,
+      notes: database.notes,
+      registry: app.get(Registry),
+      responses: app.get(Responses),
+      jobs,
+      live: app.get(ChangeHints),
+      close,
+    };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

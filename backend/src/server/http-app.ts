@@ -1,0 +1,47 @@
+import { SERVER_TIME_HEADER } from '@family-sos/contract';
+import { NestFactory } from '@nestjs/core';
+import { ExpressAdapter, type NestExpressApplication } from '@nestjs/platform-express';
+import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Database } from '../database/database.js';
+import { instant } from '../database/instant.js';
+import { inputPipe } from '../http/input.js';
+import { RefusalFilter } from '../http/refusal.filter.js';
+import { RootModule, type Surroundings } from './root.module.js';
+
+const BODY_LIMIT = '16kb';
+
+export interface HttpOptions extends Surroundings {
+  /** Adds routes of the caller's own, ahead of the API's. */
+  mount?: (server: Express) => void;
+}
+
+export async function createHttpApp(
+  database: Database,
+  options: HttpOptions,
+): Promise<NestExpressApplication> {
+  const server = express().disable('x-powered-by').disable('etag');
+  options.mount?.(server);
+  server.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  server.use('/api', (_, response, next) => {
+    response.set({
+      'cache-control': 'no-store',
+      [SERVER_TIME_HEADER]: instant(options.clock.now()),
+    });
+    next();
+  });
+  server.use(express.json({ limit: BODY_LIMIT }));
+
+  const app = await NestFactory.create<NestExpressApplication>(
+    RootModule.around(database, options),
+    new ExpressAdapter(server),
+    { logger: false, bodyParser: false, abortOnError: false, forceCloseConnections: true },
+  );
+  app.setGlobalPrefix('api');
+  app.useGlobalPipes(inputPipe());
+  app.useGlobalFilters(new RefusalFilter(options.log));
+  const description = new DocumentBuilder().setTitle('Family SOS API').addBearerAuth().build();
+  SwaggerModule.setup('api-docs', app, () => SwaggerModule.createDocument(app, description));
+  return app.init();
+}

@@ -1,0 +1,60 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { APP_GUARD } from '@nestjs/core';
+import { ScheduleModule } from '@nestjs/schedule';
+import { Channels } from '../channels/channels.js';
+import { Clock } from '../clock/clock.js';
+import { ContactsModule } from '../contacts/contacts.module.js';
+import { Database } from '../database/database.js';
+import { EscalationModule } from '../escalation/escalation.module.js';
+import { MAP_LINK } from '../escalation/messages.js';
+import { FamilyModule } from '../family/family.module.js';
+import { JobsModule } from '../jobs/jobs.module.js';
+import { Log } from '../log/log.js';
+import { PairingModule } from '../pairing/pairing.module.js';
+import { ReportsModule } from '../reports/reports.module.js';
+import { SessionGuard } from '../sign-in/session.guard.js';
+import { SignInModule } from '../sign-in/sign-in.module.js';
+import { MembershipGuard } from '../watches/membership.guard.js';
+import { HealthController } from './health.controller.js';
+
+/** What the server is handed, and every feature may inject. */
+export interface Surroundings {
+  clock: Clock;
+  channels: Channels;
+  log: Log;
+  /** A URL with `{lat}` and `{lng}` in it, for texts. */
+  mapLink: string | null;
+}
+
+@Module({
+  imports: [
+    ScheduleModule.forRoot(),
+    JobsModule,
+    SignInModule,
+    ContactsModule,
+    EscalationModule,
+    FamilyModule,
+    PairingModule,
+    ReportsModule,
+  ],
+  controllers: [HealthController],
+  providers: [
+    { provide: APP_GUARD, useClass: SessionGuard },
+    { provide: APP_GUARD, useClass: MembershipGuard },
+  ],
+})
+export class RootModule {
+  static around(
+    database: Database,
+    { clock, channels, log, mapLink }: Surroundings,
+  ): DynamicModule {
+    const providers = [
+      { provide: Database, useValue: database },
+      { provide: Clock, useValue: clock },
+      { provide: Channels, useValue: channels },
+      { provide: Log, useValue: log },
+      { provide: MAP_LINK, useValue: mapLink },
+    ];
+    return { module: RootModule, global: true, providers, exports: providers };
+  }
+}
