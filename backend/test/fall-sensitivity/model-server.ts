@@ -1,0 +1,123 @@
+import { Courier } from '../../src/fall-sensitivity/courier.js';
+import { ASSUMED_SCALE } from '../../src/fall-sensitivity/levels.js';
+import { afterFall, choose } from '../../src/fall-sensitivity/setting.js';
+import { decode } from '../../src/watch-link/decoder.js';
+import { commandContent, toReport } from '../../src/watch-link/translation.js';
+
+class ManualClock {
+  time = Date.UTC(2026, 2, 14);
+  timers = new Set();
+
+  now() {
+    return this.time;
+  }
+
+  after(ms, task) {
+    const timer = { dueAt: this.time + ms, task };
+    this.timers.add(timer);
+    return () => this.timers.delete(timer);
+  }
+
+  async advance(ms) {
+    const until = this.time + ms;
+    for (;;) {
+      const [next] = [...this.timers].sort((a, b) => a.dueAt - b.dueAt);
+      if (!next || next.dueAt > until) break;
+      this.timers.delete(next);
+      this.time = next.dueAt;
+      await next.task();
+    }
+    this.time = until;
+  }
+}
+
+/** The real couriers, rules, timers and wire format, with memory in place of the database. */
+export class ModelServer {
+  clock = new ManualClock();
+  /** By wire. */
+  sessions = new Map();
+  connectionId = null;
+  sessionsBegun = 0;
+  failNextTransaction = false;
+  setting = {
+    requested: 'medium',
+    confirmed: null,
+    status: 'pending',
+    scale: ASSUMED_SCALE,
+    askedAt: this.clock.now(),
+    confirmedAt: null,
+    unansweredOn: null,
+  };
+
+  revise = async revision => {
+    const { clock, connectionId } = this;
+    const revised = revision(this.setting, { now: clock.now(), connectionId });
+    if (this.failNextTransaction) {
+      this.failNextTransaction = false;
+      throw new Error('The commit failed');
+    }
+    this.setting = revised;
+  };
+
+  accept(wire) {
+    const session = {
+      id: `session ${++this.sessionsBegun}`,
+      isOpen: true,
+      messagesReceived: 0,
+      messageInHand: 0,
+      sent: [],
+      send(command) {
+        if (!this.isOpen) return false;
+        this.sent.push(commandContent(command));
+        wire.toWatch.push(commandContent(command));
+        return true;
+      },
+    };
+    session.courier = new Courier(session, this.revise, this.clock, { error() {} });
+    this.sessions.set(wire, session);
+  }
+
+  /** Resolves with whether the report was stored. */
+  async read(wire, content) {
+    const session = this.sessions.get(wire);
+    session.messageInHand = ++session.messagesReceived;
+    const tookOver = session.isOpen && this.connectionId !== session.id;
+    if (tookOver) {
+      for (const other of this.sessions.values()) other.isOpen &&= other === session;
+      this.connectionId = session.id;
+    }
+
+    const report = toReport(decode(content));
+    let stored = true;
+    if (report.settings || report.acknowledgement) {
+      await session.courier.hear(report, this.revise).catch(() => (stored = false));
+    }
+    const before = this.setting;
+    if (report.emergencies.includes('fall')) this.setting = afterFall(before);
+    if (tookOver || this.setting !== before) await this.signal();
+    return stored;
+  }
+
+  choose(level) {
+    this.setting = choose(this.setting, level, this.clock.now());
+  }
+
+  async signal() {
+    const sessions = [...this.sessions.values()];
+    await sessions.find(({ id }) => id === this.connectionId)?.courier.wake();
+  }
+
+  async noticeClose(wire) {
+    const session = this.sessions.get(wire);
+    this.sessions.delete(wire);
+    session.isOpen = false;
+    await session.courier.stop();
+    if (this.connectionId === session.id) this.connectionId = null;
+  }
+
+  /** Only what was committed is left. */
+  crash() {
+    this.sessions.clear();
+    this.clock.timers.clear();
+  }
+}
