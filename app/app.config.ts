@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
-const { APP_ID = 'org.example.familysos', SERVER_ADDRESS, GOOGLE_MAPS_ANDROID_KEY } = process.env;
+const appId = process.env.APP_ID ?? 'org.example.familysos';
+const mapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 /** Signing fails with this entitlement until Apple has granted it to the developer account. */
 const criticalAlerts = process.env.IOS_CRITICAL_ALERTS === '1';
 
@@ -13,14 +14,14 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './src/assets/images/icon.png',
   ios: {
-    bundleIdentifier: APP_ID,
+    bundleIdentifier: appId,
     entitlements: {
       'com.apple.developer.usernotifications.time-sensitive': true,
       ...(criticalAlerts && { 'com.apple.developer.usernotifications.critical-alerts': true }),
     },
   },
   android: {
-    package: APP_ID,
+    package: appId,
     // The cache holds the wearer's position, which must not be copied to a cloud backup.
     allowBackup: false,
     adaptiveIcon: {
@@ -59,9 +60,9 @@ const config: ExpoConfig = {
     ],
     ['expo-contacts', { contactsPermission: 'Saves the watch’s number to your contacts.' }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
   ],
-  extra: { serverAddress: SERVER_ADDRESS, hasAndroidMapsKey: Boolean(GOOGLE_MAPS_ANDROID_KEY) },
+  extra: { serverAddress: process.env.SERVER_ADDRESS, hasAndroidMapsKey: Boolean(mapsKey) },
 };
 
 export default config;

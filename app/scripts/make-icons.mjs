@@ -5,8 +5,8 @@ import { chromium } from 'playwright-core';
 
 const MARK = `
   <g fill="#fff">
-    <path d="M-15-29l2.4-11a5 5 0 0 1 4.9-4h15.4a5 5 0 0 1 4.9 4l2.4 11z" />
-    <path d="M-15 29l2.4 11a5 5 0 0 0 4.9 4h15.4a5 5 0 0 0 4.9-4l2.4-11z" />
+    <path d="M-15.4-27l2.8-13a5 5 0 0 1 4.9-4h15.4a5 5 0 0 1 4.9 4l2.8 13z" />
+    <path d="M-15.4 27l2.8 13a5 5 0 0 0 4.9 4h15.4a5 5 0 0 0 4.9-4l2.8-13z" />
     <rect x="-24" y="-26.5" width="48" height="53" rx="14" fill="none" stroke="#fff" stroke-width="5.5" />
     <rect x="26" y="-10" width="5" height="12" rx="2" />
     <path d="M0 14C-9 7.5-14 2.5-14-3.5a7.6 7.6 0 0 1 14-4.2 7.6 7.6 0 0 1 14 4.2C14 2.5 9 7.5 0 14z" />

@@ -27,7 +27,6 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Rout
 
 // Types `useNavigation()` everywhere.
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends Routes {}

@@ -1,6 +1,7 @@
 import type { Push } from '@family-sos/contract';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
+import { toast } from './toast';
 
 /** Whether the system lets an emergency be seen and heard. */
 export type NotificationAccess = 'allowed' | 'denied' | 'muted';
@@ -64,8 +65,9 @@ export async function repairNotificationAccess(): Promise<void> {
   await (!granted && canAskAgain ? askPermission() : Linking.openSettings());
 }
 
-async function urgency(): Promise<Notifications.NotificationContentInput> {
-  const { ios } = await Notifications.getPermissionsAsync();
+function urgency({
+  ios,
+}: Notifications.NotificationPermissionsStatus): Notifications.NotificationContentInput {
   // The only critical sound, which passes the mute switch, that the library offers is the system's.
   return ios?.allowsCriticalAlerts
     ? { interruptionLevel: 'critical', sound: 'defaultCritical' }
@@ -74,6 +76,9 @@ async function urgency(): Promise<Notifications.NotificationContentInput> {
 
 export async function showNotification(push: Push): Promise<void> {
   const urgent = push.priority === 'high';
+  const permission = await Notifications.getPermissionsAsync();
+  // The system will show nothing, so someone who has the app open is told here.
+  if (!permission.granted) toast(push.title);
   await ensureChannels();
   await Notifications.scheduleNotificationAsync({
     identifier: push.id,
@@ -81,7 +86,7 @@ export async function showNotification(push: Push): Promise<void> {
       title: push.title,
       body: push.body,
       data: { ...push },
-      ...(urgent ? await urgency() : { sound: true }),
+      ...(urgent ? urgency(permission) : { sound: true }),
     },
     trigger: { channelId: urgent ? URGENT_CHANNEL : UPDATES_CHANNEL },
   });

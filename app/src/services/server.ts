@@ -20,6 +20,12 @@ export function failedWith(error: unknown, code: RequestError['code']): boolean 
   return error instanceof RequestError && error.code === code;
 }
 
+/** Whether the same request may well work later, which a refusal will not. */
+export function isPassing(error: unknown): boolean {
+  const codes = ['unreachable', 'timed_out', 'server_error', 'unavailable'] as const;
+  return codes.some(code => failedWith(error, code));
+}
+
 /** The HTTP API as one session sees it, with what its answers reveal: the time, and reachability. */
 export class Server {
   /** False from a request that the server failed to serve until the next one that it serves. */

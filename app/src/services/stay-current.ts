@@ -2,7 +2,7 @@ import { SECOND } from '@family-sos/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import type { LiveSocket } from './live-socket';
 import { readAgain, readWatchAgain } from './queries/cache';
-import type { Server } from './server';
+import { isPassing, type Server } from './server';
 
 const POLL_MS = 3 * SECOND;
 
@@ -21,7 +21,7 @@ export function stayCurrent(cache: QueryClient, server: Server, socket: LiveSock
   const poll = setInterval(() => {
     const healthy = socket.connected.get() && server.reachable.get();
     void cache.refetchQueries(
-      { type: 'active', predicate: query => !healthy || query.state.status === 'error' },
+      { type: 'active', predicate: query => !healthy || isPassing(query.state.error) },
       { cancelRefetch: false },
     );
   }, POLL_MS);

@@ -14,7 +14,7 @@ export type Solid = keyof typeof SOLID;
 
 const light = {
   ground: '#F8FAFC',
-  wash: 'linear-gradient(160deg, #CFEDE4 0%, #EEF2F7 45%, #CFE0F7 100%)',
+  wash: 'linear-gradient(160deg, #CFEDE4 0%, #EEF2F7 45%, #DAE8FA 100%)',
   card: '#FFFFFF',
   line: '#E8EDF3',
   outline: '#CBD5E1',

@@ -15,7 +15,7 @@ function midnightBefore(time: number): number {
 /** In the phone's time zone: "09:41" today, then "Yesterday 18:42", "Monday 07:10", "12 Dec 08:15". */
 export function describeMoment(instant: Instant, now: number): string {
   const date = new Date(instant);
-  const clock = date.toLocaleTimeString(undefined, { timeStyle: 'short' });
+  const clock = date.toLocaleTimeString(undefined, { hour: '2-digit', minute: '2-digit' });
   const daysAgo = Math.round((midnightBefore(now) - midnightBefore(date.getTime())) / DAY);
   if (daysAgo === 0) return clock;
   if (daysAgo === 1) return `Yesterday ${clock}`;

@@ -10,8 +10,7 @@ function describeCountdown({ contacts, escalatesAt }: AlertDetail, now: number):
   if (contacts.length === 0) return 'There are no emergency contacts to call.';
   const seconds = escalatesAt ? Math.ceil(-ageOf(escalatesAt, now) / SECOND) : 0;
   if (seconds <= 0) return 'Emergency contacts are about to be texted and called.';
-  const clock = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-  return `Emergency contacts are texted and called in ${clock}.`;
+  return `Emergency contacts are texted and called in ${seconds}\u00A0s.`;
 }
 
 function describeCalls({ contacts, steps }: AlertDetail): string {

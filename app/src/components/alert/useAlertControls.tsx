@@ -1,13 +1,12 @@
 import { isEmergency, type AlertDetail } from '@family-sos/contract';
 import * as Haptics from 'expo-haptics';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useOffline } from '../../hooks/useOffline';
 import { dismissNotifications } from '../../services/notifications';
 import { dial } from '../../services/other-apps';
 import { useMe } from '../../services/queries/account';
 import { useAlertCommand, type AlertCommand } from '../../services/queries/alerts';
 import { Button } from '../ui/Button';
-import { Problem } from '../ui/Problem';
 import { Question } from '../ui/Question';
 import { SideBySide } from '../ui/SideBySide';
 import { ResolveQuestion } from './ResolveQuestion';
@@ -37,6 +36,12 @@ export function useAlertControls(alert: AlertDetail) {
     disabled: offline || (command.isPending && action !== own),
   });
 
+  const { reset } = command;
+  const overtaken = command.isError && !!action && alert.state === GOALS[action];
+  useEffect(() => {
+    if (overtaken) reset();
+  }, [overtaken, reset]);
+
   function send(next: AlertCommand) {
     setAsking(undefined);
     void dismissNotifications(alert.id);
@@ -56,7 +61,7 @@ export function useAlertControls(alert: AlertDetail) {
 
   function describeProblem(): string | undefined {
     if (!unresolved) return undefined;
-    if (action && command.error && alert.state !== GOALS[action]) {
+    if (action && command.error && !overtaken) {
       return `${FAILURES[action]} ${command.error.message}`;
     }
     const lost =
@@ -91,7 +96,7 @@ export function useAlertControls(alert: AlertDetail) {
   );
 
   return {
-    problem: <Problem message={describeProblem()} />,
+    problem: describeProblem(),
     claim: unclaimed && (
       <Button
         kind={isEmergency(alert.type) ? 'emergency' : 'main'}

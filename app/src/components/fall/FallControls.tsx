@@ -5,7 +5,7 @@ import {
   type FallSensitivity,
   type Watch,
 } from '@family-sos/contract';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOffline } from '../../hooks/useOffline';
 import { useChooseFallLevel } from '../../services/queries/fall-sensitivity';
@@ -49,6 +49,11 @@ export function FallControls({
   const saving = choice.isPending ? choice.variables : undefined;
   // A choice whose answer was lost may have been saved all the same.
   const failed = choice.isError && (choice.variables !== requested || pendingReason === 'no_reply');
+
+  const { isError, reset } = choice;
+  useEffect(() => {
+    if (isError && !failed) reset();
+  }, [failed, isError, reset]);
 
   function choose(level: FallLevel) {
     if (level === 'off' && requested !== 'off') setAskingOff(true);

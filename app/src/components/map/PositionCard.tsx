@@ -2,7 +2,7 @@ import { describeCoordinates, POSITION_FRESH_MS, type Position } from '@family-s
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { openInMaps } from '../../services/other-apps';
-import { SOLID, SPACE, usePalette } from '../../styles/tokens';
+import { SPACE, usePalette } from '../../styles/tokens';
 import { ageOf, describeAge } from '../../utils/time';
 import { describeDistance, dotted } from '../../utils/words';
 import { Button } from '../ui/Button';
@@ -21,7 +21,7 @@ interface Props {
 /** The words say everything that the map does, since a build without a maps key has no map. */
 export function PositionCard({ position, emergency }: Props) {
   const now = useNow();
-  const { line, fieldOutline } = usePalette();
+  const { line, fieldOutline, bad, info } = usePalette();
   if (!position) {
     return (
       <Group>
@@ -40,10 +40,7 @@ export function PositionCard({ position, emergency }: Props) {
   const coordinates = describeCoordinates(position);
   return (
     <Card>
-      <PositionMap
-        position={position}
-        colour={fresh ? SOLID[emergency ? 'red' : 'blue'] : fieldOutline}
-      />
+      <PositionMap position={position} colour={fresh ? (emergency ? bad : info) : fieldOutline} />
       <View accessible style={styles.text}>
         {!fresh && (
           <Words variant="smallLabel" ink="waiting">

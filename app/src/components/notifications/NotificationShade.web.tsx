@@ -9,19 +9,13 @@ import { IconSquare } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { Words } from '../ui/Words';
 
-const MOST_SHOWN = 2;
-
+/** Shows one push at a time, and an emergency before any other. */
 export function NotificationShade() {
   const pushes = useSyncExternalStore(previewShade.pushes.subscribe, previewShade.pushes.get);
-  const urgentFirst = [
-    ...pushes.filter(push => push.priority === 'high'),
-    ...pushes.filter(push => push.priority !== 'high'),
-  ];
+  const shown = pushes.find(push => push.priority === 'high') ?? pushes[0];
   return (
     <View role="log" aria-label="Notifications" style={styles.shade}>
-      {urgentFirst.slice(0, MOST_SHOWN).map(push => (
-        <Notification key={push.id} push={push} />
-      ))}
+      {shown && <Notification key={shown.id} push={shown} />}
     </View>
   );
 }
@@ -55,7 +49,7 @@ function Notification({ push }: { push: Push }) {
 }
 
 const styles = StyleSheet.create({
-  shade: { position: 'absolute', top: SPACE.s, left: SPACE.s, right: SPACE.s, gap: SPACE.s },
+  shade: { position: 'absolute', top: SPACE.s, left: SPACE.s, right: SPACE.s },
   notification: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.s },
   open: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.m, padding: SPACE.m },
   text: { flex: 1 },

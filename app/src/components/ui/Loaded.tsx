@@ -1,6 +1,6 @@
-import { MINUTE } from '@family-sos/contract';
+import { MINUTE, SECOND } from '@family-sos/contract';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSession } from '../../contexts/session';
 import { useNow } from '../../hooks/useNow';
@@ -50,6 +50,7 @@ export function Freshness({ of }: { of: UseQueryResult[] }) {
   const cache = useQueryClient();
   const { clockOffsetMs } = useSession().server;
   const phoneNow = useNow() - clockOffsetMs;
+  const [openedAt] = useState(phoneNow);
   const shown = of.filter(query => query.data !== undefined);
   const offline = useOffline() || shown.some(query => query.isError);
   const age = phoneNow - Math.min(...shown.map(query => query.dataUpdatedAt));
@@ -62,7 +63,9 @@ export function Freshness({ of }: { of: UseQueryResult[] }) {
       </Notice>
     );
   }
-  if (age < MINUTE || shown.every(query => query.isFetchedAfterMount)) return null;
+  // A quick answer needs no notice, which would only flash.
+  const slow = phoneNow - openedAt >= SECOND && shown.some(query => !query.isFetchedAfterMount);
+  if (!slow || age < MINUTE) return null;
   return (
     <Notice tone="neutral" icon="refresh-cw" title={`Updating, last updated ${describeAge(age)}`} />
   );

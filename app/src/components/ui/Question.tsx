@@ -20,7 +20,7 @@ interface Props {
 
 /** A sheet that asks before something that matters. It shows for as long as it is mounted. */
 export function Question({ title, body, cancel = 'Cancel', onCancel, children, ...yes }: Props) {
-  const { ground, scrim } = usePalette();
+  const { ground, line, scrim } = usePalette();
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -34,7 +34,7 @@ export function Question({ title, body, cancel = 'Cancel', onCancel, children, .
       <View style={[styles.scrim, { backgroundColor: scrim, paddingTop: insets.top }]}>
         <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={onCancel} />
         <ScrollView
-          style={[styles.sheet, { backgroundColor: ground }]}
+          style={[styles.sheet, { backgroundColor: ground, borderColor: line }]}
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.l }]}
         >
           <Words role="heading" variant="headline">
@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
   outside: { flexGrow: 1, minHeight: SIZE.target },
   sheet: {
     flexGrow: 0,
+    borderTopWidth: 1,
     width: '100%',
     maxWidth: SIZE.page,
     alignSelf: 'center',

@@ -22,13 +22,15 @@ interface Props {
   /** Fills the top of the screen with a colour, and scrolls with the rest. */
   banner?: { solid: Solid; content: ReactNode };
   wash?: boolean;
+  /** Short content sits in the middle of the screen. */
+  centred?: boolean;
   /** Stays at the bottom, under the thumb. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of every screen: clear of the system's bars and the keyboard, and scrolling. */
-export function Screen({ title, action, banner, wash, footer, children }: Props) {
+export function Screen({ title, action, banner, wash, centred, footer, children }: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -73,7 +75,15 @@ export function Screen({ title, action, banner, wash, footer, children }: Props)
             <View style={[styles.page, styles.banner]}>{banner.content}</View>
           </View>
         )}
-        <View style={[styles.page, styles.grow, styles.content, !footer && bottom]}>
+        <View
+          style={[
+            styles.page,
+            styles.grow,
+            styles.content,
+            centred && styles.centred,
+            !footer && bottom,
+          ]}
+        >
           {children}
         </View>
       </ScrollView>
@@ -105,6 +115,7 @@ const styles = StyleSheet.create({
   noAction: { width: SIZE.target },
   banner: { paddingTop: SPACE.xs, paddingBottom: SPACE.l, gap: SPACE.xs },
   content: { paddingTop: SPACE.m, paddingBottom: SPACE.l, gap: SPACE.l },
+  centred: { justifyContent: 'center' },
   footer: { borderTopWidth: 1 },
   footerContent: { paddingTop: SPACE.m, gap: SPACE.m },
 });

@@ -9,6 +9,7 @@ import { ALERT_KINDS, solidOf } from '../../components/alert/wording';
 import { PositionCard } from '../../components/map/PositionCard';
 import { Button } from '../../components/ui/Button';
 import { Freshness, Loaded } from '../../components/ui/Loaded';
+import { Problem } from '../../components/ui/Problem';
 import { Screen } from '../../components/ui/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { dismissNotifications } from '../../services/notifications';
@@ -52,27 +53,33 @@ export function AlertDetailScreen({ route }: ScreenProps<'AlertDetail'>) {
 function Alert({ alert, freshness }: { alert: AlertDetail; freshness: ReactNode }) {
   const controls = useAlertControls(alert);
   // With large text, only the one button that matters most keeps a fixed place.
-  const onlyClaimFits = useCramped() && controls.claim;
+  const cramped = useCramped();
   const urgent = isEmergency(alert.type) && alert.state !== 'resolved';
+  // Until someone takes it, the news is the escalation. After that, it is whom to call.
+  const claimed = alert.state === 'claimed';
+  const contacts = urgent && <AlertContacts contacts={alert.contacts} />;
 
   return (
     <Screen
       title={ALERT_KINDS[alert.type].name}
       banner={{ solid: solidOf(alert), content: <AlertHeading alert={alert} /> }}
       footer={
-        <>
-          {controls.problem}
-          {controls.claim}
-          {!onlyClaimFits && controls.others}
-        </>
+        (!cramped || controls.claim || controls.problem) && (
+          <>
+            <Problem pinned message={controls.problem} />
+            {controls.claim}
+            {!cramped && controls.others}
+          </>
+        )
       }
     >
       {freshness}
       <AlertStatus alert={alert} />
-      {onlyClaimFits && controls.others}
+      {cramped && controls.others}
       <PositionCard position={alert.position} emergency={urgent} />
-      {urgent && <AlertContacts contacts={alert.contacts} />}
+      {claimed && contacts}
       <Timeline lines={alert.timeline} />
+      {!claimed && contacts}
       {controls.question}
     </Screen>
   );

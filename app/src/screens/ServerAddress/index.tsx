@@ -23,7 +23,7 @@ export function ServerAddressScreen({ navigation }: ScreenProps<'ServerAddress'>
   });
 
   return (
-    <Screen wash title={server.address ? 'Server' : undefined}>
+    <Screen wash centred title={server.address ? 'Server' : undefined}>
       <Intro
         picture={<AppMark />}
         title="Connect to your service"

@@ -23,7 +23,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   });
 
   return (
-    <Screen wash>
+    <Screen wash centred>
       {wasSignedOut && (
         <Notice
           tone="alarm"

@@ -17,7 +17,7 @@ export function YourNameScreen() {
   const { submit, busy, problem } = useSubmit(form, changeProfile.mutateAsync);
 
   return (
-    <Screen wash>
+    <Screen wash centred>
       <Intro
         picture={<AppMark />}
         title="What is your name?"
