@@ -13,14 +13,7 @@ import { Sessions, type Session } from './sessions.js';
 
 @Injectable()
 export class SessionGuard implements CanActivate {
-  /** Passed by value: passport's registry of names is shared by every server in a process. */
-  private readonly strategy: passport.Strategy;
-
-  constructor(sessions: Sessions) {
-    this.strategy = new Strategy((token, done) => {
-      sessions.find(token).then(session => done(null, session ?? false), done);
-    });
-  }
+  constructor(private readonly sessions: Sessions) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
     if (accessOf(context) === 'public') return true;
@@ -34,10 +27,13 @@ export class SessionGuard implements CanActivate {
   }
 
   private find(request: Request, response: Response): Promise<Session | false> {
+    // One for each request: passport hangs that request's callbacks on the strategy it is given.
+    const strategy = new Strategy((token, done) => {
+      this.sessions.find(token).then(session => done(null, session ?? false), done);
+    });
     return new Promise((resolve, reject) => {
-      const check = passport.authenticate(
-        this.strategy,
-        (error: unknown, found: Session | false) => (error ? reject(error) : resolve(found)),
+      const check = passport.authenticate(strategy, (error: unknown, found: Session | false) =>
+        error ? reject(error) : resolve(found),
       ) as RequestHandler;
       check(request, response, reject);
     });
