@@ -16,16 +16,21 @@ import { wearerTime } from '../watches/wearer-time.js';
 /** A URL with `{lat}` and `{lng}` in it, or null for texts with no link. */
 export const MAP_LINK = Symbol('MAP_LINK');
 
-function whatHappened(watch: WatchRow, alert: AlertRow, now: number): string {
+type SpanWording = (ms: number) => string;
+
+/** A voice would spell the short units out letter by letter. */
+const spokenSpan: SpanWording = ms =>
+  describeSpan(ms).replace('min', 'minutes').replace('h', 'hours');
+
+function whatHappened(watch: WatchRow, alert: AlertRow, now: number, span: SpanWording): string {
   const age = now - alert.raisedAt;
-  const when =
-    wearerTime(watch, alert.raisedAt) + (age > DAY / 2 ? `, ${describeSpan(age)} ago` : '');
+  const when = wearerTime(watch, alert.raisedAt) + (age > DAY / 2 ? `, ${span(age)} ago` : '');
   return `${alertHeadline(alert.type, watch.wearerName)} at ${when}. No family member has responded.`;
 }
 
-function whereLabel(position: Position, now: number): string {
+function whereLabel(position: Position, now: number, span: SpanWording): string {
   const age = now - Date.parse(position.recordedAt);
-  return age > POSITION_FRESH_MS ? `Last known position, ${describeSpan(age)} old` : 'Position';
+  return age > POSITION_FRESH_MS ? `Last known position, ${span(age)} old` : 'Position';
 }
 
 const NO_POSITION = 'No position is known.';
@@ -40,14 +45,16 @@ export class Messages {
 
   async text({ sql, now }: Tx, watch: WatchRow, alert: AlertRow): Promise<string> {
     const position = await this.positions.latest(sql, watch, now);
-    const parts = [whatHappened(watch, alert, now), `Watch: ${watch.phoneNumber}.`];
+    const parts = [whatHappened(watch, alert, now, describeSpan), `Watch: ${watch.phoneNumber}.`];
     if (!position) return [...parts, NO_POSITION].join(' ');
     const near = position.address ? `near ${position.address}, ` : '';
     const place = `${near}${describeCoordinates(position)} (within ${position.accuracyM} m)`;
     const link = this.mapLink
       ?.replaceAll('{lat}', position.lat.toFixed(5))
       .replaceAll('{lng}', position.lng.toFixed(5));
-    return [...parts, `${whereLabel(position, now)}: ${place}.`, link].filter(Boolean).join(' ');
+    return [...parts, `${whereLabel(position, now, describeSpan)}: ${place}.`, link]
+      .filter(Boolean)
+      .join(' ');
   }
 
   async speech({ sql, now }: Tx, watch: WatchRow, alert: AlertRow): Promise<string> {
@@ -55,9 +62,7 @@ export class Messages {
     const place = position?.address
       ? `near ${position.address}`
       : position && describeCoordinates(position);
-    const where = position ? `${whereLabel(position, now)}: ${place}.` : NO_POSITION;
-    return `Emergency. ${whatHappened(watch, alert, now)} ${where} Press 1 if you will help.`
-      .replace(/(\d) min\b/g, '$1 minutes')
-      .replace(/(\d) h\b/g, '$1 hours');
+    const where = position ? `${whereLabel(position, now, spokenSpan)}: ${place}.` : NO_POSITION;
+    return `Emergency. ${whatHappened(watch, alert, now, spokenSpan)} ${where} Press 1 if you will help.`;
   }
 }

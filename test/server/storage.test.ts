@@ -1,0 +1,27 @@
+import { statSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { createLog, startBackend, SystemClock } from '@family-sos/backend';
+import { freshDatabase, scratchFolder, startWorld } from '../support/index.js';
+
+test('a second server is refused on one SQLite file, which only its owner can read', async () => {
+  const databaseUrl = join(await scratchFolder(), 'one.sqlite');
+  await startWorld({ databaseUrl });
+  await expect(startWorld({ databaseUrl })).rejects.toThrow('Another server is using');
+  expect(statSync(databaseUrl).mode & 0o077).toBe(0);
+});
+
+test('a production server refuses a demo database', async () => {
+  const databaseUrl = await freshDatabase({ durable: true });
+  await (await startWorld({ databaseUrl })).close();
+  const production = startBackend({
+    mode: 'production',
+    databaseUrl,
+    host: '127.0.0.1',
+    port: 0,
+    watchPort: 0,
+    clock: new SystemClock(),
+    log: createLog('silent'),
+  });
+  await expect(production).rejects.toThrow('This is a demo database');
+});
