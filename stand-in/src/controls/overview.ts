@@ -1,0 +1,46 @@
+import type { Instant } from '@family-sos/contract';
+import type { Fault } from '../outsiders/faults.js';
+import type { Sent } from '../outsiders/outbox.js';
+import type { WatchView } from '../pretend-watch/pretend-watch.js';
+import type { SampleFamily } from '../sample-family.js';
+import type { Stage } from '../stage.js';
+
+const NEWEST = 20;
+
+export interface ClockReading {
+  now: Instant;
+  aheadMs: number;
+}
+
+/** All that the page shows. */
+export interface Overview {
+  clock: ClockReading;
+  hasPreview: boolean;
+  family: SampleFamily | null;
+  watches: WatchView[];
+  faults: Fault[];
+  /** Only the newest of each list. */
+  outbox: Sent;
+}
+
+export function readClock({ clock }: Stage): ClockReading {
+  return { now: new Date(clock.now()).toISOString(), aheadMs: clock.offsetMs };
+}
+
+export async function readOverview(stage: Stage, hasPreview: boolean): Promise<Overview> {
+  const family = (await stage.notebook.read('sample-family')) ?? null;
+  const { emails, pushes, texts, calls } = stage.outbox.sent;
+  return {
+    clock: readClock(stage),
+    hasPreview,
+    family,
+    watches: stage.watches.all().map(watch => watch.view()),
+    faults: stage.faults.list(),
+    outbox: {
+      emails: emails.slice(-NEWEST),
+      pushes: pushes.slice(-NEWEST),
+      texts: texts.slice(-NEWEST),
+      calls: calls.slice(-NEWEST),
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { Router, type Request, type RequestHandler } from 'express';
+import { Refusal } from '@family-sos/backend';
+import { SERVER_TIME_HEADER, type Alert, type Member, type User } from '@family-sos/contract';
+import { apiCaller } from '../api-caller.js';
+import type { Stage } from '../stage.js';
+import type { FaultTarget } from './faults.js';
+
+/** Lets another member claim the alert first. With nobody else in the family, the fault waits. */
+async function claimAsRival(stage: Stage, request: Request<{ id: string }>): Promise<void> {
+  const api = apiCaller(stage.url, request.get('authorization'));
+  const caller = await api<User>('GET', 'me');
+  const alert = await api<Alert>('GET', `alerts/${encodeURIComponent(request.params.id)}`);
+  const members = await api<Member[]>('GET', `watches/${alert.watchId}/members`);
+  const rival = members.find(member => member.userId !== caller.id);
+  if (!rival || !stage.faults.conflictIsDue) return;
+  stage.faults.set({ target: 'claim', mode: 'none' });
+  await stage.backend.responses.claim(
+    { watchId: alert.watchId, userId: rival.userId, needs: 'member' },
+    alert.id,
+  );
+}
+
+/** Stands in front of the API, and delays or fails its requests as the faults say. */
+export function apiFaults(stage: Stage): Router {
+  const hinder =
+    (target: FaultTarget): RequestHandler =>
+    async (_request, response, next) => {
+      const gone = new AbortController();
+      response.once('close', () => gone.abort());
+      try {
+        await stage.faults.pass(target, gone.signal);
+      } catch (error) {
+        if (!(error instanceof Refusal)) return;
+        response.set(SERVER_TIME_HEADER, new Date(stage.clock.now()).toISOString());
+        response.status(error.status).json(error.body);
+        return;
+      }
+      next();
+    };
+
+  return Router()
+    .use(hinder('api'))
+    .post('/alerts/:id/claim', hinder('claim'))
+    .post('/alerts/:id/claim', async (request, _response, next) => {
+      try {
+        if (stage.faults.conflictIsDue) await claimAsRival(stage, request);
+      } catch (error) {
+        // The API gives the caller that refusal itself.
+        if (!(error instanceof Refusal)) throw error;
+      }
+      next();
+    });
+}

@@ -1,0 +1,62 @@
+// The watch's side of the wire. It shares no code with the server's, so that each checks the other.
+import type { WatchSettings } from './memory.js';
+
+export const STATUS = { none: 0, sos: 0x0001_0000, fall: 0x0020_0000 } as const;
+
+const HEADER = /^\[3G\*(\d+)\*([0-9a-f]{4})\*/i;
+
+export function wireId(imei: string): string {
+  return imei.slice(4, 14);
+}
+
+function hex(value: number, digits: number): string {
+  return value.toString(16).toUpperCase().padStart(digits, '0');
+}
+
+export function encodeFrame(id: string, content: string): string {
+  return `[3G*${id}*${hex(content.length, 4)}*${content}]`;
+}
+
+/** Takes the whole frames off the front of `held`. One with a wrong id or length is dropped. */
+export function decodeFrames(id: string, held: string): { contents: string[]; rest: string } {
+  const frames = held.split(']');
+  const rest = frames.pop() ?? '';
+  const contents = frames.flatMap(frame => {
+    const [header = '', frameId, length = ''] = HEADER.exec(frame) ?? [];
+    const content = frame.slice(header.length);
+    return frameId === id && content.length === parseInt(length, 16) ? [content] : [];
+  });
+  return { contents, rest };
+}
+
+/** The fields that follow the word of a position or an alarm. */
+export function positionBody(
+  at: number,
+  { fix, lat, lng, batteryPct }: Pick<WatchSettings, 'fix' | 'lat' | 'lng' | 'batteryPct'>,
+  status: number,
+): string {
+  const stamp = new Date(at)
+    .toISOString()
+    .replace(/^\d\d(\d\d)-(\d\d)-(\d\d)T(\d\d):(\d\d):(\d\d).*/, '$3$2$1,$4$5$6');
+  const degrees = (value: number, positive: string, negative: string) =>
+    `${Math.abs(value).toFixed(6)},${value < 0 ? negative : positive}`;
+  const place = fix ? `A,${degrees(lat, 'N', 'S')},${degrees(lng, 'E', 'W')}` : 'V,0.0,N,0.0,E';
+  const motion = `0.00,0.0,0.0,${fix ? 7 : 0},80`;
+  const cellsAndWifi = '1,1,001,01,1001,2000001,100,0';
+  const accuracy = fix ? '12.0' : '0.0';
+  return [
+    stamp,
+    place,
+    motion,
+    batteryPct,
+    '1200,0',
+    hex(status, 8),
+    cellsAndWifi,
+    accuracy,
+  ].join();
+}
+
+/** Names in the phone book are UTF-16, big-endian, in hex. */
+export function decodeName(hexName: string): string {
+  return new TextDecoder('utf-16be').decode(Buffer.from(hexName, 'hex'));
+}

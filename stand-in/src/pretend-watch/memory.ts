@@ -1,0 +1,44 @@
+import type { FallSensor, Scale } from './fall-sensor.js';
+
+/** `silent` keeps the socket open, and neither hears nor speaks. */
+export const CONNECTIONS = ['connected', 'silent', 'disconnected', 'off'] as const;
+/** `drop` obeys a command and sends no ack. `ignore` loses the command itself. */
+export const ACK_MODES = ['prompt', 'delay', 'repeat', 'drop', 'ignore'] as const;
+/** `LSSET`, `LSSET,4` or `LSSET,4+6`. */
+export const ACK_SHAPES = ['word', 'value', 'echo'] as const;
+
+export interface WatchSettings {
+  connection: (typeof CONNECTIONS)[number];
+  acks: (typeof ACK_MODES)[number];
+  ackShape: (typeof ACK_SHAPES)[number];
+  ackDelayMs: number;
+  batteryPct: number;
+  /** Whether it has a satellite fix. */
+  fix: boolean;
+  lat: number;
+  lng: number;
+}
+
+export interface WatchChange extends Partial<WatchSettings> {
+  scale?: Scale;
+}
+
+/** All that a pretend watch still knows after a restart. */
+export interface WatchMemory extends WatchSettings {
+  imei: string;
+  fall: FallSensor;
+  phoneBook: Record<string, { name: string; phone: string }>;
+  /** The contents of the alarm frames that the server has not answered, oldest first. */
+  unansweredAlarms: string[];
+}
+
+export const USUAL_SETTINGS: WatchSettings = {
+  connection: 'connected',
+  acks: 'prompt',
+  ackShape: 'value',
+  ackDelayMs: 10_000,
+  batteryPct: 84,
+  fix: true,
+  lat: 51.14648,
+  lng: 0.87376,
+};

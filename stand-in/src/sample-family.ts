@@ -1,0 +1,108 @@
+import { Refusal } from '@family-sos/backend';
+import type {
+  EmergencyContact,
+  Invite,
+  NamedNumber,
+  PairingRequest,
+  SignedIn,
+  Watch,
+} from '@family-sos/contract';
+import { apiCaller, type ApiCaller } from './api-caller.js';
+import type { Stage } from './stage.js';
+
+interface SamplePerson {
+  name: string;
+  email: string;
+  role: 'owner' | 'member';
+  token: string;
+}
+
+export interface SampleFamily {
+  imei: string;
+  watchId: string;
+  wearerName: string;
+  people: SamplePerson[];
+  contacts: NamedNumber[];
+}
+
+// Ofcom keeps 07700 900000 to 900999 for fiction.
+const WEARER = { wearerName: 'Margaret', phoneNumber: '+447700900100' };
+const CONTACTS = [
+  { name: 'Ruth (neighbour)', phone: '+447700900201' },
+  { name: 'David (brother)', phone: '+447700900202' },
+];
+
+async function isSignedIn(api: ApiCaller): Promise<boolean> {
+  try {
+    await api('GET', 'me');
+    return true;
+  } catch (error) {
+    if (error instanceof Refusal && error.code === 'signed_out') return false;
+    throw error;
+  }
+}
+
+function callerFor(stage: Stage, token: string): ApiCaller {
+  return apiCaller(stage.url, `Bearer ${token}`);
+}
+
+async function signIn(
+  stage: Stage,
+  name: string,
+  role: SamplePerson['role'],
+  before?: SampleFamily,
+): Promise<SamplePerson> {
+  const known = before?.people.find(person => person.name === name);
+  if (known && (await isSignedIn(callerFor(stage, known.token)))) return known;
+
+  const email = `${name.toLowerCase()}@example.com`;
+  const api = apiCaller(stage.url);
+  await api('POST', 'sign-in/codes', { email });
+  await stage.timekeeper.settle();
+  const mail = stage.outbox.sent.emails.findLast(({ to }) => to === email);
+  const code = mail?.text.match(/\b\d{6}\b/)?.[0];
+  if (!code) throw new Refusal('unavailable', 'No sign-in code came. Switch the mail fault off.');
+  const { token } = await api<SignedIn>('POST', 'sign-in/sessions', { email, code });
+  await callerFor(stage, token)('PATCH', 'me', { displayName: name });
+  return { name, email, role, token };
+}
+
+async function pair(stage: Stage, owner: ApiCaller): Promise<Watch> {
+  const { imei, pairingCode } = await stage.backend.registry.register();
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const request: PairingRequest = { imei, pairingCode, ...WEARER, timeZone };
+  const watch = await owner<Watch>('POST', 'watches', request);
+  for (const contact of CONTACTS) await owner('POST', `watches/${watch.id}/contacts`, contact);
+  return watch;
+}
+
+/** Makes the sample family through the API, or mends it after a sign-out, a leaving or unpairing. */
+export async function ensureSampleFamily(stage: Stage): Promise<SampleFamily> {
+  const before = await stage.notebook.read('sample-family');
+  const anna = await signIn(stage, 'Anna', 'owner', before);
+  const ben = await signIn(stage, 'Ben', 'member', before);
+  const owner = callerFor(stage, anna.token);
+  const member = callerFor(stage, ben.token);
+  const find = async (api: ApiCaller, id?: string) =>
+    (await api<Watch[]>('GET', 'watches')).find(watch =>
+      id ? watch.id === id : watch.phoneNumber === WEARER.phoneNumber,
+    );
+
+  const watch = (await find(owner, before?.watchId)) ?? (await pair(stage, owner));
+  const contacts = await owner<EmergencyContact[]>('GET', `watches/${watch.id}/contacts`);
+  const family = {
+    imei: watch.imei,
+    watchId: watch.id,
+    wearerName: watch.wearerName,
+    people: [anna, ben],
+    contacts: contacts.map(({ name, phone }) => ({ name, phone })),
+  };
+  if (!(await find(member, watch.id))) {
+    const { code } = await owner<Invite>('POST', `watches/${watch.id}/invites`);
+    await member('POST', 'invites/redeem', { code });
+  }
+  await stage.watches.put(watch.imei, {});
+  await stage.timekeeper.settle();
+  await stage.notebook.write('sample-family', family);
+  return family;
+}

@@ -1,0 +1,35 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { onTestFinished } from 'vitest';
+
+const POSTGRES = process.env.TEST_DATABASE_URL;
+
+export const onPostgres = Boolean(POSTGRES);
+
+async function administer(statement) {
+  const client = new pg.Client(POSTGRES);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** An empty folder that is removed when the test ends. */
+export async function scratchFolder() {
+  const folder = await mkdtemp(join(tmpdir(), 'family-sos-'));
+  onTestFinished(() => rm(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+/**
+ * The address of an empty database that lasts until the test ends: on the PostgreSQL server that
+ * TEST_DATABASE_URL names, or else SQLite, in a file if it must outlive a process.
+ */
+export async function freshDatabase({ durable = false } = {}) {
+  if (!POSTGRES) return durable ? join(await scratchFolder(), 'test.sqlite') : ':memory:';
+  const name = `test_${randomBytes(8).toString('hex')}`;
+  await administer(`CREATE DATABASE ${name}`);
+  onTestFinished(() => administer(`DROP DATABASE ${name} WITH (FORCE)`));
+  return Object.assign(new URL(POSTGRES), { pathname: name }).href;
+}
