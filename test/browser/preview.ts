@@ -28,6 +28,8 @@ export class PreviewPhone {
   }
 
   async tap(name) {
+    // A tab in the background draws one frame a second, which makes every tap slow.
+    await this.page.bringToFront();
     await this.clearNotifications();
     await this.button(name).click();
   }
