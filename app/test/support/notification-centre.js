@@ -1,0 +1,95 @@
+import * as channelEnums from 'expo-notifications/build/NotificationChannelManager.types';
+import { Platform } from 'react-native';
+
+const isIos = Platform.OS === 'ios';
+
+/** The system's side of notifications: the permission, Android's channels, the shade and taps. */
+export class NotificationCentre {
+  /** The phone's settings for the app. `answer` is what the person says to the prompt. */
+  settings = { status: 'undetermined', answer: 'granted', sound: true, criticalAlerts: false };
+  channels = new Map();
+  /** What is in the shade now, and all that was ever shown. Oldest first. */
+  shade = [];
+  history = [];
+  tapListeners = new Set();
+  lastTap = null;
+
+  constructor(settings) {
+    Object.assign(this.settings, settings);
+  }
+
+  permission() {
+    const { status, sound, criticalAlerts } = this.settings;
+    const granted = status === 'granted';
+    return {
+      status,
+      granted,
+      canAskAgain: status === 'undetermined',
+      ...(isIos && {
+        ios: { allowsSound: granted && sound, allowsCriticalAlerts: granted && criticalAlerts },
+      }),
+    };
+  }
+
+  /** Android keeps a channel as it was first made, apart from what the person changes. */
+  channel(id, wanted) {
+    if (isIos) return null;
+    if (!this.channels.has(id)) this.channels.set(id, { id, sound: 'default', ...wanted });
+    const channel = this.channels.get(id);
+    if (this.settings.sound) return channel;
+    return { ...channel, importance: channelEnums.AndroidImportance.LOW };
+  }
+
+  show(request) {
+    const channel = this.channels.get(request.trigger?.channelId);
+    const notification = { ...request.content, channel, request };
+    this.dismiss(request.identifier);
+    this.shade.push(notification);
+    this.history.push(notification);
+  }
+
+  dismiss(identifier) {
+    this.shade = this.shade.filter(({ request }) => request.identifier !== identifier);
+  }
+
+  tap({ request }) {
+    this.dismiss(request.identifier);
+    this.lastTap = { notification: { request } };
+    this.tapListeners.forEach(listener => listener(this.lastTap));
+  }
+
+  /** What one run of the app gets as expo-notifications. */
+  module() {
+    let handler;
+    return {
+      ...channelEnums,
+      setNotificationHandler: given => (handler = given),
+      setNotificationChannelAsync: async (id, wanted) => this.channel(id, wanted),
+      getPermissionsAsync: async () => this.permission(),
+      requestPermissionsAsync: async ({ ios }) => {
+        const { settings } = this;
+        // Android shows no prompt until the app has a channel.
+        if (settings.status === 'undetermined' && (isIos || this.channels.size > 0)) {
+          settings.status = settings.answer;
+          settings.criticalAlerts &&= ios.allowCriticalAlerts;
+        }
+        return this.permission();
+      },
+      scheduleNotificationAsync: async request => {
+        // While the app runs, the system shows only what the app's handler lets through.
+        const behaviour = await handler?.handleNotification({ request });
+        const allowed = behaviour?.shouldShowBanner && this.permission().granted;
+        if (allowed) this.show(request);
+        return request.identifier;
+      },
+      getPresentedNotificationsAsync: async () => this.shade.map(({ request }) => ({ request })),
+      dismissNotificationAsync: async identifier => this.dismiss(identifier),
+      getLastNotificationResponse: () => this.lastTap,
+      clearLastNotificationResponse: () => (this.lastTap = null),
+      addNotificationResponseReceivedListener: listener => {
+        this.tapListeners.add(listener);
+        return { remove: () => this.tapListeners.delete(listener) };
+      },
+    };
+  }
+}
