@@ -12,7 +12,7 @@ function linesOf(node) {
   if (typeof node === 'string') return [node];
   if (!node || node.props['aria-hidden']) return [];
   const lines = (node.children ?? []).flatMap(linesOf);
-  return node.type === 'Text' ? [lines.join('')] : lines;
+  return node.type === 'Text' ? [lines.join('').replaceAll('\u00A0', ' ')] : lines;
 }
 
 /** A phone with the app installed, as the person who holds it uses it. */

@@ -1,0 +1,200 @@
+import { newFamily, phoneOf, world } from './support';
+
+const FALL = 'Margaret may have fallen';
+
+async function openFallDetection(person) {
+  const phone = await phoneOf(person);
+  await phone.tap('Margaret', 'Settings', 'Fall detection');
+  await phone.sees('No level catches every fall');
+  return phone;
+}
+
+/** The owner on the Fall detection screen, with Medium confirmed. */
+async function ownerLooks() {
+  const family = await newFamily();
+  const phone = await openFallDetection(family.anna);
+  await phone.sees('Medium is confirmed');
+  return { ...family, phone };
+}
+
+async function fallAndResolve({ anna, watch, latestAlert }, fallOutcome) {
+  await watch.fall('hard');
+  await anna.post(`alerts/${(await latestAlert()).id}/resolve`, { fallOutcome });
+}
+
+test('acceptance check 7: with sensitivity High, a fall creates an alert that is pushed', async () => {
+  const { phone, watch, ben, latestAlert } = await ownerLooks();
+  await phone.tap('High');
+  await phone.sees('High is confirmed', 'The watch replied that it uses this level.');
+  expect(phone.control('High')).toBeChecked();
+  expect(phone.text).toMatch(/High\nOn watch\nCatches softer falls/);
+
+  await watch.fall('soft');
+  await ben.expectPush({ priority: 'high', alertType: 'fall' });
+  await phone.tapNotification(FALL);
+  await phone.sees(FALL, 'Fall sensitivity was High', "I'm on it");
+  expect(await latestAlert()).toMatchObject({ type: 'fall', state: 'open', fallLevel: 'high' });
+});
+
+test('a choice for an offline watch is pending on both phones and on Home until the watch confirms, and is announced', async () => {
+  const { phone: annas, watch, ben } = await ownerLooks();
+  const bens = await openFallDetection(ben);
+  await watch.disconnect();
+  await annas.tap('High');
+  for (const phone of [annas, bens]) {
+    await phone.sees('High is pending', 'The watch is offline.', 'it still uses Medium.');
+    expect(phone.text).toMatch(/High\nPending\n[^]*Medium\nOn watch/);
+    await phone.hears('High is pending. The watch is offline.');
+  }
+  await annas.tap('Back', 'Back');
+  await annas.sees('Falls: High, pending', 'Recent events');
+
+  await watch.connect();
+  await bens.sees('High is confirmed');
+  await bens.hears('High is confirmed');
+  await annas.sees(/^Falls: High$/);
+});
+
+test('an unanswered choice waits, then offers "Try again" after three tries', async () => {
+  const { phone, watch } = await ownerLooks();
+  await watch.set({ acks: 'ignore' });
+  await phone.tap('Low');
+  await phone.sees('Low is pending', 'Sent to the watch. Waiting for its reply.');
+  expect(phone.control('Try again')).toBeNull();
+
+  await world.skip(95);
+  await phone.sees('Low is pending', 'did not reply after three tries');
+  await phone.hears('did not reply after three tries');
+  await watch.set({ acks: 'prompt' });
+  await phone.tap('Try again');
+  await phone.sees('Low is confirmed');
+});
+
+test('a command that may have landed unacknowledged leaves the level not known', async () => {
+  const { phone, watch } = await ownerLooks();
+  await watch.set({ acks: 'drop' });
+  await phone.tap('Off', 'Turn off');
+  await phone.sees('Off is pending', 'The level it uses now is not known.');
+  expect(phone.lines).not.toContain('On watch');
+});
+
+test('a new pairing is pending with no known level, and its owner is told after 15 min and again when it is confirmed', async () => {
+  const { anna, imei } = await newFamily({ watch: 'none' });
+  const phone = await phoneOf(anna);
+  await phone.sees('Falls: Medium, pending');
+  await world.skip({ minutes: 15, seconds: 5 });
+  await phone.tapNotification('still pending after 15 min');
+  await phone.sees('Medium is pending', 'is not known.', 'Medium was requested at pairing');
+
+  await world.pretendWatch(imei);
+  await phone.sees('Medium is confirmed');
+  await phone.notification('Fall sensitivity is confirmed');
+});
+
+test('a confirmed level warns while the watch is offline', async () => {
+  const { phone, watch } = await ownerLooks();
+  await watch.powerOff();
+  await phone.sees('Medium is confirmed', 'so it cannot report a fall');
+});
+
+test('a member sees the level read-only', async () => {
+  const { anna, ben, watchId } = await newFamily();
+  const phone = await openFallDetection(ben);
+  await phone.sees('Medium is confirmed', 'Only an owner can change the level.');
+  for (const level of ['High', 'Medium', 'Low', 'Off']) expect(phone.control(level)).toBeDisabled();
+
+  await anna.put(`watches/${watchId}/fall-sensitivity`, { level: 'low' });
+  await phone.sees('Low is confirmed', 'Anna chose Low');
+  expect(phone.control('Low')).toBeChecked();
+});
+
+test('Off asks first, tells the family, and shows on Home', async () => {
+  const { phone, watch, ben } = await ownerLooks();
+  await phone.tap('Off');
+  await phone.sees('Turn off fall detection?');
+  await phone.tap('Keep it on');
+  expect((await watch.state()).fall.on).toBe(true);
+
+  await phone.tap('Off', 'Turn off');
+  await phone.sees('Fall detection is off', 'Nobody is alerted if Margaret falls.');
+  expect((await watch.state()).fall.on).toBe(false);
+  await ben.expectPush({ title: "Anna turned off Margaret's fall detection" });
+
+  await watch.disconnect();
+  await phone.tap('Low');
+  await phone.sees('Low is pending', 'Until then, fall detection stays off.');
+  await phone.tap('Off', 'Turn off');
+  await phone.sees(/^(Off is pending|Fall detection is off)$/);
+  await watch.connect();
+  await phone.tap('Back', 'Back');
+  await phone.sees(/^Falls: Off$/, 'Recent events');
+});
+
+test('an offline phone shows the cached level with the control disabled, and a lost choice is not sent later', async () => {
+  const { phone, anna, watchId } = await ownerLooks();
+  const chooseHigh = await phone.reachFor('High');
+  phone.goOffline();
+  chooseHigh();
+  await phone.sees('High was not saved.', 'Offline, last updated', 'Medium is confirmed');
+  await phone.sees('the level cannot be changed');
+  expect(phone.control('High')).toBeDisabled();
+
+  phone.goOnline();
+  await phone.stopsSeeing('Offline, last updated');
+  await phone.reachFor('High');
+  expect((await anna.get(`watches/${watchId}/fall-sensitivity`)).requested).toBe('medium');
+});
+
+test('the history says who chose what, and whether it was confirmed, replaced or sent again', async () => {
+  const { phone, watch } = await ownerLooks();
+  await watch.disconnect();
+  await phone.tap('Low');
+  await phone.sees('Anna chose Low', /· pending$/);
+  await phone.tap('High');
+  await phone.sees('High is pending');
+  await watch.connect();
+  await phone.sees('High is confirmed');
+  expect(phone.text).toMatch(
+    /Anna chose High\n.*confirmed in \d+ s\nAnna chose Low\n.*replaced after \d+ s, never confirmed\nMedium was requested at pairing/,
+  );
+
+  await watch.reset();
+  await phone.sees('High was sent again: the watch had another level', 'High is confirmed');
+});
+
+test('falls are tallied by level, and three false alarms suggest one step lower but never Off', async () => {
+  const family = await ownerLooks();
+  const { phone } = family;
+  await phone.sees(/^No fall alerts$/);
+  for (const outcome of ['real', undefined, 'false_alarm', 'false_alarm']) {
+    await fallAndResolve(family, outcome);
+  }
+  await phone.sees('4 fall alerts on Medium', '1 real · 2 false alarms · 1 not marked');
+  expect(phone.text).not.toContain('may suit better');
+
+  await fallAndResolve(family, 'false_alarm');
+  await phone.sees('Low may suit better', '3 false alarms in the last 7', 'Medium is confirmed');
+  await phone.tap('Choose Low');
+  await phone.sees('Low is confirmed');
+
+  for (let count = 0; count < 3; count++) await fallAndResolve(family, 'false_alarm');
+  await phone.sees('3 fall alerts on Low', /^3 false alarms$/, '5 fall alerts on Medium');
+  expect(phone.text).not.toContain('may suit better');
+});
+
+test.each([
+  ['False alarm', 'false_alarm'],
+  ['Real fall', 'real'],
+  ['no answer', null],
+])('resolving a fall asks what it was: %s is kept as %s', async (answer, kept) => {
+  const { anna, watch, latestAlert } = await newFamily();
+  await watch.fall('hard');
+  const phone = await phoneOf(anna);
+  await phone.tap('Resolve');
+  await phone.sees('What was it? (optional)');
+  if (kept) await phone.tap(answer);
+  await phone.tap('Resolve alert');
+
+  await phone.sees('Resolved by you');
+  expect((await latestAlert()).fallOutcome).toBe(kept);
+});
