@@ -2,10 +2,15 @@ import {
   AndroidAudioUsage,
   AndroidImportance,
 } from 'expo-notifications/build/NotificationChannelManager.types';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { SOLID } from '../src/styles/tokens';
 import { newFamily, phoneOf, world } from './support';
 
 const SOS = 'Margaret pressed SOS';
+
+function colourBehind(element) {
+  return StyleSheet.flatten(element.props.style)?.backgroundColor ?? colourBehind(element.parent);
+}
 
 test('acceptance check 3: with the app killed, every device is sent the SOS within 10 s; the local gateway shows it only once the app runs, and a tap opens Alert detail', async () => {
   const { anna, ben, watch } = await newFamily();
@@ -123,10 +128,11 @@ if (Platform.OS === 'ios') {
   });
 }
 
-test('denying notifications shows the banner until they are allowed, and an open app still tells of an SOS', async () => {
+test('denying notifications shows the red banner until they are allowed, and an open app still tells of an SOS', async () => {
   const { ben, watch } = await newFamily();
   const phone = await phoneOf(ben, { notifications: { answer: 'denied' } });
   await phone.sees('Alerts cannot reach you');
+  expect(colourBehind(phone.front.getByText('Alerts cannot reach you'))).toBe(SOLID.red);
   await phone.tap('Turn on notifications');
   await phone.waitFor(() => phone.opened.includes('app-settings:'), "the system's settings");
 
@@ -142,11 +148,12 @@ test('denying notifications shows the banner until they are allowed, and an open
   await phone.stopsSeeing('Alerts cannot reach you');
 });
 
-test('muting the alerts shows the banner until the sound is back', async () => {
+test('muting the alerts shows the red banner until the sound is back', async () => {
   const phone = await phoneOf(await world.signIn('Anna'));
   phone.notifications.settings.sound = false;
   phone.open();
   await phone.sees('Alerts are muted', 'Turn on the sound');
+  expect(colourBehind(phone.front.getByText('Alerts are muted'))).toBe(SOLID.red);
 
   phone.notifications.settings.sound = true;
   phone.open();
