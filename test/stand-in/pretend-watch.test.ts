@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { obey } from '../../stand-in/src/pretend-watch/commands.js';
 import { decodeFrames } from '../../stand-in/src/pretend-watch/frames.js';
-import { startWorld } from '../support/index.js';
+import { startWorld, until } from '../support/index.js';
 
 async function withWatch(settings) {
   const world = await startWorld();
@@ -13,7 +13,10 @@ async function withWatch(settings) {
     seen: () => family.anna.get(path),
     position: async () => (await family.anna.get(`${path}/positions/latest`)).position,
     choose: async level => {
+      const heard = async () => (await family.watch.commands()).length;
+      const before = await heard();
       await family.anna.put(`${path}/fall-sensitivity`, { level });
+      await until(async () => (await heard()) > before);
       await world.settle();
     },
   };
@@ -113,8 +116,8 @@ describe('the pretend watch', () => {
   test('sends live positions when asked during an emergency', async () => {
     const { world, watch, position } = await withWatch();
     await watch.sos();
+    await expect.poll(() => watch.commands()).toContain('CR');
     await world.skip(90);
-    expect(await watch.commands()).toContain('CR');
     expect((await world.now()) - Date.parse((await position()).recordedAt)).toBeLessThan(30_000);
   });
 

@@ -42,6 +42,7 @@ describe('the sample family', () => {
     const anna = phoneOf(world, family.people[0]);
     const watch = new PretendWatch(world, family.imei);
     await anna.put(`watches/${family.watchId}/fall-sensitivity`, { level: 'high' });
+    await expect.poll(() => watch.commands()).toContain('LSSET,2+6');
     await world.skip({ hours: 3 });
     await watch.disconnect();
     await watch.sos();
