@@ -16,8 +16,14 @@ export class Signals implements Receiver {
   private readonly origin = randomUUID();
   private readonly handlers = new Map<string, ((payload: never) => unknown)[]>();
   private readonly resumeHandlers: (() => unknown)[] = [];
+  private running = 0;
 
   constructor(private readonly log: Log) {}
+
+  /** Whether a handler has yet to finish. */
+  get isBusy(): boolean {
+    return this.running > 0;
+  }
 
   on<Payload>(topic: Topic<Payload>, handler: (payload: Payload) => unknown): void {
     this.handlers.set(topic.name, [...(this.handlers.get(topic.name) ?? []), handler]);
@@ -50,10 +56,13 @@ export class Signals implements Receiver {
   }
 
   private async run(handler: () => unknown): Promise<void> {
+    this.running++;
     try {
       await handler();
     } catch (err) {
       this.log.error({ err }, 'A signal was not handled');
+    } finally {
+      this.running--;
     }
   }
 }

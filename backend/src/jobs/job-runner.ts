@@ -89,11 +89,12 @@ export class JobRunner {
     return dueAt;
   }
 
-  /** Settles when every due job has finished or is waiting on an outsider. */
+  /** Settles when every signal is handled, and every due job has finished or is waiting on an outsider. */
   async settle(): Promise<void> {
     await this.wakeAll();
     do await nextTurn();
     while (
+      this.database.signals.isBusy ||
       [...this.lanes.values()].some(lane => lane.isFilling) ||
       [...this.runs.values()].some(({ run }) => !run.isOut)
     );
