@@ -144,6 +144,49 @@ describe('a new alarm', () => {
   });
 });
 
+describe('the fall level of an alert', () => {
+  test('is recorded for a fall that joins an SOS', async () => {
+    const world = await startWorld();
+    const { watch, latestAlert } = await world.family();
+    await watch.sos();
+    await watch.fall('hard');
+    expect(await latestAlert()).toMatchObject({ type: 'sos', fallLevel: 'medium' });
+  });
+
+  test('is not known for a fall from a watch that had confirmed off', async () => {
+    const world = await startWorld();
+    const { anna, watch, watchId, imei, latestAlert } = await world.family();
+    const path = `watches/${watchId}/fall-sensitivity`;
+    await anna.put(path, { level: 'off' });
+    await until(async () => (await anna.get(path)).confirmed === 'off');
+    await watch.disconnect();
+    await (await world.rawWatch(imei)).fall();
+    expect(await latestAlert()).toMatchObject({ type: 'fall', fallLevel: null });
+  });
+});
+
+describe('on a lapsed plan', () => {
+  test('the family is told, and an alarm is answered and listed but opens no alert', async () => {
+    const { world, ben, watch, watchId, imei, latestAlert } = await rawFamily();
+    await world.setPlan(imei, 'lapsed');
+    await ben.expectPush({ title: /plan has lapsed/ });
+    await watch.sos();
+    expect(await latestAlert()).toBeUndefined();
+    expect(await ben.get(`watches/${watchId}/events`)).toMatchObject([{ kind: 'missed_alarm' }]);
+    await world.setPlan(imei, 'active');
+    await ben.expectPush({ title: /plan is active/ });
+    expect(await ben.get(`watches/${watchId}/positions/latest`)).toEqual({ position: null });
+  });
+
+  test('a running alert finishes with its positions', async () => {
+    const { world, watch, imei, latestAlert } = await rawFamily();
+    await watch.sos();
+    await world.setPlan(imei, 'lapsed');
+    await watch.position({ lat: 52 });
+    expect((await latestAlert()).position.lat).toBe(52);
+  });
+});
+
 describe('a further alarm', () => {
   test('joins the alert, and its push is held until 30 s after the last', async () => {
     const { world, anna, ben, watch, watchId, latestAlert } = await rawFamily();

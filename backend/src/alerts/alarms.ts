@@ -5,6 +5,7 @@ import {
   MINUTE,
   SECOND,
   type EmergencyType,
+  type FallLevel,
 } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
@@ -50,11 +51,13 @@ interface Alarm {
   type: EmergencyType;
   raisedAt: number;
   positionId: string | null;
+  /** For a fall: the level that the watch was known to hold. */
+  fallLevel: FallLevel | null;
   /** Says how old it is, if it was held up on the watch. */
   lateness: string | null;
 }
 
-function readAlarm(now: number, { types, report, positionId }: Raised): Alarm {
+function readAlarm(now: number, watch: WatchRow, { types, report, positionId }: Raised): Alarm {
   // A live alarm is dated by our clock: a wrong date on the watch must not make it look old.
   const dated = report.sighting && !report.isAlarm ? believedTime(report.sighting, now) : null;
   const age = now - (dated ?? now);
@@ -63,6 +66,8 @@ function readAlarm(now: number, { types, report, positionId }: Raised): Alarm {
     type: types.includes('sos') ? 'sos' : 'fall',
     raisedAt: isLate ? now - age : now,
     positionId,
+    // A fall disproves off, so the level is then not known.
+    fallLevel: types.includes('fall') && watch.fallConfirmed !== 'off' ? watch.fallConfirmed : null,
     lateness: isLate ? `raised on the watch ${describeSpan(age)} before it reached us` : null,
   };
 }
@@ -83,7 +88,7 @@ export class Alarms {
   }
 
   async raise(tx: Tx, watch: WatchRow, raised: Raised): Promise<void> {
-    const alarm = readAlarm(tx.now, raised);
+    const alarm = readAlarm(tx.now, watch, raised);
     let alert = await findUnresolved(tx.sql, watch.id, 'emergency');
     if (alert) await this.join(tx, watch, alert, alarm);
     else if (watch.planStatus === 'active') alert = await this.open(tx, watch, alarm);
@@ -92,12 +97,12 @@ export class Alarms {
   }
 
   private async open(tx: Tx, watch: WatchRow, alarm: Alarm): Promise<AlertRow> {
-    const { type, raisedAt, positionId, lateness } = alarm;
+    const { type, raisedAt, positionId, fallLevel, lateness } = alarm;
     const alert = await insertAlert(tx, watch.id, type, {
       raisedAt,
       positionId,
       escalatesAt: tx.now + RESPONSE_WINDOW_MS,
-      fallLevel: type === 'fall' ? watch.fallConfirmed : null,
+      fallLevel,
     });
     const text = alertHeadline(type, watch.wearerName);
     await addLine(tx, alert.id, { kind: 'alarm', tone: 'bad', text, detail: lateness });
@@ -120,6 +125,7 @@ export class Alarms {
       // Always later than the last, so that a resolve can tell whether it has seen this alarm.
       lastAlarmAt: Math.max(tx.now, alert.lastAlarmAt + 1),
       positionId: alarm.positionId ?? alert.positionId,
+      fallLevel: alert.fallLevel ?? alarm.fallLevel,
     });
     await addLine(tx, alert.id, {
       kind: 'alarm',

@@ -1,0 +1,22 @@
+import type { PlanStatus } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import { Notifier } from '../phones/notifier.js';
+import { PLAN_CHANGED } from '../watches/registry.js';
+import { Watches } from '../watches/watches.js';
+
+const WORDING: Record<PlanStatus, [standing: string, body: string]> = {
+  lapsed: ['has lapsed', 'SOS and fall alerts and location are paused until it is renewed.'],
+  active: ['is active again', 'Alerts and location are back on.'],
+};
+
+/** Tells the family when a change of plan stops or restarts their alerts. */
+@Injectable()
+export class PlanNotices {
+  constructor(watches: Watches, notifier: Notifier) {
+    watches.onDue(PLAN_CHANGED, (tx, { wearerName }, { watchId, planStatus }) => {
+      const [standing, body] = WORDING[planStatus];
+      const title = `${wearerName}'s watch plan ${standing}`;
+      return notifier.tell(tx, { watchId, subject: 'plan', title, body, opens: 'watch' });
+    });
+  }
+}
