@@ -2,6 +2,7 @@ import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { createLog, startBackend, SystemClock } from '@family-sos/backend';
+import { Retention } from '../../backend/src/positions/retention.js';
 import { freshDatabase, scratchFolder, startWorld } from '../support/index.js';
 
 test('a second server is refused on one SQLite file, which only its owner can read', async () => {
@@ -24,4 +25,16 @@ test('a production server refuses a demo database', async () => {
     log: createLog('silent'),
   });
   await expect(production).rejects.toThrow('This is a demo database');
+});
+
+test('positions are deleted once they are 7 days old', async () => {
+  const DAY = 86_400_000;
+  const world = await startWorld();
+  const { watch } = await world.family({ watch: 'raw' });
+  const now = await world.now();
+  await watch.position({ at: now - 6 * DAY, lat: 50 });
+  await watch.position({ at: now - 4 * DAY, lat: 51 });
+  const { database } = world.backend;
+  await new Retention(database, { now: () => now + 2 * DAY }).deleteOldPositions();
+  expect(await database.sql.selectFrom('positions').select('lat').execute()).toEqual([{ lat: 51 }]);
 });
