@@ -26,7 +26,8 @@ function LevelBadge({ level, sensitivity }: { level: FallLevel; sensitivity: Fal
     return <Chip icon="clock" tone="waiting" text="Pending" />;
   }
   if (level !== sensitivity.confirmed) return null;
-  return <Chip icon="check" tone={level === 'off' ? 'neutral' : 'good'} text="On watch" />;
+  if (level === 'off') return <Chip icon="check" tone="neutral" text="Confirmed" />;
+  return <Chip icon="check" tone="good" text="On watch" />;
 }
 
 /** What the watch holds, what was asked for, and the owner's ways to change it. */
@@ -123,7 +124,7 @@ export function FallControls({
       {askingOff && (
         <Question
           title="Turn off fall detection?"
-          body={`Nobody will be alerted if ${watch.wearerName} falls. The SOS button still works. The family will be told.`}
+          body={`Nobody will be alerted if ${watch.wearerName} falls. SOS still works.`}
           confirm="Turn off"
           cancel="Keep it on"
           disabled={locked}

@@ -69,7 +69,7 @@ export function describeStatus(
     (!watch.online && 'The watch is offline now, so it cannot report a fall.');
   return {
     tone: obstacle ? 'waiting' : 'good',
-    icon: 'check-circle',
+    icon: obstacle ? 'alert-circle' : 'check-circle',
     title: `${level} is confirmed`,
     body: obstacle || 'The watch replied that it uses this level.',
   };
