@@ -1,6 +1,6 @@
 import 'reflect-metadata';
 
-export * from './channels/channels.js';
+export * from './channels/index.js';
 export { Clock, SystemClock, type Cancel } from './clock/clock.js';
 export type { Notes } from './database/notes.js';
 export { Refusal } from './http/refusal.js';

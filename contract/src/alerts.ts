@@ -1,5 +1,5 @@
+import type { EmergencyContact } from './contacts.js';
 import type { FallLevel, FallOutcome } from './fall-sensitivity.js';
-import type { EmergencyContact } from './family.js';
 import type { Position } from './positions.js';
 import type { Instant } from './time.js';
 

@@ -4,7 +4,6 @@ export const ROLES = ['owner', 'member'] as const;
 export type Role = (typeof ROLES)[number];
 
 export const INVITE_DAYS = 7;
-export const MAX_CONTACTS = 5;
 
 export interface Member {
   watchId: string;
@@ -22,16 +21,4 @@ export interface Invite {
   watchId: string;
   createdBy: string;
   expiresAt: Instant;
-}
-
-export interface NamedNumber {
-  name: string;
-  phone: string;
-}
-
-export interface EmergencyContact extends NamedNumber {
-  id: string;
-  watchId: string;
-  /** From 1: the order in which contacts are called. */
-  order: number;
 }

@@ -64,6 +64,7 @@ export async function startStandIn({
     watchPort,
     clock,
     channels: outbox.channels,
+    lookUps: { locator: null, geocoder: null },
     mapLink,
     log,
     prepare: async notes => {

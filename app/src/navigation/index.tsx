@@ -9,19 +9,29 @@ import { useState, type ComponentProps } from 'react';
 import { useColorScheme } from 'react-native';
 import { LiveProvider } from '../contexts/live';
 import { useSession } from '../contexts/session';
+import { AccountScreen } from '../screens/Account';
 import { AddContactsScreen } from '../screens/AddContacts';
 import { AlertDetailScreen } from '../screens/AlertDetail';
+import { ContactFormScreen } from '../screens/ContactForm';
+import { ContactsScreen } from '../screens/Contacts';
 import { FallDetectionScreen } from '../screens/FallDetection';
+import { FamilyScreen } from '../screens/Family';
+import { HistoryScreen } from '../screens/History';
 import { HomeScreen } from '../screens/Home';
 import { InviteRelativeScreen } from '../screens/InviteRelative';
 import { PairWatchScreen } from '../screens/PairWatch';
+import { PhoneBookScreen } from '../screens/PhoneBook';
+import { PhoneBookFormScreen } from '../screens/PhoneBookForm';
 import { RedeemInviteScreen } from '../screens/RedeemInvite';
+import { SaveNumberScreen } from '../screens/SaveNumber';
 import { ServerAddressScreen } from '../screens/ServerAddress';
 import { SettingsScreen } from '../screens/Settings';
 import { SignInScreen } from '../screens/SignIn';
 import { SignInCodeScreen } from '../screens/SignInCode';
 import { WatchListScreen } from '../screens/WatchList';
+import { WearerDetailsScreen } from '../screens/WearerDetails';
 import { YourNameScreen } from '../screens/YourName';
+import { YourNumberScreen } from '../screens/YourNumber';
 import { useMe } from '../services/queries/account';
 import { AlertOpener } from './AlertOpener';
 import type { SignedInRoutes, SignedOutRoutes } from './routes';
@@ -81,6 +91,16 @@ function SignedInStack() {
             <SignedIn.Screen name="Settings" component={SettingsScreen} />
             <SignedIn.Screen name="FallDetection" component={FallDetectionScreen} />
             <SignedIn.Screen name="InviteRelative" component={InviteRelativeScreen} />
+            <SignedIn.Screen name="History" component={HistoryScreen} />
+            <SignedIn.Screen name="Contacts" component={ContactsScreen} />
+            <SignedIn.Screen name="ContactForm" component={ContactFormScreen} />
+            <SignedIn.Screen name="PhoneBook" component={PhoneBookScreen} />
+            <SignedIn.Screen name="PhoneBookForm" component={PhoneBookFormScreen} />
+            <SignedIn.Screen name="Family" component={FamilyScreen} />
+            <SignedIn.Screen name="Account" component={AccountScreen} />
+            <SignedIn.Screen name="YourNumber" component={YourNumberScreen} />
+            <SignedIn.Screen name="SaveNumber" component={SaveNumberScreen} />
+            <SignedIn.Screen name="WearerDetails" component={WearerDetailsScreen} />
           </>
         )}
       </SignedIn.Navigator>

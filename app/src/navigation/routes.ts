@@ -19,6 +19,16 @@ export type SignedInRoutes = {
   Settings: ForWatch;
   FallDetection: ForWatch;
   InviteRelative: ForWatch;
+  History: ForWatch;
+  Contacts: ForWatch;
+  ContactForm: ForWatch & { contactId?: string };
+  PhoneBook: ForWatch;
+  PhoneBookForm: ForWatch & { entryId?: string };
+  Family: ForWatch;
+  Account: undefined;
+  YourNumber: ForWatch;
+  SaveNumber: ForWatch;
+  WearerDetails: ForWatch;
 };
 
 type Routes = SignedOutRoutes & SignedInRoutes;

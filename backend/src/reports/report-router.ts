@@ -6,6 +6,7 @@ import type { Revision } from '../fall-sensitivity/courier.js';
 import { Couriers } from '../fall-sensitivity/couriers.js';
 import { FallSettings } from '../fall-sensitivity/fall-settings.js';
 import { Positions } from '../positions/positions.js';
+import { WatchHealth } from '../watch-health/watch-health.js';
 import type { WatchReport } from '../watch-link/report.js';
 import type { WatchHandler, WatchSession } from '../watch-link/session.js';
 import { WatchLink } from '../watch-link/watch-link.js';
@@ -26,6 +27,7 @@ export class ReportRouter implements WatchHandler {
     private readonly positions: Positions,
     private readonly alarms: Alarms,
     private readonly fallSettings: FallSettings,
+    private readonly health: WatchHealth,
     private readonly couriers: Couriers,
     link: WatchLink,
   ) {
@@ -86,10 +88,12 @@ export class ReportRouter implements WatchHandler {
     session: WatchSession,
     report: WatchReport,
   ): Promise<void> {
+    const before = { ...watch };
     const types = await this.presence.heard(tx, watch, session.isOpen ? session.id : null, report);
     if (watch.pairedAt === null) return;
     const positionId = report.sighting && (await this.positions.record(tx, watch, report.sighting));
     if (types.length > 0) await this.alarms.raise(tx, watch, { types, report, positionId });
     if (types.includes('fall')) await this.fallSettings.fallReported(tx, watch);
+    await this.health.reported(tx, watch, before, report);
   }
 }

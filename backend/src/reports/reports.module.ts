@@ -2,12 +2,20 @@ import { Module } from '@nestjs/common';
 import { AlertsModule } from '../alerts/alerts.module.js';
 import { FallSensitivityModule } from '../fall-sensitivity/fall-sensitivity.module.js';
 import { PositionsModule } from '../positions/positions.module.js';
+import { WatchHealthModule } from '../watch-health/watch-health.module.js';
 import { WatchLinkModule } from '../watch-link/watch-link.module.js';
 import { WatchesModule } from '../watches/watches.module.js';
 import { ReportRouter } from './report-router.js';
 
 @Module({
-  imports: [AlertsModule, FallSensitivityModule, PositionsModule, WatchesModule, WatchLinkModule],
+  imports: [
+    AlertsModule,
+    FallSensitivityModule,
+    PositionsModule,
+    WatchesModule,
+    WatchHealthModule,
+    WatchLinkModule,
+  ],
   providers: [ReportRouter],
 })
 export class ReportsModule {}

@@ -2,6 +2,7 @@ import { Module, type DynamicModule } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
 import { Channels } from '../channels/channels.js';
+import { LookUps } from '../channels/look-ups.js';
 import { Clock } from '../clock/clock.js';
 import { ContactsModule } from '../contacts/contacts.module.js';
 import { Database } from '../database/database.js';
@@ -11,16 +12,19 @@ import { FamilyModule } from '../family/family.module.js';
 import { JobsModule } from '../jobs/jobs.module.js';
 import { Log } from '../log/log.js';
 import { PairingModule } from '../pairing/pairing.module.js';
+import { PhoneBookModule } from '../phone-book/phone-book.module.js';
 import { ReportsModule } from '../reports/reports.module.js';
 import { SessionGuard } from '../sign-in/session.guard.js';
 import { SignInModule } from '../sign-in/sign-in.module.js';
 import { MembershipGuard } from '../watches/membership.guard.js';
+import { ChannelsController } from './channels.controller.js';
 import { HealthController } from './health.controller.js';
 
 /** What the server is handed, and every feature may inject. */
 export interface Surroundings {
   clock: Clock;
   channels: Channels;
+  lookUps: LookUps;
   log: Log;
   /** A URL with `{lat}` and `{lng}` in it, for texts. */
   mapLink: string | null;
@@ -35,9 +39,10 @@ export interface Surroundings {
     EscalationModule,
     FamilyModule,
     PairingModule,
+    PhoneBookModule,
     ReportsModule,
   ],
-  controllers: [HealthController],
+  controllers: [ChannelsController, HealthController],
   providers: [
     { provide: APP_GUARD, useClass: SessionGuard },
     { provide: APP_GUARD, useClass: MembershipGuard },
@@ -46,12 +51,13 @@ export interface Surroundings {
 export class RootModule {
   static around(
     database: Database,
-    { clock, channels, log, mapLink }: Surroundings,
+    { clock, channels, lookUps, log, mapLink }: Surroundings,
   ): DynamicModule {
     const providers = [
       { provide: Database, useValue: database },
       { provide: Clock, useValue: clock },
       { provide: Channels, useValue: channels },
+      { provide: LookUps, useValue: lookUps },
       { provide: Log, useValue: log },
       { provide: MAP_LINK, useValue: mapLink },
     ];

@@ -14,7 +14,7 @@ import { Screen } from '../../components/ui/Screen';
 import { WithWatch } from '../../components/watch/WithWatch';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAddContact, useContacts } from '../../services/queries/family';
+import { useAddContact, useContacts } from '../../services/queries/contacts';
 import { PHONE_HINT, readPhone } from '../../utils/form-rules';
 
 export function AddContactsScreen({ navigation, route }: ScreenProps<'AddContacts'>) {

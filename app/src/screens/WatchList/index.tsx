@@ -1,6 +1,7 @@
 import type { Watch } from '@family-sos/contract';
 import { emergencyOf } from '../../components/alert/wording';
 import { BlockedAlertsBanner } from '../../components/notifications/BlockedAlertsBanner';
+import { ReachNotice } from '../../components/notifications/ReachNotice';
 import { AppMark } from '../../components/ui/AppMark';
 import { Button } from '../../components/ui/Button';
 import { Intro } from '../../components/ui/Intro';
@@ -21,6 +22,7 @@ export function WatchListScreen({ navigation }: ScreenProps<'WatchList'>) {
     <Screen wash>
       <Greeting />
       <BlockedAlertsBanner />
+      <ReachNotice />
       <Freshness of={[query]} />
       <Loaded query={query} what="your watches">
         {watches => (

@@ -1,9 +1,19 @@
 import type { Migration } from 'kysely';
 import * as core from './0001-core.js';
 import * as fallSensitivity from './0002-fall-sensitivity.js';
+import * as location from './0003-location.js';
+import * as watchHealth from './0004-watch-health.js';
+import * as phoneBook from './0005-phone-book.js';
+import * as photos from './0006-photos.js';
+import * as family from './0007-family.js';
 
 /** Applied in name order. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
   '0001-core': core,
   '0002-fall-sensitivity': fallSensitivity,
+  '0003-location': location,
+  '0004-watch-health': watchHealth,
+  '0005-phone-book': phoneBook,
+  '0006-photos': photos,
+  '0007-family': family,
 };

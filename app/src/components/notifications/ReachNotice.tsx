@@ -1,0 +1,3 @@
+export function ReachNotice() {
+  return null;
+}

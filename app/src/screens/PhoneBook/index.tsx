@@ -1,0 +1,3 @@
+export function PhoneBookScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SaveNumberScreen() {
+  return null;
+}

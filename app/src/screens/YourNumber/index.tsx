@@ -1,0 +1,3 @@
+export function YourNumberScreen() {
+  return null;
+}

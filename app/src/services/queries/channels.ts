@@ -1,0 +1,12 @@
+import type { ChannelStatus } from '@family-sos/contract';
+import { useQuery } from '@tanstack/react-query';
+import { useSession } from '../../contexts/session';
+import { keys } from './keys';
+
+export function useChannels() {
+  const { server } = useSession();
+  return useQuery({
+    queryKey: keys.channels,
+    queryFn: () => server.request<ChannelStatus>('GET', 'channels'),
+  });
+}

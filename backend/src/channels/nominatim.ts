@@ -1,0 +1,3 @@
+import type { Geocoder } from './look-ups.js';
+
+export declare function nominatimGeocoder(url: string): Geocoder;

@@ -1,0 +1,3 @@
+import type { MailChannel } from './channels.js';
+
+export declare function smtpMail(options: { url: string; from: string }): MailChannel;

@@ -1,0 +1,7 @@
+/** `GET channels`: which ways out this server has. */
+export interface ChannelStatus {
+  /** Whether pushes also go to a relay, which can wake a closed app. */
+  push: boolean;
+  sms: boolean;
+  voice: boolean;
+}

@@ -1,0 +1,1 @@
+export const MAX_PHONE_BOOK_ENTRIES = 20;
