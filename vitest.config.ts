@@ -11,7 +11,7 @@ const project = (name: string, folders: string[], timeout: number) => ({
   test: {
     name,
     include: folders.map(folder => `${folder}/**/*.test.ts`),
-    fileParallelism: name === 'server',
+    fileParallelism: name !== 'browser',
     testTimeout: timeout,
     hookTimeout: timeout,
     expect: { requireAssertions: true, poll: { timeout: 15_000, interval: 20 } },
@@ -21,7 +21,9 @@ const project = (name: string, folders: string[], timeout: number) => ({
 export default defineConfig({
   test: {
     projects: [
-      project('server', ['backend/test', 'test/server', 'test/stand-in'], 60_000),
+      project('server', ['backend/test', 'test/server', 'test/stand-in', 'test/program'], 60_000),
+      project('peers', ['test/peers'], 300_000),
+      project('install', ['test/install'], 1_200_000),
       project('browser', ['test/browser'], 180_000),
     ],
   },
