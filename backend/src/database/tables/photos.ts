@@ -1,1 +1,5 @@
-export type PhotoTables = unknown;
+export interface PhotoTables {
+  /** New for each photo, and null without one. */
+  watches: { photoId: string | null };
+  photos: { watchId: string; contentType: string; bytes: Buffer };
+}
