@@ -6,6 +6,9 @@ export interface Email {
   text: string;
 }
 
+/** The mail server works, and will not take mail for this address. */
+export class AddressRefused extends Error {}
+
 export interface MailChannel {
   send(email: Email): Promise<void>;
 }
@@ -21,7 +24,7 @@ export interface PushChannel {
 }
 
 export interface Text {
-  /** Random and secret, and the same on each try. */
+  /** Names the text in its delivery receipts. Secret, safe in a URL, and the same on each try. */
   id: string;
   to: string;
   text: string;
@@ -41,7 +44,7 @@ export interface Call {
 
 export interface VoiceChannel {
   /**
-   * Settles when the call is over, and hangs up when `signal` aborts. Only the digit 1 is
+   * Settles when the outcome is known, and hangs up when `signal` aborts. Only the digit 1 is
    * `answered`. It rejects when the call could not be placed.
    */
   call(call: Call, signal: AbortSignal): Promise<'answered' | 'no_answer'>;

@@ -1,7 +1,49 @@
 import type { SmsChannel } from './channels.js';
+import { readServerUrl } from './server-url.js';
 
-export declare function kannelSms(options: {
+/** Kannel turns any other character into a question mark, unless it is told to use UCS-2. */
+const GSM_ALPHABET = /^[\n\r -_a-~£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà€]*$/;
+const UCS_2 = '2';
+const EVERY_RECEIPT = '63';
+/** A text names the time of the alarm but not the day, so it must not arrive on another. */
+const VALID_MINUTES = '720';
+const URL_FORM = 'http://host:13013/cgi-bin/sendsms?username=USER&password=PASSWORD';
+
+export interface KannelOptions {
+  /** Kannel's `sendsms` address, with the account, and any route, in its query. */
   url: string;
   from: string;
+  /** This server's base address, as Kannel reaches it. */
   receiptsUrl: string;
-}): SmsChannel;
+}
+
+export function kannelSms({ url, from, receiptsUrl }: KannelOptions): SmsChannel {
+  const gateway = readServerUrl(url, ['http:', 'https:'], URL_FORM);
+  if (gateway.username || gateway.password) {
+    throw new Error(`The user and password belong in the query: ${URL_FORM}`);
+  }
+  const receipts = `${receiptsUrl.replace(/\/+$/, '')}/api/text-receipts`;
+  return {
+    async send({ id, to, text }, signal) {
+      const request = new URL(gateway);
+      const fields = {
+        ...{ from, to, text, charset: 'UTF-8', validity: VALID_MINUTES },
+        ...(GSM_ALPHABET.test(text) ? {} : { coding: UCS_2 }),
+        'dlr-mask': EVERY_RECEIPT,
+        'dlr-url': `${receipts}/${id}?status=%d`,
+      };
+      for (const [name, value] of Object.entries(fields)) request.searchParams.set(name, value);
+      const response = await fetch(request, { signal, redirect: 'error' }).catch(
+        (error: Error & { cause?: { code?: string } }) => {
+          throw new Error(`Kannel could not be reached: ${error.cause?.code ?? error.name}`);
+        },
+      );
+      // Its words may quote the number, so they go no further.
+      const answer = await response.text();
+      if (response.ok && answer.startsWith('0:')) return 'sent';
+      if (response.ok && answer.startsWith('3:')) return 'queued';
+      const hint = response.status === 403 ? ': a wrong user or password, or no route' : '';
+      throw new Error(`Kannel did not take the text (HTTP ${response.status})${hint}`);
+    },
+  };
+}

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AlertsModule } from '../alerts/alerts.module.js';
+import { TextReceiptsModule } from '../channels/text-receipts.module.js';
 import { PositionsModule } from '../positions/positions.module.js';
 import { WatchesModule } from '../watches/watches.module.js';
 import { Calls } from './calls.js';
@@ -8,7 +9,7 @@ import { Messages } from './messages.js';
 import { Texts } from './texts.js';
 
 @Module({
-  imports: [WatchesModule, PositionsModule, AlertsModule],
+  imports: [WatchesModule, PositionsModule, AlertsModule, TextReceiptsModule],
   providers: [Calls, Escalation, Messages, Texts],
 })
 export class EscalationModule {}

@@ -41,6 +41,10 @@ export async function addSteps(tx: Tx, alert: AlertRow, plans: StepPlan[]): Prom
   return steps;
 }
 
+export function readStep(sql: Sql, stepId: string): Promise<StepRow | undefined> {
+  return sql.selectFrom('escalationSteps').selectAll().where('id', '=', stepId).executeTakeFirst();
+}
+
 export async function updateStep(tx: Tx, stepId: string, change: Partial<StepRow>): Promise<void> {
   await tx.sql.updateTable('escalationSteps').set(change).where('id', '=', stepId).execute();
 }

@@ -2,28 +2,45 @@ import { SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { readAlert } from '../alerts/alert-rows.js';
 import { Channels, type Text } from '../channels/channels.js';
+import { advances, HANDED_OVER, isHandedOver } from '../channels/text-progress.js';
+import { TextReceipts } from '../channels/text-receipts.js';
+import { Database, type Tx } from '../database/database.js';
 import type { RunningJob } from '../jobs/job-kind.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { Jobs } from '../jobs/jobs.js';
-import { Watches } from '../watches/watches.js';
+import { lockWatch, Watches } from '../watches/watches.js';
 import { CALL_NEXT, SEND_TEXT } from './escalation-jobs.js';
 import { Messages } from './messages.js';
-import { stepsOfRound, updateStep, type StepOutcome } from './steps.js';
+import { readStep, stepsOfRound, updateStep, type StepOutcome } from './steps.js';
 
 const SEND_LIMIT_MS = 10 * SECOND;
 
 type TextJob = RunningJob<NonNullable<typeof SEND_TEXT.payload>>;
 
+/** Call it with the watch locked. */
+async function advanceStep(tx: Tx, stepId: string, outcome: StepOutcome): Promise<void> {
+  const step = await readStep(tx.sql, stepId);
+  if (step && advances(step, outcome)) await updateStep(tx, stepId, outcome);
+}
+
 /** Sends and records each contact's text on its own. */
 @Injectable()
 export class Texts {
+  private readonly textIdOf: (key: string) => string;
+
   constructor(
+    private readonly database: Database,
     private readonly watches: Watches,
     private readonly jobs: Jobs,
     private readonly messages: Messages,
     private readonly channels: Channels,
+    receipts: TextReceipts,
     runner: JobRunner,
   ) {
+    this.textIdOf = receipts.follow('step', (key, outcome) => {
+      const [watchId = '', stepId = ''] = key.split('/');
+      return watches.changeById(watchId, tx => advanceStep(tx, stepId, outcome));
+    });
     runner.handle(SEND_TEXT, job => this.send(job));
   }
 
@@ -38,25 +55,19 @@ export class Texts {
         await this.record(job, { status: 'failed', note: 'channel_error' });
         throw error;
       });
-    return this.record(
-      job,
-      handedOver === 'sent'
-        ? { status: 'sent', note: null }
-        : { status: 'pending', note: 'queued' },
-    );
+    return this.record(job, HANDED_OVER[handedOver]);
   }
 
   private compose(job: TextJob): Promise<Text | undefined> {
     const { watchId, alertId, stepId } = job.payload;
-    return this.watches.changeById(watchId, async (tx, watch) => {
-      if (!(await job.isHeld(tx))) return undefined;
-      const { contactPhone } = await tx.sql
-        .selectFrom('escalationSteps')
-        .select('contactPhone')
-        .where('id', '=', stepId)
-        .executeTakeFirstOrThrow();
+    return this.database.transaction(async tx => {
+      const watch = await lockWatch(tx, 'id', watchId);
+      if (!watch || !(await job.isHeld(tx))) return undefined;
+      const step = await readStep(tx.sql, stepId);
+      // A receipt shows that an earlier try got through after all.
+      if (!step || isHandedOver(step)) return undefined;
       const text = await this.messages.text(tx, watch, await readAlert(tx.sql, alertId));
-      return { id: stepId, to: contactPhone, text };
+      return { id: this.textIdOf(`${watchId}/${stepId}`), to: step.contactPhone, text };
     });
   }
 
@@ -66,7 +77,7 @@ export class Texts {
       const willRetry = outcome.note === 'channel_error';
       const isHeld = await (willRetry ? job.isHeld(tx) : job.finish(tx));
       // A text that got out is recorded even if a claim has cancelled it meanwhile.
-      if (isHeld || outcome.status !== 'failed') await updateStep(tx, stepId, outcome);
+      if (isHeld || outcome.status !== 'failed') await advanceStep(tx, stepId, outcome);
       if (!isHeld) return;
       const steps = await stepsOfRound(tx.sql, await readAlert(tx.sql, alertId));
       const isUntried = steps.some(

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
-import { Channels } from '../channels/channels.js';
+import { AddressRefused, Channels } from '../channels/channels.js';
 import { Clock } from '../clock/clock.js';
 import { Database } from '../database/database.js';
 import { Refusal } from '../http/refusal.js';
@@ -42,6 +42,10 @@ export class EmailCodes {
       });
     } catch (err) {
       this.log.error({ err }, 'A sign-in email was not sent');
+      if (err instanceof AddressRefused) {
+        const problem = 'The mail server refused that address. Check it for typing mistakes.';
+        throw new Refusal('invalid_input', problem, 'email');
+      }
       throw new Refusal('unavailable', 'The email could not be sent. Try again in a moment.');
     }
   }
