@@ -81,3 +81,9 @@ export function setUpPreview() {
   if (isPreviewCurrent(ROOT)) return;
   npm("Building the app's browser preview", 'run', 'export:web', '-w', 'app');
 }
+
+/** Runs `family-sos` in this process, so that signals reach it. */
+export async function runProgram(...args) {
+  process.argv.splice(2, 0, ...args);
+  await import('../program/dist/main.js');
+}

@@ -1,4 +1,5 @@
-import { setUpServer } from './setup.js';
+import { runProgram, setUpServer } from './setup.js';
 
 setUpServer();
-await import('../stand-in/dist/main.js');
+process.env.DATABASE_URL ||= ':memory:';
+await runProgram('demo', '--no-preview');

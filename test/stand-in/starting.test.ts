@@ -3,7 +3,7 @@ import { dirname, join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { isInstalled, isPreviewCurrent } from '../../scripts/setup.js';
 import { ROOT, scratchFolder, send, startWorld } from '../support/index.js';
-import { spawnStandIn } from '../support/stand-in-process.js';
+import { programIn, spawnStandIn } from '../support/stand-in-process.js';
 
 function write(root, path, content = '') {
   mkdirSync(dirname(join(root, path)), { recursive: true });
@@ -13,7 +13,7 @@ function write(root, path, content = '') {
 describe('starting', () => {
   test('says which port is taken, and what to do', async () => {
     const world = await startWorld();
-    const main = [join(ROOT, 'stand-in/dist/main.js')];
+    const main = [...programIn(ROOT), 'demo', '--no-preview'];
     const taken = { PORT: new URL(world.url).port, WATCH_PORT: String(world.watchPort) };
     for (const [name, port] of Object.entries(taken)) {
       await expect(spawnStandIn(main, { DATABASE_URL: ':memory:', [name]: port })).rejects.toThrow(

@@ -8,11 +8,16 @@ import { LiveGateway } from '../phones/live-gateway.js';
 import { WatchLink } from '../watch-link/watch-link.js';
 import { Registry } from '../watches/registry.js';
 import { createHttpApp, type HttpOptions } from './http-app.js';
+import { setTimeLimits, trackRequests } from './http-server.js';
 
 export interface BackendOptions extends DatabaseOptions, HttpOptions {
   host: string;
   port: number;
+  /** As `host`, unless given. */
+  watchHost?: string;
   watchPort: number;
+  /** Decides by its source address whether a watch may connect. All may, unless given. */
+  allowsWatch?: (address: string) => boolean;
   /** Runs once the database is open, before anything reads the clock. */
   prepare?: (notes: Notes) => Promise<void>;
 }
@@ -32,7 +37,7 @@ export interface Backend {
 
 /** Starts the API, the watch listener and the jobs. If one cannot start, the rest are stopped. */
 export async function startBackend(options: BackendOptions): Promise<Backend> {
-  const { host } = options;
+  const { host, watchHost = host, allowsWatch: allows } = options;
   const database = await Database.open(options, 'server');
   const stops: (() => unknown)[] = [() => database.close()];
   const close = async (): Promise<void> => {
@@ -42,15 +47,18 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     await options.prepare?.(database.notes);
     const app = await createHttpApp(database, options);
     const [jobs, link, gateway] = [app.get(JobRunner), app.get(WatchLink), app.get(LiveGateway)];
+    const server = app.getHttpServer();
+    setTimeLimits(server);
     stops.push(
       () => app.close(),
+      trackRequests(server),
       () => gateway.close(),
       () => jobs.stop(),
       () => link.close(),
     );
     await jobs.start();
-    const watchPort = await link.listen({ host, port: options.watchPort });
-    gateway.attach(app.getHttpServer());
+    const watchPort = await link.listen({ host: watchHost, port: options.watchPort, allows });
+    gateway.attach(server);
     const { port } = (await app.listen(options.port, host)).address() as AddressInfo;
     return {
       url: `http://${host.includes(':') ? `[${host}]` : host}:${port}`,

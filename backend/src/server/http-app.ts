@@ -15,6 +15,8 @@ const BODY_LIMIT = '16kb';
 export interface HttpOptions extends Surroundings {
   /** Adds routes of the caller's own, ahead of the API's. */
   mount?: (server: Express) => void;
+  /** Whether the X-Forwarded-For of a peer at this address is believed. None is, unless given. */
+  trustsProxy?: (address: string) => boolean;
 }
 
 export async function createHttpApp(
@@ -22,6 +24,7 @@ export async function createHttpApp(
   options: HttpOptions,
 ): Promise<NestExpressApplication> {
   const server = express().disable('x-powered-by').disable('etag');
+  server.set('trust proxy', options.trustsProxy ?? false);
   options.mount?.(server);
   server.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
   server.use('/api', (_, response, next) => {

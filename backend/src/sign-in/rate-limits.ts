@@ -1,6 +1,7 @@
 import { describeSpan, HOUR, MINUTE } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
+import ipaddr from 'ipaddr.js';
 import { Clock } from '../clock/clock.js';
 import { Database } from '../database/database.js';
 import { Refusal } from '../http/refusal.js';
@@ -21,9 +22,15 @@ const HOURLY = {
 /** Which limits a try counts against, and whose they are. */
 export type Subjects = Partial<Record<keyof typeof HOURLY, string>>;
 
+/** An IPv6 subscriber has a whole /64 to pick addresses from. */
+function subscriberAt(address: string): string {
+  if (!ipaddr.isValid(address)) return address;
+  return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
+}
+
 const entries = (subjects: Subjects): { key: string; limit: number }[] =>
   Object.entries(subjects).map(([name, subject]) => ({
-    key: hashSecret(name, subject),
+    key: hashSecret(name, name.endsWith('-from-address') ? subscriberAt(subject) : subject),
     limit: HOURLY[name as keyof Subjects],
   }));
 

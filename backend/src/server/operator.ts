@@ -1,0 +1,81 @@
+import type { Label } from '@family-sos/contract';
+import { SystemClock } from '../clock/clock.js';
+import { Database, type Tx } from '../database/database.js';
+import { requireExisting } from '../database/existing.js';
+import { Refusal } from '../http/refusal.js';
+import { Jobs } from '../jobs/jobs.js';
+import type { Log } from '../log/log.js';
+import { hashSecret, newCode } from '../sign-in/secrets.js';
+import { Registry } from '../watches/registry.js';
+import { lockWatch, updateWatch, type WatchRow } from '../watches/watches.js';
+
+export type RegisteredWatch = Pick<WatchRow, 'imei' | 'planStatus' | 'pairedAt' | 'lastSeenAt'>;
+
+/** What the operator's commands do to the database, whether or not a server is using it. */
+export class Operator {
+  readonly registry: Registry;
+
+  constructor(private readonly database: Database) {
+    this.registry = new Registry(database, new Jobs());
+  }
+
+  /** Opens a production database that exists already, for the length of `work`. */
+  static async visit(
+    databaseUrl: string,
+    log: Log,
+    work: (operator: Operator) => Promise<void>,
+  ): Promise<void> {
+    await requireExisting(databaseUrl);
+    const options = { databaseUrl, mode: 'production', clock: new SystemClock(), log } as const;
+    const database = await Database.open(options, 'operator');
+    await work(new Operator(database)).finally(() => database.close());
+  }
+
+  async isRegistered(imei: string): Promise<boolean> {
+    return (await this.registry.identify(imei)) !== undefined;
+  }
+
+  async hasWatches(): Promise<boolean> {
+    const some = await this.database.sql.selectFrom('watches').select('id').limit(1).execute();
+    return some.length > 0;
+  }
+
+  list(): Promise<RegisteredWatch[]> {
+    return this.database.sql
+      .selectFrom('watches')
+      .select(['imei', 'planStatus', 'pairedAt', 'lastSeenAt'])
+      .orderBy('imei')
+      .execute();
+  }
+
+  replacePairingCode(imei: string): Promise<Label> {
+    return this.change(imei, async (tx, watch) => {
+      const pairingCode = newCode();
+      await updateWatch(tx, watch, { pairingCodeHash: hashSecret(imei, pairingCode) });
+      return { imei, pairingCode };
+    });
+  }
+
+  remove(imei: string): Promise<void> {
+    return this.change(imei, async (tx, watch) => {
+      if (watch.pairedAt !== null) {
+        throw new Refusal(
+          'already_paired',
+          'That watch is paired. Its owner must unpair it first.',
+        );
+      }
+      await tx.sql.deleteFrom('watches').where('id', '=', watch.id).execute();
+    });
+  }
+
+  private change<Result>(
+    imei: string,
+    work: (tx: Tx, watch: WatchRow) => Promise<Result>,
+  ): Promise<Result> {
+    return this.database.transaction(async tx => {
+      const watch = await lockWatch(tx, 'imei', imei);
+      if (!watch) throw new Refusal('not_found', 'No watch with that IMEI is registered.');
+      return work(tx, watch);
+    });
+  }
+}

@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { readPhoneNumber } from '@family-sos/backend';
+import { MINUTE, readEmail, SECOND, type InputRule } from '@family-sos/contract';
+import { UsageError } from '../failure.js';
+import type { ChannelName } from '../settings/catalogue.js';
+import { mailFrom, smsFrom, voiceFrom } from '../settings/outsiders.js';
+import type { Settings } from '../settings/settings.js';
+import { say, stopSignal } from '../terminal.js';
+
+const NOTICE = 'This is a test from Family SOS Alert. There is no emergency.';
+
+const within = (ms: number): AbortSignal =>
+  AbortSignal.any([stopSignal(), AbortSignal.timeout(ms)]);
+
+function recipient(rule: InputRule, typed: string): string {
+  const reading = rule(typed);
+  if (reading.problem !== undefined) throw new UsageError(reading.problem);
+  return reading.value;
+}
+
+/** Each sends through the adapter that the server uses, and throws unless that went well. */
+export const TESTS: Record<ChannelName, (settings: Settings, typed: string) => Promise<void>> = {
+  async email(settings, typed) {
+    const to = recipient(readEmail, typed);
+    const { mail } = settings.confirm({ mail: await mailFrom(settings) });
+    await mail.send({ to, subject: 'A test from Family SOS Alert', text: NOTICE });
+    say(`The mail server accepted an email for ${to}. Check that it arrives.`);
+  },
+
+  async text(settings, typed) {
+    const to = recipient(readPhoneNumber, typed);
+    const { sms } = settings.confirm({ sms: await smsFrom(settings) });
+    const outcome = await sms.send({ id: randomUUID(), to, text: NOTICE }, within(15 * SECOND));
+    if (outcome === 'queued') {
+      throw new Error('Kannel only queued the text: its link to the carrier is down.');
+    }
+    say(`Kannel accepted a text for ${to}. Check that it arrives.`);
+  },
+
+  async call(settings, typed) {
+    const to = recipient(readPhoneNumber, typed);
+    const { voice } = settings.confirm({ voice: await voiceFrom(settings) });
+    say(`Calling ${to}. Answer, listen and press 1.`);
+    const call = { id: randomUUID(), to, speech: `${NOTICE} Press 1.`, ringMs: 30 * SECOND };
+    if ((await voice.call(call, within(3 * MINUTE))) !== 'answered') {
+      throw new Error('The call ended, and nobody pressed 1.');
+    }
+    say('The call was answered, and 1 was pressed.');
+  },
+};

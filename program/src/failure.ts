@@ -1,0 +1,21 @@
+/** The command line or the settings are wrong, so trying again as it is cannot help. */
+export class UsageError extends Error {}
+
+export const EXIT = { failed: 1, usage: 2 };
+
+export function codeOf(error: unknown): unknown {
+  return error instanceof Error && 'code' in error ? error.code : undefined;
+}
+
+/** What went wrong, for the person at the terminal. */
+export function explain(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  if (codeOf(error) === 'EADDRINUSE' && 'port' in error) {
+    return `Port ${String(error.port)} is in use. Choose other ports with PORT and WATCH_PORT.`;
+  }
+  // A host with several addresses fails with one error for each, and no message of its own.
+  if (error instanceof AggregateError) return error.errors.map(explain).join('; ');
+  // fetch says only "fetch failed".
+  if (error instanceof TypeError && error.cause) return explain(error.cause);
+  return error.message;
+}
