@@ -1,19 +1,12 @@
-import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import pg from 'pg';
 import { onTestFinished } from 'vitest';
+import { createDatabase, runSql } from './postgres-cluster.js';
 
 const POSTGRES = process.env.TEST_DATABASE_URL;
 
 export const onPostgres = Boolean(POSTGRES);
-
-async function administer(statement) {
-  const client = new pg.Client(POSTGRES);
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
-}
 
 /** An empty folder that is removed when the test ends. */
 export async function scratchFolder() {
@@ -28,8 +21,7 @@ export async function scratchFolder() {
  */
 export async function freshDatabase({ durable = false } = {}) {
   if (!POSTGRES) return durable ? join(await scratchFolder(), 'test.sqlite') : ':memory:';
-  const name = `test_${randomBytes(8).toString('hex')}`;
-  await administer(`CREATE DATABASE ${name}`);
-  onTestFinished(() => administer(`DROP DATABASE ${name} WITH (FORCE)`));
-  return Object.assign(new URL(POSTGRES), { pathname: name }).href;
+  const { name, url } = await createDatabase(POSTGRES);
+  onTestFinished(() => runSql(POSTGRES, `DROP DATABASE ${name} WITH (FORCE)`));
+  return url;
 }
