@@ -8,23 +8,13 @@ import { AlertStates } from './alert-states.js';
 import { AlertViews } from './alert-views.js';
 import { AlertsController } from './alerts.controller.js';
 import { LiveTracking } from './live-tracking.js';
-import { PlanNotices } from './plan-notices.js';
 import { RecentEvents } from './recent-events.js';
 import { Responses } from './responses.js';
 
 @Module({
   imports: [WatchesModule, PhonesModule, PositionsModule],
   controllers: [AlertsController],
-  providers: [
-    Alarms,
-    AlertPushes,
-    AlertStates,
-    AlertViews,
-    LiveTracking,
-    PlanNotices,
-    RecentEvents,
-    Responses,
-  ],
-  exports: [Alarms, AlertPushes, AlertViews, Responses],
+  providers: [Alarms, AlertPushes, AlertStates, AlertViews, LiveTracking, RecentEvents, Responses],
+  exports: [Alarms, AlertPushes, AlertStates, AlertViews, Responses],
 })
 export class AlertsModule {}

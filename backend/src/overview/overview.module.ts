@@ -1,10 +1,11 @@
 import { Module } from '@nestjs/common';
 import { AlertsModule } from '../alerts/alerts.module.js';
+import { WatchesModule } from '../watches/watches.module.js';
 import { OverviewController } from './overview.controller.js';
 import { WatchViews } from './watch-views.js';
 
 @Module({
-  imports: [AlertsModule],
+  imports: [AlertsModule, WatchesModule],
   controllers: [OverviewController],
   providers: [WatchViews],
   exports: [WatchViews],

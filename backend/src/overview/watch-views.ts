@@ -5,6 +5,7 @@ import { Clock } from '../clock/clock.js';
 import { Database } from '../database/database.js';
 import { instant } from '../database/instant.js';
 import { notAMember } from '../watches/membership.js';
+import { photoUrlOf } from '../watches/photo-url.js';
 import { isOnline } from '../watches/presence.js';
 
 /** A watch at a glance, gathered from the features before this one. */
@@ -38,7 +39,7 @@ export class WatchViews {
       id: row.id,
       imei: row.imei,
       wearerName: row.wearerName,
-      wearerPhotoUrl: null,
+      wearerPhotoUrl: photoUrlOf(row),
       phoneNumber: row.phoneNumber,
       timeZone: row.timeZone,
       planStatus: row.planStatus,

@@ -1,19 +1,71 @@
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
+import type { JobKind } from '../jobs/job-kind.js';
+import { Jobs } from '../jobs/jobs.js';
 import type { WatchReport } from '../watch-link/report.js';
-import type { WatchRow } from '../watches/watches.js';
+import { updateWatch, Watches, type WatchRow } from '../watches/watches.js';
+import { LowBattery } from './low-battery.js';
+import { Offline } from './offline.js';
+import { RollCall } from './roll-call.js';
 
+/** What a report has left to do. */
+interface Review {
+  watchId: string;
+  /** The report ended a long silence. */
+  returned: boolean;
+  /** It had a current battery reading. The stored one may be from before a night on the charger. */
+  measured: boolean;
+}
+
+const REVIEW: JobKind<Review> = { name: 'review-health', lane: 'routine' };
+
+/** Where the other features tell of what may open or clear a battery or offline alert. */
 @Injectable()
 export class WatchHealth {
+  constructor(
+    private readonly jobs: Jobs,
+    private readonly battery: LowBattery,
+    private readonly offline: Offline,
+    private readonly rollCall: RollCall,
+    watches: Watches,
+  ) {
+    watches.onDue(REVIEW, (tx, watch, review) => this.review(tx, watch, review));
+  }
+
   /** Follows each report of a paired watch. `before` is its row as it was until that report. */
-  async reported(
-    _tx: Tx,
-    _watch: WatchRow,
-    _before: WatchRow,
-    _report: WatchReport,
-  ): Promise<void> {}
+  async reported(tx: Tx, watch: WatchRow, before: WatchRow, report: WatchReport): Promise<void> {
+    const returned = before.awaitedSince === null;
+    const measured = report.batteryPct !== null && !report.sighting?.buffered;
+    const isNews =
+      returned ||
+      this.offline.needsReview(watch, tx.now) ||
+      (measured && this.battery.needsReview(watch, tx.now));
+    if (!isNews) return;
+    const review = { watchId: watch.id, returned, measured };
+    // An emergency's commit does not wait for lesser alerts.
+    if (report.emergencies.length > 0) await this.jobs.schedule(tx, REVIEW, review);
+    else await this.review(tx, watch, review);
+  }
 
-  async paired(_tx: Tx, _watch: WatchRow): Promise<void> {}
+  async paired(tx: Tx, watch: WatchRow): Promise<void> {
+    await updateWatch(tx, watch, { awaitedSince: tx.now });
+    await this.rollCall.book(tx);
+    await this.battery.review(tx, watch);
+  }
 
-  async thresholdChanged(_tx: Tx, _watch: WatchRow): Promise<void> {}
+  thresholdChanged(tx: Tx, watch: WatchRow): Promise<void> {
+    return this.battery.thresholdChanged(tx, watch);
+  }
+
+  /** Raises what is still wrong, of all that the lapse kept from the family. */
+  async planRenewed(tx: Tx, watch: WatchRow): Promise<void> {
+    await this.review(tx, watch, { watchId: watch.id, returned: false, measured: true });
+    await this.offline.follow(tx, [watch.id]);
+  }
+
+  private async review(tx: Tx, watch: WatchRow, { returned, measured }: Review): Promise<void> {
+    if (returned) await this.rollCall.book(tx, watch.awaitedSince ?? tx.now);
+    await this.offline.review(tx, watch);
+    if (measured) await this.battery.review(tx, watch);
+  }
 }

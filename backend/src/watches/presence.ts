@@ -41,6 +41,7 @@ export class Presence {
     const sticky = remembered && !report.isAlarm ? watch.flags.split(',') : [];
     await updateWatch(tx, watch, {
       lastSeenAt: tx.now,
+      awaitedSince: tx.now,
       poweredOffAt: report.poweredOff ? tx.now : null,
       batteryPct: sighting?.buffered ? watch.batteryPct : (report.batteryPct ?? watch.batteryPct),
       ...(connectionId !== null && { connectionId, connectionWorkerId: this.worker.id }),

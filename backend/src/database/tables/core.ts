@@ -62,6 +62,12 @@ export interface CoreTables {
     batteryPct: number | null;
     lastSeenAt: Time | null;
     poweredOffAt: Time | null;
+    /** The last message or the pairing. Null once that silence has a job of its own. */
+    awaitedSince: Time | null;
+    /** These two outlast a resolve, so that one silence or one discharge alerts once. */
+    offlineAlertedAt: Time | null;
+    lowBatteryAlertedAt: Time | null;
+    rungAt: Time | null;
     /** The open connection, and the process that holds it. */
     connectionId: string | null;
     connectionWorkerId: string | null;

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { Notifier } from '../phones/notifier.js';
 import { PLAN_CHANGED } from '../watches/registry.js';
 import { Watches } from '../watches/watches.js';
+import { WatchHealth } from './watch-health.js';
 
 const WORDING: Record<PlanStatus, [standing: string, body: string]> = {
   lapsed: ['has lapsed', 'SOS and fall alerts and location are paused until it is renewed.'],
@@ -11,12 +12,14 @@ const WORDING: Record<PlanStatus, [standing: string, body: string]> = {
 
 /** Tells the family when a change of plan stops or restarts their alerts. */
 @Injectable()
-export class PlanNotices {
-  constructor(watches: Watches, notifier: Notifier) {
-    watches.onDue(PLAN_CHANGED, (tx, { wearerName }, { watchId, planStatus }) => {
+export class PlanChanges {
+  constructor(watches: Watches, notifier: Notifier, health: WatchHealth) {
+    watches.onDue(PLAN_CHANGED, async (tx, watch, { watchId, planStatus }) => {
+      if (watch.pairedAt === null) return;
       const [standing, body] = WORDING[planStatus];
-      const title = `${wearerName}'s watch plan ${standing}`;
-      return notifier.tell(tx, { watchId, subject: 'plan', title, body, opens: 'watch' });
+      const title = `${watch.wearerName}'s watch plan ${standing}`;
+      await notifier.tell(tx, { watchId, subject: 'plan', title, body, opens: 'watch' });
+      if (planStatus === 'active') await health.planRenewed(tx, watch);
     });
   }
 }

@@ -1,0 +1,88 @@
+import { describeSpan, MINUTE } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import type { Tx } from '../database/database.js';
+import type { JobKind } from '../jobs/job-kind.js';
+import { Jobs } from '../jobs/jobs.js';
+import { isOnline, OFFLINE_AFTER_MS } from '../watches/presence.js';
+import { WatchCommands } from '../watches/watch-commands.js';
+import { Watches, type WatchRow } from '../watches/watches.js';
+import { Downtime } from './downtime.js';
+import { HealthAlerts, isArmed } from './health-alerts.js';
+
+const TIME_TO_RECONNECT_MS = 10 * MINUTE;
+/** Once an alert has been held this long in all, further restarts no longer hold it. */
+const MOST_HELD_MS = 30 * MINUTE;
+
+const CHECK_SILENCE: JobKind<{ watchId: string; heldMs: number }> = {
+  name: 'check-silence',
+  lane: 'routine',
+};
+
+const ADVICE = 'SOS and fall alerts cannot reach you until it is back.';
+
+const isBack = (watch: WatchRow, now: number): boolean =>
+  watch.offlineAlertedAt !== null && isOnline(watch, now);
+
+const hasPoweredOff = (watch: WatchRow): boolean =>
+  isArmed(watch, 'offline') && watch.poweredOffAt !== null;
+
+/** One alert for each silence or power-off, which lasts until the watch is heard again. */
+@Injectable()
+export class Offline {
+  constructor(
+    private readonly jobs: Jobs,
+    private readonly alerts: HealthAlerts,
+    private readonly commands: WatchCommands,
+    private readonly downtime: Downtime,
+    watches: Watches,
+  ) {
+    watches.onDue(CHECK_SILENCE, (tx, watch, { heldMs }) => this.checkSilence(tx, watch, heldMs));
+  }
+
+  needsReview(watch: WatchRow, now: number): boolean {
+    return isBack(watch, now) || hasPoweredOff(watch);
+  }
+
+  async review(tx: Tx, watch: WatchRow): Promise<void> {
+    if (isBack(watch, tx.now)) {
+      await this.alerts.clear(tx, watch, 'offline', {
+        cause: 'The watch has connected',
+        news: `${watch.wearerName}'s watch is online`,
+      });
+    } else if (hasPoweredOff(watch)) {
+      const cause = 'The watch was switched off';
+      await this.alerts.open(tx, watch, 'offline', { cause, advice: ADVICE });
+    }
+  }
+
+  /** Follows each of these silences until the watch is heard or the family is alerted. */
+  follow(tx: Tx, watchIds: string[]): Promise<void> {
+    const checks = watchIds.map(watchId => ({ watchId, heldMs: 0 }));
+    return this.jobs.scheduleEach(tx, CHECK_SILENCE, checks);
+  }
+
+  private async checkSilence(tx: Tx, watch: WatchRow, heldMs: number): Promise<void> {
+    if (watch.awaitedSince !== null) return;
+    const since = Math.max(watch.lastSeenAt ?? 0, watch.pairedAt ?? 0);
+    const offlineAt = since + OFFLINE_AFTER_MS;
+    if (tx.now < offlineAt) {
+      this.commands.sendNow(tx, watch.imei, 'probe');
+      return this.checkAgain(tx, watch, offlineAt, heldMs);
+    }
+    if (!isArmed(watch, 'offline')) return;
+
+    const holdMs = (await this.downtime.lastEndedAt(tx.sql)) + TIME_TO_RECONNECT_MS - tx.now;
+    if (holdMs > 0 && heldMs < MOST_HELD_MS) {
+      return this.checkAgain(tx, watch, tx.now + holdMs, heldMs + holdMs);
+    }
+    const cause =
+      watch.lastSeenAt === since
+        ? `The watch has been silent for ${describeSpan(tx.now - since)}`
+        : 'The watch has not connected since it was paired';
+    await this.alerts.open(tx, watch, 'offline', { cause, advice: ADVICE });
+  }
+
+  private checkAgain(tx: Tx, { id }: WatchRow, dueAt: number, heldMs: number): Promise<void> {
+    return this.jobs.schedule(tx, CHECK_SILENCE, { watchId: id, heldMs }, { dueAt, key: id });
+  }
+}

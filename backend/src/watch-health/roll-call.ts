@@ -1,0 +1,71 @@
+import { MINUTE, SECOND } from '@family-sos/contract';
+import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
+import { Database, type Tx } from '../database/database.js';
+import type { JobKind } from '../jobs/job-kind.js';
+import { JobRunner } from '../jobs/job-runner.js';
+import { Jobs } from '../jobs/jobs.js';
+import { Offline } from './offline.js';
+
+const QUIET_MS = 10 * MINUTE;
+/** There is at most one roll call in each stretch of this length, however many watches fall quiet. */
+const STRETCH_MS = 15 * SECOND;
+/** Few enough that an alarm does not wait long behind one transaction. */
+const WATCHES_AT_ONCE = 200;
+
+const ROLL_CALL: JobKind<null> = { name: 'roll-call', lane: 'routine' };
+
+const startOfStretch = (time: number): number => time - (time % STRETCH_MS);
+
+/**
+ * Finds the watches that have been quiet for 10 minutes. One job serves them all, due when the
+ * quietest would get there, so a report moves no deadline and a talking watch has no job.
+ */
+@Injectable()
+export class RollCall implements OnApplicationBootstrap {
+  constructor(
+    private readonly database: Database,
+    private readonly jobs: Jobs,
+    private readonly offline: Offline,
+    runner: JobRunner,
+  ) {
+    runner.handle(ROLL_CALL, job =>
+      database.transaction(async tx => {
+        if (await job.finish(tx)) await this.call(tx);
+      }),
+    );
+  }
+
+  onApplicationBootstrap(): Promise<void> {
+    return this.database.transaction(tx => this.call(tx));
+  }
+
+  /** The roll calls stop while no watch is awaited, so each that is newly awaited books one. */
+  book(tx: Tx, awaitedSince = tx.now): Promise<void> {
+    const dueAt = startOfStretch(awaitedSince + QUIET_MS);
+    return this.jobs.schedule(tx, ROLL_CALL, null, { dueAt, key: `${dueAt}`, keepExisting: true });
+  }
+
+  private async call(tx: Tx): Promise<void> {
+    const paired = tx.sql.selectFrom('watches').where('pairedAt', 'is not', null);
+    const { earliest } = await paired
+      .select(eb => eb.fn.min<number | null>('awaitedSince').as('earliest'))
+      .executeTakeFirstOrThrow();
+    if (earliest === null) return;
+    const quietBefore = startOfStretch(tx.now) + STRETCH_MS - QUIET_MS;
+    if (earliest >= quietBefore) return this.book(tx, earliest);
+
+    const quiet = await tx
+      .lockFree(paired.select('id').where('awaitedSince', '<', quietBefore).limit(WATCHES_AT_ONCE))
+      .execute();
+    const ids = quiet.map(({ id }) => id);
+    // The quiet ones are all in the middle of another change.
+    if (ids.length === 0) return this.book(tx, quietBefore);
+    await tx.sql
+      .updateTable('watches')
+      .set({ awaitedSince: null })
+      .where('id', 'in', ids)
+      .execute();
+    await this.offline.follow(tx, ids);
+    await this.jobs.schedule(tx, ROLL_CALL, null);
+  }
+}
