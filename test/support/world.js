@@ -206,9 +206,10 @@ export class World {
       owner,
       people,
       contacts: await owner.get(`watches/${watchId}/contacts`),
-      /** The newest alert, in detail as the owner sees it, or undefined. */
-      latestAlert: async () => {
-        const [newest] = await owner.get(`watches/${watchId}/alerts`);
+      /** The newest alert, of this type if given, in detail as the owner sees it, or undefined. */
+      latestAlert: async type => {
+        const alerts = await owner.get(`watches/${watchId}/alerts`);
+        const newest = alerts.find(alert => !type || alert.type === type);
         return newest && owner.get(`alerts/${newest.id}`);
       },
     };
