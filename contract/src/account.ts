@@ -25,14 +25,29 @@ export interface ProfileChange {
 export const PLATFORMS = ['ios', 'android'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
+/** Starts a token that the app made up, because the system gave it none. It cannot wake a phone. */
+export const LOCAL_TOKEN_PREFIX = 'local-';
+
+export const isLocalToken = (pushToken: string): boolean =>
+  pushToken.startsWith(LOCAL_TOKEN_PREFIX);
+
 /** `PUT devices/current` */
 export interface DeviceRegistration {
   pushToken: string;
   platform: Platform;
+  /** Whether the phone's settings hide the app's notifications. Left out, it stays as it was. */
+  blocked?: boolean;
 }
 
 export interface Device extends DeviceRegistration {
   id: string;
   userId: string;
   lastActiveAt: Instant;
+}
+
+/** `GET devices/current` */
+export interface DeviceStatus {
+  registered: boolean;
+  /** Whether a push can reach this phone while its app is closed. */
+  wakeable: boolean;
 }

@@ -11,8 +11,17 @@ export interface Member {
   displayName: string;
   role: Role;
   joinedAt: Instant;
-  /** How many phones are registered for this person's alerts. */
+  /** How many of this person's phones are registered for alerts and allowed to show them. */
   deviceCount: number;
+  /** Whether a push can reach one of those phones while its app is closed. */
+  wakeable: boolean;
+  /** Whether the server can text them when no phone of theirs confirms an emergency. */
+  textable: boolean;
+}
+
+/** `PATCH watches/:id/members/:userId`, which answers with the member. */
+export interface RoleChange {
+  role: Role;
 }
 
 /** `POST watches/:id/invites`. The code is shown only here. Redeeming it answers with the watch. */

@@ -9,6 +9,12 @@ export interface AlertRef {
 export const ESCALATE: JobKind<AlertRef> = { name: 'escalate', lane: 'deadlines' };
 export const ESCALATE_AGAIN: JobKind<AlertRef> = { name: 'escalate-again', lane: 'deadlines' };
 
+/** Texts the members whose phones have confirmed none of the alert's pushes made from `since` on. */
+export const CHECK_RECEIPTS: JobKind<AlertRef & { since: number }> = {
+  name: 'check-receipts',
+  lane: 'deadlines',
+};
+
 export const refTo = (alert: { id: string; watchId: string }): AlertRef => ({
   watchId: alert.watchId,
   alertId: alert.id,
@@ -19,3 +25,6 @@ export const untilResponse = (alertId: string): string => `${alertId}/response`;
 
 /** Jobs that last until the alert is resolved. */
 export const untilResolved = (alertId: string): string => alertId;
+
+/** The job that sends one backup text. */
+export const untilTextStops = (textId: string): string => `${textId}/text`;

@@ -1,8 +1,15 @@
-import { isEmergency, SECOND } from '@family-sos/contract';
+import { BACKUP_TEXT_AFTER_MS, isEmergency, SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
 import { Jobs } from '../jobs/jobs.js';
-import { ESCALATE, refTo, untilResolved, untilResponse } from './alert-jobs.js';
+import {
+  CHECK_RECEIPTS,
+  ESCALATE,
+  refTo,
+  untilResolved,
+  untilResponse,
+  untilTextStops,
+} from './alert-jobs.js';
 import { AlertPushes } from './alert-pushes.js';
 import { dropWaitingCalls, updateAlert, type AlertRow } from './alert-rows.js';
 
@@ -20,11 +27,18 @@ export class AlertStates {
     if (alert.escalatesAt === null) return;
     const timing = { dueAt: alert.escalatesAt, scope: untilResponse(alert.id) };
     await this.jobs.schedule(tx, ESCALATE, refTo(alert), timing);
+    await this.jobs.schedule(
+      tx,
+      CHECK_RECEIPTS,
+      { ...refTo(alert), since: tx.now },
+      { ...timing, dueAt: tx.now + BACKUP_TEXT_AFTER_MS },
+    );
   }
 
   async claim(tx: Tx, alert: AlertRow, claimedBy: string): Promise<void> {
     await this.jobs.cancel(tx, untilResponse(alert.id));
     await this.closeSteps(tx, alert);
+    await this.stopBackupTexts(tx, alert);
     await this.pushes.withdraw(tx, alert, 'nudge');
     await updateAlert(tx, alert, {
       state: 'claimed',
@@ -47,6 +61,7 @@ export class AlertStates {
   async resolve(tx: Tx, alert: AlertRow, resolvedBy: string | null): Promise<void> {
     await this.jobs.cancel(tx, untilResponse(alert.id), untilResolved(alert.id));
     await this.closeSteps(tx, alert);
+    await this.stopBackupTexts(tx, alert);
     await this.pushes.withdraw(tx, alert);
     await updateAlert(tx, alert, {
       state: 'resolved',
@@ -55,6 +70,25 @@ export class AlertStates {
       resolvedAt: tx.now,
       escalatesAt: null,
     });
+  }
+
+  /** Stops the backup texts that have not been handed over: everyone's, or one member's. */
+  async stopBackupTexts(tx: Tx, alert: AlertRow, userId?: string): Promise<void> {
+    const which = { alertId: alert.id, ...(userId && { userId }) };
+    const texts = await tx.sql
+      .selectFrom('backupTexts')
+      .select('id')
+      .where(eb => eb.and(which))
+      .execute();
+    if (texts.length === 0) return;
+    await this.jobs.cancel(tx, ...texts.map(text => untilTextStops(text.id)));
+    await tx.sql
+      .updateTable('backupTexts')
+      .set({ status: 'failed', note: 'cancelled' })
+      .where(eb => eb.and(which))
+      .where('status', '=', 'pending')
+      .where('note', 'is', null)
+      .execute();
   }
 
   /** Calls that never began are dropped. A text that a gateway has queued is out of our hands. */

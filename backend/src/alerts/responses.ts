@@ -102,8 +102,22 @@ export class Responses {
     });
   }
 
+  /** For someone who is out of the family: their claims open again, and their texts stop. */
+  async dropMember(tx: Tx, watch: WatchRow, userId: string, reason: string): Promise<void> {
+    const unresolved = await tx.sql
+      .selectFrom('alerts')
+      .selectAll()
+      .where('watchId', '=', watch.id)
+      .where('slot', 'is not', null)
+      .execute();
+    for (const alert of unresolved) {
+      await this.states.stopBackupTexts(tx, alert, userId);
+      if (alert.claimedBy === userId) await this.reopen(tx, watch, alert, reason);
+    }
+  }
+
   /** Opens a claimed alert again and pushes everyone. `reason` names who let go of it, and how. */
-  async reopen(tx: Tx, watch: WatchRow, alert: AlertRow, reason: string): Promise<void> {
+  private async reopen(tx: Tx, watch: WatchRow, alert: AlertRow, reason: string): Promise<void> {
     await this.states.reopen(tx, alert);
     await addLine(tx, alert.id, { kind: 'claim', tone: 'bad', text: reason, detail: 'open again' });
     const body = `${reason}. Somebody needs to respond.`;

@@ -38,10 +38,39 @@ const BY_NOTE: Record<StepNote, Wording> = {
 
 const STEP_NAMES: Record<StepKind, string> = { sms: 'Text to', call: 'Call to' };
 
+const wordingOf = ({ status, note }: { status: StepStatus; note: StepNote | null }): Wording =>
+  note ? BY_NOTE[note] : BY_STATUS[status];
+
 function stepLine(step: Row<'escalationSteps'>): TimedLine {
-  const [tone, detail] = step.note ? BY_NOTE[step.note] : BY_STATUS[step.status];
+  const [tone, detail] = wordingOf(step);
   const text = `${STEP_NAMES[step.kind]} ${step.contactName}`;
   return { id: `step-${step.number}`, at: step.at, kind: step.kind, tone, text, detail };
+}
+
+async function backupTextLines(sql: Sql, alert: AlertRow): Promise<TimedLine[]> {
+  const texts = await sql
+    .selectFrom('backupTexts')
+    .innerJoin('users', 'users.id', 'userId')
+    .selectAll('backupTexts')
+    .select('displayName')
+    .where('alertId', '=', alert.id)
+    .orderBy('at', 'desc')
+    .orderBy('displayName')
+    .limit(MAX_LINES)
+    .execute();
+  return texts.map(row => {
+    const [tone, detail] = wordingOf(row);
+    const text = `Backup text to ${shownName(row.displayName)}`;
+    return { id: `backup-${row.id}`, at: row.at, kind: 'sms', tone, text, detail };
+  });
+}
+
+function deliveryOf(pushes: Pick<Row<'pushes'>, 'confirmedAt' | 'relayFailedAt'>[]): Wording {
+  if (pushes.length === 0) return ['bad', 'no phone set up for alerts'];
+  if (pushes.some(push => push.confirmedAt !== null)) return ['good', 'delivered to the phone'];
+  return pushes.every(push => push.relayFailedAt !== null)
+    ? ['bad', 'not confirmed: the push relay failed']
+    : ['waiting', 'sent, not confirmed'];
 }
 
 /** For each member: whether one of their phones has confirmed the newest alarm's push. */
@@ -56,19 +85,14 @@ async function deliveryLines(sql: Sql, alert: AlertRow): Promise<TimedLine[]> {
     .execute();
   const pushes = await sql
     .selectFrom('pushes')
-    .select(['userId', 'confirmedAt'])
+    .select(['userId', 'confirmedAt', 'relayFailedAt'])
     .where('watchId', '=', alert.watchId)
     .where('alertId', '=', alert.id)
     .where('subject', '=', 'alarm')
     .where('createdAt', '>=', alert.lastAlarmPushAt)
     .execute();
   return members.map(({ userId, displayName }) => {
-    const own = pushes.filter(push => push.userId === userId);
-    const [tone, detail]: Wording = own.some(push => push.confirmedAt !== null)
-      ? ['good', 'delivered to the phone']
-      : own.length > 0
-        ? ['waiting', 'sent, not confirmed']
-        : ['bad', 'no phone set up for alerts'];
+    const [tone, detail] = deliveryOf(pushes.filter(push => push.userId === userId));
     const text = `Alert to ${shownName(displayName)}`;
     return { id: `push-${userId}`, at: alert.lastAlarmPushAt, kind: 'push', tone, text, detail };
   });
@@ -92,7 +116,9 @@ export async function readTimeline(
       .filter(step => step.kind === 'sms' || step.startedAt !== null)
       .map(stepLine)
       .reverse(),
-    ...(isEmergency(alert.type) ? await deliveryLines(sql, alert) : []),
+    ...(isEmergency(alert.type)
+      ? [...(await backupTextLines(sql, alert)), ...(await deliveryLines(sql, alert))]
+      : []),
     ...stored.map(({ number, ...line }) => ({ id: `line-${number}`, ...line })),
   ]
     .sort((a, b) => b.at - a.at)

@@ -1,3 +1,53 @@
-import type { PushChannel } from './channels.js';
+import { createHash, createHmac } from 'node:crypto';
+import { isLocalToken, SECOND } from '@family-sos/contract';
+import type { AddressedPush, PushChannel } from './channels.js';
+import { DeadToken } from './dead-token.js';
 
-export declare function pushRelay(options: { url: string; secret: string }): PushChannel;
+const GONE = 410;
+
+function toMessage({ pushToken, platform, ...push }: AddressedPush) {
+  const tokenHash = createHash('sha256').update(pushToken).digest('hex');
+  return {
+    id: `${push.id}-${tokenHash.slice(0, 16)}`,
+    deviceToken: pushToken,
+    tokenKind: isLocalToken(pushToken) ? 'local' : 'system',
+    platform,
+    priority: push.priority,
+    sound: push.priority === 'high' ? 'alarm.wav' : 'default',
+    title: push.title,
+    body: push.body,
+    data: push,
+  };
+}
+
+/** POSTs each push to the operator's relay, signed. docs/closed-apps.md has the format. */
+export function pushRelay({ url, secret }: { url: string; secret: string }): PushChannel {
+  const { protocol, username, password } = new URL(url);
+  if (!/^https?:$/.test(protocol) || username || password) {
+    throw new Error('Give an http:// or https:// address with no user name or password in it.');
+  }
+  return {
+    async send(push, signal) {
+      const message = toMessage(push);
+      const body = JSON.stringify(message);
+      // The relay compares this with its own clock, so it is real time.
+      const timestamp = String(Math.floor(Date.now() / SECOND));
+      const signature = createHmac('sha256', secret).update(`${timestamp}.${body}`).digest('hex');
+      const response = await fetch(url, {
+        method: 'POST',
+        headers: {
+          'content-type': 'application/json',
+          'idempotency-key': message.id,
+          'x-relay-timestamp': timestamp,
+          'x-relay-signature': `sha256=${signature}`,
+        },
+        body,
+        redirect: 'manual',
+        signal,
+      });
+      await response.body?.cancel();
+      if (response.status === GONE) throw new DeadToken();
+      if (!response.ok) throw new Error(`The push relay answered ${response.status}`);
+    },
+  };
+}

@@ -3,6 +3,7 @@ import { AlertsModule } from '../alerts/alerts.module.js';
 import { TextReceiptsModule } from '../channels/text-receipts.module.js';
 import { PositionsModule } from '../positions/positions.module.js';
 import { WatchesModule } from '../watches/watches.module.js';
+import { BackupTexts } from './backup-texts.js';
 import { Calls } from './calls.js';
 import { Escalation } from './escalation.js';
 import { Messages } from './messages.js';
@@ -10,6 +11,6 @@ import { Texts } from './texts.js';
 
 @Module({
   imports: [WatchesModule, PositionsModule, AlertsModule, TextReceiptsModule],
-  providers: [Calls, Escalation, Messages, Texts],
+  providers: [BackupTexts, Calls, Escalation, Messages, Texts],
 })
 export class EscalationModule {}

@@ -1,5 +1,5 @@
 import type { Invite, Member, Watch } from '@family-sos/contract';
-import { Body, Controller, Get, HttpCode, Ip, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpCode, Ip, Param, Patch, Post } from '@nestjs/common';
 import { Allow } from '../http/access.js';
 import { WatchViews } from '../overview/watch-views.js';
 import { RateLimits } from '../sign-in/rate-limits.js';
@@ -7,7 +7,7 @@ import { CurrentSession } from '../sign-in/session.guard.js';
 import type { Session } from '../sign-in/sessions.js';
 import { CurrentCaller } from '../watches/membership.guard.js';
 import type { Caller } from '../watches/membership.js';
-import { RedeemDto } from './dto/family.dto.js';
+import { RedeemDto, RoleDto } from './dto/family.dto.js';
 import { Invites } from './invites.js';
 import { Members } from './members.js';
 
@@ -24,6 +24,23 @@ export class FamilyController {
   @Allow('member')
   list(@CurrentCaller() { watchId }: Caller): Promise<Member[]> {
     return this.members.list(watchId);
+  }
+
+  @Patch('watches/:watchId/members/:userId')
+  @Allow('owner')
+  changeRole(
+    @CurrentCaller() caller: Caller,
+    @Param('userId') userId: string,
+    @Body() { role }: RoleDto,
+  ): Promise<Member> {
+    return this.members.changeRole(caller, userId, role);
+  }
+
+  @Delete('watches/:watchId/members/:userId')
+  @Allow('member')
+  @HttpCode(204)
+  remove(@CurrentCaller() caller: Caller, @Param('userId') userId: string): Promise<void> {
+    return this.members.remove(caller, userId);
   }
 
   @Post('watches/:watchId/invites')

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AlertsModule } from '../alerts/alerts.module.js';
 import { OverviewModule } from '../overview/overview.module.js';
 import { PhonesModule } from '../phones/phones.module.js';
 import { SignInModule } from '../sign-in/sign-in.module.js';
@@ -8,7 +9,7 @@ import { Invites } from './invites.js';
 import { Members } from './members.js';
 
 @Module({
-  imports: [SignInModule, WatchesModule, PhonesModule, OverviewModule],
+  imports: [SignInModule, WatchesModule, PhonesModule, AlertsModule, OverviewModule],
   controllers: [FamilyController],
   providers: [Invites, Members],
 })

@@ -1,6 +1,6 @@
 import { DAY, INVITE_DAYS, type Invite } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
-import { Database } from '../database/database.js';
+import { Database, type Tx } from '../database/database.js';
 import { instant } from '../database/instant.js';
 import { Refusal } from '../http/refusal.js';
 import { Notifier } from '../phones/notifier.js';
@@ -12,6 +12,13 @@ import { Watches } from '../watches/watches.js';
 const unusable = (reason: string): Refusal => new Refusal('wrong_code', reason, 'code');
 const unknownCode = (): Refusal =>
   unusable('That invite code is not valid. Check it, or ask for a new one.');
+
+export async function lapseInvites(tx: Tx, watchId: string, createdBy: string): Promise<void> {
+  await tx.sql
+    .deleteFrom('invites')
+    .where(eb => eb.and({ watchId, createdBy }))
+    .execute();
+}
 
 @Injectable()
 export class Invites {
@@ -65,7 +72,7 @@ export class Invites {
         .execute();
       const title = `${await nameOf(tx.sql, userId)} joined ${watch.wearerName}'s family`;
       const body = 'They now get the alerts and can see the location.';
-      const subject = `joined ${userId}`;
+      const subject = `member ${userId}`;
       await this.notifier.tell(
         tx,
         { watchId, subject, title, body, opens: 'watch' },

@@ -1,34 +1,98 @@
-import type { Member } from '@family-sos/contract';
+import type { Member, Role } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
-import { Database } from '../database/database.js';
-import { instant } from '../database/instant.js';
-import { shownName } from '../sign-in/accounts.js';
+import { Responses } from '../alerts/responses.js';
+import { Channels } from '../channels/channels.js';
+import { Database, type Tx } from '../database/database.js';
+import { Refusal } from '../http/refusal.js';
+import { KeptPushes } from '../phones/kept-pushes.js';
+import { Notifier } from '../phones/notifier.js';
+import { USER_CHANGED } from '../sign-in/accounts.js';
+import type { Caller } from '../watches/membership.js';
+import { Watches } from '../watches/watches.js';
+import { lapseInvites } from './invites.js';
+import { listMembers } from './member-views.js';
 
+function findIn(family: Member[], userId: string): Member {
+  const member = family.find(other => other.userId === userId);
+  if (!member) throw new Refusal('not_a_member', 'That person is not in this family.');
+  return member;
+}
+
+/** A family always keeps an owner, and an invite lasts only while its maker is one. */
+async function giveUpOwnership(tx: Tx, family: Member[], member: Member): Promise<void> {
+  if (member.role !== 'owner') return;
+  if (!family.some(other => other !== member && other.role === 'owner')) {
+    throw new Refusal(
+      'last_owner',
+      family.length > 1
+        ? 'You are the only owner. Make someone else an owner first.'
+        : 'You are the only one in this family. Invite someone to take over, or unpair the watch.',
+    );
+  }
+  await lapseInvites(tx, member.watchId, member.userId);
+}
+
+/** Who is in a family, and as what. The watch's lock makes each change atomic. */
 @Injectable()
 export class Members {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly watches: Watches,
+    private readonly responses: Responses,
+    private readonly notifier: Notifier,
+    private readonly pushes: KeptPushes,
+    private readonly channels: Channels,
+  ) {}
 
-  async list(watchId: string): Promise<Member[]> {
-    const rows = await this.database.sql
-      .selectFrom('memberships')
-      .innerJoin('users', 'users.id', 'userId')
-      .selectAll('memberships')
-      .select(eb => [
-        'displayName',
-        eb
-          .selectFrom('devices')
-          .select(eb.fn.countAll<number>().as('count'))
-          .whereRef('devices.userId', '=', 'users.id')
-          .as('deviceCount'),
-      ])
-      .where('watchId', '=', watchId)
-      .orderBy('joinedAt')
-      .execute();
-    return rows.map(row => ({
-      ...row,
-      displayName: shownName(row.displayName),
-      joinedAt: instant(row.joinedAt),
-      deviceCount: row.deviceCount ?? 0,
-    }));
+  list(watchId: string): Promise<Member[]> {
+    return listMembers(this.database.sql, this.channels, watchId);
+  }
+
+  changeRole(caller: Caller, userId: string, role: Role): Promise<Member> {
+    const { watchId } = caller;
+    return this.watches.change(caller, async tx => {
+      const family = await listMembers(tx.sql, this.channels, watchId);
+      const member = findIn(family, userId);
+      if (role !== 'owner') await giveUpOwnership(tx, family, member);
+      await tx.sql
+        .updateTable('memberships')
+        .set({ role })
+        .where(eb => eb.and({ watchId, userId }))
+        .execute();
+      return { ...member, role };
+    });
+  }
+
+  /** Anyone may leave. Only an owner may remove someone else. */
+  remove(caller: Caller, userId: string): Promise<void> {
+    const { watchId } = caller;
+    const isLeaving = userId === caller.userId;
+    const needs = isLeaving ? 'member' : 'owner';
+    return this.watches.change({ ...caller, needs }, async (tx, watch) => {
+      const family = await listMembers(tx.sql, this.channels, watchId);
+      const member = findIn(family, userId);
+      await giveUpOwnership(tx, family, member);
+      await tx.sql
+        .deleteFrom('memberships')
+        .where(eb => eb.and({ watchId, userId }))
+        .execute();
+      await this.pushes.withdraw(tx, watchId, { userId });
+      // The watch's own hint no longer reaches them.
+      tx.signal(USER_CHANGED, userId);
+
+      const went = `${member.displayName} ${isLeaving ? 'left' : 'was removed from'}`;
+      await this.notifier.tell(
+        tx,
+        {
+          watchId,
+          subject: `member ${userId}`,
+          title: `${went} ${watch.wearerName}'s family`,
+          body: 'They no longer get the alerts or see the location.',
+          opens: 'watch',
+        },
+        { except: caller.userId },
+      );
+      await this.responses.dropMember(tx, watch, userId, `${went} the family`);
+    });
   }
 }

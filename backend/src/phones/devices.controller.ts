@@ -1,5 +1,5 @@
-import type { Device } from '@family-sos/contract';
-import { Body, Controller, Delete, HttpCode, Put } from '@nestjs/common';
+import type { Device, DeviceStatus } from '@family-sos/contract';
+import { Body, Controller, Delete, Get, HttpCode, Put } from '@nestjs/common';
 import { Allow } from '../http/access.js';
 import { CurrentSession } from '../sign-in/session.guard.js';
 import type { Session } from '../sign-in/sessions.js';
@@ -10,6 +10,11 @@ import { DeviceDto } from './dto/device.dto.js';
 @Allow('signed-in')
 export class DevicesController {
   constructor(private readonly devices: Devices) {}
+
+  @Get()
+  status(@CurrentSession() session: Session): Promise<DeviceStatus> {
+    return this.devices.status(session);
+  }
 
   @Put()
   register(@CurrentSession() session: Session, @Body() device: DeviceDto): Promise<Device> {

@@ -1,17 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import type { Device, DeviceRegistration } from '@family-sos/contract';
+import type { Device, DeviceRegistration, DeviceStatus } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { Channels } from '../channels/channels.js';
 import { Database } from '../database/database.js';
 import { instant } from '../database/instant.js';
 import { USER_CHANGED } from '../sign-in/accounts.js';
 import type { Session } from '../sign-in/sessions.js';
+import { isWakeable } from './reach.js';
 
 @Injectable()
 export class Devices {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly channels: Channels,
+  ) {}
 
   /** A session has one device, and a push token belongs to the session that last registered it. */
-  register(session: Session, { pushToken, platform }: DeviceRegistration): Promise<Device> {
+  register(
+    session: Session,
+    { pushToken, platform, blocked }: DeviceRegistration,
+  ): Promise<Device> {
     const { sessionId, userId } = session;
     return this.database.transaction(async tx => {
       await tx
@@ -22,18 +30,46 @@ export class Devices {
         .where(eb => eb.or([eb('sessionId', '=', sessionId), eb('pushToken', '=', pushToken)]))
         .returningAll()
         .execute();
-      const id = replaced.find(device => device.sessionId === sessionId)?.id ?? randomUUID();
+      const before = replaced.find(device => device.sessionId === sessionId);
+      const id = before?.id ?? randomUUID();
+      const isBlocked = blocked ?? Boolean(before?.blockedAt);
+      const device = {
+        ...{ id, sessionId, userId, pushToken, platform },
+        blockedAt: isBlocked ? tx.now : null,
+        // The app registers at every launch, which proves nothing about a token.
+        tokenDeadAt: replaced.find(old => old.pushToken === pushToken)?.tokenDeadAt ?? null,
+      };
       await tx.sql
         .insertInto('devices')
-        .values({ id, sessionId, userId, pushToken, platform })
-        .onConflict(conflict =>
-          conflict.column('pushToken').doUpdateSet({ id, sessionId, userId, platform }),
-        )
+        .values(device)
+        .onConflict(conflict => conflict.column('pushToken').doUpdateSet(device))
         .execute();
-      for (const changed of new Set([userId, ...replaced.map(device => device.userId)])) {
+      for (const changed of new Set([userId, ...replaced.map(old => old.userId)])) {
         tx.signal(USER_CHANGED, changed);
       }
-      return { id, userId, pushToken, platform, lastActiveAt: instant(tx.now) };
+      return { id, userId, pushToken, platform, blocked: isBlocked, lastActiveAt: instant(tx.now) };
+    });
+  }
+
+  async status({ sessionId }: Session): Promise<DeviceStatus> {
+    const device = await this.database.sql
+      .selectFrom('devices')
+      .selectAll()
+      .where('sessionId', '=', sessionId)
+      .executeTakeFirst();
+    return { registered: !!device, wakeable: !!device && isWakeable(this.channels, device) };
+  }
+
+  /** A dead token's device stays: its open app is still reached, and a relay can be wrong. */
+  async markToken(pushToken: string, { isDead }: { isDead: boolean }): Promise<void> {
+    await this.database.transaction(async tx => {
+      const device = await tx.sql
+        .updateTable('devices')
+        .set({ tokenDeadAt: isDead ? tx.now : null })
+        .where('pushToken', '=', pushToken)
+        .returning('userId')
+        .executeTakeFirst();
+      if (device) tx.signal(USER_CHANGED, device.userId);
     });
   }
 

@@ -7,7 +7,7 @@ import { instant } from '../database/instant.js';
 import type { Row } from '../database/tables/index.js';
 import { WATCH_CHANGED } from '../watches/watches.js';
 
-export function toPush(row: Omit<Row<'pushes'>, 'sessionId' | 'userId' | 'confirmedAt'>): Push {
+export function toPush(row: Pick<Row<'pushes'>, keyof Push>): Push {
   const { id, priority, title, body, watchId, alertId, alertType, opens, createdAt } = row;
   return {
     id,

@@ -7,11 +7,12 @@ import { KeptPushes } from './kept-pushes.js';
 import { LiveGateway } from './live-gateway.js';
 import { Notifier } from './notifier.js';
 import { OpenApps } from './open-apps.js';
+import { OutsidePushes } from './outside-pushes.js';
 
 @Module({
   imports: [SignInModule],
   controllers: [DevicesController],
-  providers: [ChangeHints, Devices, KeptPushes, LiveGateway, Notifier, OpenApps],
+  providers: [ChangeHints, Devices, KeptPushes, LiveGateway, Notifier, OpenApps, OutsidePushes],
   exports: [KeptPushes, Notifier],
 })
 export class PhonesModule {}

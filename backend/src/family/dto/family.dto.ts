@@ -1,7 +1,12 @@
-import { readInviteCode } from '@family-sos/contract';
-import { Typed } from '../../http/input.js';
+import { readInviteCode, ROLES, type Role, type RoleChange } from '@family-sos/contract';
+import { OneOf, Typed } from '../../http/input.js';
 
 export class RedeemDto {
   @Typed(readInviteCode)
   code!: string;
+}
+
+export class RoleDto implements RoleChange {
+  @OneOf(ROLES)
+  role!: Role;
 }

@@ -1,5 +1,6 @@
 import { PLATFORMS, type DeviceRegistration, type Platform } from '@family-sos/contract';
-import { OneOf, readOpaque, Typed } from '../../http/input.js';
+import { IsBoolean } from 'class-validator';
+import { Omittable, OneOf, readOpaque, Typed } from '../../http/input.js';
 
 export class DeviceDto implements DeviceRegistration {
   @Typed(readOpaque)
@@ -7,4 +8,8 @@ export class DeviceDto implements DeviceRegistration {
 
   @OneOf(PLATFORMS)
   platform!: Platform;
+
+  @Omittable()
+  @IsBoolean({ message: 'This is true or false.' })
+  blocked?: boolean;
 }

@@ -1,0 +1,2 @@
+/** How a push channel rejects when the phone's system no longer knows the token. */
+export class DeadToken extends Error {}

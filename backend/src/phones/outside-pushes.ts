@@ -1,0 +1,97 @@
+import { SECOND, type PushPriority } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import { Channels } from '../channels/channels.js';
+import { DeadToken } from '../channels/dead-token.js';
+import { Clock } from '../clock/clock.js';
+import { Database, type Tx } from '../database/database.js';
+import type { Row } from '../database/tables/index.js';
+import type { JobKind, RunningJob } from '../jobs/job-kind.js';
+import { JobRunner } from '../jobs/job-runner.js';
+import { Jobs } from '../jobs/jobs.js';
+import { Log } from '../log/log.js';
+import { WATCH_CHANGED } from '../watches/watches.js';
+import { Devices } from './devices.js';
+import { toPush } from './kept-pushes.js';
+
+interface PushKey {
+  id: string;
+  sessionId: string;
+}
+
+/** About an hour of tries. The app still gets the push when it is next opened. */
+const MAX_TRIES = 120;
+const SEND_LIMIT_MS = 10 * SECOND;
+
+const SEND_PUSH: Record<PushPriority, JobKind<PushKey>> = {
+  high: { name: 'send-urgent-push', lane: 'urgent-push', maxTries: MAX_TRIES },
+  normal: { name: 'send-push', lane: 'push', maxTries: MAX_TRIES },
+};
+
+/** Hands each phone's push to the push channel, if the server has one. */
+@Injectable()
+export class OutsidePushes {
+  constructor(
+    private readonly database: Database,
+    private readonly jobs: Jobs,
+    private readonly devices: Devices,
+    private readonly channels: Channels,
+    private readonly clock: Clock,
+    private readonly log: Log,
+    runner: JobRunner,
+  ) {
+    for (const kind of Object.values(SEND_PUSH)) runner.handle(kind, job => this.send(job));
+  }
+
+  async schedule(
+    tx: Tx,
+    { id, priority }: Pick<Row<'pushes'>, 'id' | 'priority' | 'watchId'>,
+    phones: Pick<Row<'pushes'>, 'sessionId' | 'userId'>[],
+  ): Promise<void> {
+    if (!this.channels.push) return;
+    const keys = phones.map(({ sessionId }) => ({ id, sessionId }));
+    await this.jobs.scheduleEach(tx, SEND_PUSH[priority], keys);
+  }
+
+  /** Tried again until it is taken, the push is withdrawn, or the phone or its token is gone. */
+  private async send(job: RunningJob<PushKey>): Promise<void> {
+    const { push: channel } = this.channels;
+    const row = await this.database.sql
+      .selectFrom('pushes')
+      .innerJoin('devices', 'devices.sessionId', 'pushes.sessionId')
+      .selectAll('pushes')
+      .select(['pushToken', 'platform', 'tokenDeadAt'])
+      .where('pushes.id', '=', job.payload.id)
+      .where('pushes.sessionId', '=', job.payload.sessionId)
+      .where('expiresAt', '>', this.clock.now())
+      .executeTakeFirst();
+    if (!row || !channel) return;
+    const push = { ...toPush(row), pushToken: row.pushToken, platform: row.platform };
+    try {
+      await job.callOut(SEND_LIMIT_MS, signal => channel.send(push, signal));
+    } catch (error) {
+      if (job.isAborted) throw error;
+      if (row.relayFailedAt === null) await this.markPush(row, { hasFailed: true });
+      if (!(error instanceof DeadToken)) throw error;
+      this.log.warn({ userId: row.userId }, 'The push relay cannot wake a phone');
+      await this.devices.markToken(row.pushToken, { isDead: true });
+      return;
+    }
+    if (row.relayFailedAt !== null) await this.markPush(row, { hasFailed: false });
+    if (row.tokenDeadAt !== null) await this.devices.markToken(row.pushToken, { isDead: false });
+  }
+
+  /** For the alert's timeline. */
+  private async markPush(
+    { id, sessionId, watchId }: Row<'pushes'>,
+    { hasFailed }: { hasFailed: boolean },
+  ): Promise<void> {
+    await this.database.transaction(async tx => {
+      await tx.sql
+        .updateTable('pushes')
+        .set({ relayFailedAt: hasFailed ? tx.now : null })
+        .where(eb => eb.and({ id, sessionId }))
+        .execute();
+      tx.signal(WATCH_CHANGED, watchId);
+    });
+  }
+}
