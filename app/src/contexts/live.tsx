@@ -1,17 +1,13 @@
-import { SECOND } from '@family-sos/contract';
 import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { useOnReturn } from '../hooks/useOnReturn';
-import { deviceToken } from '../services/device-token';
 import { LiveSocket } from '../services/live-socket';
 import { LocalPushGateway } from '../services/local-push-gateway';
 import { showNotification } from '../services/notifications';
 import type { PushGateway } from '../services/push-gateway';
 import { readAgain } from '../services/queries/cache';
 import { stayCurrent } from '../services/stay-current';
+import { stayRegistered } from '../services/stay-registered';
 import { useSession } from './session';
-
-const REGISTER_RETRY_MS = 3 * SECOND;
 
 const GatewayContext = createContext<PushGateway | null>(null);
 
@@ -32,22 +28,7 @@ export function LiveProvider({ token, children }: { token: string; children: Rea
     };
   }, [cache, gateway, server, socket]);
 
-  useEffect(() => {
-    let stopped = false;
-    let retry: ReturnType<typeof setTimeout> | undefined;
-    async function register() {
-      try {
-        await gateway.register(await deviceToken(), Platform.OS === 'ios' ? 'ios' : 'android');
-      } catch {
-        if (!stopped) retry = setTimeout(register, REGISTER_RETRY_MS);
-      }
-    }
-    void register();
-    return () => {
-      stopped = true;
-      clearTimeout(retry);
-    };
-  }, [gateway]);
+  useEffect(() => stayRegistered(gateway), [gateway]);
 
   // A socket that slept with the app can look open and be dead.
   useOnReturn(() => {

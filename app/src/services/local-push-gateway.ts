@@ -15,8 +15,8 @@ export class LocalPushGateway implements PushGateway {
     private readonly socket: LiveSocket,
   ) {}
 
-  async register(deviceToken: string, platform: Platform): Promise<void> {
-    const device: DeviceRegistration = { pushToken: deviceToken, platform };
+  async register(deviceToken: string, platform: Platform, blocked?: boolean): Promise<void> {
+    const device: DeviceRegistration = { pushToken: deviceToken, platform, blocked };
     await this.server.request('PUT', 'devices/current', device);
   }
 

@@ -1,25 +1,52 @@
 import type { Push } from '@family-sos/contract';
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
+import type { NotificationAccess } from './notification-access';
 import { toast } from './toast';
-
-/** Whether the system lets an emergency be seen and heard. */
-export type NotificationAccess = 'allowed' | 'denied' | 'muted';
 
 // Android freezes a channel's sound when it is created. To change the sound, change the id.
 const URGENT_CHANNEL = 'urgent-v1';
 const UPDATES_CHANNEL = 'updates-v1';
 const ALARM_SOUND = 'alarm.wav';
 
+/** The pushes that this run has shown or seen tapped. One can come by the socket and by a relay. */
+const seen = new Set<string>();
+
+function pushIn({ request }: Notifications.Notification): Push {
+  return request.content.data as unknown as Push;
+}
+
+const idOf = (notification: Notifications.Notification): string =>
+  pushIn(notification)?.id ?? notification.request.identifier;
+
 // Without this, a notification that arrives while the app is on screen is dropped.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
+  async handleNotification(notification) {
+    const isNew = !seen.has(idOf(notification));
+    seen.add(idOf(notification));
+    return {
+      shouldShowBanner: isNew,
+      shouldShowList: isNew,
+      shouldPlaySound: isNew,
+      shouldSetBadge: false,
+    };
+  },
 });
+
+/** Whether the system has shown this push already, perhaps while the app was closed. */
+async function wasShown({ id }: Push): Promise<boolean> {
+  const tapped = Notifications.getLastNotificationResponse()?.notification;
+  const inShade = await Notifications.getPresentedNotificationsAsync().catch(() => []);
+  return seen.has(id) || [tapped, ...inShade].some(shown => shown && idOf(shown) === id);
+}
+
+/** Reports the system's push token and each change of it. A build without one reports nothing. */
+export function onSystemToken(handler: (token: string) => void): () => void {
+  const report = ({ data }: Notifications.DevicePushToken) => handler(String(data));
+  const subscription = Notifications.addPushTokenListener(report);
+  Notifications.getDevicePushTokenAsync().then(report, () => {});
+  return () => subscription.remove();
+}
 
 /** Returns the urgent channel as the person has left it in Android's settings, or null on iOS. */
 async function ensureChannels() {
@@ -77,8 +104,12 @@ function urgency({
 export async function showNotification(push: Push): Promise<void> {
   const urgent = push.priority === 'high';
   const permission = await Notifications.getPermissionsAsync();
-  // The system will show nothing, so someone who has the app open is told here.
-  if (!permission.granted) toast(push.title);
+  if (!permission.granted) {
+    // The system will show nothing. A push that nobody can see must stay unconfirmed.
+    if (AppState.currentState === 'background') throw new Error('Notifications are off');
+    toast(push.title);
+  }
+  if (await wasShown(push)) return;
   await ensureChannels();
   await Notifications.scheduleNotificationAsync({
     identifier: push.id,
@@ -92,13 +123,10 @@ export async function showNotification(push: Push): Promise<void> {
   });
 }
 
-function pushIn({ request }: Notifications.Notification): Push {
-  return request.content.data as unknown as Push;
-}
-
 export async function dismissNotifications(alertId: string): Promise<void> {
   for (const shown of await Notifications.getPresentedNotificationsAsync()) {
     if (pushIn(shown)?.alertId !== alertId) continue;
+    seen.add(idOf(shown));
     await Notifications.dismissNotificationAsync(shown.request.identifier);
   }
 }
@@ -109,6 +137,7 @@ export function onNotificationTap(handler: (push: Push) => void): () => void {
   function report(response: Notifications.NotificationResponse | null) {
     if (!response || response.notification.request.identifier === lastTapped) return;
     lastTapped = response.notification.request.identifier;
+    seen.add(idOf(response.notification));
     Notifications.clearLastNotificationResponse();
     handler(pushIn(response.notification));
   }

@@ -5,6 +5,8 @@ import { previewShade } from './preview-shade';
 export const checkNotificationAccess: typeof Phone.checkNotificationAccess = async () => 'allowed';
 export const repairNotificationAccess: typeof Phone.repairNotificationAccess = async () => {};
 
+export const onSystemToken: typeof Phone.onSystemToken = () => () => {};
+
 export const showNotification: typeof Phone.showNotification = async push => previewShade.add(push);
 
 export const dismissNotifications: typeof Phone.dismissNotifications = async alertId =>

@@ -5,7 +5,8 @@ export type PushHandler = (push: Push) => Promise<void>;
 
 /** How pushes reach this phone. */
 export interface PushGateway {
-  register(deviceToken: string, platform: Platform): Promise<void>;
+  /** `blocked`: whether the phone's settings hide notifications, where that is known. */
+  register(deviceToken: string, platform: Platform, blocked?: boolean): Promise<void>;
   /** Returns a function that removes the handler. */
   onAlert(handler: PushHandler): () => void;
   unregister(): Promise<void>;

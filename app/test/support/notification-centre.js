@@ -5,13 +5,17 @@ const isIos = Platform.OS === 'ios';
 
 /** The system's side of notifications: the permission, Android's channels, the shade and taps. */
 export class NotificationCentre {
-  /** The phone's settings for the app. `answer` is what the person says to the prompt. */
+  /**
+   * The phone's settings for the app. `answer` is what the person says to the prompt. `token` is
+   * the system's push token: none unless given, or 'never' for a system that does not answer.
+   */
   settings = { status: 'undetermined', answer: 'granted', sound: true, criticalAlerts: false };
   channels = new Map();
   /** What is in the shade now, and all that was ever shown. Oldest first. */
   shade = [];
   history = [];
   tapListeners = new Set();
+  tokenListeners = new Set();
   lastTap = null;
 
   constructor(settings) {
@@ -58,12 +62,41 @@ export class NotificationCentre {
     this.tapListeners.forEach(listener => listener(this.lastTap));
   }
 
+  changeToken(token) {
+    this.settings.token = token;
+    this.tokenListeners.forEach(listener => listener({ type: Platform.OS, data: token }));
+  }
+
+  /** While the app is on screen, the system shows only what the app's handler lets through. */
+  async offer(request, { onScreen = true } = {}) {
+    const behaviour = onScreen && (await this.handler?.handleNotification({ request }));
+    const allowed = !onScreen || behaviour?.shouldShowBanner;
+    if (allowed && this.permission().granted) this.show(request);
+  }
+
+  /** A push that a relay has handed to the system, under an identifier of the system's own. */
+  receiveRelayed(push, options) {
+    const content = { title: push.title, body: push.body, data: push };
+    return this.offer({ identifier: `system-${push.id}`, content }, options);
+  }
+
   /** What one run of the app gets as expo-notifications. */
   module() {
-    let handler;
+    this.handler = undefined;
     return {
       ...channelEnums,
-      setNotificationHandler: given => (handler = given),
+      setNotificationHandler: given => (this.handler = given),
+      getDevicePushTokenAsync: async () => {
+        const { token } = this.settings;
+        if (!token) throw new Error('This build is not set up for remote notifications');
+        if (token === 'never') return new Promise(() => {});
+        this.changeToken(token);
+        return { type: Platform.OS, data: token };
+      },
+      addPushTokenListener: listener => {
+        this.tokenListeners.add(listener);
+        return { remove: () => this.tokenListeners.delete(listener) };
+      },
       setNotificationChannelAsync: async (id, wanted) => this.channel(id, wanted),
       getPermissionsAsync: async () => this.permission(),
       requestPermissionsAsync: async ({ ios }) => {
@@ -76,10 +109,7 @@ export class NotificationCentre {
         return this.permission();
       },
       scheduleNotificationAsync: async request => {
-        // While the app runs, the system shows only what the app's handler lets through.
-        const behaviour = await handler?.handleNotification({ request });
-        const allowed = behaviour?.shouldShowBanner && this.permission().granted;
-        if (allowed) this.show(request);
+        await this.offer(request);
         return request.identifier;
       },
       getPresentedNotificationsAsync: async () => this.shade.map(({ request }) => ({ request })),

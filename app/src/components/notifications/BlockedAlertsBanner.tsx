@@ -1,10 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useOnReturn } from '../../hooks/useOnReturn';
-import {
-  checkNotificationAccess,
-  repairNotificationAccess,
-  type NotificationAccess,
-} from '../../services/notifications';
+import { notificationAccess } from '../../services/notification-access';
+import { checkNotificationAccess, repairNotificationAccess } from '../../services/notifications';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
@@ -21,17 +18,20 @@ const WORDING = {
   },
 };
 
+async function check() {
+  notificationAccess.set(await checkNotificationAccess().catch(() => 'denied' as const));
+}
+
 /** Stays for as long as the phone's settings would hide or silence an emergency. */
 export function BlockedAlertsBanner() {
-  const [access, setAccess] = useState<NotificationAccess>('allowed');
-  const check = () => checkNotificationAccess().then(setAccess, () => setAccess('denied'));
+  const access = useSyncExternalStore(notificationAccess.subscribe, notificationAccess.get);
 
   useEffect(() => {
     void check();
   }, []);
   useOnReturn(check);
 
-  if (access === 'allowed') return null;
+  if (!access || access === 'allowed') return null;
   const { title, body, button } = WORDING[access];
   return (
     <Notice tone="alarm" icon="bell-off" title={title} body={body}>

@@ -3,17 +3,21 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACE, usePalette } from '../../styles/tokens';
 import { Button } from './Button';
+import { Problem } from './Problem';
 import { Words } from './Words';
 
 interface Props {
   title: string;
   body: string;
-  confirm: string;
+  /** Without it, the sheet only explains, or offers its children as the choices. */
+  confirm?: string;
   cancel?: string;
   busy?: boolean;
   /** The confirming button cannot be used now. */
   disabled?: boolean;
-  onConfirm(): void;
+  /** Why confirming did not work. */
+  problem?: string | null;
+  onConfirm?(): void;
   onCancel(): void;
   children?: ReactNode;
 }
@@ -43,12 +47,15 @@ export function Question({ title, body, cancel = 'Cancel', onCancel, children, .
           <Words ink="secondary">{body}</Words>
           {children}
           <View style={styles.buttons}>
-            <Button
-              label={yes.confirm}
-              busy={yes.busy}
-              disabled={yes.disabled}
-              onPress={yes.onConfirm}
-            />
+            <Problem message={yes.problem} />
+            {yes.confirm && yes.onConfirm && (
+              <Button
+                label={yes.confirm}
+                busy={yes.busy}
+                disabled={yes.disabled}
+                onPress={yes.onConfirm}
+              />
+            )}
             <Button kind="outline" label={cancel} onPress={onCancel} />
           </View>
         </ScrollView>

@@ -1,8 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { usePushGateway } from '../../contexts/live';
-import { useSession } from '../../contexts/session';
 import { useNow } from '../../hooks/useNow';
 import { useMe } from '../../services/queries/account';
 import { SPACE } from '../../styles/tokens';
@@ -10,17 +7,13 @@ import { useCramped } from '../../styles/type';
 import { greeting } from '../../utils/time';
 import { Avatar } from '../ui/Avatar';
 import { RoundButton } from '../ui/Button';
-import { Question } from '../ui/Question';
 import { Words } from '../ui/Words';
 
 export function Greeting() {
   const name = useMe().data?.displayName ?? '';
   const now = useNow();
   const cramped = useCramped();
-  const { end } = useSession();
-  const gateway = usePushGateway();
-  const [asking, setAsking] = useState(false);
-  const signOut = useMutation({ mutationFn: () => gateway.unregister().then(end, end) });
+  const navigation = useNavigation();
 
   return (
     <View style={styles.header}>
@@ -33,17 +26,7 @@ export function Greeting() {
           {name}
         </Words>
       </View>
-      <RoundButton label="Sign out" icon="log-out" onPress={() => setAsking(true)} />
-      {asking && (
-        <Question
-          title="Sign out?"
-          body="This phone will stop getting SOS and fall alerts."
-          confirm="Sign out and stop alerts"
-          busy={signOut.isPending}
-          onConfirm={signOut.mutate}
-          onCancel={() => setAsking(false)}
-        />
-      )}
+      <RoundButton label="Account" icon="user" onPress={() => navigation.navigate('Account')} />
     </View>
   );
 }

@@ -1,3 +1,94 @@
-export function FamilyScreen() {
-  return null;
+import type { Member, Watch } from '@family-sos/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { MemberSheet } from '../../components/family/MemberSheet';
+import { leaving, reachOf, ROLE_NAMES, type Step } from '../../components/family/wording';
+import { Button } from '../../components/ui/Button';
+import { Group } from '../../components/ui/Card';
+import { Chip } from '../../components/ui/Chip';
+import { Loaded } from '../../components/ui/Loaded';
+import { Row } from '../../components/ui/Row';
+import { Screen } from '../../components/ui/Screen';
+import { WithWatch } from '../../components/watch/WithWatch';
+import type { ScreenProps } from '../../navigation/routes';
+import { useMe } from '../../services/queries/account';
+import { useMembers } from '../../services/queries/family';
+
+export function FamilyScreen({ route }: ScreenProps<'Family'>) {
+  const { watchId } = route.params;
+  const query = useMembers(watchId);
+  return (
+    <Screen title="Family">
+      <WithWatch watchId={watchId} alongside={[query]}>
+        {watch => (
+          <Loaded query={query} what="the family">
+            {members => <Family watch={watch} members={members} />}
+          </Loaded>
+        )}
+      </WithWatch>
+    </Screen>
+  );
+}
+
+function Family({ watch, members }: { watch: Watch; members: Member[] }) {
+  const navigation = useNavigation();
+  const myId = useMe().data?.id;
+  const me = members.find(({ userId }) => userId === myId);
+  const isOwner = me?.role === 'owner';
+  const [asked, setAsked] = useState<{ userId: string; step?: Step }>();
+  const askedAbout = members.find(({ userId }) => userId === asked?.userId);
+
+  return (
+    <>
+      <Group
+        heading={`${watch.wearerName}'s family`}
+        footnote={
+          isOwner
+            ? 'Tap someone to change their role or remove them.'
+            : 'Only an owner can invite or remove people.'
+        }
+      >
+        {members.map(member => (
+          <Row
+            key={member.userId}
+            {...reachOf(member)}
+            title={member === me ? `${member.displayName} (you)` : member.displayName}
+            badge={
+              member.role === 'owner' ? (
+                <Chip icon="key" tone="info" text={ROLE_NAMES.owner} />
+              ) : (
+                <Chip icon="user" tone="neutral" text={ROLE_NAMES.member} />
+              )
+            }
+            onPress={isOwner ? () => setAsked({ userId: member.userId }) : undefined}
+          />
+        ))}
+      </Group>
+      {isOwner && (
+        <Button
+          icon="user-plus"
+          label="Invite a relative"
+          onPress={() => navigation.navigate('InviteRelative', { watchId: watch.id })}
+        />
+      )}
+      {me && (
+        <Button
+          kind="outline"
+          icon="log-out"
+          label="Leave family"
+          onPress={() => setAsked({ userId: me.userId, step: leaving(watch.wearerName) })}
+        />
+      )}
+      {me && askedAbout && (
+        <MemberSheet
+          watch={watch}
+          members={members}
+          me={me}
+          member={askedAbout}
+          step={asked?.step}
+          onClose={() => setAsked(undefined)}
+        />
+      )}
+    </>
+  );
 }

@@ -6,16 +6,20 @@ import { Intro } from '../../components/ui/Intro';
 import { Screen } from '../../components/ui/Screen';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
+import { useReach } from '../../services/queries/reach';
 import { useRedeemInvite } from '../../services/queries/watches';
 import { toast } from '../../services/toast';
 
 export function RedeemInviteScreen({ navigation }: ScreenProps<'RedeemInvite'>) {
   const redeem = useRedeemInvite();
+  const { offerNumber } = useReach();
   const form = useForm({ defaultValues: { code: '' } });
   const { submit, busy, problem } = useSubmit(form, async invite => {
     const watch = await redeem.mutateAsync(invite);
     toast(`You joined ${watch.wearerName}'s family.`);
-    if (navigation.isFocused()) navigation.goBack();
+    if (!navigation.isFocused()) return;
+    if (offerNumber) navigation.replace('YourNumber', { watchId: watch.id });
+    else navigation.goBack();
   });
 
   return (

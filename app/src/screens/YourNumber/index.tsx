@@ -1,3 +1,50 @@
-export function YourNumberScreen() {
-  return null;
+import { useForm } from 'react-hook-form';
+import { Field } from '../../components/forms/Field';
+import { SendButton } from '../../components/forms/SendButton';
+import { BACKUP_TEXT, ONLY_WHILE_OPEN } from '../../components/notifications/wording';
+import { Button } from '../../components/ui/Button';
+import { Intro } from '../../components/ui/Intro';
+import { Screen } from '../../components/ui/Screen';
+import { WithWatch } from '../../components/watch/WithWatch';
+import { useSubmit } from '../../hooks/useSubmit';
+import type { ScreenProps } from '../../navigation/routes';
+import { useChangeProfile } from '../../services/queries/account';
+import { toast } from '../../services/toast';
+import { PHONE_HINT, readPhone } from '../../utils/form-rules';
+
+export function YourNumberScreen({ navigation, route }: ScreenProps<'YourNumber'>) {
+  const changeProfile = useChangeProfile();
+  const form = useForm({ defaultValues: { phone: '' } });
+  const { submit, busy, problem } = useSubmit(form, async change => {
+    await changeProfile.mutateAsync(change);
+    toast('Your number is saved.');
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  return (
+    <Screen title="Your number">
+      <WithWatch watchId={route.params.watchId}>
+        {({ wearerName }) => (
+          <>
+            <Intro
+              title={ONLY_WHILE_OPEN}
+              body={`With the app closed, you would miss ${wearerName}'s call for help. Add your number, and ${BACKUP_TEXT}`}
+            />
+            <Field
+              control={form.control}
+              name="phone"
+              rule={readPhone}
+              label="Your mobile number"
+              hint={PHONE_HINT}
+              keyboard="phone"
+              onEnter={submit}
+              last
+            />
+            <SendButton label="Save number" busy={busy} problem={problem} onPress={submit} />
+            <Button kind="quiet" label="Not now" onPress={navigation.goBack} />
+          </>
+        )}
+      </WithWatch>
+    </Screen>
+  );
 }

@@ -48,7 +48,8 @@ export function keepCacheSaved(cache: QueryClient, server: Server): () => void {
   function save() {
     timer = undefined;
     const state = dehydrate(cache, {
-      shouldDehydrateQuery: query => worthKeeping(query.state, server),
+      shouldDehydrateQuery: query =>
+        query.meta?.saved !== false && worthKeeping(query.state, server),
       shouldDehydrateMutation: () => false,
     });
     // The last answer is saved, without any failure that came after it.

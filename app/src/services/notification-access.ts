@@ -1,0 +1,7 @@
+import { Observable } from '../utils/observable';
+
+/** Whether the system lets an emergency be seen and heard. */
+export type NotificationAccess = 'allowed' | 'denied' | 'muted';
+
+/** What the last look at the system's settings found. */
+export const notificationAccess = new Observable<NotificationAccess | undefined>(undefined);
