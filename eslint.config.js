@@ -14,7 +14,7 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['{backend,contract,stand-in}/src/**/*.ts'],
+    files: ['{backend,contract,program,stand-in}/src/**/*.ts'],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/no-floating-promises': 'error',

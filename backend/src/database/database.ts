@@ -1,7 +1,9 @@
 import { Kysely, Migrator } from 'kysely';
 import type { Clock } from '../clock/clock.js';
 import type { Log } from '../log/log.js';
-import type { Engine, Locker, Sql } from './engine.js';
+import { CompiledQueries, type Template } from './compiled-queries.js';
+import type { Engine, Locker, Sql, Transactor, Urgency } from './engine.js';
+import { isPostgres } from './existing.js';
 import { MIGRATIONS } from './migrations/index.js';
 import { Notes } from './notes.js';
 import { Signals, type Signal, type Topic } from './signals.js';
@@ -15,9 +17,13 @@ export interface Tx {
   readonly now: number;
   readonly lock: Locker;
   readonly lockFree: Locker;
+  /** Runs a query that is built only once, for the path of an alarm. Define `template` once too. */
+  run<Values, Row>(template: Query<Values, Row>, values: Values): Promise<Row[]>;
   /** Tells every serving process, this one included, once the transaction has committed. */
   signal<Payload>(topic: Topic<Payload>, payload: Payload): void;
 }
+
+export type Query<Values, Row> = Template<Pick<Tx, 'sql' | 'lock'>, Values, Row>;
 
 export interface DatabaseOptions {
   /** A file path, `:memory:` or `postgres://…`. */
@@ -28,9 +34,9 @@ export interface DatabaseOptions {
 }
 
 async function openEngine({ databaseUrl, log }: DatabaseOptions): Promise<Engine> {
-  return /^postgres(ql)?:\/\//.test(databaseUrl)
+  return isPostgres(databaseUrl)
     ? (await import('./postgres.js')).postgresEngine(databaseUrl, log)
-    : (await import('./sqlite.js')).sqliteEngine(databaseUrl);
+    : (await import('./sqlite.js')).sqliteEngine(databaseUrl, log);
 }
 
 export class Database {
@@ -38,6 +44,8 @@ export class Database {
   readonly sql: Sql;
   readonly signals: Signals;
   readonly notes: Notes;
+  private readonly transactor: Transactor;
+  private readonly compiled = new CompiledQueries();
 
   private constructor(
     private readonly engine: Engine,
@@ -45,6 +53,9 @@ export class Database {
     log: Log,
   ) {
     this.sql = new Kysely({ dialect: engine.dialect });
+    this.transactor = engine.queueFor?.(this.sql) ?? {
+      run: work => this.sql.transaction().execute(work),
+    };
     this.signals = new Signals(log);
     this.notes = new Notes(this.sql);
   }
@@ -69,21 +80,27 @@ export class Database {
     return this.engine.shared;
   }
 
-  async transaction<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+  async transaction<Result>(
+    work: (tx: Tx) => Promise<Result>,
+    urgency: Urgency = 'routine',
+  ): Promise<Result> {
     const signals: Signal[] = [];
-    const result = await this.sql.transaction().execute(async sql => {
+    const { lock, lockFree } = this.engine;
+    const result = await this.transactor.run(async sql => {
       const outcome = await work({
         sql,
         now: this.clock.now(),
-        lock: this.engine.lock,
-        lockFree: this.engine.lockFree,
+        lock,
+        lockFree,
+        run: async (template, values) =>
+          (await sql.executeQuery(this.compiled.fill(template, { sql, lock }, values))).rows,
         signal: (topic, payload) => signals.push([topic.name, payload]),
       });
       if (signals.length > 0) {
         await this.engine.broadcast(sql, () => signals.map(signal => this.signals.encode(signal)));
       }
       return outcome;
-    });
+    }, urgency);
     for (const signal of signals) this.signals.deliver(signal);
     return result;
   }

@@ -7,6 +7,13 @@ export type Locker = <Table extends keyof Tables, Output>(
   query: SelectQueryBuilder<Tables, Table, Output>,
 ) => SelectQueryBuilder<Tables, Table, Output>;
 
+/** An alarm goes ahead of routine work that is waiting for the database. */
+export type Urgency = 'alarm' | 'routine';
+
+export interface Transactor {
+  run<Result>(work: (transaction: Sql) => Promise<Result>, urgency: Urgency): Promise<Result>;
+}
+
 export interface Receiver {
   message(text: string): void;
   /** The connection came back, and messages may have been missed. */
@@ -22,6 +29,8 @@ export interface Engine {
   readonly lock: Locker;
   /** The same, but passes over rows that another transaction holds. */
   readonly lockFree: Locker;
+  /** For an engine with one writer at a time: the queue that transactions wait in. */
+  queueFor?(sql: Sql): Transactor;
   /** Sends messages to every serving process when the transaction commits. */
   broadcast(transaction: Sql, messages: () => string[]): Promise<void>;
   /** Makes this process a server of the database, or refuses. */

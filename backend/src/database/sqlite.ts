@@ -3,9 +3,12 @@ import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { SqliteAdapter, SqliteDialect, type DialectAdapter, type SqliteDatabase } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import type { Log } from '../log/log.js';
+import { CommitGroups } from './commit-groups.js';
 import type { Engine } from './engine.js';
 
 const IN_MEMORY = ':memory:';
+const CHECKPOINT_PAGES = 1000;
 
 /** SQLite rolls schema changes back, so a migration that is cut short leaves nothing behind. */
 class AtomicMigrations extends SqliteAdapter {
@@ -20,7 +23,7 @@ class Dialect extends SqliteDialect {
   }
 }
 
-function connect(path: string): SqliteDatabase {
+function open(path: string): Sqlite.Database {
   if (path !== IN_MEMORY) {
     mkdirSync(dirname(path), { recursive: true });
     // The file holds locations, so only its owner may read it. SQLite's side files follow it.
@@ -30,6 +33,17 @@ function connect(path: string): SqliteDatabase {
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  // Only a net: a checkpoint inside an alarm's commit would hold up its pushes.
+  file.pragma(`wal_autocheckpoint = ${8 * CHECKPOINT_PAGES}`);
+  return file;
+}
+
+function checkpointIfDue(file: Sqlite.Database): void {
+  const [wal] = file.pragma('wal_checkpoint(NOOP)') as [{ log: number; checkpointed: number }];
+  if (wal.log - wal.checkpointed >= CHECKPOINT_PAGES) file.pragma('wal_checkpoint(PASSIVE)');
+}
+
+function keepingStatements(file: Sqlite.Database): SqliteDatabase {
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,
     // An operator's command may be writing too. Only an immediate transaction waits its turn.
@@ -55,13 +69,22 @@ function lockOutOtherServers(path: string): Sqlite.Database {
   }
 }
 
-export function sqliteEngine(path: string): Engine {
+export function sqliteEngine(path: string, log: Log): Engine {
+  const file = open(path);
   let serverLock: Sqlite.Database | undefined;
   return {
-    dialect: new Dialect({ database: connect(path) }),
+    dialect: new Dialect({ database: keepingStatements(file) }),
     shared: false,
     lock: query => query,
     lockFree: query => query,
+    queueFor: sql =>
+      new CommitGroups(sql, () => {
+        try {
+          if (file.open) checkpointIfDue(file);
+        } catch (err) {
+          log.error({ err }, 'The database file could not be brought up to date');
+        }
+      }),
     async broadcast() {},
     async serve() {
       if (path !== IN_MEMORY) serverLock = lockOutOtherServers(path);

@@ -1,0 +1,76 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { CompiledQuery } from 'kysely';
+import type { Sql, Urgency } from './engine.js';
+
+/** A group takes no more work after this long, so that an alarm never waits long for its turn. */
+const GROUP_MS = 5;
+
+const SAVE = CompiledQuery.raw('savepoint turn');
+const UNDO = CompiledQuery.raw('rollback to turn');
+const KEEP = CompiledQuery.raw('release turn');
+
+interface Turn {
+  work: (transaction: Sql) => Promise<unknown>;
+  resolve(outcome: unknown): void;
+  reject(error: unknown): void;
+}
+
+/**
+ * Lets SQLite transactions that are waiting share one sync of the disk, as PostgreSQL does by
+ * itself. Each still succeeds or fails alone, and none settles before the shared commit.
+ */
+export class CommitGroups {
+  private readonly waiting: Record<Urgency, Turn[]> = { alarm: [], routine: [] };
+  private isWorking = false;
+
+  /** `tidyUp` follows a routine commit, once those who waited for it have had their answers. */
+  constructor(
+    private readonly sql: Sql,
+    private readonly tidyUp: () => void,
+  ) {}
+
+  run<Result>(work: (transaction: Sql) => Promise<Result>, urgency: Urgency): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      this.waiting[urgency].push({ work, resolve, reject });
+      if (!this.isWorking) void this.workThrough();
+    });
+  }
+
+  private async workThrough(): Promise<void> {
+    const { alarm, routine } = this.waiting;
+    this.isWorking = true;
+    // Every socket that has something is read first.
+    await nextTurn();
+    while (alarm.length + routine.length > 0) {
+      const queue = alarm.length > 0 ? alarm : routine;
+      await this.commitFrom(queue);
+      await nextTurn();
+      if (queue === routine && alarm.length === 0) this.tidyUp();
+    }
+    this.isWorking = false;
+  }
+
+  private async commitFrom(queue: Turn[]): Promise<void> {
+    const [first] = queue;
+    const taken = queue.splice(0, 1);
+    try {
+      const outcomes = await this.sql.transaction().execute(async transaction => {
+        if (first && queue.length === 0) return [Promise.resolve(await first.work(transaction))];
+        const deadline = performance.now() + GROUP_MS;
+        const settled: Promise<unknown>[] = [];
+        for (const { work } of taken) {
+          await transaction.executeQuery(SAVE);
+          const outcome = Promise.resolve(transaction).then(work);
+          await outcome.catch(() => transaction.executeQuery(UNDO));
+          await transaction.executeQuery(KEEP);
+          settled.push(outcome);
+          if (performance.now() < deadline) taken.push(...queue.splice(0, 1));
+        }
+        return settled;
+      });
+      taken.forEach((turn, index) => turn.resolve(outcomes[index]));
+    } catch (error) {
+      for (const turn of taken) turn.reject(error);
+    }
+  }
+}

@@ -1,0 +1,99 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { createLog, SystemClock } from '@family-sos/backend';
+import { Database } from '../../backend/src/database/database.js';
+import { freshDatabase, onPostgres } from '../support/index.js';
+
+async function openDatabase() {
+  const databaseUrl = await freshDatabase({ durable: true });
+  const options = { databaseUrl, mode: 'demo', clock: new SystemClock(), log: createLog('silent') };
+  const database = await Database.open(options, 'operator');
+  onTestFinished(() => database.close());
+  const stored = async () => {
+    const rows = await database.sql.selectFrom('notes').selectAll().execute();
+    return Object.fromEntries(rows.map(({ key, value }) => [key, value]));
+  };
+  return { database, stored };
+}
+
+const addNotes = ({ sql }, notes) => sql.insertInto('notes').values(notes).returning('key');
+
+test('of simultaneous transactions, one that fails leaves nothing and costs the others nothing', async () => {
+  const { database, stored } = await openDatabase();
+  const topic = { name: 'noted' };
+  const signalled = [];
+  database.signals.on(topic, key => signalled.push(key));
+
+  const outcomes = await Promise.allSettled(
+    ['a', 'refused', 'b', 'mode', 'c'].map(key =>
+      database.transaction(async tx => {
+        tx.signal(topic, key);
+        await addNotes(tx, { key: `before ${key}`, value: '' }).execute();
+        if (key === 'refused') throw new Error('Refused');
+        await addNotes(tx, { key, value: '' }).execute();
+        return key;
+      }),
+    ),
+  );
+
+  expect(outcomes.map(({ value }) => value)).toEqual(['a', undefined, 'b', undefined, 'c']);
+  expect(signalled.sort()).toEqual(['a', 'b', 'c']);
+  expect(Object.keys(await stored()).sort()).toEqual([
+    'a',
+    'b',
+    'before a',
+    'before b',
+    'before c',
+    'c',
+    'mode',
+  ]);
+});
+
+test.skipIf(onPostgres)(
+  'when a shared commit fails, nobody is told that it succeeded',
+  async () => {
+    const { database, stored } = await openDatabase();
+    const { rows } = await database.sql.executeQuery({ sql: 'pragma page_count', parameters: [] });
+    const limit = `pragma max_page_count = ${rows[0].page_count + 2}`;
+    await database.sql.executeQuery({ sql: limit, parameters: [] });
+
+    const notes = { a: '', big: 'x'.repeat(1e6), b: '' };
+    const outcomes = await Promise.allSettled(
+      Object.entries(notes).map(([key, value]) =>
+        database.transaction(async tx => (await tx.run(addNotes, { key, value }))[0].key),
+      ),
+    );
+
+    expect(outcomes[1].reason.code).toBe('SQLITE_FULL');
+    const told = outcomes.flatMap(({ value }) => value ?? []);
+    expect(Object.keys(await stored()).sort()).toEqual([...told, 'mode']);
+  },
+);
+
+test.skipIf(onPostgres)('an alarm goes ahead of routine work that is waiting', async () => {
+  const { database } = await openDatabase();
+  const order = [];
+
+  await Promise.all(
+    ['routine', 'routine', 'alarm'].map(urgency =>
+      database.transaction(async () => void order.push(urgency), urgency),
+    ),
+  );
+
+  expect(order).toEqual(['alarm', 'routine', 'routine']);
+});
+
+test('a query that is built once takes new values, in any number and order', async () => {
+  const { database, stored } = await openDatabase();
+
+  await database.transaction(async tx => {
+    await tx.run(addNotes, [{ key: 'a', value: '1' }]);
+    await tx.run(addNotes, [{ key: 'b', value: "2'); --" }]);
+    await tx.run(addNotes, [{ value: '3', key: 'c' }]);
+    await tx.run(addNotes, [
+      { key: 'd', value: '4' },
+      { value: '5', key: 'e' },
+    ]);
+  });
+
+  expect(await stored()).toEqual({ a: '1', b: "2'); --", c: '3', d: '4', e: '5', mode: 'demo' });
+});
