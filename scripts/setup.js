@@ -9,12 +9,15 @@ export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const PREVIEW_SOURCES = ['app', 'contract/src', 'package-lock.json'];
 const NOT_SOURCE = /^(\..*|node_modules|dist.*|ios|android|test|coverage)$/;
 
+/** The output of `npm pack` is the tarball's name, and scripts read it. */
+const progress = process.env.npm_lifecycle_event === 'prepare' ? process.stderr : process.stdout;
+
 /** Runs npm in the repository's root, and ends this process if it fails. */
 export function npm(title, ...args) {
-  process.stdout.write(`\n== ${title}\n`);
+  progress.write(`\n== ${title}\n`);
   const { status, error } = spawnSync('npm', args, {
     cwd: ROOT,
-    stdio: 'inherit',
+    stdio: ['inherit', progress, 'inherit'],
     shell: process.platform === 'win32',
   });
   if (status === 0) return;
@@ -60,8 +63,7 @@ function sqliteLoads() {
   return spawnSync(process.execPath, ['-e', probe], { cwd: ROOT }).status === 0;
 }
 
-/** Installs and builds what the server needs, where that is missing or stale. */
-export function setUpServer() {
+export function install(...options) {
   const [major, minor] = process.versions.node.split('.').map(Number);
   if (major < 20 || (major === 20 && minor < 19)) {
     process.stderr.write(`This needs Node 20.19 or later, and you have ${process.version}.\n`);
@@ -69,16 +71,27 @@ export function setUpServer() {
   }
   if (!isInstalled(ROOT)) {
     const command = existsSync(join(ROOT, 'node_modules')) ? 'install' : 'ci';
-    npm('Installing packages, which can take a few minutes', command, '--include=dev');
+    npm('Installing packages, which can take a few minutes', command, '--include=dev', ...options);
   }
+}
+
+export function build() {
+  npm('Building the server', 'run', '--silent', 'build');
+}
+
+/** Installs and builds what the server needs, where that is missing or stale. */
+export function setUpServer() {
+  install();
   if (!sqliteLoads()) {
     npm('Building SQLite', 'rebuild', 'better-sqlite3', '--ignore-scripts=false');
   }
-  npm('Building the server', 'run', '--silent', 'build');
+  build();
 }
 
 export function setUpPreview() {
   if (isPreviewCurrent(ROOT)) return;
+  // The export needs nothing from Expo's servers.
+  Object.assign(process.env, { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' });
   npm("Building the app's browser preview", 'run', 'export:web', '-w', 'app');
 }
 

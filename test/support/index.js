@@ -3,6 +3,7 @@ import { onTestFinished } from 'vitest';
 import { createLog } from '@family-sos/backend';
 import { startStandIn } from '@family-sos/stand-in';
 import { freshDatabase } from './databases.js';
+import { ServedWorld } from './served-world.js';
 import { spawnWorld } from './stand-in-process.js';
 import { World } from './world.js';
 
@@ -36,4 +37,10 @@ export async function startWorld(options = {}) {
 export async function startKillableWorld({ preview } = {}) {
   const databaseUrl = await freshDatabase({ durable: true });
   return closeWithTest(await spawnWorld(ROOT, { databaseUrl, preview }));
+}
+
+/** `family-sos serve` from the last build, with these settings and a database of its own. */
+export async function startServedWorld(settings = {}, options = {}) {
+  const DATABASE_URL = settings.DATABASE_URL ?? (await freshDatabase({ durable: true }));
+  return closeWithTest(await ServedWorld.serve({ ...settings, DATABASE_URL }, options));
 }
