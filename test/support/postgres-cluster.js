@@ -2,10 +2,10 @@ import { execFileSync, spawn } from 'node:child_process';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import pg from 'pg';
+import { freePort } from './ports.js';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 const STOP_SIGNALS = { fast: 'SIGINT', crash: 'SIGQUIT' };
@@ -26,14 +26,6 @@ function ordinaryUser() {
   if (process.getuid() !== 0) return {};
   const id = flag => Number(execFileSync('id', [flag, 'nobody']));
   return { uid: id('-u'), gid: id('-g') };
-}
-
-async function freePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
 }
 
 /** Runs one statement on a connection of its own, and returns the rows. */

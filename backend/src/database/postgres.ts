@@ -1,8 +1,9 @@
 import { SECOND } from '@family-sos/contract';
-import { PostgresDialect, sql } from 'kysely';
+import { sql } from 'kysely';
 import pg from 'pg';
 import type { Log } from '../log/log.js';
 import type { Engine } from './engine.js';
+import { ImpatientDialect, SILENCE_MS } from './postgres-limits.js';
 import { PostgresListener, SIGNAL_CHANNEL } from './postgres-listener.js';
 
 export function postgresEngine(url: string, log: Log): Engine {
@@ -12,7 +13,9 @@ export function postgresEngine(url: string, log: Log): Engine {
     connectionString: url,
     connectionTimeoutMillis: 5 * SECOND,
     // A frozen process must not keep a watch's row locked.
-    idle_in_transaction_session_timeout: 10 * SECOND,
+    idle_in_transaction_session_timeout: 5 * SECOND,
+    // A statement must not be left waiting on the server after we have given up on it.
+    lock_timeout: SILENCE_MS - 2 * SECOND,
     keepAlive: true,
     types,
   };
@@ -23,7 +26,7 @@ export function postgresEngine(url: string, log: Log): Engine {
   let listener: PostgresListener | undefined;
 
   return {
-    dialect: new PostgresDialect({ pool }),
+    dialect: new ImpatientDialect(pool),
     shared: true,
     lock: query => query.forNoKeyUpdate(),
     lockFree: query => query.forUpdate().skipLocked(),

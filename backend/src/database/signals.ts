@@ -16,6 +16,10 @@ export class Signals implements Receiver {
   private readonly origin = randomUUID();
   private readonly handlers = new Map<string, ((payload: never) => unknown)[]>();
   private readonly resumeHandlers: (() => unknown)[] = [];
+  /** Each signal that went to the database has a number, which comes back with it. */
+  private readonly numbers = new WeakMap<Signal, number>();
+  private readonly undelivered = new Set<number>();
+  private sent = 0;
   private running = 0;
 
   constructor(private readonly log: Log) {}
@@ -34,25 +38,35 @@ export class Signals implements Receiver {
     this.resumeHandlers.push(handler);
   }
 
-  deliver([topic, payload]: Signal): void {
-    for (const handler of this.handlers.get(topic) ?? []) {
-      void this.run(() => handler(payload as never));
-    }
+  /** For a signal of this process, once its commit is confirmed. */
+  deliver(signal: Signal): void {
+    const number = this.numbers.get(signal);
+    if (number === undefined || this.undelivered.delete(number)) this.dispatch(signal);
   }
 
   encode(signal: Signal): string {
-    return JSON.stringify([this.origin, signal]);
+    const number = ++this.sent;
+    this.numbers.set(signal, number);
+    this.undelivered.add(number);
+    return JSON.stringify([this.origin, signal, number]);
   }
 
   message(text: string): void {
     void this.run(() => {
-      const [origin, signal] = JSON.parse(text) as [string, Signal];
-      if (origin !== this.origin) this.deliver(signal);
+      const [origin, signal, number] = JSON.parse(text) as [string, Signal, number];
+      // The echo of our own signal proves its commit, even if the reply to that was lost.
+      if (origin !== this.origin || this.undelivered.delete(number)) this.dispatch(signal);
     });
   }
 
   resumed(): void {
     for (const handler of this.resumeHandlers) void this.run(handler);
+  }
+
+  private dispatch([topic, payload]: Signal): void {
+    for (const handler of this.handlers.get(topic) ?? []) {
+      void this.run(() => handler(payload as never));
+    }
   }
 
   private async run(handler: () => unknown): Promise<void> {

@@ -1,7 +1,6 @@
 import { SECOND } from '@family-sos/contract';
 import type { Clock } from '../clock/clock.js';
-import type { Tx } from '../database/database.js';
-import type { Sql } from '../database/engine.js';
+import type { Database, Tx } from '../database/database.js';
 import type { Row } from '../database/tables/index.js';
 import type { RunningJob } from './job-kind.js';
 
@@ -18,6 +17,7 @@ export class JobRun implements RunningJob<unknown> {
 
   constructor(
     readonly row: LeasedJob,
+    private readonly database: Database,
     private readonly clock: Clock,
   ) {}
 
@@ -33,7 +33,7 @@ export class JobRun implements RunningJob<unknown> {
     this.stopper.abort(new Error('The job was stopped'));
   }
 
-  async isHeld({ sql }: Pick<Tx, 'sql'>): Promise<boolean> {
+  async isHeld({ sql }: Tx): Promise<boolean> {
     const held = await sql
       .selectFrom('jobs')
       .select('id')
@@ -43,7 +43,7 @@ export class JobRun implements RunningJob<unknown> {
     return held !== undefined;
   }
 
-  async finish({ sql }: Pick<Tx, 'sql'>): Promise<boolean> {
+  async finish({ sql }: Tx): Promise<boolean> {
     this.finished = true;
     const { numDeletedRows } = await sql
       .deleteFrom('jobs')
@@ -53,18 +53,20 @@ export class JobRun implements RunningJob<unknown> {
     return numDeletedRows > 0n;
   }
 
-  async complete(sql: Sql): Promise<void> {
-    if (!this.finished) await this.finish({ sql });
+  async complete(): Promise<void> {
+    if (!this.finished) await this.database.transaction(tx => this.finish(tx));
   }
 
-  async retryLater(sql: Sql): Promise<void> {
+  async retryLater(): Promise<void> {
     const backOff = Math.min(SECOND * 2 ** (this.row.tries - 1), MAX_BACK_OFF_MS);
-    await sql
-      .updateTable('jobs')
-      .set({ workerId: null, lease: null, dueAt: this.clock.now() + backOff })
-      .where('id', '=', this.row.id)
-      .where('lease', '=', this.row.lease)
-      .execute();
+    await this.database.transaction(({ sql, now }) =>
+      sql
+        .updateTable('jobs')
+        .set({ workerId: null, lease: null, dueAt: now + backOff })
+        .where('id', '=', this.row.id)
+        .where('lease', '=', this.row.lease)
+        .execute(),
+    );
   }
 
   async callOut<Result>(

@@ -110,7 +110,7 @@ export class JobRunner {
       .where('dueAt', '<', this.clock.now() - OVERDUE_MS)
       .limit(1)
       .executeTakeFirst();
-    return !overdue && this.worker.isBeating;
+    return !overdue && this.worker.canWrite;
   }
 
   private async wakeAll(): Promise<void> {
@@ -118,7 +118,7 @@ export class JobRunner {
   }
 
   private run(job: LeasedJob): Promise<void> {
-    const run = new JobRun(job, this.clock);
+    const run = new JobRun(job, this.database, this.clock);
     const over = this.attempt(run)
       .catch((err: unknown) => this.log.error({ err, job: job.kind }, 'A job was not recorded'))
       .finally(() => this.runs.delete(job.lease));
@@ -133,11 +133,11 @@ export class JobRunner {
       if (!kind) throw new Error('No handler for this kind of job');
       await kind.handler(run);
     } catch (err) {
-      if (run.isAborted) return run.retryLater(this.database.sql);
+      if (run.isAborted) return run.retryLater();
       this.log.warn({ err, job, tries }, 'A job failed');
-      if (tries < (kind?.maxTries ?? Infinity)) return run.retryLater(this.database.sql);
+      if (tries < (kind?.maxTries ?? Infinity)) return run.retryLater();
     }
-    return run.complete(this.database.sql);
+    return run.complete();
   }
 
   /** A net under the cancel signal, which another process may have sent unheard. */

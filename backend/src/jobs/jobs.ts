@@ -3,6 +3,7 @@ import { SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
 import type { Topic } from '../database/signals.js';
+import type { Row } from '../database/tables/index.js';
 import type { JobKind, LaneName } from './job-kind.js';
 
 export const JOBS_DUE: Topic<LaneName> = { name: 'jobs-due' };
@@ -22,48 +23,73 @@ export interface Timing {
   keepExisting?: boolean;
 }
 
+export interface Planned<Payload = unknown> extends Pick<Timing, 'dueAt' | 'scope'> {
+  kind: JobKind<Payload>;
+  payload: Payload;
+}
+
+function newRow(tx: Tx, { kind, payload, dueAt, scope }: Planned): Omit<Row<'jobs'>, 'id'> {
+  return {
+    kind: kind.name,
+    lane: kind.lane,
+    payload: JSON.stringify(payload),
+    dueAt: dueAt ?? tx.now,
+    scope: scope ?? null,
+    tries: 0,
+    workerId: null,
+    lease: null,
+  };
+}
+
+function wakeLanes(tx: Tx, planned: Planned[]): void {
+  const soon = planned.filter(({ dueAt = tx.now }) => dueAt <= tx.now + POLL_MS);
+  for (const lane of new Set(soon.map(({ kind }) => kind.lane))) tx.signal(JOBS_DUE, lane);
+}
+
 const keyedId = (kind: JobKind<unknown>, key: string): string => `${kind.name}:${key}`;
 
 /** Deadlines and outgoing messages, stored with the change that causes them. */
 @Injectable()
 export class Jobs {
-  schedule<Payload>(
+  async schedule<Payload>(
     tx: Tx,
     kind: JobKind<Payload>,
     payload: Payload,
-    timing: Timing = {},
+    { key, keepExisting, ...timing }: Timing = {},
   ): Promise<void> {
-    return this.scheduleEach(tx, kind, [payload], timing);
+    const planned = { kind, payload, ...timing };
+    if (key === undefined) return this.scheduleAll(tx, [planned]);
+    const row = newRow(tx, planned);
+    await tx.sql
+      .insertInto('jobs')
+      .values({ id: keyedId(kind, key), ...row })
+      .onConflict(conflict =>
+        keepExisting ? conflict.column('id').doNothing() : conflict.column('id').doUpdateSet(row),
+      )
+      .execute();
+    return wakeLanes(tx, [planned]);
   }
 
-  async scheduleEach<Payload>(
+  scheduleEach<Payload>(
     tx: Tx,
     kind: JobKind<Payload>,
     payloads: Payload[],
-    { dueAt = tx.now, scope, key, keepExisting }: Timing = {},
+    timing: Pick<Timing, 'dueAt' | 'scope'> = {},
   ): Promise<void> {
-    if (payloads.length === 0) return;
-    const fresh = { dueAt, scope: scope ?? null, tries: 0, workerId: null, lease: null };
+    return this.scheduleAll(
+      tx,
+      payloads.map(payload => ({ kind, payload, ...timing })),
+    );
+  }
+
+  /** Jobs of any kinds, in one statement. */
+  async scheduleAll(tx: Tx, planned: Planned[]): Promise<void> {
+    if (planned.length === 0) return;
     await tx.sql
       .insertInto('jobs')
-      .values(
-        payloads.map(payload => ({
-          id: key === undefined ? randomUUID() : keyedId(kind, key),
-          kind: kind.name,
-          lane: kind.lane,
-          payload: JSON.stringify(payload),
-          ...fresh,
-        })),
-      )
-      .$if(key !== undefined, insert =>
-        insert.onConflict(conflict =>
-          keepExisting
-            ? conflict.column('id').doNothing()
-            : conflict.column('id').doUpdateSet({ ...fresh, payload: JSON.stringify(payloads[0]) }),
-        ),
-      )
+      .values(planned.map(job => ({ id: randomUUID(), ...newRow(tx, job) })))
       .execute();
-    if (dueAt <= tx.now + POLL_MS) tx.signal(JOBS_DUE, kind.lane);
+    wakeLanes(tx, planned);
   }
 
   async has(tx: Tx, kind: JobKind<unknown>, key: string): Promise<boolean> {

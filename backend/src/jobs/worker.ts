@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
-import { Database } from '../database/database.js';
-import type { Sql } from '../database/engine.js';
+import { Database, type Tx } from '../database/database.js';
 
 export const HEARTBEAT_MS = 2 * SECOND;
 const PRESUMED_DEAD_MS = 8 * SECOND;
@@ -17,6 +16,7 @@ export class Worker {
   /** Since when this process has reached the database without a break. */
   private steadySince = Date.now();
   private lastBeatAt = Date.now();
+  private lastBeatFailed = false;
 
   constructor(private readonly database: Database) {}
 
@@ -25,9 +25,15 @@ export class Worker {
     return Date.now() - this.lastBeatAt < PRESUMED_DEAD_MS;
   }
 
+  /** Stricter than `isBeating`: one refused heartbeat is enough to make it false. */
+  get canWrite(): boolean {
+    return this.isBeating && !this.lastBeatFailed;
+  }
+
   /** Says that this process lives, and frees the jobs of those that have died. */
   async beat(): Promise<void> {
-    await this.database.transaction(async ({ sql }) => {
+    const stored = this.database.transaction(async tx => {
+      const { sql } = tx;
       const now = Date.now();
       await sql
         .insertInto('workers')
@@ -42,24 +48,34 @@ export class Worker {
         // After a database outage everyone looks dead, so the others first get a beat's grace.
         await others.where('seenAt', '<', now - PRESUMED_DEAD_MS).execute();
       }
-      await this.freeOrphans(sql);
+      await this.freeOrphans(tx);
     });
+    await stored.catch((error: unknown) => {
+      this.lastBeatFailed = true;
+      throw error;
+    });
+    this.lastBeatFailed = false;
     this.lastBeatAt = Date.now();
   }
 
   async retire(): Promise<void> {
-    await this.database.transaction(async ({ sql }) => {
-      await sql.deleteFrom('workers').where('id', '=', this.id).execute();
-      await this.freeOrphans(sql);
+    await this.database.transaction(async tx => {
+      await tx.sql.deleteFrom('workers').where('id', '=', this.id).execute();
+      await this.freeOrphans(tx);
     });
   }
 
-  private async freeOrphans(sql: Sql): Promise<void> {
+  /** Rows in use are left for the next beat: waiting for them could deadlock with a claim. */
+  private async freeOrphans({ sql, lockFree }: Tx): Promise<void> {
+    const orphans = sql
+      .selectFrom('jobs')
+      .select('id')
+      .where('workerId', '>', '')
+      .where('workerId', 'not in', sql.selectFrom('workers').select('id'));
     await sql
       .updateTable('jobs')
       .set({ workerId: null, lease: null })
-      .where('workerId', '>', '')
-      .where('workerId', 'not in', sql.selectFrom('workers').select('id'))
+      .where('id', 'in', lockFree(orphans))
       .execute();
   }
 }

@@ -1,5 +1,7 @@
-import { Module } from '@nestjs/common';
+import { Global, Module } from '@nestjs/common';
+import { UnstoredAlarms } from './unstored-alarms.js';
 import { WatchLink } from './watch-link.js';
 
-@Module({ providers: [WatchLink], exports: [WatchLink] })
+@Global()
+@Module({ providers: [WatchLink, UnstoredAlarms], exports: [WatchLink, UnstoredAlarms] })
 export class WatchLinkModule {}
