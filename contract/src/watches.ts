@@ -1,12 +1,16 @@
 import type { Alert, AlertType } from './alerts.js';
 import type { FallLevel, FallStatus } from './fall-sensitivity.js';
 import type { Role } from './family.js';
+import type { Label } from './label.js';
 import type { Instant } from './time.js';
 
 export const PLAN_STATUSES = ['active', 'lapsed'] as const;
 export type PlanStatus = (typeof PLAN_STATUSES)[number];
 
 export const LOW_BATTERY_PCT = { min: 10, max: 30, usual: 20 } as const;
+
+/** The largest body of `PUT watches/:id/photo`, which is the bytes of a JPEG, PNG or WebP. */
+export const MAX_PHOTO_BYTES = 5_000_000;
 
 export interface Watch {
   id: string;
@@ -32,14 +36,13 @@ export interface Watch {
   openAlerts: Alert[];
 }
 
+export type Wearer = Pick<Watch, 'wearerName' | 'phoneNumber' | 'timeZone'>;
+
 /** `POST watches` */
-export interface PairingRequest {
-  imei: string;
-  pairingCode: string;
-  wearerName: string;
-  phoneNumber: string;
-  timeZone: string;
-}
+export type PairingRequest = Label & Wearer;
+
+/** `PATCH watches/:id` */
+export type WatchChange = Partial<Wearer & Pick<Watch, 'lowBatteryPct'>>;
 
 /** A line of `GET watches/:id/events`, which lists the newest first. */
 export interface WatchEvent {

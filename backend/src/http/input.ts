@@ -2,7 +2,7 @@ import type { InputRule } from '@family-sos/contract';
 import { applyDecorators, ValidationPipe, type ValidationError } from '@nestjs/common';
 import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
 import { Transform } from 'class-transformer';
-import { IsIn, ValidateBy, ValidateIf } from 'class-validator';
+import { IsIn, IsInt, Max, Min, ValidateBy, ValidateIf } from 'class-validator';
 import { Refusal } from './refusal.js';
 
 const MAX_TYPED_LENGTH = 1000;
@@ -41,6 +41,16 @@ export function OneOf(choices: readonly string[]): PropertyDecorator {
   return applyDecorators(
     ApiProperty({ enum: choices }),
     IsIn(choices, { message: `Choose one of: ${choices.join(', ')}.` }),
+  );
+}
+
+export function WholeNumber({ min, max }: { min: number; max: number }): PropertyDecorator {
+  const message = `Choose a whole number from ${min} to ${max}.`;
+  return applyDecorators(
+    ApiProperty({ type: 'integer', minimum: min, maximum: max }),
+    IsInt({ message }),
+    Min(min, { message }),
+    Max(max, { message }),
   );
 }
 

@@ -1,3 +1,4 @@
+import { finished } from 'node:stream';
 import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { Response } from 'express';
 import type { Log } from '../log/log.js';
@@ -9,6 +10,13 @@ function statusOf(error: unknown): number {
   return error instanceof Error && 'status' in error ? Number(error.status) : 500;
 }
 
+/** Closing on a client that is still sending would reset the connection, and lose the answer. */
+function answerEarly(response: Response, json: string): void {
+  response.type('json').set('content-length', String(Buffer.byteLength(json)));
+  response.write(json);
+  finished(response.req.resume(), () => response.end());
+}
+
 /** Gives every failure the API's one shape. */
 @Catch()
 export class RefusalFilter implements ExceptionFilter {
@@ -16,7 +24,9 @@ export class RefusalFilter implements ExceptionFilter {
 
   catch(error: unknown, host: ArgumentsHost): void {
     const refusal = error instanceof Refusal ? error : this.explain(error);
-    host.switchToHttp().getResponse<Response>().status(refusal.status).json(refusal.body);
+    const response = host.switchToHttp().getResponse<Response>().status(refusal.status);
+    if (response.req.complete) response.json(refusal.body);
+    else answerEarly(response, JSON.stringify(refusal.body));
   }
 
   private explain(err: unknown): Refusal {

@@ -1,17 +1,23 @@
 import type { Watch } from '@family-sos/contract';
-import { Body, Controller, Ip, Post } from '@nestjs/common';
+import { Body, Controller, Delete, HttpCode, Ip, Patch, Post } from '@nestjs/common';
 import { Allow } from '../http/access.js';
 import { WatchViews } from '../overview/watch-views.js';
 import { RateLimits } from '../sign-in/rate-limits.js';
 import { CurrentSession } from '../sign-in/session.guard.js';
 import type { Session } from '../sign-in/sessions.js';
-import { PairingDto } from './dto/pairing.dto.js';
+import { CurrentCaller } from '../watches/membership.guard.js';
+import type { Caller } from '../watches/membership.js';
+import { PairingDto, WatchChangeDto } from './dto/pairing.dto.js';
 import { Pairing } from './pairing.js';
+import { Unpairing } from './unpairing.js';
+import { WatchDetails } from './watch-details.js';
 
 @Controller('watches')
 export class PairingController {
   constructor(
     private readonly pairing: Pairing,
+    private readonly details: WatchDetails,
+    private readonly unpairing: Unpairing,
     private readonly views: WatchViews,
     private readonly limits: RateLimits,
   ) {}
@@ -28,5 +34,19 @@ export class PairingController {
       () => this.pairing.pair(userId, request),
     );
     return this.views.read(userId, watchId);
+  }
+
+  @Patch(':watchId')
+  @Allow('owner')
+  async change(@CurrentCaller() caller: Caller, @Body() change: WatchChangeDto): Promise<Watch> {
+    await this.details.change(caller, change);
+    return this.views.read(caller.userId, caller.watchId);
+  }
+
+  @Delete(':watchId')
+  @Allow('owner')
+  @HttpCode(204)
+  unpair(@CurrentCaller() caller: Caller): Promise<void> {
+    return this.unpairing.unpair(caller);
   }
 }

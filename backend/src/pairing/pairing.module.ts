@@ -1,13 +1,27 @@
 import { Module } from '@nestjs/common';
 import { FallSensitivityModule } from '../fall-sensitivity/fall-sensitivity.module.js';
 import { OverviewModule } from '../overview/overview.module.js';
+import { PhonesModule } from '../phones/phones.module.js';
 import { SignInModule } from '../sign-in/sign-in.module.js';
+import { WatchHealthModule } from '../watch-health/watch-health.module.js';
+import { WatchesModule } from '../watches/watches.module.js';
 import { PairingController } from './pairing.controller.js';
 import { Pairing } from './pairing.js';
+import { PhotosController } from './photos.controller.js';
+import { Photos } from './photos.js';
+import { Unpairing } from './unpairing.js';
+import { WatchDetails } from './watch-details.js';
 
 @Module({
-  imports: [SignInModule, FallSensitivityModule, OverviewModule],
-  controllers: [PairingController],
-  providers: [Pairing],
+  imports: [
+    FallSensitivityModule,
+    OverviewModule,
+    PhonesModule,
+    SignInModule,
+    WatchesModule,
+    WatchHealthModule,
+  ],
+  controllers: [PairingController, PhotosController],
+  providers: [Pairing, Photos, Unpairing, WatchDetails],
 })
 export class PairingModule {}

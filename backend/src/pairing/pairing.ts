@@ -4,6 +4,7 @@ import { Database } from '../database/database.js';
 import { FallSettings } from '../fall-sensitivity/fall-settings.js';
 import { Refusal } from '../http/refusal.js';
 import { hashSecret } from '../sign-in/secrets.js';
+import { WatchHealth } from '../watch-health/watch-health.js';
 import { lockWatch, updateWatch, WATCH_CHANGED } from '../watches/watches.js';
 
 @Injectable()
@@ -11,6 +12,7 @@ export class Pairing {
   constructor(
     private readonly database: Database,
     private readonly fallSettings: FallSettings,
+    private readonly health: WatchHealth,
   ) {}
 
   /** Makes the user the watch's first owner, and returns its id. */
@@ -39,6 +41,7 @@ export class Pairing {
         .values({ watchId: watch.id, userId, role: 'owner', joinedAt: tx.now })
         .execute();
       await this.fallSettings.startPairing(tx, watch, userId);
+      await this.health.paired(tx, watch);
       tx.signal(WATCH_CHANGED, watch.id);
       return watch.id;
     });

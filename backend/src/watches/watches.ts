@@ -14,8 +14,15 @@ export type WatchRow = Row<'watches'>;
 export const WATCH_CHANGED: Topic<string> = { name: 'watch-changed' };
 
 /** Every change to a watch's data takes this lock first, so changes happen one after another. */
-export function lockWatch(tx: Tx, by: 'id' | 'imei', value: string): Promise<WatchRow | undefined> {
-  return tx.lock(tx.sql.selectFrom('watches').selectAll().where(by, '=', value)).executeTakeFirst();
+export async function lockWatch(
+  tx: Tx,
+  by: 'id' | 'imei',
+  value: string,
+): Promise<WatchRow | undefined> {
+  const query = tx.lock(tx.sql.selectFrom('watches').selectAll().where(by, '=', value));
+  const watch = await query.executeTakeFirst();
+  // Unpairing replaces the row, and a statement that waited for its lock sees neither of the two.
+  return watch ?? (by === 'imei' ? query.executeTakeFirst() : undefined);
 }
 
 export async function readWatch(sql: Sql, watchId: string): Promise<WatchRow> {

@@ -7,8 +7,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
   await schema
     .createTable('photos')
     .addColumn('watchId', 'text', column => partOf('watches')(column).primaryKey())
-    .addColumn('contentType', 'text', required)
     // SQLite knows no such type, and stores the bytes as they come.
-    .addColumn('bytes', 'bytea', required)
+    .addColumn('jpeg', 'bytea', required)
     .execute();
 }

@@ -1,5 +1,5 @@
 export interface PhotoTables {
   /** New for each photo, and null without one. */
   watches: { photoId: string | null };
-  photos: { watchId: string; contentType: string; bytes: Buffer };
+  photos: { watchId: string; jpeg: Buffer };
 }

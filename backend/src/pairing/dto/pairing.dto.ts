@@ -1,22 +1,17 @@
 import {
+  LOW_BATTERY_PCT,
   readImei,
   readName,
   readPairingCode,
-  type InputRule,
   type PairingRequest,
+  type WatchChange,
 } from '@family-sos/contract';
-import { IANAZone } from 'luxon';
-import { Typed } from '../../http/input.js';
+import { PartialType } from '@nestjs/swagger';
+import { Omittable, Typed, WholeNumber } from '../../http/input.js';
 import { readPhoneNumber } from '../../http/phone-number.js';
+import { readTimeZone } from '../../http/time-zone.js';
 
-const readTimeZone: InputRule = typed => {
-  const timeZone = typed.trim().replaceAll(' ', '_');
-  return timeZone && IANAZone.isValidZone(timeZone)
-    ? { value: new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone }
-    : { problem: 'Enter a time zone, like Europe/London.' };
-};
-
-export class WearerDto {
+class WearerDto {
   @Typed(readName)
   wearerName!: string;
 
@@ -33,4 +28,13 @@ export class PairingDto extends WearerDto implements PairingRequest {
 
   @Typed(readPairingCode)
   pairingCode!: string;
+}
+
+export class WatchChangeDto
+  extends PartialType(WearerDto, { skipNullProperties: false })
+  implements WatchChange
+{
+  @Omittable()
+  @WholeNumber(LOW_BATTERY_PCT)
+  lowBatteryPct?: number;
 }

@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import { findUnresolved } from '../alerts/alert-rows.js';
+import type { Tx } from '../database/database.js';
+import { Refusal } from '../http/refusal.js';
+import { clearPhoneBook } from '../phone-book/slots.js';
+import { Notifier } from '../phones/notifier.js';
+import { USER_CHANGED } from '../sign-in/accounts.js';
+import type { Caller } from '../watches/membership.js';
+import { Watches, type WatchRow } from '../watches/watches.js';
+
+/** All that outlives a pairing. A column that is not named here goes back to its default. */
+function hardwareOf(watch: WatchRow) {
+  return {
+    imei: watch.imei,
+    shortId: watch.shortId,
+    pairingCodeHash: watch.pairingCodeHash,
+    planStatus: watch.planStatus,
+    batteryPct: watch.batteryPct,
+    lastSeenAt: watch.lastSeenAt,
+    poweredOffAt: watch.poweredOffAt,
+    connectionId: watch.connectionId,
+    connectionWorkerId: watch.connectionWorkerId,
+    flags: watch.flags,
+    flagsAt: watch.flagsAt,
+  };
+}
+
+/** Deletes the watch's row with all that hangs on it, and registers the hardware under a new id. */
+async function startAfresh({ sql }: Tx, watch: WatchRow): Promise<void> {
+  // A watch may state its scale of fall levels only when it connects.
+  const fall = await sql
+    .selectFrom('fallSettings')
+    .select('scale')
+    .where('watchId', '=', watch.id)
+    .executeTakeFirst();
+  await sql.deleteFrom('watches').where('id', '=', watch.id).execute();
+  await sql.deleteFrom('jobs').where('payload', 'like', `%${watch.id}%`).execute();
+
+  const watchId = randomUUID();
+  await sql
+    .insertInto('watches')
+    .values({ id: watchId, ...hardwareOf(watch) })
+    .execute();
+  if (fall) {
+    await sql
+      .insertInto('fallSettings')
+      .values({ watchId, ...fall })
+      .execute();
+  }
+}
+
+@Injectable()
+export class Unpairing {
+  constructor(
+    private readonly watches: Watches,
+    private readonly notifier: Notifier,
+  ) {}
+
+  unpair(caller: Caller): Promise<void> {
+    return this.watches.change(caller, async (tx, watch) => {
+      if (await findUnresolved(tx.sql, watch.id, 'emergency')) {
+        const message = `${watch.wearerName} has an unresolved emergency. Resolve it, then unpair.`;
+        throw new Refusal('emergency_unresolved', message);
+      }
+      await this.tellFamily(tx, watch, caller.userId);
+      await clearPhoneBook(tx, watch);
+      await startAfresh(tx, watch);
+    });
+  }
+
+  /** This push takes the place of all earlier ones, and is forgotten when it expires. */
+  private async tellFamily(tx: Tx, watch: WatchRow, ownerId: string): Promise<void> {
+    const members = await tx.sql
+      .selectFrom('memberships')
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['userId', 'displayName'])
+      .where('watchId', '=', watch.id)
+      .execute();
+    const owner = members.find(({ userId }) => userId === ownerId)?.displayName || 'An owner';
+    await tx.sql.deleteFrom('pushes').where('watchId', '=', watch.id).execute();
+    await this.notifier.tell(
+      tx,
+      {
+        watchId: watch.id,
+        subject: 'unpaired',
+        title: `${owner} unpaired ${watch.wearerName}'s watch`,
+        body: 'Its SOS and fall alerts no longer reach anyone.',
+        opens: 'watch-list',
+      },
+      { except: ownerId },
+    );
+    for (const { userId } of members) tx.signal(USER_CHANGED, userId);
+  }
+}

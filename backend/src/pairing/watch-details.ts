@@ -1,0 +1,28 @@
+import type { WatchChange } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import { WatchHealth } from '../watch-health/watch-health.js';
+import type { Caller } from '../watches/membership.js';
+import { updateWatch, Watches } from '../watches/watches.js';
+
+/** Changes who wears a watch, and when its battery counts as low. */
+@Injectable()
+export class WatchDetails {
+  constructor(
+    private readonly watches: Watches,
+    private readonly health: WatchHealth,
+  ) {}
+
+  change(caller: Caller, change: WatchChange): Promise<void> {
+    return this.watches.change(caller, async (tx, watch) => {
+      const {
+        wearerName = watch.wearerName,
+        phoneNumber = watch.phoneNumber,
+        timeZone = watch.timeZone,
+        lowBatteryPct = watch.lowBatteryPct,
+      } = change;
+      const thresholdChanges = lowBatteryPct !== watch.lowBatteryPct;
+      await updateWatch(tx, watch, { wearerName, phoneNumber, timeZone, lowBatteryPct });
+      if (thresholdChanges) await this.health.thresholdChanged(tx, watch);
+    });
+  }
+}
