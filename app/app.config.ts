@@ -2,8 +2,19 @@ import type { ExpoConfig } from 'expo/config';
 
 const appId = process.env.APP_ID ?? 'org.example.familysos';
 const mapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const sentryDsn = process.env.SENTRY_DSN || undefined;
 /** Signing fails with this entitlement until Apple has granted it to the developer account. */
 const criticalAlerts = process.env.IOS_CRITICAL_ALERTS === '1';
+
+/** Its build step uploads source maps and fails without an account, so it comes only with a DSN. */
+const sentryPlugin: [string, object] = [
+  '@sentry/react-native/expo',
+  {
+    url: process.env.SENTRY_URL || undefined,
+    organization: process.env.SENTRY_ORG,
+    project: process.env.SENTRY_PROJECT,
+  },
+];
 
 const config: ExpoConfig = {
   name: 'Family SOS',
@@ -58,11 +69,22 @@ const config: ExpoConfig = {
         recordAudioAndroid: false,
       },
     ],
-    ['expo-contacts', { contactsPermission: 'Saves the watch’s number to your contacts.' }],
+    [
+      'expo-contacts',
+      {
+        contactsPermission:
+          'Saves the watch’s number, if it is not in your contacts yet. Your contacts stay on this phone.',
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
+    ...(sentryDsn ? [sentryPlugin] : []),
   ],
-  extra: { serverAddress: process.env.SERVER_ADDRESS, hasAndroidMapsKey: Boolean(mapsKey) },
+  extra: {
+    serverAddress: process.env.SERVER_ADDRESS,
+    hasAndroidMapsKey: Boolean(mapsKey),
+    sentryDsn,
+  },
 };
 
 export default config;

@@ -7,10 +7,11 @@ import { ROOT } from '../support/index.js';
 const APP = join(ROOT, 'app');
 const CRITICAL = 'com.apple.developer.usernotifications.critical-alerts';
 const MAPS_KEY = 'com.google.android.geo.API_KEY';
+const SENTRY = '@sentry/react-native';
 
 /** What the config plugins would write into the iOS and Android projects. */
 function generate(settings = {}) {
-  const unset = { IOS_CRITICAL_ALERTS: '', GOOGLE_MAPS_ANDROID_KEY: '' };
+  const unset = { IOS_CRITICAL_ALERTS: '', GOOGLE_MAPS_ANDROID_KEY: '', SENTRY_DSN: '' };
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...unset, ...settings };
   const args = ['--no', '--', 'expo', 'config', '--type', 'introspect', '--json'];
   const config = JSON.parse(execFileSync('npx', args, { cwd: APP, env }).toString());
@@ -46,6 +47,8 @@ test('a plain build asks for what it needs and nothing else', () => {
     'NSContactsUsageDescription',
     'NSLocalNetworkUsageDescription',
   ]);
+  expect(infoPlist.NSCameraUsageDescription).toMatch(/code on the watch.*photo/);
+  expect(infoPlist.NSContactsUsageDescription).toMatch(/watch’s number/);
   expect(permissions.sort()).toEqual([
     'ACCESS_NOTIFICATION_POLICY',
     'CAMERA',
@@ -58,6 +61,26 @@ test('a plain build asks for what it needs and nothing else', () => {
   expect(application['android:allowBackup']).toBe('false');
   expect(metaData).not.toHaveProperty([MAPS_KEY]);
   expect(config.extra.hasAndroidMapsKey).toBe(false);
+  expect(config.extra.sentryDsn).toBeUndefined();
+  expect(config._internal.pluginHistory).not.toHaveProperty([SENTRY]);
+});
+
+test("a DSN turns crash reports on with Sentry's plugin, and the upload token stays out of the app", () => {
+  const dsn = 'https://key@sentry.example.org/1';
+  const { config } = generate({
+    SENTRY_DSN: dsn,
+    SENTRY_ORG: 'family',
+    SENTRY_PROJECT: 'app',
+    SENTRY_AUTH_TOKEN: 'sample-token',
+  });
+
+  expect(config.extra.sentryDsn).toBe(dsn);
+  expect(config._internal.pluginHistory).toHaveProperty([SENTRY]);
+  expect(config.plugins).toContainEqual([
+    `${SENTRY}/expo`,
+    { organization: 'family', project: 'app' },
+  ]);
+  expect(JSON.stringify(config)).not.toContain('sample-token');
 });
 
 test('build settings add the critical-alert entitlement and the maps key', () => {

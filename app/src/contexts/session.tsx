@@ -1,6 +1,7 @@
-import type { SignedIn } from '@family-sos/contract';
+import type { SignedIn, User } from '@family-sos/contract';
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { nameCrashReports } from '../services/crash-reports';
 import { createCache } from '../services/queries/cache';
 import { keys } from '../services/queries/keys';
 import { keepCacheSaved, restoreCache } from '../services/queries/saved-cache';
@@ -58,6 +59,14 @@ export function SessionProvider({ children }: { children: ReactNode }) {
       stopSaving();
       stopWatching();
     };
+  }, [connection]);
+
+  useEffect(() => {
+    if (!connection) return;
+    const { cache } = connection;
+    const name = () => nameCrashReports(cache.getQueryData<User>(keys.me)?.id);
+    name();
+    return cache.getQueryCache().subscribe(name);
   }, [connection]);
 
   const session = useMemo<Session | undefined>(

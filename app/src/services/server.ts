@@ -2,6 +2,7 @@ import { SECOND, SERVER_TIME_HEADER, type ErrorBody, type ErrorCode } from '@fam
 import { Observable } from '../utils/observable';
 
 const TIMEOUT_MS = 15 * SECOND;
+const JPEG = 'image/jpeg';
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
@@ -26,6 +27,17 @@ export function isPassing(error: unknown): boolean {
   return codes.some(code => failedWith(error, code));
 }
 
+const isJpeg = (body: object): body is Uint8Array<ArrayBuffer> => body instanceof Uint8Array;
+
+async function readAnswer(response: Response): Promise<unknown> {
+  if (response.headers.get('content-type') === JPEG) {
+    return new Uint8Array(await response.arrayBuffer());
+  }
+  // A page that is not JSON comes from something in between, such as a hotel's wifi.
+  const text = await response.text();
+  return text ? JSON.parse(text) : undefined;
+}
+
 /** The HTTP API as one session sees it, with what its answers reveal: the time, and reachability. */
 export class Server {
   /** False from a request that the server failed to serve until the next one that it serves. */
@@ -46,6 +58,7 @@ export class Server {
     return Date.now() + this.clockOffsetMs;
   }
 
+  /** Bodies and answers are JSON, except that a JPEG is a `Uint8Array` of its bytes. */
   async request<T = void>(method: Method, path: string, body?: object): Promise<T> {
     const { status, answer } = await this.exchange(method, path, body);
     this.reachable.set(status < 500);
@@ -75,16 +88,14 @@ export class Server {
         method,
         headers: {
           ...(this.token && { authorization: `Bearer ${this.token}` }),
-          ...(body && { 'content-type': 'application/json' }),
+          ...(body && { 'content-type': isJpeg(body) ? JPEG : 'application/json' }),
         },
-        body: body && JSON.stringify(body),
+        body: body && (isJpeg(body) ? body : JSON.stringify(body)),
         signal: timeout.signal,
       });
       const serverTime = response.headers.get(SERVER_TIME_HEADER);
       if (serverTime) this.clockOffsetMs = Date.parse(serverTime) - Date.now();
-      // A page that is not JSON comes from something in between, such as a hotel's wifi.
-      const text = await response.text();
-      return { status: response.status, answer: (text ? JSON.parse(text) : undefined) as unknown };
+      return { status: response.status, answer: await readAnswer(response) };
     } catch {
       this.reachable.set(false);
       throw timeout.signal.aborted

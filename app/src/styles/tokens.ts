@@ -93,5 +93,12 @@ export type TypeVariant = keyof typeof TYPE;
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, gutter: 20, xl: 28 } as const;
 export const RADIUS = { control: 12, card: 16, tile: 20, round: 999 } as const;
-export const SIZE = { target: 44, control: 50, row: 64, map: 200, page: 560 } as const;
+export const SIZE = {
+  target: 44,
+  control: 50,
+  row: 64,
+  map: 200,
+  viewfinder: 240,
+  page: 560,
+} as const;
 export const OPACITY = { pressed: 0.7, disabled: 0.45 } as const;

@@ -6,6 +6,10 @@ export const readPhone: InputRule = typed =>
 
 export const PHONE_HINT = 'With the country code, like +44 7700 900123.';
 
+/** The server judges all but an empty one here too. */
+export const readTimeZone: InputRule = typed =>
+  typed.trim() ? { value: typed } : { problem: 'Enter a city, like London.' };
+
 export const readServerAddress: InputRule = typed => {
   const [, scheme = 'https', rest] =
     /^(?:(https?):\/\/)?((?:[\w.-]+|\[[\da-f:]+\])(?::\d+)?(?:\/[^\s?#]*)?)$/i.exec(typed.trim()) ??

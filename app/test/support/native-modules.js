@@ -21,6 +21,9 @@ function reactNative(phone) {
   const own = {
     AccessibilityInfo: { announceForAccessibility: text => phone.announced.push(text) },
     AppState: {
+      get currentState() {
+        return phone.appState;
+      },
       addEventListener(_event, listener) {
         phone.appStateListeners.add(listener);
         return { remove: () => phone.appStateListeners.delete(listener) };
@@ -40,6 +43,9 @@ export function nativeModules(phone) {
   const { keychain } = phone;
   return {
     'react-native': reactNative(phone),
+    '@sentry/react-native': { setUser: user => phone.crashReportUsers.push(user) },
+    'expo-camera': phone.camera.module(),
+    'expo-contacts': phone.addressBook.module(),
     'expo-constants': { expoConfig: { extra: phone.build } },
     'expo-file-system': fileSystem(phone.files),
     'expo-haptics': {

@@ -1,4 +1,6 @@
 import { until } from '../../../test/support/until.js';
+import { AddressBook } from './address-book';
+import { Camera } from './camera';
 import { launch } from './launch';
 import { nativeModules } from './native-modules';
 import { NotificationCentre } from './notification-centre';
@@ -19,18 +21,23 @@ function linesOf(node) {
 export class Phone {
   keychain = new Map();
   files = new Map();
+  appState = 'active';
   appStateListeners = new Set();
   /** Oldest first: links given to other apps, shared texts, haptics, and what a screen reader says. */
   opened = [];
   shared = [];
   felt = [];
   announced = [];
+  /** Each user that Sentry was told of. */
+  crashReportUsers = [];
 
-  /** `build` is what app.config.ts puts in `extra`. */
-  constructor(signal, { build, notifications } = {}) {
+  /** `build` is what app.config.ts puts in `extra`. `camera` and `contacts` can be 'denied'. */
+  constructor(signal, { build, notifications, camera, contacts } = {}) {
     this.signal = signal;
     this.build = { serverAddress: signal.address, hasAndroidMapsKey: true, ...build };
     this.notifications = new NotificationCentre(notifications);
+    this.camera = new Camera(this.files, camera);
+    this.addressBook = new AddressBook(contacts);
   }
 
   /** Starts the app, or brings it to the front if it is running. */

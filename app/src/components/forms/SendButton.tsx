@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react';
 import { useOffline } from '../../hooks/useOffline';
+import { OFFLINE_PROBLEM } from '../../hooks/useSendState';
 import { Button } from '../ui/Button';
 import { Problem } from '../ui/Problem';
 
@@ -13,7 +14,7 @@ export function SendButton({ problem, ...button }: Props) {
   const offline = useOffline();
   return (
     <>
-      <Problem message={problem ?? (offline ? 'You are offline, so this cannot be sent.' : null)} />
+      <Problem message={problem ?? (offline ? OFFLINE_PROBLEM : null)} />
       <Button {...button} disabled={offline} />
     </>
   );

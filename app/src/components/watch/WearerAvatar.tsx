@@ -1,7 +1,9 @@
 import type { Watch } from '@family-sos/contract';
-import type { Solid } from '../../styles/tokens';
-import { Avatar } from '../ui/Avatar';
+import { useWearerPhoto } from '../../services/queries/wearer';
+import { Avatar, type AvatarProps } from '../ui/Avatar';
 
-export function WearerAvatar({ watch, solid }: { watch: Watch; solid?: Solid }) {
-  return <Avatar name={watch.wearerName} solid={solid} />;
+type Props = { watch: Watch } & Pick<AvatarProps, 'solid' | 'size'>;
+
+export function WearerAvatar({ watch, ...look }: Props) {
+  return <Avatar {...look} name={watch.wearerName} photo={useWearerPhoto(watch)} />;
 }

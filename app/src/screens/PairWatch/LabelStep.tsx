@@ -1,0 +1,57 @@
+import { readImei, readPairingCode, type Label, type PairingRequest } from '@family-sos/contract';
+import type { UseFormReturn } from 'react-hook-form';
+import { LabelScanner } from '../../components/camera/LabelScanner';
+import { Field } from '../../components/forms/Field';
+import { Button } from '../../components/ui/Button';
+import { Intro } from '../../components/ui/Intro';
+import { announce } from '../../services/announce';
+
+interface Props {
+  form: UseFormReturn<PairingRequest>;
+  onRead(): void;
+}
+
+export function LabelStep({ form, onRead }: Props) {
+  async function next() {
+    if (await form.trigger(['imei', 'pairingCode'], { shouldFocus: true })) onRead();
+  }
+
+  function takeScan({ imei, pairingCode }: Label) {
+    // Someone who came back to this step must not be sent on again by the same label.
+    if (imei === form.getValues('imei') && pairingCode === form.getValues('pairingCode')) return;
+    form.setValue('imei', imei, { shouldDirty: true });
+    form.setValue('pairingCode', pairingCode, { shouldDirty: true });
+    announce('Label scanned');
+    void next();
+  }
+
+  return (
+    <>
+      <Intro
+        title="Scan the watch's label"
+        body="Point the camera at its QR code, or type the IMEI and the pairing code."
+      />
+      <LabelScanner onLabel={takeScan} />
+      <Field
+        control={form.control}
+        name="imei"
+        rule={readImei}
+        label="IMEI"
+        hint="15 digits."
+        keyboard="digits"
+        onEnter={() => form.setFocus('pairingCode')}
+      />
+      <Field
+        control={form.control}
+        name="pairingCode"
+        rule={readPairingCode}
+        label="Pairing code"
+        hint="8 letters and digits."
+        keyboard="code"
+        onEnter={next}
+        last
+      />
+      <Button label="Continue" onPress={next} />
+    </>
+  );
+}
