@@ -11,10 +11,18 @@ const NAMES: Record<AlertType, string> = {
   offline: 'Watch offline',
 };
 
-function standing({ type, state, claimerName, resolverName }: Alert): string {
-  if (state === 'resolved') return resolverName ? `, resolved by ${resolverName}` : ', cleared';
-  if (claimerName) return `, ${claimerName} is on it`;
-  return isEmergency(type) ? ', nobody has responded' : '';
+const CLEARED: Partial<Record<AlertType, string>> = {
+  low_battery: 'Battery was low',
+  offline: 'Watch was offline',
+};
+
+function describe({ type, state, claimerName, resolverName }: Alert): string {
+  const name = NAMES[type];
+  if (state === 'resolved') {
+    return resolverName ? `${name}, resolved by ${resolverName}` : (CLEARED[type] ?? name);
+  }
+  if (claimerName) return `${name}, ${claimerName} is on it`;
+  return isEmergency(type) ? `${name}, nobody has responded` : name;
 }
 
 /** A watch's newest alerts and other happenings, as one list. */
@@ -39,7 +47,7 @@ export class RecentEvents {
         id: alert.id,
         at: alert.startedAt,
         kind: alert.type,
-        text: NAMES[alert.type] + standing(alert),
+        text: describe(alert),
         alertId: alert.id,
       })),
     ]

@@ -4,7 +4,7 @@ import { useNow } from '../../hooks/useNow';
 import { useMe } from '../../services/queries/account';
 import { ageOf, describeMoment } from '../../utils/time';
 import { Notice, type NoticeProps } from '../ui/Notice';
-import { describeResponse } from './wording';
+import { ALERT_KINDS, describeResponse, HEALTH_WORDS } from './wording';
 
 function describeCountdown({ contacts, escalatesAt }: AlertDetail, now: number): string {
   if (contacts.length === 0) return 'There are no emergency contacts to call.';
@@ -46,15 +46,28 @@ export function AlertStatus({ alert }: { alert: AlertDetail }) {
   useAnnouncement(
     [title, alert.state === 'escalating' && describeCalls(alert)].filter(Boolean).join('. '),
   );
-  if (!title) return null;
 
   const { body, ...look } = detailsOf(alert, now);
-  const urgent = isEmergency(alert.type) && alert.state !== 'resolved';
+  const unresolved = alert.state !== 'resolved';
+  const urgent = unresolved && isEmergency(alert.type);
+  const health = unresolved && !isEmergency(alert.type) && HEALTH_WORDS[alert.type];
   return (
-    <Notice
-      {...look}
-      title={title}
-      body={urgent ? `${body} No ambulance has been called.` : body}
-    />
+    <>
+      {title && (
+        <Notice
+          {...look}
+          title={title}
+          body={urgent ? `${body} No ambulance has been called.` : body}
+        />
+      )}
+      {health && (
+        <Notice
+          tone="waiting"
+          icon={ALERT_KINDS[alert.type].icon}
+          title={health.title}
+          body={health.advice}
+        />
+      )}
+    </>
   );
 }

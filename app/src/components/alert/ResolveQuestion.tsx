@@ -10,6 +10,7 @@ import { useOffline } from '../../hooks/useOffline';
 import { Group } from '../ui/Card';
 import { Question } from '../ui/Question';
 import { ChoiceRow } from '../ui/Row';
+import { HEALTH_WORDS } from './wording';
 
 const OUTCOME_NAMES: Record<FallOutcome, string> = {
   real: 'Real fall',
@@ -32,7 +33,7 @@ export function ResolveQuestion({ alert, onResolve, onCancel }: Props) {
       body={
         isEmergency(alert.type)
           ? `Resolve it only when you know that ${alert.wearerName} is safe. Calls and reminders stop, and the family is told.`
-          : 'It will be closed for the whole family.'
+          : `It will be closed for the whole family. ${HEALTH_WORDS[alert.type].afterResolve}`
       }
       confirm="Resolve alert"
       disabled={useOffline()}

@@ -1,4 +1,9 @@
-import type { TimelineKind, TimelineLine } from '@family-sos/contract';
+import {
+  isEmergency,
+  type AlertDetail,
+  type TimelineKind,
+  type TimelineLine,
+} from '@family-sos/contract';
 import { useNow } from '../../hooks/useNow';
 import type { Solid } from '../../styles/tokens';
 import { describeMoment } from '../../utils/time';
@@ -25,15 +30,16 @@ const SOLIDS: Record<TimelineLine['tone'], Solid> = {
   bad: 'red',
 };
 
-export function Timeline({ lines }: { lines: TimelineLine[] }) {
+export function Timeline({ alert }: { alert: AlertDetail }) {
   const now = useNow();
+  const solids: typeof SOLIDS = isEmergency(alert.type) ? SOLIDS : { ...SOLIDS, bad: 'amber' };
   return (
     <Group heading="Timeline">
-      {lines.map(line => (
+      {alert.timeline.map(line => (
         <Row
           key={line.id}
           icon={ICONS[line.kind]}
-          solid={SOLIDS[line.tone]}
+          solid={solids[line.tone]}
           title={line.text}
           detail={dotted(describeMoment(line.at, now), line.detail)}
         />

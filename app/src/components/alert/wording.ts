@@ -1,4 +1,11 @@
-import { isEmergency, type Alert, type Watch, type WatchEvent } from '@family-sos/contract';
+import {
+  isEmergency,
+  type Alert,
+  type AlertType,
+  type EmergencyType,
+  type Watch,
+  type WatchEvent,
+} from '@family-sos/contract';
 import type { Solid } from '../../styles/tokens';
 import type { IconName } from '../ui/Icon';
 
@@ -11,6 +18,25 @@ export const ALERT_KINDS: Record<
   low_battery: { name: 'Battery low', icon: 'battery', solid: 'amber' },
   offline: { name: 'Watch offline', icon: 'wifi-off', solid: 'slate' },
   missed_alarm: { name: 'Missed alarm', icon: 'bell-off', solid: 'red' },
+};
+
+/** For an alert about the watch itself: what to do, and what a resolve by hand leaves unsaid. */
+export const HEALTH_WORDS: Record<
+  Exclude<AlertType, EmergencyType>,
+  { title: string; advice: string; afterResolve: string }
+> = {
+  low_battery: {
+    title: 'The watch needs charging',
+    advice:
+      'A flat watch cannot send an SOS or detect a fall. This alert clears once it has charged.',
+    afterResolve: 'There is no new battery alert until the watch has been charged.',
+  },
+  offline: {
+    title: 'SOS and fall alerts cannot get through',
+    advice:
+      'The watch may be switched off, flat or out of coverage. This alert clears when it connects.',
+    afterResolve: 'There is no new offline alert until the watch has been online again.',
+  },
 };
 
 export function emergencyOf(watch: Watch): Alert | undefined {

@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gradient } from '../../styles/gradient';
-import { SIZE, SOLID, SPACE, usePalette, type Solid } from '../../styles/tokens';
+import { RADIUS, SIZE, SOLID, SPACE, usePalette, type Solid } from '../../styles/tokens';
 import { RoundButton } from './Button';
 import { Words } from './Words';
 
@@ -26,11 +26,28 @@ interface Props {
   centred?: boolean;
   /** Stays at the bottom, under the thumb. */
   footer?: ReactNode;
+  /** Stays under the bar, wherever the rest is scrolled to. */
+  pinned?: ReactNode;
+  /** A `BottomSheet`. It takes its room from the content, which can always be scrolled into view. */
+  sheet?: ReactNode;
+  /** False for content that is a list and scrolls by itself. */
+  scrolls?: boolean;
   children: ReactNode;
 }
 
 /** The frame of every screen: clear of the system's bars and the keyboard, and scrolling. */
-export function Screen({ title, action, banner, wash, centred, footer, children }: Props) {
+export function Screen({
+  title,
+  action,
+  banner,
+  wash,
+  centred,
+  footer,
+  pinned,
+  sheet,
+  scrolls = true,
+  children,
+}: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -38,6 +55,13 @@ export function Screen({ title, action, banner, wash, centred, footer, children 
   const darkTop = useColorScheme() === 'dark' || !!banner;
   const top = banner && { backgroundColor: SOLID[banner.solid] };
   const bottom = { paddingBottom: insets.bottom + SPACE.l };
+  const content = [
+    styles.page,
+    styles.content,
+    centred && styles.centred,
+    !footer && bottom,
+    !!sheet && styles.aboveSheet,
+  ];
 
   return (
     <KeyboardAvoidingView
@@ -61,7 +85,7 @@ export function Screen({ title, action, banner, wash, centred, footer, children 
               centred
               numberOfLines={2}
               maxFontSizeMultiplier={1.3}
-              style={styles.fill}
+              style={styles.title}
             >
               {title}
             </Words>
@@ -69,24 +93,24 @@ export function Screen({ title, action, banner, wash, centred, footer, children 
           </View>
         )}
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
-        {banner && (
-          <View style={top}>
-            <View style={[styles.page, styles.banner]}>{banner.content}</View>
-          </View>
-        )}
-        <View
-          style={[
-            styles.page,
-            styles.grow,
-            styles.content,
-            centred && styles.centred,
-            !footer && bottom,
-          ]}
+      {pinned && <View style={[styles.page, styles.pinned]}>{pinned}</View>}
+      {scrolls ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroller}
+          contentContainerStyle={styles.grow}
         >
-          {children}
-        </View>
-      </ScrollView>
+          {banner && (
+            <View style={top}>
+              <View style={[styles.page, styles.banner]}>{banner.content}</View>
+            </View>
+          )}
+          <View style={[content, styles.grow]}>{children}</View>
+        </ScrollView>
+      ) : (
+        <View style={[content, styles.fill]}>{children}</View>
+      )}
+      {sheet}
       {footer && (
         <View style={[styles.footer, { backgroundColor: palette.card, borderColor: palette.line }]}>
           <View style={[styles.page, styles.footerContent, bottom]}>{footer}</View>
@@ -98,6 +122,8 @@ export function Screen({ title, action, banner, wash, centred, footer, children 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // A sheet's round corners reach this far over it.
+  scroller: { flex: 1, minHeight: RADIUS.tile },
   grow: { flexGrow: 1 },
   page: {
     width: '100%',
@@ -112,9 +138,12 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.m,
     paddingBottom: SPACE.s,
   },
+  title: { flex: 1, minWidth: 0 },
   noAction: { width: SIZE.target },
   banner: { paddingTop: SPACE.xs, paddingBottom: SPACE.l, gap: SPACE.xs },
   content: { paddingTop: SPACE.m, paddingBottom: SPACE.l, gap: SPACE.l },
+  pinned: { paddingVertical: SPACE.xs },
+  aboveSheet: { paddingBottom: RADIUS.tile + SPACE.l },
   centred: { justifyContent: 'center' },
   footer: { borderTopWidth: 1 },
   footerContent: { paddingTop: SPACE.m, gap: SPACE.m },

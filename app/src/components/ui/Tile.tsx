@@ -1,22 +1,38 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { gradient } from '../../styles/gradient';
-import { RADIUS, SOLID, SPACE, TILE_GRADIENT, usePalette } from '../../styles/tokens';
+import { OPACITY, RADIUS, SOLID, SPACE, TILE_GRADIENT, usePalette } from '../../styles/tokens';
 import { useCramped } from '../../styles/type';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Words } from './Words';
 
-export function Tile({ label, icon, onPress }: { label: string; icon: IconName; onPress(): void }) {
-  const { shadow, veil } = usePalette();
+interface Props {
+  label: string;
+  icon: IconName;
+  onPress(): void;
+  busy?: boolean;
+  disabled?: boolean;
+}
+
+export function Tile({ label, icon, onPress, busy, disabled }: Props) {
+  const { onSolid, shadow, veil } = usePalette();
   const cramped = useCramped();
   return (
     <Tappable
       aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[styles.tile, gradient(TILE_GRADIENT), { boxShadow: shadow }, cramped && styles.wide]}
+      style={[
+        styles.tile,
+        gradient(TILE_GRADIENT),
+        { boxShadow: shadow },
+        cramped && styles.wide,
+        disabled && styles.disabled,
+      ]}
     >
       <View style={[styles.circle, { backgroundColor: veil }]}>
-        <Icon name={icon} ink="onSolid" />
+        {busy ? <ActivityIndicator color={onSolid} /> : <Icon name={icon} ink="onSolid" />}
       </View>
       <Words variant="smallLabel" ink="onSolid">
         {label}
@@ -35,6 +51,7 @@ const styles = StyleSheet.create({
     gap: SPACE.s,
   },
   wide: { flexDirection: 'row', alignItems: 'center' },
+  disabled: { opacity: OPACITY.disabled },
   circle: {
     width: 40,
     height: 40,

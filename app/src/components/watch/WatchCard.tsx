@@ -1,44 +1,43 @@
 import type { Watch } from '@family-sos/contract';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '../../hooks/useNow';
 import { SPACE } from '../../styles/tokens';
 import { useCramped } from '../../styles/type';
-import { ageOf, describeAge } from '../../utils/time';
-import { AlertStrip } from '../alert/AlertStrip';
-import { Avatar } from '../ui/Avatar';
+import { AlertStrips } from '../alert/AlertStrips';
 import { Card } from '../ui/Card';
+import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { Words } from '../ui/Words';
+import { LapsedPlanBanner } from './LapsedPlanBanner';
+import { LastSeen } from './LastSeen';
 import { WatchChips } from './WatchChips';
+import { WearerAvatar } from './WearerAvatar';
 
 export function WatchCard({ watch }: { watch: Watch }) {
   const navigation = useNavigation();
-  const now = useNow();
   const cramped = useCramped();
   return (
     <Card>
-      {watch.openAlerts.map(alert => (
-        <AlertStrip key={alert.id} alert={alert} />
-      ))}
+      <AlertStrips alerts={watch.openAlerts} />
       <Tappable
         onPress={() => navigation.navigate('Home', { watchId: watch.id })}
         style={styles.body}
       >
         <View style={styles.wearer}>
-          {!cramped && <Avatar name={watch.wearerName} />}
+          {!cramped && <WearerAvatar watch={watch} />}
           <View style={styles.names}>
             <Words variant="title">{watch.wearerName}</Words>
-            <Words variant="small" ink="secondary">
-              {watch.lastSeenAt
-                ? `Last seen ${describeAge(ageOf(watch.lastSeenAt, now))}`
-                : 'Has not connected yet'}
-            </Words>
+            <LastSeen watch={watch} />
           </View>
           <Icon name="chevron-right" ink="secondary" />
         </View>
-        <WatchChips watch={watch} />
+        <LapsedPlanBanner brief watch={watch} />
+        <WatchChips watch={watch}>
+          {watch.contactCount === 0 && (
+            <Chip icon="alert-circle" tone="waiting" text="No emergency contacts" />
+          )}
+        </WatchChips>
       </Tappable>
     </Card>
   );

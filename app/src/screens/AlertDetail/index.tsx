@@ -1,4 +1,4 @@
-import { isEmergency, type AlertDetail } from '@family-sos/contract';
+import { isEmergency, type AlertDetail, type Watch } from '@family-sos/contract';
 import { useEffect, type ReactNode } from 'react';
 import { AlertContacts } from '../../components/alert/AlertContacts';
 import { AlertHeading } from '../../components/alert/AlertHeading';
@@ -11,6 +11,8 @@ import { Button } from '../../components/ui/Button';
 import { Freshness, Loaded } from '../../components/ui/Loaded';
 import { Problem } from '../../components/ui/Problem';
 import { Screen } from '../../components/ui/Screen';
+import { LapsedPlanBanner } from '../../components/watch/LapsedPlanBanner';
+import { WatchCondition } from '../../components/watch/WatchCondition';
 import type { ScreenProps } from '../../navigation/routes';
 import { dismissNotifications } from '../../services/notifications';
 import { dial } from '../../services/other-apps';
@@ -28,7 +30,14 @@ export function AlertDetailScreen({ route }: ScreenProps<'AlertDetail'>) {
   }, [alertId]);
 
   if (query.data)
-    return <Alert key={alertId} alert={query.data} freshness={<Freshness of={[query]} />} />;
+    return (
+      <Alert
+        key={alertId}
+        alert={query.data}
+        watch={watch}
+        freshness={<Freshness of={[query]} />}
+      />
+    );
   // The wearer can be called even when the alert cannot be loaded.
   return (
     <Screen
@@ -50,11 +59,18 @@ export function AlertDetailScreen({ route }: ScreenProps<'AlertDetail'>) {
   );
 }
 
-function Alert({ alert, freshness }: { alert: AlertDetail; freshness: ReactNode }) {
+interface AlertProps {
+  alert: AlertDetail;
+  watch?: Watch | null;
+  freshness: ReactNode;
+}
+
+function Alert({ alert, watch, freshness }: AlertProps) {
   const controls = useAlertControls(alert);
   // With large text, only the one button that matters most keeps a fixed place.
   const cramped = useCramped();
   const urgent = isEmergency(alert.type) && alert.state !== 'resolved';
+  const paused = !urgent && watch?.planStatus === 'lapsed';
   // Until someone takes it, the news is the escalation. After that, it is whom to call.
   const claimed = alert.state === 'claimed';
   const contacts = urgent && <AlertContacts contacts={alert.contacts} />;
@@ -76,9 +92,14 @@ function Alert({ alert, freshness }: { alert: AlertDetail; freshness: ReactNode 
       {freshness}
       <AlertStatus alert={alert} />
       {cramped && controls.others}
-      <PositionCard position={alert.position} emergency={urgent} />
+      {watch && !urgent && alert.state !== 'resolved' && <WatchCondition watch={watch} />}
+      {paused ? (
+        <LapsedPlanBanner watch={watch} />
+      ) : (
+        <PositionCard position={alert.position} emergency={urgent} />
+      )}
       {claimed && contacts}
-      <Timeline lines={alert.timeline} />
+      <Timeline alert={alert} />
       {!claimed && contacts}
       {controls.question}
     </Screen>

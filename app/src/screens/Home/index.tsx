@@ -1,70 +1,83 @@
-import { AlertStrip } from '../../components/alert/AlertStrip';
+import { AlertStrips } from '../../components/alert/AlertStrips';
 import { emergencyOf } from '../../components/alert/wording';
 import { PositionCard } from '../../components/map/PositionCard';
-import { Button, RoundButton } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
+import { RoundButton } from '../../components/ui/Button';
+import { Card, Group } from '../../components/ui/Card';
 import { Loaded } from '../../components/ui/Loaded';
-import { Notice } from '../../components/ui/Notice';
+import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
-import { SideBySide } from '../../components/ui/SideBySide';
-import { Tile } from '../../components/ui/Tile';
+import { LapsedPlanBanner } from '../../components/watch/LapsedPlanBanner';
 import { RecentEvents } from '../../components/watch/RecentEvents';
-import { WatchChips } from '../../components/watch/WatchChips';
+import { WatchActions } from '../../components/watch/WatchActions';
+import { WatchCondition } from '../../components/watch/WatchCondition';
 import { WithWatch } from '../../components/watch/WithWatch';
 import type { ScreenProps } from '../../navigation/routes';
-import { dial } from '../../services/other-apps';
 import { useLatestPosition, useWatch, useWatchEvents } from '../../services/queries/watches';
 
 export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
   const { watchId } = route.params;
-  const wearerName = useWatch(watchId).data?.wearerName;
+  const known = useWatch(watchId).data;
   const latest = useLatestPosition(watchId);
   const events = useWatchEvents(watchId);
-  const open = (screen: 'Settings' | 'FallDetection' | 'InviteRelative' | 'AddContacts') => () =>
+  const emergency = known && emergencyOf(known);
+  const others = known?.openAlerts.filter(alert => alert !== emergency) ?? [];
+  // An emergency that is running keeps its positions.
+  const paused = known?.planStatus === 'lapsed' && !emergency;
+  const open = (screen: 'Settings' | 'FallDetection' | 'Contacts') => () =>
     navigation.navigate(screen, { watchId });
 
   return (
     <Screen
       wash
-      title={wearerName ?? 'Watch'}
-      action={
-        wearerName && <RoundButton label="Settings" icon="settings" onPress={open('Settings')} />
+      title={known?.wearerName ?? 'Watch'}
+      action={known && <RoundButton label="Settings" icon="settings" onPress={open('Settings')} />}
+      pinned={
+        emergency && (
+          <Card>
+            <AlertStrips alerts={[emergency]} />
+          </Card>
+        )
       }
+      sheet={known && <RecentEvents watchId={watchId} query={events} />}
     >
       <WithWatch watchId={watchId} alongside={[latest, events]}>
         {watch => (
           <>
-            {watch.openAlerts.map(alert => (
-              <Card key={alert.id}>
-                <AlertStrip alert={alert} />
+            <LapsedPlanBanner watch={watch} />
+            {others.length > 0 && (
+              <Card>
+                <AlertStrips alerts={others} />
               </Card>
-            ))}
-            <WatchChips watch={watch} alwaysFalls />
-            <Loaded query={latest} what="the position">
-              {({ position }) => (
-                <PositionCard position={position} emergency={!!emergencyOf(watch)} />
-              )}
-            </Loaded>
-            <SideBySide>
-              <Tile icon="phone" label="Call watch" onPress={() => dial(watch.phoneNumber)} />
-              <Tile icon="activity" label="Fall detection" onPress={open('FallDetection')} />
-              {watch.role === 'owner' && (
-                <Tile icon="user-plus" label="Invite a relative" onPress={open('InviteRelative')} />
-              )}
-            </SideBySide>
-            {watch.contactCount === 0 && (
-              <Notice
-                tone="waiting"
-                icon="alert-circle"
-                title="No emergency contacts"
-                body="If the family misses an alert, nobody else is texted or called."
-              >
-                <Button kind="outline" label="Add contacts" onPress={open('AddContacts')} />
-              </Notice>
             )}
-            <Loaded query={events} what="recent events">
-              {list => <RecentEvents watchId={watchId} events={list} />}
-            </Loaded>
+            <WatchCondition watch={watch} alwaysFalls={watch.planStatus === 'active'} />
+            {watch.contactCount === 0 && (
+              <Group>
+                <Row
+                  icon="alert-circle"
+                  solid="amber"
+                  title="No emergency contacts"
+                  detail="If the family misses an alert, nobody else is texted or called."
+                  onPress={open('Contacts')}
+                />
+              </Group>
+            )}
+            {!paused && (
+              <Loaded query={latest} what="the position">
+                {({ position }) => <PositionCard position={position} emergency={!!emergency} />}
+              </Loaded>
+            )}
+            <WatchActions watch={watch} />
+            <Group>
+              {watch.contactCount > 0 && (
+                <Row
+                  icon="users"
+                  solid="green"
+                  title="Emergency contacts"
+                  onPress={open('Contacts')}
+                />
+              )}
+              <Row icon="activity" title="Fall detection" onPress={open('FallDetection')} />
+            </Group>
           </>
         )}
       </WithWatch>

@@ -41,6 +41,11 @@ export function useWatchEvents(watchId: string) {
   return useWatchPart<WatchEvent[]>(watchId, 'events');
 }
 
+export function useFindWatch(watchId: string) {
+  const { server } = useSession();
+  return useMutation({ mutationFn: () => server.request('POST', `watches/${watchId}/find`) });
+}
+
 function useAddWatch<Body extends object>(path: string) {
   const { server } = useSession();
   const cache = useQueryClient();

@@ -1,0 +1,26 @@
+import type { Watch } from '@family-sos/contract';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../styles/tokens';
+import { useCramped } from '../../styles/type';
+import { LastSeen } from './LastSeen';
+import { WatchChips } from './WatchChips';
+import { WearerAvatar } from './WearerAvatar';
+
+/** The wearer beside their watch's chips, on a screen that already gives the name. */
+export function WatchCondition({ watch, alwaysFalls }: { watch: Watch; alwaysFalls?: boolean }) {
+  const cramped = useCramped();
+  return (
+    <View style={styles.line}>
+      {!cramped && <WearerAvatar watch={watch} />}
+      <View style={styles.state}>
+        <WatchChips watch={watch} alwaysFalls={alwaysFalls} />
+        {!watch.online && <LastSeen watch={watch} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  state: { flex: 1, gap: SPACE.s },
+});
