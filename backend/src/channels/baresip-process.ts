@@ -4,6 +4,7 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { tmpdir } from 'node:os';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
+import anyAscii from 'any-ascii';
 
 /**
  * Prepares and runs one baresip, then waits for its standard input to close. The system closes it
@@ -79,8 +80,11 @@ export async function checkVoicePrograms(): Promise<void> {
   );
 }
 
-/** espeak-ng reads `[[…]]` as phonemes and control characters as commands. */
-const asPlainWords = (text: string): string => text.replace(/[\p{Cc}[\]]/gu, ' ');
+/**
+ * The English voice spells other scripts out, or says "Chinese letter". It reads `[[…]]` as
+ * phonemes, and control characters as commands.
+ */
+const asPlainWords = (text: string): string => anyAscii(text).replace(/[\p{Cc}[\]]/gu, ' ');
 
 /** One baresip, for one call. It can play `message.wav` and `farewell.wav`. */
 export class BaresipProcess {
