@@ -37,6 +37,8 @@ export function BottomSheet({ title, peek, children }: Props) {
   const roomy = !useCramped() && height >= ROOMY_HEIGHT;
   const [raised, setRaised] = useState(false);
   const [dragging, setDragging] = useState(false);
+  // A key. In a browser a drag ends with a click, which then finds what it began on gone.
+  const [dragsMade, setDragsMade] = useState(0);
   const [peekHeight, setPeekHeight] = useState<number>(SIZE.row);
   const lowest = roomy ? peekHeight : 0;
   const travel = height * RAISED_SHARE - lowest;
@@ -47,7 +49,12 @@ export function BottomSheet({ title, peek, children }: Props) {
   function settle(up: boolean) {
     rise.set(withTiming(up ? 1 : 0));
     setRaised(up);
+  }
+
+  function letGo(up: boolean) {
+    settle(up);
     setDragging(false);
+    setDragsMade(count => count + 1);
   }
 
   const drag = () =>
@@ -56,7 +63,7 @@ export function BottomSheet({ title, peek, children }: Props) {
       .onStart(() => scheduleOnRN(setDragging, true))
       .onChange(({ changeY }) => rise.set(clamp(rise.get() - changeY / travel, 0, 1)))
       .onEnd(({ velocityY }) =>
-        scheduleOnRN(settle, rise.get() - (velocityY * FLICK_SECONDS) / travel > 0.5),
+        scheduleOnRN(letGo, rise.get() - (velocityY * FLICK_SECONDS) / travel > 0.5),
       );
   // Rows that cannot be seen are left out, so that a screen reader does not land on them.
   const whole = raised || dragging;
@@ -71,6 +78,7 @@ export function BottomSheet({ title, peek, children }: Props) {
       <GestureDetector gesture={drag()}>
         <View collapsable={false}>
           <Tappable
+            key={dragsMade}
             aria-label={title}
             aria-expanded={raised}
             onPress={() => settle(!raised)}
@@ -88,7 +96,7 @@ export function BottomSheet({ title, peek, children }: Props) {
       </GestureDetector>
       <GestureDetector gesture={drag().enabled(!raised)}>
         <Animated.View style={[styles.list, list]}>
-          <ScrollView key={String(raised)} scrollEnabled={raised}>
+          <ScrollView key={`${raised} ${dragsMade}`} scrollEnabled={raised}>
             <View onLayout={({ nativeEvent }) => setPeekHeight(nativeEvent.layout.height)}>
               {(whole || roomy) && peek}
             </View>

@@ -1,0 +1,53 @@
+import { expect, test } from 'vitest';
+import { startPreview } from './preview.js';
+
+/** Anna on Home, with more events than the sheet has room for. */
+async function eventfulHome(options = {}) {
+  const { world, open } = await startPreview(options);
+  const { anna, watch } = await world.family();
+  for (let discharge = 0; discharge < 8; discharge++) {
+    for (const batteryPct of [10, 90]) await watch.set({ batteryPct });
+  }
+  const phone = await open(anna);
+  await phone.clearNotifications();
+  await phone.page.getByRole('button', { name: /Last seen/ }).click();
+  const heading = phone.button('Recent events');
+  const isRaised = async () => (await heading.getAttribute('aria-expanded')) === 'true';
+  return { watch, phone, heading, isRaised };
+}
+
+async function drag({ page }, control, distance) {
+  await control.hover();
+  const { x, y, width, height } = await control.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + height / 2 + distance, { steps: 20 });
+  await page.mouse.up();
+}
+
+test('the sheet of recent events follows a drag, which is not taken for a tap', async () => {
+  const { phone, heading, isRaised } = await eventfulHome();
+  const events = phone.page.getByRole('button', { name: /^Battery was low/ });
+  await drag(phone, events, -24);
+  await expect.poll(() => events.count()).toBe(1);
+  await drag(phone, events, -300);
+  await expect.poll(isRaised).toBe(true);
+  expect(await events.count()).toBe(8);
+
+  await drag(phone, heading, 300);
+  await expect.poll(isRaised).toBe(false);
+  await drag(phone, heading, -300);
+  await expect.poll(isRaised).toBe(true);
+  await events.last().click();
+  await phone.sees('Cleared by itself');
+});
+
+test('the raised sheet leaves an emergency in reach on a small phone', async () => {
+  const small = { viewport: { width: 320, height: 568 } };
+  const { watch, phone, isRaised } = await eventfulHome(small);
+  await phone.tap('Recent events');
+  await watch.sos();
+  await phone.notification('Margaret pressed SOS').waitFor();
+  expect(await isRaised()).toBe(true);
+  await phone.tap('SOS · Nobody has responded');
+  await phone.button("I'm on it").waitFor();
+});
