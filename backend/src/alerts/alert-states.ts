@@ -25,14 +25,12 @@ export class AlertStates {
 
   async startDeadline(tx: Tx, alert: AlertRow): Promise<void> {
     if (alert.escalatesAt === null) return;
-    const timing = { dueAt: alert.escalatesAt, scope: untilResponse(alert.id) };
-    await this.jobs.schedule(tx, ESCALATE, refTo(alert), timing);
-    await this.jobs.schedule(
-      tx,
-      CHECK_RECEIPTS,
-      { ...refTo(alert), since: tx.now },
-      { ...timing, dueAt: tx.now + BACKUP_TEXT_AFTER_MS },
-    );
+    const [ref, scope] = [refTo(alert), untilResponse(alert.id)];
+    const check = { ...ref, since: tx.now } satisfies typeof CHECK_RECEIPTS.payload;
+    await this.jobs.scheduleAll(tx, [
+      { kind: ESCALATE, payload: ref, dueAt: alert.escalatesAt, scope },
+      { kind: CHECK_RECEIPTS, payload: check, dueAt: tx.now + BACKUP_TEXT_AFTER_MS, scope },
+    ]);
   }
 
   async claim(tx: Tx, alert: AlertRow, claimedBy: string): Promise<void> {

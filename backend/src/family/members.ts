@@ -4,7 +4,6 @@ import { Responses } from '../alerts/responses.js';
 import { Channels } from '../channels/channels.js';
 import { Database, type Tx } from '../database/database.js';
 import { Refusal } from '../http/refusal.js';
-import { KeptPushes } from '../phones/kept-pushes.js';
 import { Notifier } from '../phones/notifier.js';
 import { USER_CHANGED } from '../sign-in/accounts.js';
 import type { Caller } from '../watches/membership.js';
@@ -40,7 +39,6 @@ export class Members {
     private readonly watches: Watches,
     private readonly responses: Responses,
     private readonly notifier: Notifier,
-    private readonly pushes: KeptPushes,
     private readonly channels: Channels,
   ) {}
 
@@ -76,7 +74,7 @@ export class Members {
         .deleteFrom('memberships')
         .where(eb => eb.and({ watchId, userId }))
         .execute();
-      await this.pushes.withdraw(tx, watchId, { userId });
+      await this.notifier.dropMember(tx, watchId, userId);
       // The watch's own hint no longer reaches them.
       tx.signal(USER_CHANGED, userId);
 

@@ -1,4 +1,4 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleDestroy } from '@nestjs/common';
 import { Database } from '../database/database.js';
 import { Log } from '../log/log.js';
 import { USER_CHANGED } from '../sign-in/accounts.js';
@@ -11,8 +11,9 @@ const WATCHES_PER_QUERY = 500;
 
 /** Tells open apps what to read again. A hint carries no data, and goes only to members. */
 @Injectable()
-export class ChangeHints {
+export class ChangeHints implements OnModuleDestroy {
   private readonly changed = new Set<string>();
+  private gathering: NodeJS.Timeout | undefined;
 
   constructor(
     private readonly database: Database,
@@ -23,6 +24,10 @@ export class ChangeHints {
     database.signals.on(USER_CHANGED, userId => this.noteFamiliesOf(userId));
   }
 
+  onModuleDestroy(): void {
+    clearTimeout(this.gathering);
+  }
+
   refreshAll(): void {
     sendTo(this.apps.all, { type: 'changed', watchId: null });
   }
@@ -30,7 +35,7 @@ export class ChangeHints {
   private note(watchId: string): void {
     if (this.apps.all.size === 0) return;
     if (this.changed.size === 0) {
-      setTimeout(() => {
+      this.gathering = setTimeout(() => {
         this.flush().catch((err: unknown) => this.log.warn({ err }, 'Hints were not sent'));
       }, GATHER_MS);
     }

@@ -3,7 +3,7 @@ import { DAY, type AlertType, type Push, type PushPriority } from '@family-sos/c
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
 import type { Topic } from '../database/signals.js';
-import { toPush } from './kept-pushes.js';
+import { KeptPushes, toPush } from './kept-pushes.js';
 import { OutsidePushes } from './outside-pushes.js';
 
 export interface Notice {
@@ -34,7 +34,10 @@ const SESSIONS_PER_SIGNAL = 100;
 /** Pushes to every phone of a family. Open apps get it at the commit, with no job in between. */
 @Injectable()
 export class Notifier {
-  constructor(private readonly outside: OutsidePushes) {}
+  constructor(
+    private readonly kept: KeptPushes,
+    private readonly outside: OutsidePushes,
+  ) {}
 
   async tell(tx: Tx, notice: Notice, { ownersOnly, only, except }: Audience = {}): Promise<void> {
     let query = tx.sql
@@ -69,5 +72,11 @@ export class Notifier {
       tx.signal(PUSHED, { push, sessionIds: sessionIds.slice(from, from + SESSIONS_PER_SIGNAL) });
     }
     await this.outside.schedule(tx, stored, phones);
+  }
+
+  /** For someone who is out of the family: no push about this watch goes to them any more. */
+  async dropMember(tx: Tx, watchId: string, userId: string): Promise<void> {
+    await this.kept.withdraw(tx, watchId, { userId });
+    await this.outside.cancel(tx, watchId, userId);
   }
 }

@@ -7,7 +7,7 @@ import { Database, type Tx } from '../database/database.js';
 import type { Row } from '../database/tables/index.js';
 import type { JobKind, RunningJob } from '../jobs/job-kind.js';
 import { JobRunner } from '../jobs/job-runner.js';
-import { Jobs } from '../jobs/jobs.js';
+import { Jobs, type Planned } from '../jobs/jobs.js';
 import { Log } from '../log/log.js';
 import { WATCH_CHANGED } from '../watches/watches.js';
 import { Devices } from './devices.js';
@@ -27,6 +27,8 @@ const SEND_PUSH: Record<PushPriority, JobKind<PushKey>> = {
   normal: { name: 'send-push', lane: 'push', maxTries: MAX_TRIES },
 };
 
+const whileMember = (watchId: string, userId: string): string => `${watchId}/${userId}/pushes`;
+
 /** Hands each phone's push to the push channel, if the server has one. */
 @Injectable()
 export class OutsidePushes {
@@ -44,12 +46,21 @@ export class OutsidePushes {
 
   async schedule(
     tx: Tx,
-    { id, priority }: Pick<Row<'pushes'>, 'id' | 'priority' | 'watchId'>,
+    { id, priority, watchId }: Pick<Row<'pushes'>, 'id' | 'priority' | 'watchId'>,
     phones: Pick<Row<'pushes'>, 'sessionId' | 'userId'>[],
   ): Promise<void> {
     if (!this.channels.push) return;
-    const keys = phones.map(({ sessionId }) => ({ id, sessionId }));
-    await this.jobs.scheduleEach(tx, SEND_PUSH[priority], keys);
+    const planned = phones.map(({ sessionId, userId }): Planned<PushKey> => ({
+      kind: SEND_PUSH[priority],
+      payload: { id, sessionId },
+      scope: whileMember(watchId, userId),
+    }));
+    await this.jobs.scheduleAll(tx, planned);
+  }
+
+  /** Stops one person's pushes about a watch, even those that the channel is slow to take. */
+  cancel(tx: Tx, watchId: string, userId: string): Promise<void> {
+    return this.jobs.cancel(tx, whileMember(watchId, userId));
   }
 
   /** Tried again until it is taken, the push is withdrawn, or the phone or its token is gone. */
