@@ -1,7 +1,7 @@
 import type { Member, Watch } from '@family-sos/contract';
 import { useNavigation, StackActions } from '@react-navigation/native';
 import { useState } from 'react';
-import { useOffline } from '../../hooks/useOffline';
+import { useSendState } from '../../hooks/useSendState';
 import { useChangeMember } from '../../services/queries/family';
 import { toast } from '../../services/toast';
 import { Group } from '../ui/Card';
@@ -23,8 +23,8 @@ interface Props {
 /** Offers what can be done about one member, then asks before doing it. */
 export function MemberSheet({ watch, members, me, member, step: given, onClose }: Props) {
   const navigation = useNavigation();
-  const offline = useOffline();
   const change = useChangeMember(watch.id, me.userId);
+  const sendState = useSendState(change);
   const isMe = member === me;
   const [step, setStep] = useState(given ?? (isMe ? STEPPING_DOWN : undefined));
 
@@ -59,7 +59,8 @@ export function MemberSheet({ watch, members, me, member, step: given, onClose }
         body={`${ROLE_NAMES[member.role]}. ${reachOf(member).detail}.`}
         onCancel={onClose}
       >
-        <Group>
+        {/* The footnote lifts the rows clear of the next button, so a double tap confirms nothing. */}
+        <Group footnote="Owners can change the settings, and invite or remove people. Everyone in the family gets the same alerts.">
           {stepsFor(member, watch.wearerName).map(choice => (
             <Row
               key={choice.label}
@@ -78,11 +79,7 @@ export function MemberSheet({ watch, members, me, member, step: given, onClose }
       title={step.title}
       body={step.body}
       confirm={step.label}
-      busy={change.isPending}
-      disabled={offline}
-      problem={
-        change.error?.message ?? (offline ? 'You are offline, so this cannot be sent.' : null)
-      }
+      {...sendState}
       onConfirm={() => take(step).catch(() => {})}
       onCancel={onClose}
     />

@@ -16,10 +16,12 @@ export function RedeemInviteScreen({ navigation }: ScreenProps<'RedeemInvite'>) 
   const form = useForm({ defaultValues: { code: '' } });
   const { submit, busy, problem } = useSubmit(form, async invite => {
     const watch = await redeem.mutateAsync(invite);
+    if (offerNumber && navigation.isFocused()) {
+      navigation.replace('YourNumber', { watchId: watch.id });
+      return;
+    }
     toast(`You joined ${watch.wearerName}'s family.`);
-    if (!navigation.isFocused()) return;
-    if (offerNumber) navigation.replace('YourNumber', { watchId: watch.id });
-    else navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   return (

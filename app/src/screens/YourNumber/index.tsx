@@ -28,7 +28,7 @@ export function YourNumberScreen({ navigation, route }: ScreenProps<'YourNumber'
           <>
             <Intro
               title={ONLY_WHILE_OPEN}
-              body={`With the app closed, you would miss ${wearerName}'s call for help. Add your number, and ${BACKUP_TEXT}`}
+              body={`You are in ${wearerName}'s family now, but a closed app would miss a call for help. Add your number, and ${BACKUP_TEXT}`}
             />
             <Field
               control={form.control}
