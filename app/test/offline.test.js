@@ -1,14 +1,4 @@
-import { execFileSync } from 'node:child_process';
-import {
-  databaseFile,
-  emailOf,
-  newFamily,
-  newPhone,
-  passOnPhones,
-  phoneOf,
-  until,
-  world,
-} from './support';
+import { emailOf, newFamily, newPhone, passOnPhones, phoneOf, until, world } from './support';
 
 const PLACE = { lat: 51.15, lng: 0.88 };
 
@@ -135,7 +125,7 @@ test('signing in offline says that the server cannot be reached, and keeps what 
 
 test('signing out wipes the cache and the session, and stops the pushes', async () => {
   const { phone, ben, watch } = await withHomeSaved('ben');
-  await phone.tap('Back', 'Sign out', 'Sign out and stop alerts');
+  await phone.tap('Back', 'Account', 'Sign out', 'Sign out and stop alerts');
   await phone.sees('Send code');
   passOnPhones(5);
 
@@ -153,20 +143,15 @@ test('a session that the server ends wipes the cache, and says that alerts have 
   expect(phone.saved).toBe('');
 });
 
-test('a not_a_member answer wipes that watch from the screen and the cache', async () => {
-  const { phone, ben } = await withHomeSaved('ben');
-  // Straight from the database, so that no hint warns the app before its next request is refused.
-  execFileSync(process.execPath, [
-    '-e',
-    `require('better-sqlite3')(process.argv[1])
-      .prepare('DELETE FROM memberships WHERE userId = ?').run(process.argv[2])`,
-    databaseFile,
-    ben.id,
-  ]);
-  await phone.tap('Fall detection');
+test('a member who was removed while offline loses the watch from the screen and the cache', async () => {
+  const { phone, anna, ben, watchId } = await withHomeSaved('ben');
+  phone.goOffline();
+  await phone.sees('Offline, last updated');
+  await anna.delete(`watches/${watchId}/members/${ben.id}`);
+  phone.goOnline();
 
   await phone.sees('You no longer have access to this watch');
   await until(() => !/Margaret|51\.15/.test(phone.saved));
-  await phone.tap('Back', 'Back');
+  await phone.tap('Back');
   await phone.sees('No watch yet');
 });
