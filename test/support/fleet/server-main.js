@@ -1,0 +1,40 @@
+// One process of a fleet: the real backend, with channels that lead to the process that started it.
+import { createLog, startBackend, SystemClock } from '@family-sos/backend';
+import { send } from '../http.js';
+import { fastTime } from './fast-time.js';
+
+const { databaseUrl, outsidersUrl, pace, name } = JSON.parse(process.env.FLEET_SERVER);
+
+/** Deadlines come sooner, while the time allowed to an outsider keeps its real length. */
+class FastClock extends SystemClock {
+  now() {
+    return fastTime(pace);
+  }
+}
+
+const channel = kind => async (message, signal) => {
+  const body = { ...message, serverName: name };
+  return (await send('POST', `${outsidersUrl}/${kind}`, { body, signal })).body;
+};
+
+process.on('disconnect', () => process.exit());
+
+const backend = await startBackend({
+  mode: 'production',
+  databaseUrl,
+  host: '127.0.0.1',
+  port: 0,
+  watchPort: 0,
+  clock: new FastClock(),
+  channels: {
+    mail: { send: channel('emails') },
+    push: { send: channel('pushes') },
+    sms: { send: channel('texts') },
+    voice: { call: channel('calls') },
+  },
+  lookUps: { locator: null, geocoder: null },
+  mapLink: null,
+  log: createLog('warn'),
+});
+process.on('message', async () => process.send(await backend.registry.register()));
+process.send({ url: backend.url, watchPort: backend.watchPort });
