@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { open, rename, rm, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
-import { copySqlite, isPostgres } from '@family-sos/backend';
+import { copySqlite, isPostgres } from '@family-sos/backend/operator';
 import { explain, UsageError } from '../failure.js';
 import { DATABASE } from '../settings/catalogue.js';
 import type { Settings } from '../settings/settings.js';

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { createLog, Operator, startBackend, SystemClock, type Log } from '@family-sos/backend';
+import { createLog, startBackend, SystemClock, type Log } from '@family-sos/backend';
+import { Operator } from '@family-sos/backend/operator';
 import { SECOND } from '@family-sos/contract';
 import { LRUCache } from 'lru-cache';
 import { EXIT } from '../failure.js';

@@ -1,4 +1,4 @@
-import { createLog, Operator, type RegisteredWatch } from '@family-sos/backend';
+import { Operator, type RegisteredWatch } from '@family-sos/backend/operator';
 import type { PlanStatus } from '@family-sos/contract';
 import { DATABASE } from '../settings/catalogue.js';
 import type { Settings } from '../settings/settings.js';
@@ -6,7 +6,7 @@ import { say } from '../terminal.js';
 import { issueLabel } from './label-file.js';
 
 function operate(settings: Settings, work: (operator: Operator) => Promise<void>): Promise<void> {
-  return Operator.visit(settings.require(DATABASE).DATABASE_URL, createLog('silent'), work);
+  return Operator.visit(settings.require(DATABASE).DATABASE_URL, work);
 }
 
 const usualLabel = (imei: string): string => `watch-${imei}.png`;

@@ -4,7 +4,7 @@ import { Database, type Tx } from '../database/database.js';
 import { requireExisting } from '../database/existing.js';
 import { Refusal } from '../http/refusal.js';
 import { Jobs } from '../jobs/jobs.js';
-import type { Log } from '../log/log.js';
+import { createLog } from '../log/log.js';
 import { hashSecret, newCode } from '../sign-in/secrets.js';
 import { Registry } from '../watches/registry.js';
 import { lockWatch, updateWatch, type WatchRow } from '../watches/watches.js';
@@ -22,10 +22,10 @@ export class Operator {
   /** Opens a production database that exists already, for the length of `work`. */
   static async visit(
     databaseUrl: string,
-    log: Log,
     work: (operator: Operator) => Promise<void>,
   ): Promise<void> {
     await requireExisting(databaseUrl);
+    const log = createLog('silent');
     const options = { databaseUrl, mode: 'production', clock: new SystemClock(), log } as const;
     const database = await Database.open(options, 'operator');
     await work(new Operator(database)).finally(() => database.close());

@@ -1,0 +1,3 @@
+// An entry of its own, so that an operator's command does not wait for the HTTP stack to load.
+export { copySqlite, isPostgres } from '../database/existing.js';
+export { Operator, type RegisteredWatch } from './operator.js';
