@@ -4,9 +4,9 @@ import { SMTPServer } from 'smtp-server';
 
 /**
  * A real SMTP server on loopback. `emails` holds `{to, text}`, where the text is the body as sent.
- * While `refusal` is set, it answers every recipient with those words.
+ * While `refusal` is set, it answers every recipient with those words. `options` are SMTPServer's.
  */
-export async function startInbox() {
+export async function startInbox(options = {}) {
   const inbox = { emails: [], refusal: null };
   const server = new SMTPServer({
     authOptional: true,
@@ -21,6 +21,7 @@ export async function startInbox() {
       inbox.emails.push({ to: envelope.rcptTo[0].address, text: body });
       done();
     },
+    ...options,
   });
   // A client that is killed resets its connection.
   server.on('error', () => {});
