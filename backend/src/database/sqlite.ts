@@ -33,6 +33,8 @@ function open(path: string): Sqlite.Database {
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  // Otherwise a deleted location stays readable in the file's free pages.
+  file.pragma('secure_delete = ON');
   // Only a net: a checkpoint inside an alarm's commit would hold up its pushes.
   file.pragma(`wal_autocheckpoint = ${8 * CHECKPOINT_PAGES}`);
   return file;

@@ -1,11 +1,18 @@
 import type { InputRule } from '@family-sos/contract';
-import { applyDecorators, ValidationPipe, type ValidationError } from '@nestjs/common';
+import {
+  applyDecorators,
+  ValidationPipe,
+  type ArgumentMetadata,
+  type ValidationError,
+} from '@nestjs/common';
 import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
 import { Transform } from 'class-transformer';
 import { IsIn, IsInt, Max, Min, ValidateBy, ValidateIf } from 'class-validator';
 import { Refusal } from './refusal.js';
 
 const MAX_TYPED_LENGTH = 1000;
+const MAX_DEPTH = 8;
+const UNREADABLE = 'The request could not be read.';
 
 class Unreadable {
   constructor(readonly problem: string) {}
@@ -66,12 +73,25 @@ export function Omittable(): PropertyDecorator {
 export const readOpaque: InputRule = value =>
   /^[!-~]+$/.test(value) ? { value } : { problem: 'This value is missing or damaged.' };
 
+const isDeeperThan = (levels: number, value: unknown): boolean =>
+  typeof value === 'object' &&
+  value !== null &&
+  (levels === 0 || Object.values(value).some(inner => isDeeperThan(levels - 1, inner)));
+
+class InputPipe extends ValidationPipe {
+  override async transform(value: unknown, about: ArgumentMetadata): Promise<unknown> {
+    // Validation recurses, and a body of nothing but brackets would overflow the stack.
+    if (isDeeperThan(MAX_DEPTH, value)) throw new Refusal('invalid_input', UNREADABLE);
+    return super.transform(value, about);
+  }
+}
+
 export function inputPipe(): ValidationPipe {
-  return new ValidationPipe({
+  return new InputPipe({
     whitelist: true,
     transform: true,
     exceptionFactory([error]: ValidationError[]) {
-      const [message = 'The request could not be read.'] = Object.values(error?.constraints ?? {});
+      const [message = UNREADABLE] = Object.values(error?.constraints ?? {});
       return new Refusal('invalid_input', message, error?.property);
     },
   });

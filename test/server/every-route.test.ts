@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { expect, onTestFinished, test } from 'vitest';
+import { createLog, startBackend, SystemClock } from '@family-sos/backend';
+import { startWorld } from '../support/index.js';
+import { ROUTES, Scene } from '../support/routes.js';
+
+const PARTS = ['contacts', 'phone-book', 'members', 'alerts', 'fall-sensitivity'];
+const NOT_A_MEMBER = { status: 403, code: 'not_a_member' };
+
+/** What each caller gets from a route with each access. Null is a success. */
+const ANSWERS = {
+  nobody: () => ({ status: 401, code: 'signed_out' }),
+  stranger: access => (access === 'signed-in' ? null : NOT_A_MEMBER),
+  removed: access => (access === 'signed-in' ? null : NOT_A_MEMBER),
+  member: access => (access === 'owner' ? { status: 403, code: 'not_allowed' } : null),
+  owner: () => null,
+};
+
+function expected(who, access) {
+  if (access === 'public') return null;
+  return access === 'signed' ? { status: 404, code: 'not_found' } : ANSWERS[who](access);
+}
+
+async function seenByOwner(scene) {
+  await scene.world.settle();
+  const watches = await scene.owner.get('watches');
+  const parts = await Promise.all(PARTS.map(part => scene.owner.get(scene.at(part))));
+  return [watches.map(watch => ({ ...watch, lastSeenAt: null })), parts];
+}
+
+async function refusalOf(caller, request) {
+  const { status, body } = await caller.request(...request);
+  return status < 300 ? null : { status, code: body.code };
+}
+
+test('the walk knows every route that the server has', async () => {
+  let express;
+  const backend = await startBackend({
+    mode: 'production',
+    databaseUrl: ':memory:',
+    host: '127.0.0.1',
+    port: 0,
+    watchPort: 0,
+    clock: new SystemClock(),
+    log: createLog('silent'),
+    channels: { mail: null, push: null, sms: null, voice: null },
+    lookUps: { locator: null, geocoder: null },
+    mapLink: null,
+    mount: server => (express = server),
+  });
+  onTestFinished(() => backend.close());
+
+  const served = express.router.stack
+    .flatMap(({ route }) => (route && !route.path.startsWith('/api-docs') ? route : []))
+    .flatMap(({ path, methods }) =>
+      Object.keys(methods).map(method => `${method.toUpperCase()} ${path.replace('/api/', '')}`),
+    );
+
+  expect(served.sort()).toEqual(Object.keys(ROUTES).sort());
+});
+
+test.for(Object.keys(ROUTES))('%s, as each kind of caller and with foreign ids', async route => {
+  const [access] = ROUTES[route];
+  const world = await startWorld();
+  world.allowTextsAndCalls();
+  const ours = await Scene.start(world, { people: ['Anna', 'Ben', 'Rita'] });
+  const theirs = await Scene.start(world, { people: ['Stan', 'Sue'] });
+  await ours.owner.delete(ours.at(`members/${ours.rita.id}`));
+  const { owner, member } = ours;
+
+  for (const name of route.match(/(?<=:)\w+Id/g) ?? []) {
+    const { ids: foreign } = await theirs.requestFor(route, theirs.owner);
+    for (const id of [foreign[name], randomUUID(), 'x']) {
+      const { request } = await ours.requestFor(route, owner, { [name]: id });
+      const before = [await seenByOwner(ours), await seenByOwner(theirs)];
+      expect(await refusalOf(owner, request), `${name} ${id}`).toEqual(NOT_A_MEMBER);
+      expect([await seenByOwner(ours), await seenByOwner(theirs)]).toEqual(before);
+    }
+  }
+
+  const callers = {
+    nobody: world.stranger,
+    stranger: theirs.owner,
+    removed: ours.rita,
+    member,
+    owner,
+  };
+  for (const [who, caller] of Object.entries(callers)) {
+    const refusal = expected(who, access);
+    const { request } = await ours.requestFor(route, caller);
+    const before = refusal && (await seenByOwner(ours));
+    expect(await refusalOf(caller, request), who).toEqual(refusal);
+    if (refusal) expect(await seenByOwner(ours), who).toEqual(before);
+  }
+});
