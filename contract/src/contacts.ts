@@ -1,8 +1,22 @@
-export const MAX_CONTACTS = 5;
+import { readName, type InputRule } from './inputs.js';
 
 export interface NamedNumber {
   name: string;
   phone: string;
+}
+
+/** What differs between the lists of names and numbers. Forms and the server both go by it. */
+export interface ListRules {
+  capacity: number;
+  readName: InputRule;
+  /** What the list holds, in the plural. */
+  noun: string;
+}
+
+export const CONTACT_RULES: ListRules = { capacity: 5, readName, noun: 'contacts' };
+
+export function describeFull({ capacity, noun }: ListRules): string {
+  return `There can be ${capacity} ${noun}. Delete one to add another.`;
 }
 
 export interface EmergencyContact extends NamedNumber {
@@ -10,4 +24,10 @@ export interface EmergencyContact extends NamedNumber {
   watchId: string;
   /** From 1: the order in which contacts are called. */
   order: number;
+}
+
+/** `PUT watches/:id/contacts/order` */
+export interface ContactOrder {
+  /** Every contact, in the new order. */
+  ids: string[];
 }

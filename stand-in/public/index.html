@@ -87,6 +87,22 @@
                   </select>
                 </label>
                 <label>
+                  Also hears
+                  <select data-setting="hears">
+                    <option value="wifi">Wifi and a mast</option>
+                    <option value="cell">Only a mast</option>
+                    <option value="nothing">Nothing</option>
+                  </select>
+                </label>
+                <label>
+                  Room in the phone book
+                  <select data-setting="bookSlots">
+                    <option value="30">30 entries</option>
+                    <option value="15">15 entries</option>
+                    <option value="2">2 entries</option>
+                  </select>
+                </label>
+                <label>
                   Fall sensor
                   <select data-setting="scale">
                     <option value="6">6 levels</option>
@@ -120,6 +136,11 @@
         <section aria-labelledby="contacts-title">
           <h2 id="contacts-title">The emergency contacts' phones</h2>
           <ul id="contacts" class="card rows" tabindex="0"></ul>
+        </section>
+
+        <section aria-labelledby="book-title">
+          <h2 id="book-title">The watch's phone book</h2>
+          <ul id="phone-book" class="card rows" tabindex="0"></ul>
         </section>
 
         <section aria-labelledby="pushes-title">

@@ -1,11 +1,11 @@
 import type { EmergencyContact } from '@family-sos/contract';
-import { Body, Controller, Get, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpCode, Param, Patch, Post, Put } from '@nestjs/common';
 import { Database } from '../database/database.js';
 import { Allow } from '../http/access.js';
 import { CurrentCaller } from '../watches/membership.guard.js';
 import type { Caller } from '../watches/membership.js';
 import { Contacts, listContacts } from './contacts.js';
-import { ContactDto } from './dto/contact.dto.js';
+import { ContactDto, ContactEditDto, ContactOrderDto } from './dto/contact.dto.js';
 
 @Controller('watches/:watchId/contacts')
 @Allow('member')
@@ -23,5 +23,28 @@ export class ContactsController {
   @Post()
   add(@CurrentCaller() caller: Caller, @Body() contact: ContactDto): Promise<EmergencyContact> {
     return this.contacts.add(caller, contact);
+  }
+
+  @Put('order')
+  reorder(
+    @CurrentCaller() caller: Caller,
+    @Body() { ids }: ContactOrderDto,
+  ): Promise<EmergencyContact[]> {
+    return this.contacts.reorder(caller, ids);
+  }
+
+  @Patch(':contactId')
+  edit(
+    @CurrentCaller() caller: Caller,
+    @Param('contactId') id: string,
+    @Body() edit: ContactEditDto,
+  ): Promise<EmergencyContact> {
+    return this.contacts.edit(caller, id, edit);
+  }
+
+  @Delete(':contactId')
+  @HttpCode(204)
+  delete(@CurrentCaller() caller: Caller, @Param('contactId') id: string): Promise<void> {
+    return this.contacts.delete(caller, id);
   }
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_CONTACTS, type EmergencyContact, type NamedNumber } from '@family-sos/contract';
+import { CONTACT_RULES, type EmergencyContact, type NamedNumber } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Sql } from '../database/engine.js';
 import { Refusal } from '../http/refusal.js';
+import { checkAddition, checkEdit, findListed } from '../number-lists/checks.js';
 import type { Caller } from '../watches/membership.js';
 import { Watches } from '../watches/watches.js';
 
@@ -15,21 +16,63 @@ export function listContacts(sql: Sql, watchId: string): Promise<EmergencyContac
     .execute();
 }
 
+async function renumber(sql: Sql, contacts: EmergencyContact[]): Promise<EmergencyContact[]> {
+  const numbered = contacts.map((contact, index) => ({ ...contact, order: index + 1 }));
+  for (const { id, order } of numbered) {
+    await sql.updateTable('contacts').set({ order }).where('id', '=', id).execute();
+  }
+  return numbered;
+}
+
+/** A running escalation is not affected: each of its steps has its own copy of name and number. */
 @Injectable()
 export class Contacts {
   constructor(private readonly watches: Watches) {}
 
   add(caller: Caller, { name, phone }: NamedNumber): Promise<EmergencyContact> {
-    return this.watches.change(caller, async ({ sql }, { id: watchId }) => {
-      const contacts = await listContacts(sql, watchId);
-      const twin = contacts.find(contact => contact.phone === phone);
-      if (twin) throw new Refusal('duplicate', `${twin.name} already has this number.`, 'phone');
-      if (contacts.length >= MAX_CONTACTS) {
-        throw new Refusal('list_full', `There can be ${MAX_CONTACTS} contacts. Delete one first.`);
-      }
+    return this.change(caller, async (sql, contacts) => {
+      checkAddition(contacts, { name, phone }, CONTACT_RULES);
+      const { watchId } = caller;
       const contact = { id: randomUUID(), watchId, name, phone, order: contacts.length + 1 };
       await sql.insertInto('contacts').values(contact).execute();
       return contact;
     });
+  }
+
+  edit(caller: Caller, id: string, edit: Partial<NamedNumber>): Promise<EmergencyContact> {
+    return this.change(caller, async (sql, contacts) => {
+      const contact = findListed(contacts, id);
+      const edited = checkEdit(contacts, contact, edit);
+      await sql.updateTable('contacts').set(edited).where('id', '=', id).execute();
+      return { ...contact, ...edited };
+    });
+  }
+
+  delete(caller: Caller, id: string): Promise<void> {
+    return this.change(caller, async (sql, contacts) => {
+      contacts.splice(contacts.indexOf(findListed(contacts, id)), 1);
+      await sql.deleteFrom('contacts').where('id', '=', id).execute();
+      await renumber(sql, contacts);
+    });
+  }
+
+  reorder(caller: Caller, ids: string[]): Promise<EmergencyContact[]> {
+    return this.change(caller, (sql, contacts) => {
+      if (ids.length !== contacts.length || !contacts.every(({ id }) => ids.includes(id))) {
+        const message = 'Someone else has just changed the contacts. Check them and try again.';
+        throw new Refusal('list_changed', message);
+      }
+      const ordered = contacts.toSorted((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+      return renumber(sql, ordered);
+    });
+  }
+
+  private change<Result>(
+    caller: Caller,
+    work: (sql: Sql, contacts: EmergencyContact[]) => Promise<Result>,
+  ): Promise<Result> {
+    return this.watches.change(caller, async ({ sql }, { id }) =>
+      work(sql, await listContacts(sql, id)),
+    );
   }
 }

@@ -8,18 +8,18 @@
  */
 import { DAY, FALL_LEVELS, type FallLevel } from '@family-sos/contract';
 import { QUICK_WAIT_MS, SLOW_WAIT_MS } from '../watch-link/command-slot.js';
-import type { Acknowledgement, FallStep, QueuedCommand } from '../watch-link/report.js';
+import type { FallAck, FallStep, FallCommand } from '../watch-link/report.js';
 import { commandsFor, contradicts, SCALES, stepCommand } from './levels.js';
 import { contradictsConfirmed, doubt, type Setting } from './setting.js';
 
 /** What is known on one connection. None of it carries over to the next. */
 export interface Conversation {
-  inFlight: QueuedCommand | null;
+  inFlight: FallCommand | null;
   /** The watch may have been reset since it applied the command in flight. */
   inFlightIsMoot: boolean;
-  lastAnswered: QueuedCommand['kind'] | null;
+  lastAnswered: FallCommand['kind'] | null;
   /** What the watch has acknowledged toward the next confirmation: at most one of each kind. */
-  applied: QueuedCommand[];
+  applied: FallCommand[];
   hasDescribedItself: boolean;
   /** The commands sent in quick succession since a person last asked. */
   burst: { count: number; lastAt: number };
@@ -63,13 +63,13 @@ export function hearDescription({ setting, conversation }: State, fall: FallStep
   };
 }
 
-function levelHeld(applied: QueuedCommand[], scale: number): FallLevel | undefined {
-  const isApplied = (command: QueuedCommand): boolean =>
+function levelHeld(applied: FallCommand[], scale: number): FallLevel | undefined {
+  const isApplied = (command: FallCommand): boolean =>
     applied.some(other => other.kind === command.kind && !contradicts(other, command));
   return FALL_LEVELS.find(level => commandsFor(level, scale).every(isApplied));
 }
 
-function hearAnswer(state: State, command: QueuedCommand, now: number): State {
+function hearAnswer(state: State, command: FallCommand, now: number): State {
   const { inFlightIsMoot, applied: earlier } = state.conversation;
   const applied = inFlightIsMoot ? [] : [...earlier, command];
   const held = levelHeld(applied, state.setting.scale);
@@ -94,7 +94,7 @@ function hearAnswer(state: State, command: QueuedCommand, now: number): State {
 /** An acknowledgement that answers nothing is ignored, unless its value disproves what is known. */
 export function hearAcknowledgement(
   state: State,
-  said: Acknowledgement,
+  said: FallAck,
   cameAfterSending: boolean,
   now: number,
 ): State {
@@ -115,7 +115,7 @@ export function nextCommandAt({ setting, conversation: { burst } }: State): numb
   return Math.max(checkAt, burst.count >= MAX_BURST ? burst.lastAt + SLOW_WAIT_MS : 0);
 }
 
-function nextCommand({ setting, conversation }: State): QueuedCommand {
+function nextCommand({ setting, conversation }: State): FallCommand {
   const { requested, confirmed, scale } = setting;
   if (conversation.lastAnswered !== 'fall-switch') {
     return { kind: 'fall-switch', on: requested !== 'off' };

@@ -4,6 +4,7 @@ import type { Tx } from '../database/database.js';
 import type { JobKind } from '../jobs/job-kind.js';
 import { Jobs } from '../jobs/jobs.js';
 import { Notifier, type Notice } from '../phones/notifier.js';
+import { nameOf } from '../sign-in/accounts.js';
 import { Watches, type WatchRow } from '../watches/watches.js';
 
 const LONG_PENDING: JobKind<{ watchId: string }> = { name: 'fall-long-pending', lane: 'routine' };
@@ -48,14 +49,9 @@ export class FallNotices {
   }
 
   async offChosen(tx: Tx, watch: WatchRow, userId: string): Promise<void> {
-    const { displayName } = await tx.sql
-      .selectFrom('users')
-      .select('displayName')
-      .where('id', '=', userId)
-      .executeTakeFirstOrThrow();
     const notice = {
       ...about(watch, 'fall-off'),
-      title: `${displayName || 'An owner'} turned off ${watch.wearerName}'s fall detection`,
+      title: `${await nameOf(tx.sql, userId)} turned off ${watch.wearerName}'s fall detection`,
       body: 'Once the watch has confirmed it, a fall will not alert anyone. The SOS button still works.',
     };
     await this.notifier.tell(tx, notice, { except: userId });

@@ -1,7 +1,7 @@
 import { Module } from '@nestjs/common';
 import { PhonesModule } from '../phones/phones.module.js';
 import { WatchesModule } from '../watches/watches.module.js';
-import { Couriers } from './couriers.js';
+import { FallCouriers } from './couriers.js';
 import { FallNotices } from './fall-notices.js';
 import { FallSensitivityController } from './fall-sensitivity.controller.js';
 import { FallSettings } from './fall-settings.js';
@@ -9,7 +9,7 @@ import { FallSettings } from './fall-settings.js';
 @Module({
   imports: [PhonesModule, WatchesModule],
   controllers: [FallSensitivityController],
-  providers: [Couriers, FallNotices, FallSettings],
-  exports: [Couriers, FallSettings],
+  providers: [FallCouriers, FallNotices, FallSettings],
+  exports: [FallCouriers, FallSettings],
 })
 export class FallSensitivityModule {}

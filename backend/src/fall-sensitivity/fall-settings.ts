@@ -3,14 +3,14 @@ import type { FallChange, FallLevel } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
 import type { Topic } from '../database/signals.js';
+import type { Revision } from '../watch-link/courier.js';
+import { wakeCourier } from '../watches/couriers.js';
 import { updateWatch, WATCH_CHANGED, type WatchRow } from '../watches/watches.js';
-import type { Revision } from './courier.js';
 import { FallNotices } from './fall-notices.js';
 import { addChange, endChange } from './history.js';
 import { ASSUMED_SCALE } from './levels.js';
 import { afterFall, ask, choose, doubt, type Setting } from './setting.js';
 
-/** Wakes the courier of this connection, in whichever process holds it. */
 export const FALL_SETTING_DUE: Topic<string> = { name: 'fall-setting-due' };
 
 const FIRST_LEVEL = 'medium';
@@ -46,7 +46,7 @@ export class FallSettings {
     await tx.sql.deleteFrom('fallChanges').where('watchId', '=', watch.id).execute();
     const author = { cause: 'pairing', userId } as const;
     await this.revise(tx, watch, setting => ask(doubt(setting), FIRST_LEVEL, tx.now), author);
-    this.wakeCourier(tx, watch);
+    wakeCourier(tx, FALL_SETTING_DUE, watch);
   }
 
   async choose(tx: Tx, watch: WatchRow, level: FallLevel, userId: string): Promise<void> {
@@ -54,24 +54,29 @@ export class FallSettings {
     const author = { cause: 'choice', userId } as const;
     await this.revise(tx, watch, setting => choose(setting, level, tx.now), author);
     if (turnsOff) await this.notices.offChosen(tx, watch, userId);
-    this.wakeCourier(tx, watch);
+    wakeCourier(tx, FALL_SETTING_DUE, watch);
   }
 
   async fallReported(tx: Tx, watch: WatchRow): Promise<void> {
     // Only spares the usual fall a statement.
     if (watch.fallConfirmed !== 'off') return;
     await this.revise(tx, watch, afterFall);
-    this.wakeCourier(tx, watch);
+    wakeCourier(tx, FALL_SETTING_DUE, watch);
   }
 
   /** A watch that speaks again after being offline need not wait for the next slow try. */
   async watchReturned(tx: Tx, watch: WatchRow): Promise<void> {
     if (watch.fallStatus === 'confirmed') return;
     await this.revise(tx, watch, setting => choose(setting, setting.requested, tx.now));
-    this.wakeCourier(tx, watch);
+    wakeCourier(tx, FALL_SETTING_DUE, watch);
   }
 
-  async revise(tx: Tx, watch: WatchRow, revision: Revision, author?: Author): Promise<void> {
+  async revise(
+    tx: Tx,
+    watch: WatchRow,
+    revision: Revision<Setting>,
+    author?: Author,
+  ): Promise<void> {
     const { id: watchId, connectionId } = watch;
     const query = tx.sql.selectFrom('fallSettings').selectAll().where('watchId', '=', watchId);
     const { ownersToldAt, ...stored } = (await query.executeTakeFirst()) ?? NEVER_SET;
@@ -113,9 +118,5 @@ export class FallSettings {
       await this.notices.pendingEnded(tx, watch, ownersToldAt !== null);
     }
     tx.signal(WATCH_CHANGED, watchId);
-  }
-
-  private wakeCourier(tx: Tx, { connectionId }: WatchRow): void {
-    if (connectionId !== null) tx.signal(FALL_SETTING_DUE, connectionId);
   }
 }

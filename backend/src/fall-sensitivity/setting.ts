@@ -1,5 +1,5 @@
 import type { FallLevel, FallStatus } from '@family-sos/contract';
-import type { Acknowledgement } from '../watch-link/report.js';
+import type { FallAck } from '../watch-link/report.js';
 import { commandsFor, contradicts } from './levels.js';
 
 /** What is stored about one watch, and so outlives connections and restarts. */
@@ -35,10 +35,7 @@ export function afterFall(setting: Setting): Setting {
   return setting.confirmed === 'off' ? doubt(setting) : setting;
 }
 
-export function contradictsConfirmed(
-  said: Acknowledgement,
-  { confirmed, scale }: Setting,
-): boolean {
+export function contradictsConfirmed(said: FallAck, { confirmed, scale }: Setting): boolean {
   if (confirmed === null) return false;
   return commandsFor(confirmed, scale).some(command => contradicts(said, command));
 }

@@ -2,9 +2,10 @@ import { Injectable } from '@nestjs/common';
 import { Alarms } from '../alerts/alarms.js';
 import { Database, type Tx } from '../database/database.js';
 import type { Topic } from '../database/signals.js';
-import type { Revision } from '../fall-sensitivity/courier.js';
-import { Couriers } from '../fall-sensitivity/couriers.js';
+import { FallCouriers } from '../fall-sensitivity/couriers.js';
 import { FallSettings } from '../fall-sensitivity/fall-settings.js';
+import { BookCouriers } from '../phone-book/couriers.js';
+import { reviseSlots } from '../phone-book/slots.js';
 import { Positions } from '../positions/positions.js';
 import { WatchHealth } from '../watch-health/watch-health.js';
 import type { WatchReport } from '../watch-link/report.js';
@@ -17,6 +18,8 @@ import { lockWatch, type WatchRow } from '../watches/watches.js';
 /** A newer connection has taken over, perhaps in another process than the one with this session. */
 const SESSION_REPLACED: Topic<{ imei: string; sessionId: string }> = { name: 'session-replaced' };
 
+type Work = (tx: Tx, watch: WatchRow) => Promise<void>;
+
 /** Takes what a watch says to the features, in one transaction for each report. */
 @Injectable()
 export class ReportRouter implements WatchHandler {
@@ -28,7 +31,8 @@ export class ReportRouter implements WatchHandler {
     private readonly alarms: Alarms,
     private readonly fallSettings: FallSettings,
     private readonly health: WatchHealth,
-    private readonly couriers: Couriers,
+    private readonly fallCouriers: FallCouriers,
+    private readonly bookCouriers: BookCouriers,
     link: WatchLink,
   ) {
     link.handOver(this);
@@ -40,46 +44,60 @@ export class ReportRouter implements WatchHandler {
   }
 
   async report(session: WatchSession, report: WatchReport): Promise<void> {
-    const courier = this.couriers.of(session);
-    const record = async (revision?: Revision): Promise<void> => {
-      const tookOver = await this.record(session, report, revision);
+    const fall = this.fallCouriers.of(session);
+    const book = this.bookCouriers.of(session);
+    const record = async (also?: Work): Promise<void> => {
+      const arrival = await this.record(session, report, also);
       // After the reply, so that a first report which is an alarm waits for nothing.
-      if (tookOver) setImmediate(() => void courier.wake());
+      if (arrival === 'connected') setImmediate(() => void fall.wake());
+      if (arrival) setImmediate(() => void book.startAfresh());
     };
-    if (report.settings || report.acknowledgement) return courier.hear(report, record);
+    if (report.settings || report.fallAck) {
+      return fall.hear(report, revision =>
+        record((tx, watch) => this.fallSettings.revise(tx, watch, revision)),
+      );
+    }
+    if (report.bookAck) {
+      return book.hear(report.bookAck, revision =>
+        record((tx, watch) => reviseSlots(tx, watch, revision)),
+      );
+    }
     await record();
     // The reply to a heartbeat then follows every command that was due before it.
-    if (report.emergencies.length === 0) await courier.settled();
+    if (report.emergencies.length === 0) await Promise.all([fall.settled(), book.settled()]);
   }
 
   async disconnected(session: WatchSession): Promise<void> {
-    await this.couriers.dismiss(session);
+    await Promise.all([this.fallCouriers.dismiss(session), this.bookCouriers.dismiss(session)]);
     await this.database.transaction(async tx => {
       const watch = await lockWatch(tx, 'imei', session.imei);
       if (watch) await this.presence.disconnected(tx, watch, session.id);
     });
   }
 
-  /** Resolves with whether this report made the session the watch's connection. */
+  /** Resolves with whether the report made this the watch's connection, or ended a silence on it. */
   private record(
     session: WatchSession,
     report: WatchReport,
-    revision?: Revision,
-  ): Promise<boolean> {
+    also?: Work,
+  ): Promise<'connected' | 'returned' | null> {
     const { imei } = session;
+    const urgency = report.emergencies.length > 0 ? 'alarm' : 'routine';
     return this.database.transaction(async tx => {
       const watch = await lockWatch(tx, 'imei', imei);
       if (!watch) throw new Error('The watch is no longer registered');
       const earlier = watch.connectionId;
       const wasOnline = isOnline(watch, tx.now);
       await this.route(tx, watch, session, report);
-      if (revision) await this.fallSettings.revise(tx, watch, revision);
+      await also?.(tx, watch);
 
       const tookOver = watch.connectionId !== earlier;
       if (tookOver && earlier !== null) tx.signal(SESSION_REPLACED, { imei, sessionId: earlier });
-      if (!tookOver && !wasOnline) await this.fallSettings.watchReturned(tx, watch);
-      return tookOver;
-    });
+      if (tookOver) return 'connected';
+      if (wasOnline) return null;
+      await this.fallSettings.watchReturned(tx, watch);
+      return 'returned';
+    }, urgency);
   }
 
   private async route(

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AlertsModule } from '../alerts/alerts.module.js';
 import { FallSensitivityModule } from '../fall-sensitivity/fall-sensitivity.module.js';
+import { PhoneBookModule } from '../phone-book/phone-book.module.js';
 import { PositionsModule } from '../positions/positions.module.js';
 import { WatchHealthModule } from '../watch-health/watch-health.module.js';
 import { WatchLinkModule } from '../watch-link/watch-link.module.js';
@@ -11,6 +12,7 @@ import { ReportRouter } from './report-router.js';
   imports: [
     AlertsModule,
     FallSensitivityModule,
+    PhoneBookModule,
     PositionsModule,
     WatchesModule,
     WatchHealthModule,

@@ -8,13 +8,14 @@ export const QUICK_WAIT_MS = 30 * SECOND;
 export const SLOW_WAIT_MS = 15 * MINUTE;
 
 /**
- * The one command in flight on a connection. It is repeated unchanged until it is released: three
- * tries 30 s apart, then one every 15 min. What to send, and which acknowledgement to believe, is
- * for the feature to say.
+ * One feature's command in flight on a connection. It is repeated unchanged until it is released:
+ * three tries 30 s apart, then one every 15 min. What to send, and which acknowledgement to believe,
+ * is for the feature to say.
  */
 export class CommandSlot {
   /** The quick tries are spent. */
   unanswered = false;
+  timesSent = 0;
 
   private command: QueuedCommand | null = null;
   private messagesBeforeSending = 0;
@@ -27,14 +28,15 @@ export class CommandSlot {
   ) {}
 
   send(command: QueuedCommand): void {
+    this.release();
     this.command = command;
     this.messagesBeforeSending = this.session.messagesReceived;
     this.startTries();
   }
 
-  /** A message that was already here when the command left cannot be its answer. */
-  couldBeAnsweredBy(messageNumber: number): boolean {
-    return this.command !== null && messageNumber > this.messagesBeforeSending;
+  /** Whether the message in hand can be the answer. One that was here when the command left cannot. */
+  get mayBeAnswered(): boolean {
+    return this.command !== null && this.session.messageInHand > this.messagesBeforeSending;
   }
 
   tryAgain(): void {
@@ -44,6 +46,7 @@ export class CommandSlot {
   release(): void {
     this.cancelTimer?.();
     this.command = null;
+    this.timesSent = 0;
     this.unanswered = false;
   }
 
@@ -66,6 +69,7 @@ export class CommandSlot {
 
   private transmit(waitMs: number, then: () => unknown): void {
     if (this.command && this.session.send(this.command)) {
+      this.timesSent += 1;
       this.cancelTimer = this.clock.after(waitMs, then);
     }
   }

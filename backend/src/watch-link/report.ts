@@ -1,4 +1,4 @@
-import type { EmergencyType } from '@family-sos/contract';
+import type { EmergencyType, NamedNumber } from '@family-sos/contract';
 
 export interface Fix {
   lat: number;
@@ -39,13 +39,25 @@ export interface FallStep {
   scale: number;
 }
 
-/** A setting that is repeated until the watch acknowledges it. */
-export type QueuedCommand =
-  { kind: 'fall-switch'; on: boolean } | ({ kind: 'fall-step' } & FallStep);
+export type FallCommand = { kind: 'fall-switch'; on: boolean } | ({ kind: 'fall-step' } & FallStep);
 
 /** The kind of command that was acknowledged, with as many of its values as the watch repeated. */
-export type Acknowledgement =
+export type FallAck =
   { kind: 'fall-switch'; on?: boolean } | ({ kind: 'fall-step' } & Partial<FallStep>);
+
+/** A change to one slot of the phone book. Slots count from 1. */
+export type BookCommand =
+  ({ kind: 'book-write'; slot: number } & NamedNumber) | { kind: 'book-erase'; slot: number };
+
+export interface BookAck {
+  kind: BookCommand['kind'];
+  /** Few watches name it. */
+  slot?: number;
+  refused: boolean;
+}
+
+/** A setting that is repeated until the watch acknowledges it. */
+export type QueuedCommand = FallCommand | BookCommand;
 
 /** One message from a watch, in terms of no particular protocol. Each is a sign of life. */
 export interface WatchReport {
@@ -58,7 +70,8 @@ export interface WatchReport {
   poweredOff: boolean;
   /** The watch describes itself, as it does on connecting and after a reset. */
   settings: { fall: FallStep | null } | null;
-  acknowledgement: Acknowledgement | null;
+  fallAck: FallAck | null;
+  bookAck: BookAck | null;
 }
 
 /** Commands that are sent at once or not at all, and never wait for an acknowledgement. */

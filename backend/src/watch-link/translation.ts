@@ -1,7 +1,8 @@
 import type { EmergencyType } from '@family-sos/contract';
 import type { Message } from './decoder.js';
 import type {
-  Acknowledgement,
+  BookAck,
+  FallAck,
   FallStep,
   InstantCommand,
   QueuedCommand,
@@ -16,11 +17,25 @@ const INSTANT_WORDS: Record<InstantCommand, string> = {
 };
 const STEP_AND_SCALE = /^(\d{1,2})(?:\+(\d{1,2}))?$/;
 
+/** UTF-16, big-endian, in hex, so that no name can end a field or a frame. */
+function encodeName(name: string): string {
+  return Buffer.from(name, 'utf16le').swap16().toString('hex').toUpperCase();
+}
+
 export function commandContent(command: InstantCommand | QueuedCommand): string {
   if (typeof command === 'string') return INSTANT_WORDS[command];
-  // The last 0 keeps the watch from phoning its centre number: the server does the escalating.
-  if (command.kind === 'fall-switch') return `FALLDOWN,${command.on ? 1 : 0},0`;
-  return `LSSET,${command.step}+${command.scale}`;
+  switch (command.kind) {
+    case 'fall-switch':
+      // The last 0 keeps the watch from phoning its centre number: the server does the escalating.
+      return `FALLDOWN,${command.on ? 1 : 0},0`;
+    case 'fall-step':
+      return `LSSET,${command.step}+${command.scale}`;
+    case 'book-write':
+      // The last field is for a photo.
+      return `PHBX,${command.slot},${encodeName(command.name)},${command.phone},`;
+    case 'book-erase':
+      return `DPHBX,${command.slot}`;
+  }
 }
 
 function readStep(text: string): Partial<FallStep> | null {
@@ -38,7 +53,7 @@ function readFallSetting(args: string[]): FallStep | null {
 }
 
 /** A value that cannot be read, such as ERROR, acknowledges nothing. */
-function readAcknowledgement({ word, args: [value = ''] }: Message): Acknowledgement | null {
+function readFallAck({ word, args: [value = ''] }: Message): FallAck | null {
   const isBare = value === '' || value === 'OK';
   if (word === 'FALLDOWN') {
     if (isBare) return { kind: 'fall-switch' };
@@ -47,6 +62,15 @@ function readAcknowledgement({ word, args: [value = ''] }: Message): Acknowledge
   if (word !== 'LSSET') return null;
   const values = isBare ? {} : readStep(value);
   return values && { kind: 'fall-step', ...values };
+}
+
+/** A lone 0 is failure and a lone 1 success. Any other number is the slot of an echoed command. */
+function readBookAck({ word, args: [value = '', name] }: Message): BookAck | null {
+  if (word !== 'PHBX' && word !== 'DPHBX') return null;
+  const kind = word === 'PHBX' ? 'book-write' : 'book-erase';
+  if (value === '0') return { kind, refused: true };
+  if (value === '' || value === 'OK' || (value === '1' && !name)) return { kind, refused: false };
+  return /^\d+$/.test(value) ? { kind, slot: Number(value), refused: false } : null;
 }
 
 function readSighting({ word, body }: Message): Sighting | null {
@@ -70,6 +94,7 @@ export function toReport(message: Message): WatchReport {
     // The server never sends POWEROFF, so this is no acknowledgement.
     poweredOff: word === 'POWEROFF',
     settings: kind === 'config' ? { fall: readFallSetting(args) } : null,
-    acknowledgement: kind === 'ack' ? readAcknowledgement(message) : null,
+    fallAck: readFallAck(message),
+    bookAck: readBookAck(message),
   };
 }

@@ -1,4 +1,4 @@
-import { Courier } from '../../src/fall-sensitivity/courier.js';
+import { FallCourier } from '../../src/fall-sensitivity/courier.js';
 import { ASSUMED_SCALE } from '../../src/fall-sensitivity/levels.js';
 import { afterFall, choose } from '../../src/fall-sensitivity/setting.js';
 import { decode } from '../../src/watch-link/decoder.js';
@@ -73,7 +73,7 @@ export class ModelServer {
         return true;
       },
     };
-    session.courier = new Courier(session, this.revise, this.clock, { error() {} });
+    session.courier = new FallCourier(session, this.revise, this.clock, { error() {} });
     this.sessions.set(wire, session);
   }
 
@@ -89,7 +89,7 @@ export class ModelServer {
 
     const report = toReport(decode(content));
     let stored = true;
-    if (report.settings || report.acknowledgement) {
+    if (report.settings || report.fallAck) {
       await session.courier.hear(report, this.revise).catch(() => (stored = false));
     }
     const before = this.setting;

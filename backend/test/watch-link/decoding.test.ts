@@ -198,7 +198,7 @@ describe('a report', () => {
     ['LSSET,ERROR', null],
     ['FIND', null],
   ])('reads the acknowledgement %s', (content, acknowledgement) => {
-    expect(reportOf(content).acknowledgement).toEqual(acknowledgement);
+    expect(reportOf(content).fallAck).toEqual(acknowledgement);
   });
 
   test('tells of a power-off', () => {

@@ -2,7 +2,7 @@ import { Router, type Request, type RequestHandler } from 'express';
 import { Refusal } from '@family-sos/backend';
 import { DAY, PLAN_STATUSES } from '@family-sos/contract';
 import { FALL_FORCES, SCALES } from '../pretend-watch/fall-sensor.js';
-import { ACK_MODES, ACK_SHAPES, CONNECTIONS } from '../pretend-watch/memory.js';
+import { ACK_MODES, ACK_SHAPES, CONNECTIONS, HEARS } from '../pretend-watch/memory.js';
 import type { PretendWatch } from '../pretend-watch/pretend-watch.js';
 import type { Stage } from '../stage.js';
 import { imei, numberFrom, oneOf, optional, readBody, wholeNumberTo } from './fields.js';
@@ -14,8 +14,10 @@ const WATCH_CHANGE = {
   ackDelayMs: optional(wholeNumberTo(DAY)),
   batteryPct: optional(wholeNumberTo(100)),
   fix: optional(oneOf([true, false])),
+  hears: optional(oneOf(HEARS)),
   lat: optional(numberFrom(-90, 90)),
   lng: optional(numberFrom(-180, 180)),
+  bookSlots: optional(wholeNumberTo(100)),
   scale: optional(oneOf(SCALES)),
 };
 

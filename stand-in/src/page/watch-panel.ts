@@ -63,6 +63,15 @@ export function showWatch({ watches, family }: Overview): void {
     showValue(field, String(settings[field.dataset.setting as keyof WatchSettings | 'scale']));
   }
   drawRows(
+    'phone-book',
+    watch.phoneBook,
+    () =>
+      Object.entries(watch.phoneBook)
+        .map(([slot, { name, phone }]) => ({ title: `${slot}. ${name}`, text: phone }))
+        .reverse(),
+    'Empty. Add an entry in the app, under Settings.',
+  );
+  drawRows(
     'commands',
     watch.commands,
     () => watch.commands.map(({ text, at }) => ({ title: text, at })),

@@ -17,7 +17,8 @@ const COMMANDS = new Map<string, Obey>(
       return String(fall.level);
     },
     PHBX({ phoneBook }, [slot, name = '', phone = '']) {
-      phoneBook[Number(slot)] = { name: decodeName(name), phone };
+      if (phone) phoneBook[Number(slot)] = { name: decodeName(name), phone };
+      else delete phoneBook[Number(slot)];
       return '1';
     },
     DPHBX({ phoneBook }, [slot]) {
@@ -32,6 +33,7 @@ const COMMANDS = new Map<string, Obey>(
 export function obey(memory: WatchMemory, command: string): string | null {
   const [word = '', ...fields] = command.split(',');
   if (word === 'VERNO') return `VERNO,${FIRMWARE}`;
+  if (word === 'PHBX' && Number(fields[0]) > memory.bookSlots) return 'PHBX,0';
   const carryOut = COMMANDS.get(word);
   if (!carryOut) return null;
   const value = carryOut(memory, fields);

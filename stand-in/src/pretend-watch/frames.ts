@@ -1,4 +1,5 @@
 // The watch's side of the wire. It shares no code with the server's, so that each checks the other.
+import { cellAt, routersAt } from '../outsiders/town.js';
 import type { WatchSettings } from './memory.js';
 
 export const STATUS = { none: 0, sos: 0x0001_0000, fall: 0x0020_0000 } as const;
@@ -29,12 +30,21 @@ export function decodeFrames(id: string, held: string): { contents: string[]; re
   return { contents, rest };
 }
 
+type Senses = Pick<WatchSettings, 'fix' | 'hears' | 'lat' | 'lng' | 'batteryPct'>;
+
+function cellsAndWifi({ hears, lat, lng }: Senses): string {
+  const { areaCode, cellId } = cellAt({ lat, lng });
+  const routers = hears === 'wifi' ? routersAt({ lat, lng }) : [];
+  return [
+    hears === 'nothing' ? '0' : `1,1,001,01,${areaCode},${cellId},100`,
+    routers.length,
+    ...routers.map(({ mac, signalDbm }) => `Home,${mac},${signalDbm}`),
+  ].join();
+}
+
 /** The fields that follow the word of a position or an alarm. */
-export function positionBody(
-  at: number,
-  { fix, lat, lng, batteryPct }: Pick<WatchSettings, 'fix' | 'lat' | 'lng' | 'batteryPct'>,
-  status: number,
-): string {
+export function positionBody(at: number, senses: Senses, status: number): string {
+  const { fix, lat, lng, batteryPct } = senses;
   const stamp = new Date(at)
     .toISOString()
     .replace(/^\d\d(\d\d)-(\d\d)-(\d\d)T(\d\d):(\d\d):(\d\d).*/, '$3$2$1,$4$5$6');
@@ -42,7 +52,6 @@ export function positionBody(
     `${Math.abs(value).toFixed(6)},${value < 0 ? negative : positive}`;
   const place = fix ? `A,${degrees(lat, 'N', 'S')},${degrees(lng, 'E', 'W')}` : 'V,0.0,N,0.0,E';
   const motion = `0.00,0.0,0.0,${fix ? 7 : 0},80`;
-  const cellsAndWifi = '1,1,001,01,1001,2000001,100,0';
   const accuracy = fix ? '12.0' : '0.0';
   return [
     stamp,
@@ -51,7 +60,7 @@ export function positionBody(
     batteryPct,
     '1200,0',
     hex(status, 8),
-    cellsAndWifi,
+    cellsAndWifi(senses),
     accuracy,
   ].join();
 }

@@ -6,6 +6,8 @@ export const CONNECTIONS = ['connected', 'silent', 'disconnected', 'off'] as con
 export const ACK_MODES = ['prompt', 'delay', 'repeat', 'drop', 'ignore'] as const;
 /** `LSSET`, `LSSET,4` or `LSSET,4+6`. */
 export const ACK_SHAPES = ['word', 'value', 'echo'] as const;
+/** Besides satellites. `wifi` is routers and a mast, `cell` the mast alone. */
+export const HEARS = ['wifi', 'cell', 'nothing'] as const;
 
 export interface WatchSettings {
   connection: (typeof CONNECTIONS)[number];
@@ -15,8 +17,11 @@ export interface WatchSettings {
   batteryPct: number;
   /** Whether it has a satellite fix. */
   fix: boolean;
+  hears: (typeof HEARS)[number];
   lat: number;
   lng: number;
+  /** It refuses a phone book entry in a higher slot. */
+  bookSlots: number;
 }
 
 export interface WatchChange extends Partial<WatchSettings> {
@@ -39,6 +44,8 @@ export const USUAL_SETTINGS: WatchSettings = {
   ackDelayMs: 10_000,
   batteryPct: 84,
   fix: true,
+  hears: 'wifi',
   lat: 51.14648,
   lng: 0.87376,
+  bookSlots: 30,
 };

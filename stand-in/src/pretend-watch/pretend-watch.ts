@@ -75,7 +75,7 @@ export class PretendWatch {
     }
     if (memory.connection === 'off' || memory.connection === 'disconnected') await this.hangUp();
     await this.around.save();
-    const reported = ['connection', 'batteryPct', 'fix', 'lat', 'lng'] as const;
+    const reported = ['connection', 'batteryPct', 'fix', 'hears', 'lat', 'lng'] as const;
     if (!this.line || reported.some(key => memory[key] !== before[key])) this.resume();
   }
 

@@ -18,7 +18,7 @@ export class PretendWatches {
 
   async restore(): Promise<void> {
     for (const memory of (await this.notebook.read('pretend-watches')) ?? []) {
-      this.add(memory).resume();
+      this.add({ ...USUAL_SETTINGS, ...memory }).resume();
     }
   }
 

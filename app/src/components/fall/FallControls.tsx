@@ -124,7 +124,7 @@ export function FallControls({
       {askingOff && (
         <Question
           title="Turn off fall detection?"
-          body={`Nobody will be alerted if ${watch.wearerName} falls. SOS still works.`}
+          body={`Nobody will be alerted if ${watch.wearerName} falls. SOS still works. The rest of the family is told that you turned it off.`}
           confirm="Turn off"
           cancel="Keep it on"
           disabled={locked}

@@ -1,4 +1,4 @@
-import { MAX_CONTACTS, readName } from '@family-sos/contract';
+import { CONTACT_RULES, readName } from '@family-sos/contract';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Field } from '../../components/forms/Field';
@@ -40,7 +40,7 @@ export function AddContactsScreen({ navigation, route }: ScreenProps<'AddContact
                     ))}
                   </Group>
                 )}
-                {contacts.length < MAX_CONTACTS && (
+                {contacts.length < CONTACT_RULES.capacity && (
                   <ContactForm watchId={watchId} first={contacts.length === 0} />
                 )}
                 {contacts.length > 0 ? (

@@ -1,11 +1,17 @@
-import { readName, type NamedNumber } from '@family-sos/contract';
-import { Typed } from '../../http/input.js';
-import { readPhoneNumber } from '../../http/phone-number.js';
+import { CONTACT_RULES, type ContactOrder } from '@family-sos/contract';
+import { ApiProperty } from '@nestjs/swagger';
+import { IsArray, IsString } from 'class-validator';
+import { additionTo, editOf } from '../../number-lists/named-number.dto.js';
 
-export class ContactDto implements NamedNumber {
-  @Typed(readName)
-  name!: string;
+export class ContactDto extends additionTo(CONTACT_RULES) {}
 
-  @Typed(readPhoneNumber)
-  phone!: string;
+export class ContactEditDto extends editOf(CONTACT_RULES) {}
+
+const message = 'Send the ids of all contacts, in their new order.';
+
+export class ContactOrderDto implements ContactOrder {
+  @ApiProperty({ type: [String] })
+  @IsArray({ message })
+  @IsString({ each: true, message })
+  ids!: string[];
 }

@@ -1,0 +1,6 @@
+import { PHONE_BOOK_RULES } from '@family-sos/contract';
+import { additionTo, editOf } from '../../number-lists/named-number.dto.js';
+
+export class EntryDto extends additionTo(PHONE_BOOK_RULES) {}
+
+export class EntryEditDto extends editOf(PHONE_BOOK_RULES) {}

@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { PHONE_BOOK_RULES, type NamedNumber, type PhoneBookEntry } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../clock/clock.js';
+import { Database, type Tx } from '../database/database.js';
+import { checkAddition, checkEdit, findListed } from '../number-lists/checks.js';
+import { wakeCourier } from '../watches/couriers.js';
+import type { Caller } from '../watches/membership.js';
+import { readWatch, Watches, type WatchRow } from '../watches/watches.js';
+import { retryFailed } from './conversation.js';
+import { listEntries, viewEntry, type PlacedEntry } from './entries.js';
+import { emptySlot, fillSlot, PHONE_BOOK_DUE, reviseSlots } from './slots.js';
+
+const SLOT_NUMBERS = Array.from({ length: PHONE_BOOK_RULES.capacity }, (_, index) => index + 1);
+
+const isKept = (entry: PlacedEntry): boolean => !entry.deleting;
+
+/** The lowest free slot, since a watch may have fewer. Failing that, one that waits to be erased. */
+function chooseSlot(entries: PlacedEntry[], phone: string): number {
+  const deletedTwin = entries.find(entry => entry.phone === phone);
+  if (deletedTwin) return deletedTwin.slot;
+  const free = SLOT_NUMBERS.find(slot => entries.every(entry => entry.slot !== slot));
+  return free ?? Math.min(...entries.filter(entry => entry.deleting).map(entry => entry.slot));
+}
+
+async function forget({ sql }: Tx, watchId: string, slot: number): Promise<void> {
+  await sql
+    .deleteFrom('phoneBookEntries')
+    .where(eb => eb.and({ watchId, slot }))
+    .execute();
+}
+
+@Injectable()
+export class PhoneBook {
+  constructor(
+    private readonly database: Database,
+    private readonly watches: Watches,
+    private readonly clock: Clock,
+  ) {}
+
+  async list(watchId: string): Promise<PhoneBookEntry[]> {
+    const { sql } = this.database;
+    const entries = await listEntries(sql, await readWatch(sql, watchId), this.clock.now());
+    return entries.map(viewEntry);
+  }
+
+  add(caller: Caller, { name, phone }: NamedNumber): Promise<PhoneBookEntry> {
+    return this.change(caller, async (tx, watch, entries) => {
+      checkAddition(entries.filter(isKept), { name, phone }, PHONE_BOOK_RULES);
+      const entry = { id: randomUUID(), watchId: watch.id, name, phone };
+      const slot = chooseSlot(entries, phone);
+      await forget(tx, watch.id, slot);
+      await tx.sql
+        .insertInto('phoneBookEntries')
+        .values({ ...entry, slot, deleting: 0 })
+        .execute();
+      await fillSlot(tx, watch, slot);
+      return { ...entry, syncState: 'pending', deleting: false };
+    });
+  }
+
+  edit(caller: Caller, id: string, edit: Partial<NamedNumber>): Promise<PhoneBookEntry> {
+    return this.change(caller, async (tx, watch, entries) => {
+      const kept = entries.filter(isKept);
+      const entry = findListed(kept, id);
+      const edited = checkEdit(kept, entry, edit);
+      const isSame = edited.name === entry.name && edited.phone === entry.phone;
+      if (isSame && entry.syncState === 'synced') return viewEntry(entry);
+      await tx.sql.updateTable('phoneBookEntries').set(edited).where('id', '=', id).execute();
+      await fillSlot(tx, watch, entry.slot);
+      return viewEntry({ ...entry, ...edited, syncState: 'pending' });
+    });
+  }
+
+  /** Deleting again after a failure takes the entry off the list. Its slot still waits to be erased. */
+  delete(caller: Caller, id: string): Promise<void> {
+    return this.change(caller, async (tx, watch, entries) => {
+      const { slot, deleting, syncState } = findListed(entries, id);
+      if (deleting && syncState === 'failed') return forget(tx, watch.id, slot);
+      await tx.sql
+        .updateTable('phoneBookEntries')
+        .set('deleting', 1)
+        .where('id', '=', id)
+        .execute();
+      await emptySlot(tx, watch, slot);
+    });
+  }
+
+  retry(caller: Caller): Promise<void> {
+    return this.watches.change(caller, async (tx, watch) => {
+      await reviseSlots(tx, watch, retryFailed);
+      wakeCourier(tx, PHONE_BOOK_DUE, watch);
+    });
+  }
+
+  private change<Result>(
+    caller: Caller,
+    work: (tx: Tx, watch: WatchRow, entries: PlacedEntry[]) => Promise<Result>,
+  ): Promise<Result> {
+    return this.watches.change(caller, async (tx, watch) =>
+      work(tx, watch, await listEntries(tx.sql, watch, tx.now)),
+    );
+  }
+}
