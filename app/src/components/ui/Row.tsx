@@ -34,10 +34,12 @@ interface RowProps extends TextProps {
   solid?: Solid;
   /** Read out in place of the row's text, where that does not say what a tap does. */
   label?: string;
+  /** A control of its own follows the row, in place of the chevron. */
+  openEnded?: boolean;
   onPress?(): void;
 }
 
-export function Row({ icon, solid, label, onPress, ...text }: RowProps) {
+export function Row({ icon, solid, label, openEnded, onPress, ...text }: RowProps) {
   const cramped = useCramped();
   const content = (
     <>
@@ -46,9 +48,13 @@ export function Row({ icon, solid, label, onPress, ...text }: RowProps) {
     </>
   );
   return onPress ? (
-    <Tappable aria-label={label} onPress={() => onPress()} style={styles.row}>
+    <Tappable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.row, openEnded && styles.openEnded]}
+    >
       {content}
-      <Icon name="chevron-right" ink="secondary" />
+      {!openEnded && <Icon name="chevron-right" ink="secondary" />}
     </Tappable>
   ) : (
     <View accessible style={styles.row}>
@@ -96,6 +102,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.m,
   },
+  openEnded: { flex: 1, paddingRight: 0 },
   text: { flex: 1, gap: 2 },
   titleLine: {
     flexDirection: 'row',

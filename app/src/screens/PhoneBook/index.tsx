@@ -1,3 +1,54 @@
-export function PhoneBookScreen() {
-  return null;
+import { PHONE_BOOK_RULES } from '@family-sos/contract';
+import { AddButton } from '../../components/lists/AddButton';
+import { BookEntries } from '../../components/lists/BookEntries';
+import { BookNotices } from '../../components/lists/BookNotices';
+import { Intro } from '../../components/ui/Intro';
+import { Loaded } from '../../components/ui/Loaded';
+import { Screen } from '../../components/ui/Screen';
+import { WithWatch } from '../../components/watch/WithWatch';
+import type { ScreenProps } from '../../navigation/routes';
+import { usePhoneBook } from '../../services/queries/phone-book';
+
+export function PhoneBookScreen({ navigation, route }: ScreenProps<'PhoneBook'>) {
+  const { watchId } = route.params;
+  const query = usePhoneBook(watchId);
+  const open = (entryId?: string) => navigation.navigate('PhoneBookForm', { watchId, entryId });
+  const count = query.data?.filter(entry => !entry.deleting).length ?? 0;
+
+  return (
+    <Screen
+      title="Phone book"
+      footer={
+        query.data && (
+          <AddButton label="Add entry" rules={PHONE_BOOK_RULES} count={count} onPress={open} />
+        )
+      }
+    >
+      <WithWatch watchId={watchId} alongside={[query]}>
+        {watch => (
+          <Loaded query={query} what="the phone book">
+            {entries => (
+              <>
+                {entries.length === 0 && (
+                  <Intro
+                    title="No entries yet"
+                    body={`Add the people that ${watch.wearerName} should be able to call from the watch.`}
+                  />
+                )}
+                <BookNotices watch={watch} entries={entries} />
+                {entries.length > 0 && (
+                  <BookEntries
+                    watchId={watchId}
+                    heading={`${count} of ${PHONE_BOOK_RULES.capacity} entries`}
+                    entries={entries}
+                    onOpen={open}
+                  />
+                )}
+              </>
+            )}
+          </Loaded>
+        )}
+      </WithWatch>
+    </Screen>
+  );
 }

@@ -1,26 +1,22 @@
-import type { EmergencyContact, NamedNumber } from '@family-sos/contract';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useSession } from '../../contexts/session';
-import { readWatchAgain, showAnswer } from './cache';
-import { keys } from './keys';
+import type { ContactOrder, EmergencyContact } from '@family-sos/contract';
+import { deleteListed, useListChange } from './number-lists';
 import { useWatchPart } from './watches';
 
 export function useContacts(watchId: string) {
   return useWatchPart<EmergencyContact[]>(watchId, 'contacts');
 }
 
-export function useAddContact(watchId: string) {
-  const { server } = useSession();
-  const cache = useQueryClient();
-  return useMutation({
-    mutationFn: (contact: NamedNumber) =>
-      server.request<EmergencyContact>('POST', `watches/${watchId}/contacts`, contact),
-    async onSuccess(added) {
-      await showAnswer<EmergencyContact[]>(cache, keys.watch(watchId, 'contacts'), (list = []) => [
-        ...list.filter(contact => contact.id !== added.id),
-        added,
-      ]);
-      readWatchAgain(cache, watchId);
-    },
-  });
+export function useDeleteContact(watchId: string) {
+  return useListChange(watchId, 'contacts', deleteListed, (list, _, id) =>
+    list.filter(contact => contact.id !== id),
+  );
+}
+
+export function useReorderContacts(watchId: string) {
+  return useListChange<ContactOrder, EmergencyContact[]>(
+    watchId,
+    'contacts',
+    (server, path, order) => server.request('PUT', `${path}/order`, order),
+    (_, ordered) => ordered,
+  );
 }
