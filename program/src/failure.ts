@@ -15,7 +15,15 @@ export function explain(error: unknown): string {
   }
   // A host with several addresses fails with one error for each, and no message of its own.
   if (error instanceof AggregateError) return error.errors.map(explain).join('; ');
-  // fetch says only "fetch failed".
-  if (error instanceof TypeError && error.cause) return explain(error.cause);
   return error.message;
+}
+
+/** For work that connects only to the database, whose driver does not say what it was calling. */
+export function blameDatabase(error: unknown): never {
+  const first: unknown = error instanceof AggregateError ? error.errors[0] : error;
+  const isConnecting = first instanceof Error && 'syscall' in first && first.syscall === 'connect';
+  if (!isConnecting) throw error;
+  throw new Error(`The database in DATABASE_URL cannot be reached: ${explain(error)}`, {
+    cause: error,
+  });
 }

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { ROOT, scratchFolder, send, startServedWorld } from '../support/index.js';
+import { freePort } from '../support/ports.js';
 import { Program } from '../support/program.js';
 import { ALL_OFF, RELAY_SECRET, startStub } from './support.js';
 
@@ -65,6 +66,14 @@ describe('serve refuses to start', () => {
     expect(said).toContain('not installed: baresip, espeak-ng, sox');
     expect(said).toContain('PUSH_RELAY_URL is not set');
     expect(said).not.toMatch(/SMTP_URL|KANNEL_URL|MAP_LINK/);
+  });
+
+  test('on a database that cannot be reached, without quoting its password', async () => {
+    const DATABASE_URL = `postgres://sos:hunter2@127.0.0.1:${await freePort()}/sos`;
+    const { code, output } = await new Program({ ...ALL_OFF, DATABASE_URL }).run('serve');
+    expect(code).toBe(1);
+    expect(output).toContain('The database in DATABASE_URL cannot be reached');
+    expect(output).not.toContain('hunter2');
   });
 
   test('on a database in memory', async () => {

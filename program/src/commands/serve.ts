@@ -3,7 +3,7 @@ import { createLog, startBackend, SystemClock, type Log } from '@family-sos/back
 import { Operator } from '@family-sos/backend/operator';
 import { SECOND } from '@family-sos/contract';
 import { LRUCache } from 'lru-cache';
-import { EXIT } from '../failure.js';
+import { blameDatabase, EXIT } from '../failure.js';
 import type { AddressRanges } from '../settings/address-ranges.js';
 import type { ChannelName } from '../settings/catalogue.js';
 import { isLoopback, readProduction } from '../settings/production.js';
@@ -55,7 +55,7 @@ export async function serve(settings: Settings): Promise<void> {
     lookUps,
     mapLink,
     log,
-  });
+  }).catch(blameDatabase);
 
   for (const name of off) log.warn({}, WITHOUT[name]);
   if (!channels.push) log.warn({}, 'No PUSH_RELAY_URL: a push reaches only an app that is open');

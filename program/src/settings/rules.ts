@@ -63,9 +63,11 @@ export const mapLink = rule('must be a web address with {lat} and {lng} in it, o
   return fits ? { template: text } : undefined;
 });
 
-/** A misspelt scheme must not be taken for a file's name. */
+/** A misspelt scheme must not be taken for a file's name. A Unix socket's address has no host. */
 const isDatabase = (text: string): boolean =>
-  /^postgres(ql)?:\/\//.test(text) || !/^[a-z]{2,}:|:\/\//i.test(text);
+  /^postgres(ql)?:\/\//.test(text)
+    ? URL.canParse(text.replace('@/', '@socket/'))
+    : !/^[a-z]{2,}:|:\/\//i.test(text);
 
 export const anyDatabase = textRule(
   'must be a file path, :memory: or a postgres:// address',
