@@ -6,11 +6,15 @@ export type PositionSource = 'gps' | 'wifi' | 'cell';
 export const POSITION_FRESH_MS = 5 * MINUTE;
 export const HISTORY_DAYS = 7;
 
-export interface Position {
-  id: string;
-  watchId: string;
+export interface Point {
   lat: number;
   lng: number;
+}
+
+/** `GET watches/:id/positions?day=YYYY-MM-DD` lists them, oldest first. */
+export interface Position extends Point {
+  id: string;
+  watchId: string;
   accuracyM: number;
   source: PositionSource;
   recordedAt: Instant;
@@ -22,6 +26,42 @@ export interface LatestPosition {
   position: Position | null;
 }
 
-export function describeCoordinates({ lat, lng }: Pick<Position, 'lat' | 'lng'>): string {
+export function describeCoordinates({ lat, lng }: Point): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
+
+export const METRES_PER_DEGREE = 111_320;
+
+/** The length of a degree of longitude, which shrinks towards the poles. */
+export function metresPerDegreeEast(lat: number): number {
+  return METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+}
+
+/** In metres. */
+export interface Offset {
+  east: number;
+  north: number;
+}
+
+/** Where a point lies from `origin`, as if the ground were flat. */
+export function offsetFrom(origin: Point, point: Point): Offset {
+  const degreesEast = ((point.lng - origin.lng + 540) % 360) - 180;
+  return {
+    east: degreesEast * metresPerDegreeEast(origin.lat),
+    north: (point.lat - origin.lat) * METRES_PER_DEGREE,
+  };
+}
+
+export function metresBetween(one: Point, other: Point): number {
+  const { east, north } = offsetFrom(one, other);
+  return Math.hypot(east, north);
+}
+
+/** The point that lies at this offset from `origin`. */
+export function pointAt(origin: Point, { east, north }: Offset): Point {
+  const lng = origin.lng + east / metresPerDegreeEast(origin.lat);
+  return {
+    lat: origin.lat + north / METRES_PER_DEGREE,
+    lng: Math.abs(lng) > 180 ? lng - Math.sign(lng) * 360 : lng,
+  };
 }

@@ -1,6 +1,6 @@
 import { isIPv6 } from 'node:net';
 import { Router } from 'express';
-import { createLog, startBackend, type Backend, type Log } from '@family-sos/backend';
+import { createLog, startBackend, type Backend, type Log, type LookUps } from '@family-sos/backend';
 import { SkippingClock } from './clock/skipping-clock.js';
 import { Timekeeper } from './clock/timekeeper.js';
 import { controls } from './controls/controls.js';
@@ -9,6 +9,7 @@ import { Notebook } from './notebook.js';
 import { apiFaults } from './outsiders/api-faults.js';
 import { Faults } from './outsiders/faults.js';
 import { Outbox } from './outsiders/outbox.js';
+import { townLookUps } from './outsiders/town.js';
 import { PretendWatches } from './pretend-watch/pretend-watches.js';
 import type { Stage } from './stage.js';
 
@@ -24,6 +25,8 @@ export interface StandInOptions {
   previewDir?: string;
   /** The link in a text, with `{lat}` and `{lng}`. Null leaves it out. */
   mapLink?: string | null;
+  /** The pretend town's, unless given. */
+  lookUps?: LookUps;
   log?: Log;
 }
 
@@ -47,6 +50,7 @@ export async function startStandIn({
   watchPort = 0,
   previewDir,
   mapLink = USUAL_MAP_LINK,
+  lookUps = townLookUps,
   log = createLog('warn'),
 }: StandInOptions = {}): Promise<StandIn> {
   const onError = (err: unknown) => log.error({ err }, 'The stand-in failed');
@@ -64,7 +68,7 @@ export async function startStandIn({
     watchPort,
     clock,
     channels: outbox.channels,
-    lookUps: { locator: null, geocoder: null },
+    lookUps,
     mapLink,
     log,
     prepare: async notes => {

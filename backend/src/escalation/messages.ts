@@ -62,7 +62,10 @@ export class Messages {
     const place = position?.address
       ? `near ${position.address}`
       : position && describeCoordinates(position);
-    const where = position ? `${whereLabel(position, now, spokenSpan)}: ${place}.` : NO_POSITION;
+    const doubt = position?.source === 'cell' ? 'roughly ' : '';
+    const where = position
+      ? `${whereLabel(position, now, spokenSpan)}: ${doubt}${place}.`
+      : NO_POSITION;
     return `Emergency. ${whatHappened(watch, alert, now, spokenSpan)} ${where} Press 1 if you will help.`;
   }
 }

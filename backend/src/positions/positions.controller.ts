@@ -1,11 +1,13 @@
-import type { LatestPosition } from '@family-sos/contract';
-import { Controller, Get } from '@nestjs/common';
+import type { LatestPosition, Position } from '@family-sos/contract';
+import { Controller, Get, Query } from '@nestjs/common';
 import { Clock } from '../clock/clock.js';
 import { Database } from '../database/database.js';
 import { Allow } from '../http/access.js';
 import { CurrentCaller } from '../watches/membership.guard.js';
 import type { Caller } from '../watches/membership.js';
 import { readWatch } from '../watches/watches.js';
+import { HistoryDto } from './dto/history.dto.js';
+import { History } from './history.js';
 import { Positions } from './positions.js';
 
 @Controller('watches/:watchId/positions')
@@ -14,8 +16,17 @@ export class PositionsController {
   constructor(
     private readonly database: Database,
     private readonly positions: Positions,
+    private readonly history: History,
     private readonly clock: Clock,
   ) {}
+
+  @Get()
+  ofDay(
+    @CurrentCaller() { watchId }: Caller,
+    @Query() { day, changedSince }: HistoryDto,
+  ): Promise<Position[]> {
+    return this.history.ofDay(watchId, day, changedSince ? Date.parse(changedSince) : 0);
+  }
 
   @Get('latest')
   async latest(@CurrentCaller() { watchId }: Caller): Promise<LatestPosition> {

@@ -1,11 +1,15 @@
 import { Module } from '@nestjs/common';
+import { WatchesModule } from '../watches/watches.module.js';
+import { History } from './history.js';
+import { LookUpJobs } from './look-up-jobs.js';
 import { PositionsController } from './positions.controller.js';
 import { Positions } from './positions.js';
 import { Retention } from './retention.js';
 
 @Module({
+  imports: [WatchesModule],
   controllers: [PositionsController],
-  providers: [Positions, Retention],
+  providers: [Positions, History, LookUpJobs, Retention],
   exports: [Positions],
 })
 export class PositionsModule {}

@@ -28,6 +28,7 @@ const INTEGER = /^[+-]?\d{1,4}$/;
 const DIGITS = /^\d{1,11}$/;
 const HEX = /^[\dA-F]{1,8}$/;
 const MAC = /^[\dA-F]{1,2}(?:[:-][\dA-F]{1,2}){5}$/;
+const NO_ONES_MAC = /^[0:-]+$|^[F:-]+$/;
 const DATE_AND_TIME = /^(\d\d)(\d\d)(\d\d),(\d\d)(\d\d)(\d\d)(?:\.\d+)?$/;
 
 export function readPercent(field = ''): number | null {
@@ -76,20 +77,24 @@ function readCells(fields: string[], count: number, radio: Cell['radio']): Cell[
   return cells;
 }
 
-/** Names may hold commas and the count may be wrong, so routers are found by their shape. */
+/**
+ * Names may hold commas and the count may be wrong, so routers are found by their shape. One that
+ * is hidden, or whose name ends in `_nomap`, asks not to be mapped.
+ */
 function readAccessPoints(fields: string[]): AccessPoint[] {
-  const found: AccessPoint[] = [];
-  for (let at = AT.cellCount; at < fields.length && found.length < MAX_ACCESS_POINTS; at++) {
-    const mac = fields[at] ?? '';
-    const signal = fields[at + 1] ?? '';
-    if (!MAC.test(mac) || !INTEGER.test(signal)) continue;
-    const octets = mac.toLowerCase().split(/[:-]/);
-    found.push({
-      mac: octets.map(octet => octet.padStart(2, '0')).join(':'),
-      signalDbm: -Math.abs(Number(signal)),
-    });
+  const found = new Map<string, { name: string; signalDbm: number }>();
+  for (let at = AT.cellCount; at < fields.length && found.size < MAX_ACCESS_POINTS; at++) {
+    const [name = '', address = '', signal = ''] = fields.slice(at - 1, at + 2);
+    if (!MAC.test(address) || !INTEGER.test(signal) || NO_ONES_MAC.test(address)) continue;
+    const octets = address.toLowerCase().split(/[:-]/);
+    const mac = octets.map(octet => octet.padStart(2, '0')).join(':');
+    found.set(mac, { name, signalDbm: -Math.abs(Number(signal)) });
   }
-  return found;
+  // Some watches send no names at all.
+  const sendsNames = [...found.values()].some(({ name }) => name !== '');
+  return [...found]
+    .filter(([, { name }]) => !name.endsWith('_NOMAP') && (name !== '' || !sendsNames))
+    .map(([mac, { signalDbm }]) => ({ mac, signalDbm }));
 }
 
 /** A whole number at the end is an accuracy only right after the wifi list. */

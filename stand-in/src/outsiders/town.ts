@@ -1,10 +1,6 @@
 // A pretend town that covers the globe. Its routers and masts have their place in their ids.
 import type { Geocoder, Locator, LookUps } from '@family-sos/backend';
-
-interface Point {
-  lat: number;
-  lng: number;
-}
+import type { Point } from '@family-sos/contract';
 
 /** The sides of a house's plot and of a mast's cell, in degrees. */
 const PLOT = 0.0005;

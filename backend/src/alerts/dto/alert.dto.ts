@@ -1,14 +1,11 @@
 import {
   FALL_OUTCOMES,
   type FallOutcome,
-  type InputRule,
   type ReceiptRequest,
   type ResolveRequest,
 } from '@family-sos/contract';
 import { Omittable, OneOf, readOpaque, Typed } from '../../http/input.js';
-
-const readInstant: InputRule = value =>
-  Number.isNaN(Date.parse(value)) ? { problem: 'Give the time in ISO 8601 form.' } : { value };
+import { readInstant } from '../../http/instant.js';
 
 export class AlertPageDto {
   /** The id of the last alert of the page before. */

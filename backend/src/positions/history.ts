@@ -1,0 +1,49 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Position } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import { DateTime } from 'luxon';
+import { Clock } from '../clock/clock.js';
+import { Database } from '../database/database.js';
+import { Refusal } from '../http/refusal.js';
+import { readWatch } from '../watches/watches.js';
+import { KEPT_MS, toPosition } from './position-rows.js';
+
+/** Few enough that an alarm does not wait long behind one statement. */
+const ROWS_PER_READ = 1000;
+
+@Injectable()
+export class History {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  /** The positions of one day where the wearer lives, oldest first. */
+  async ofDay(watchId: string, day: string, changedSince = 0): Promise<Position[]> {
+    const { sql } = this.database;
+    const watch = await readWatch(sql, watchId);
+    if (watch.planStatus !== 'active') {
+      throw new Refusal('plan_lapsed', 'History is paused, because the plan has lapsed.');
+    }
+    const noon = DateTime.fromISO(`${day}T12`, { zone: watch.timeZone });
+    const positions: Position[] = [];
+    let after = Math.max(noon.startOf('day').toMillis() - 1, this.clock.now() - KEPT_MS);
+    for (;;) {
+      const rows = await sql
+        .selectFrom('positions')
+        .selectAll()
+        .where('watchId', '=', watchId)
+        .where('recordedAt', '>', after)
+        .where('recordedAt', '<', noon.plus({ days: 1 }).startOf('day').toMillis())
+        .where('changedAt', '>=', changedSince)
+        .orderBy('recordedAt')
+        .limit(ROWS_PER_READ)
+        .execute();
+      positions.push(...rows.map(toPosition));
+      const last = rows[ROWS_PER_READ - 1];
+      if (!last) return positions;
+      after = last.recordedAt;
+      await nextTurn();
+    }
+  }
+}

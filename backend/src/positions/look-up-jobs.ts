@@ -1,0 +1,153 @@
+import { DAY, POSITION_FRESH_MS, SECOND } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import { LookUps, type Scan } from '../channels/look-ups.js';
+import { Clock } from '../clock/clock.js';
+import { Database, type Tx } from '../database/database.js';
+import type { JobKind, RunningJob } from '../jobs/job-kind.js';
+import { JobRunner } from '../jobs/job-runner.js';
+import { Jobs } from '../jobs/jobs.js';
+import { Watches } from '../watches/watches.js';
+import { giveAddress, keepAddress, knownAddress, vicinityOf } from './addresses.js';
+import { answerOf, earlierAnswer, keepAnswer, type ScanAt } from './locator-answers.js';
+import { isLocating, KEPT_MS, storePosition, type PositionRow } from './position-rows.js';
+
+const ANSWER_LIMIT_MS = 5 * SECOND;
+/** After a failure, only emergencies ask that server for this long. */
+const REST_MS = 30 * SECOND;
+/** The most routine look-ups that wait for one watch. A prime, so that any rhythm uses them all. */
+const ROUTINE_SLOTS = 31;
+
+/** A sighting that needs its address, and first its position if it has a `scan`. */
+export interface Wanted {
+  watchId: string;
+  recordedAt: number;
+  scan?: Scan;
+}
+
+/** `alarm` is the alarm's own sighting, and `emergency` one that follows it. */
+export type Need = 'alarm' | 'emergency' | 'routine';
+
+/** Its tries last some minutes, well past the texts to the emergency contacts. */
+const URGENT: JobKind<Wanted> = { name: 'urgent-look-up', lane: 'look-up', maxTries: 15 };
+/** The watch's next report makes up for one that fails. */
+const ROUTINE: JobKind<Wanted> = { name: 'look-up', lane: 'look-up', maxTries: 1 };
+
+/** Undefined when the server was not asked. */
+type Ask = <Result>(
+  server: keyof LookUps,
+  call: (signal: AbortSignal) => Promise<Result>,
+) => Promise<Result | undefined>;
+
+/** Asks the operator's servers for positions and addresses, after the watch has had its reply. */
+@Injectable()
+export class LookUpJobs {
+  private readonly restsUntil = { locator: 0, geocoder: 0 };
+
+  constructor(
+    private readonly database: Database,
+    private readonly watches: Watches,
+    private readonly jobs: Jobs,
+    private readonly lookUps: LookUps,
+    private readonly clock: Clock,
+    runner: JobRunner,
+  ) {
+    runner.handle(URGENT, job => this.run(job.payload, this.asker(job, true)));
+    runner.handle(ROUTINE, job => this.run(job.payload, this.asker(job, false)));
+  }
+
+  /** A newer look-up takes the place of one that still waits, so a watch's queue cannot grow. */
+  request(tx: Tx, wanted: Wanted, need: Need): Promise<void> {
+    const { watchId, recordedAt } = wanted;
+    if (need === 'routine') {
+      const slot = Math.floor(recordedAt / SECOND) % ROUTINE_SLOTS;
+      return this.jobs.schedule(tx, ROUTINE, wanted, { key: `${watchId}/${slot}` });
+    }
+    // A lane takes its oldest jobs first.
+    const timing = { key: `${watchId}/${need}`, dueAt: tx.now - DAY };
+    return this.jobs.schedule(tx, URGENT, wanted, timing);
+  }
+
+  private asker(job: RunningJob<Wanted>, isUrgent: boolean): Ask {
+    return async (server, call) => {
+      if (!isUrgent && this.clock.now() < this.restsUntil[server]) return undefined;
+      try {
+        const result = await job.callOut(ANSWER_LIMIT_MS, call);
+        this.restsUntil[server] = 0;
+        return result;
+      } catch (error) {
+        if (!job.isAborted) this.restsUntil[server] = this.clock.now() + REST_MS;
+        throw error;
+      }
+    };
+  }
+
+  private async run({ watchId, recordedAt, scan }: Wanted, ask: Ask): Promise<void> {
+    const { sql } = this.database;
+    if (recordedAt <= this.clock.now() - KEPT_MS) return;
+    const query = sql.selectFrom('watches').selectAll().where('id', '=', watchId);
+    const watch = await query.executeTakeFirst();
+    if (!watch || !(await isLocating(sql, watch))) return;
+    const stored = await sql
+      .selectFrom('positions')
+      .selectAll()
+      .where('watchId', '=', watchId)
+      .where('recordedAt', '=', recordedAt)
+      .executeTakeFirst();
+    const position = stored ?? (scan && (await this.locate({ watchId, recordedAt, scan }, ask)));
+    if (position?.address === null) await this.findAddress(position, ask);
+  }
+
+  private async locate(heard: ScanAt, ask: Ask): Promise<PositionRow | undefined> {
+    const { locator } = this.lookUps;
+    const { watchId, recordedAt, scan } = heard;
+    if (!locator) return undefined;
+    const earlier = await earlierAnswer(this.database.sql, heard);
+    const found = earlier ? null : await ask('locator', signal => locator.locate(scan, signal));
+    if (found === undefined) return undefined;
+    const answer = earlier ?? answerOf(scan, found);
+
+    return this.whileLocating(watchId, async tx => {
+      if (!earlier) await keepAnswer(tx, heard, answer);
+      if (!answer.place) return undefined;
+      const position = await storePosition(tx, { watchId, recordedAt }, answer.place, 'keep');
+      if (!position) return undefined;
+      await tx.sql
+        .updateTable('alerts')
+        .set({ positionId: position.id })
+        .where('watchId', '=', watchId)
+        .where('slot', '=', 'emergency')
+        .where('positionId', 'is', null)
+        .where('raisedAt', '<', recordedAt + POSITION_FRESH_MS)
+        .execute();
+      return position;
+    });
+  }
+
+  private async findAddress(position: PositionRow, ask: Ask): Promise<void> {
+    const { geocoder } = this.lookUps;
+    const { watchId, lat, lng, accuracyM } = position;
+    if (!geocoder) return;
+    const vicinity = vicinityOf(position);
+    const known = await knownAddress(this.database.sql, watchId, vicinity).executeTakeFirst();
+    const address = known
+      ? known.address
+      : await ask('geocoder', signal => geocoder.addressOf({ lat, lng, accuracyM }, signal));
+    if (address === undefined) return;
+
+    const addressed = { ...position, address: address ?? '' };
+    await this.whileLocating(watchId, async tx => {
+      if (!known) await keepAddress(tx, addressed);
+      await giveAddress(tx, addressed);
+    });
+  }
+
+  /** The plan may have lapsed while the answer was on its way. */
+  private whileLocating<Result>(
+    watchId: string,
+    work: (tx: Tx) => Promise<Result>,
+  ): Promise<Result | undefined> {
+    return this.watches.changeById(watchId, async (tx, watch) =>
+      (await isLocating(tx.sql, watch)) ? work(tx) : undefined,
+    );
+  }
+}

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, HISTORY_DAYS, type Position, type PositionSource } from '@family-sos/contract';
+import type { Place } from '../channels/look-ups.js';
+import type { Query, Tx } from '../database/database.js';
+import type { Sql } from '../database/engine.js';
+import { instant } from '../database/instant.js';
+import type { Row } from '../database/tables/index.js';
+import type { WatchRow } from '../watches/watches.js';
+import { knownAddress, vicinityOf, type Vicinity } from './addresses.js';
+
+export const KEPT_MS = HISTORY_DAYS * DAY;
+
+export type PositionRow = Row<'positions'>;
+
+export interface SourcedPlace extends Place {
+  source: PositionSource;
+}
+
+export function toPosition(row: PositionRow): Position {
+  const { id, watchId, lat, lng, accuracyM, source } = row;
+  const recordedAt = instant(row.recordedAt);
+  return { id, watchId, lat, lng, accuracyM, source, recordedAt, address: row.address || null };
+}
+
+export async function hasEmergency(sql: Sql, watchId: string): Promise<boolean> {
+  const emergency = await sql
+    .selectFrom('alerts')
+    .select('id')
+    .where('watchId', '=', watchId)
+    .where('slot', '=', 'emergency')
+    .executeTakeFirst();
+  return emergency !== undefined;
+}
+
+/** A lapsed plan pauses location, but an emergency that is running finishes with its positions. */
+export async function isLocating(sql: Sql, watch: WatchRow): Promise<boolean> {
+  return watch.planStatus === 'active' || hasEmergency(sql, watch.id);
+}
+
+type Insert = Query<{ row: Omit<PositionRow, 'address'>; vicinity: Vicinity }, PositionRow>;
+
+const insert =
+  (replaces: boolean): Insert =>
+  ({ sql }, { row, vicinity }) =>
+    sql
+      .insertInto('positions')
+      .values({ ...row, address: knownAddress(sql, row.watchId, vicinity) })
+      .onConflict(conflict => {
+        const sameMoment = conflict.columns(['watchId', 'recordedAt']);
+        if (!replaces) return sameMoment.doNothing();
+        const { lat, lng, accuracyM, source, changedAt } = row;
+        return sameMoment.doUpdateSet(eb => ({
+          ...{ lat, lng, accuracyM, source, changedAt },
+          address: eb.ref('excluded.address'),
+        }));
+      })
+      .returningAll();
+
+const INSERTS = { keep: insert(false), replace: insert(true) };
+
+/** Stores a position with the address of its place, if that is known, in one statement. */
+export async function storePosition(
+  tx: Tx,
+  moment: Pick<PositionRow, 'watchId' | 'recordedAt'>,
+  place: SourcedPlace,
+  sameMoment: keyof typeof INSERTS,
+): Promise<PositionRow | undefined> {
+  const row = { id: randomUUID(), ...moment, ...place, changedAt: tx.now };
+  const [stored] = await tx.run(INSERTS[sameMoment], { row, vicinity: vicinityOf(place) });
+  return stored;
+}
