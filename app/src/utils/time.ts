@@ -29,3 +29,26 @@ export function greeting(now: number): string {
   if (hour >= 5 && hour < 12) return 'Good morning';
   return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
 }
+
+/** The date in a time zone at this time, and those before it, newest first, as YYYY-MM-DD. */
+export function lastDays(count: number, now: number, timeZone: string): string[] {
+  const [month = 1, day = 1, year = 0] = new Date(now)
+    .toLocaleDateString('en-US', { timeZone, year: 'numeric', month: 'numeric', day: 'numeric' })
+    .split('/')
+    .map(Number);
+  return Array.from({ length: count }, (_, ago) =>
+    new Date(Date.UTC(year, month - 1, day - ago)).toISOString().slice(0, 10),
+  );
+}
+
+/** Words a YYYY-MM-DD date in the phone's language. */
+export function describeDay(day: string, parts: Intl.DateTimeFormatOptions): string {
+  return new Date(day).toLocaleDateString(undefined, { ...parts, timeZone: 'UTC' });
+}
+
+/** Tells the time of day in a time zone, to the second. */
+export function clockIn(timeZone?: string): (time: number) => string {
+  const parts = { hour: '2-digit', minute: '2-digit', second: '2-digit' } as const;
+  const clock = new Intl.DateTimeFormat(undefined, { ...parts, timeZone });
+  return time => clock.format(time);
+}

@@ -10,15 +10,14 @@ import { Card, Group } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { Words } from '../ui/Words';
 import { PositionMap } from './PositionMap';
-
-const SOURCE_NAMES = { gps: 'GPS', wifi: 'Wifi', cell: 'Mobile network' };
+import { describePlace, SOURCES } from './wording';
 
 interface Props {
   position: Position | null;
   emergency?: boolean;
 }
 
-/** The words say everything that the map does, since a build without a maps key has no map. */
+/** The words say everything that the map does, since a build without a maps key shows no streets. */
 export function PositionCard({ position, emergency }: Props) {
   const now = useNow();
   const { line, fieldOutline, bad, info } = usePalette();
@@ -37,7 +36,6 @@ export function PositionCard({ position, emergency }: Props) {
 
   const age = ageOf(position.recordedAt, now);
   const fresh = age <= POSITION_FRESH_MS;
-  const coordinates = describeCoordinates(position);
   return (
     <Card>
       <PositionMap position={position} colour={fresh ? (emergency ? bad : info) : fieldOutline} />
@@ -48,18 +46,18 @@ export function PositionCard({ position, emergency }: Props) {
           </Words>
         )}
         <Words variant="label" selectable>
-          {position.address ? `Near ${position.address}` : coordinates}
+          {describePlace(position)}
         </Words>
         <Words variant="small" ink="secondary">
           {dotted(
-            SOURCE_NAMES[position.source],
+            SOURCES[position.source].name,
             `within ${describeDistance(position.accuracyM)}`,
             `updated ${describeAge(age)}`,
           )}
         </Words>
         {!!position.address && (
           <Words variant="small" ink="secondary" selectable>
-            {coordinates}
+            {describeCoordinates(position)}
           </Words>
         )}
       </View>

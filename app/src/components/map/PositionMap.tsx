@@ -1,39 +1,48 @@
+import { METRES_PER_DEGREE, metresPerDegreeEast, type Point } from '@family-sos/contract';
 import Constants from 'expo-constants';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker, Polyline } from 'react-native-maps';
 import { SIZE } from '../../styles/tokens';
-import { METRES_PER_DEGREE, reachOf, type MapProps } from './geometry';
+import { frameOf, mapLabel, type MapProps } from './geometry';
+import { MapSketch } from './MapSketch';
 
-const toPoint = ({ lat, lng }: MapProps['position']) => ({ latitude: lat, longitude: lng });
+const toCoordinate = ({ lat, lng }: Point) => ({ latitude: lat, longitude: lng });
 
 /** Follows the position and takes no gestures, so the screen around it scrolls. */
-export function PositionMap({ position, track = [], colour }: MapProps) {
+export function PositionMap(props: MapProps) {
   // Android crashes when a map is mounted in a build that has no key.
-  if (Platform.OS === 'android' && !Constants.expoConfig?.extra?.hasAndroidMapsKey) return null;
+  if (Platform.OS === 'android' && !Constants.expoConfig?.extra?.hasAndroidMapsKey) {
+    return <MapSketch {...props} />;
+  }
 
-  const centre = toPoint(position);
-  const span = (2 * reachOf(position, track)) / METRES_PER_DEGREE;
+  const { position, track = [], colour } = props;
+  const { centre, reachM } = frameOf(props);
+  const here = toCoordinate(position);
   return (
-    <View accessible role="img" aria-label="Map of the watch's position" style={styles.frame}>
+    <View accessible role="img" aria-label={mapLabel(props)} style={styles.frame}>
       <MapView
         style={StyleSheet.absoluteFill}
-        region={{ ...centre, latitudeDelta: span, longitudeDelta: span }}
+        region={{
+          ...toCoordinate(centre),
+          latitudeDelta: Math.min((2 * reachM) / METRES_PER_DEGREE, 170),
+          longitudeDelta: Math.min((2 * reachM) / metresPerDegreeEast(centre.lat), 350),
+        }}
         toolbarEnabled={false}
       >
         {track.length > 0 && (
           <Polyline
-            coordinates={[...track.map(toPoint), centre]}
+            coordinates={[...track.map(toCoordinate), here]}
             strokeColor={colour}
             strokeWidth={3}
           />
         )}
         <Circle
-          center={centre}
+          center={here}
           radius={position.accuracyM}
           strokeColor={colour}
           fillColor={`${colour}26`}
         />
-        <Marker coordinate={centre} pinColor={colour} />
+        <Marker coordinate={here} pinColor={colour} />
       </MapView>
     </View>
   );

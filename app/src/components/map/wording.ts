@@ -1,0 +1,12 @@
+import { describeCoordinates, type Position, type PositionSource } from '@family-sos/contract';
+import type { IconName } from '../ui/Icon';
+
+export const SOURCES: Record<PositionSource, { name: string; icon: IconName }> = {
+  gps: { name: 'GPS', icon: 'crosshair' },
+  wifi: { name: 'Wifi', icon: 'wifi' },
+  cell: { name: 'Mobile network', icon: 'radio' },
+};
+
+export function describePlace(position: Position): string {
+  return position.address ? `Near ${position.address}` : describeCoordinates(position);
+}
