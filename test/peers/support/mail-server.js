@@ -1,10 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
+import { onTestFinished } from 'vitest';
 import { scratchFolder } from '../../support/databases.js';
-import { listenForTest } from './servers.js';
+import { startInbox } from '../../support/inbox.js';
 
 const ACCOUNT = { username: 'sos@example.com', password: 'p@ss:w/rd #1' };
 
@@ -19,29 +18,21 @@ export async function makeCertificate() {
   return { file, cert: readFileSync(file), key: readFileSync(join(cwd, 'key')) };
 }
 
-/** An SMTP server that wants a password. `options` are those of smtp-server. */
+/** An inbox that wants a password, until the test ends. `options` are those of smtp-server. */
 export async function startMailServer(options = {}) {
-  const emails = [];
   const logins = [];
-  const smtp = new SMTPServer({
-    disableReverseLookup: true,
+  const { url, emails, close } = await startInbox({
+    authOptional: false,
     allowInsecureAuth: true,
-    disabledCommands: ['STARTTLS'],
     onAuth({ username, password }, _, done) {
       logins.push(username);
       const isRight = username === ACCOUNT.username && password === ACCOUNT.password;
       done(isRight ? null : new Error(`No such login: ${username}`), { user: username });
     },
-    async onData(stream, { envelope }, done) {
-      const raw = await text(stream);
-      const body = raw.slice(raw.indexOf('\r\n\r\n') + 4);
-      for (const { address } of envelope.rcptTo) emails.push({ to: address, text: body, raw });
-      done();
-    },
     ...options,
-  }).on('error', () => undefined);
-  const port = await listenForTest(smtp.server);
+  });
+  onTestFinished(close);
   const login = Object.values(ACCOUNT).map(encodeURIComponent).join(':');
-  const url = `${options.secure ? 'smtps' : 'smtp'}://${login}@127.0.0.1:${port}`;
-  return { url, emails, logins };
+  const scheme = options.secure ? 'smtps' : 'smtp';
+  return { url: `${scheme}://${login}@${new URL(url).host}`, emails, logins };
 }
