@@ -10,7 +10,7 @@ export class Outsiders extends EventEmitter {
   seen = { emails: [], pushes: [], texts: [], calls: [] };
   /** While true, a push is neither taken nor refused. */
   holdsPushes = false;
-  heldPushes = 0;
+  heldPushes = [];
 
   async listen() {
     this.server = createServer((request, response) => {
@@ -29,7 +29,7 @@ export class Outsiders extends EventEmitter {
   }
 
   receive(kind, message, response) {
-    if (kind === 'pushes' && this.holdsPushes) return void this.heldPushes++;
+    if (kind === 'pushes' && this.holdsPushes) return void this.heldPushes.push(message);
     if (kind === 'calls') this.ring(message, response);
     else response.end('sent');
     this.seen[kind].push(message);

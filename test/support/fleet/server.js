@@ -23,8 +23,7 @@ export class Server {
     });
     closeSync(log);
     this.ended = once(this.child, 'exit').then(() => {
-      const lastWords = readFileSync(this.logPath, 'utf8').slice(-2000);
-      const error = new Error(`Server ${this.name} ended by itself:\n${lastWords}`);
+      const error = new Error(`Server ${this.name} ended by itself:\n${this.log().slice(-2000)}`);
       if (this.isUp) this.onCrash(error);
       this.isUp = false;
       return error;
@@ -42,8 +41,8 @@ export class Server {
     this.child.kill('SIGSTOP');
   }
 
-  thaw() {
-    this.child.kill('SIGCONT');
+  log() {
+    return readFileSync(this.logPath, 'utf8');
   }
 
   /** The status of `GET health`. */
