@@ -2,34 +2,15 @@ import { existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync 
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
-import { pathToFileURL } from 'node:url';
 import { chromium } from 'playwright-core';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { startChild } from '../support/child.js';
 import { ROOT, send, startServedWorld } from '../support/index.js';
 import { spawnStandIn } from '../support/stand-in-process.js';
 import { World } from '../support/world.js';
+import { run, snapshot } from './shell.js';
 
 const scratch = mkdtempSync(join(tmpdir(), 'family-sos-install-'));
 const prebuilds = join(scratch, 'prebuilds');
-
-/** As in a user's shell: nothing of the npm that is running these tests. */
-const env = {
-  ...Object.fromEntries(
-    Object.entries(process.env).filter(
-      ([name]) => !/^(npm_(?!config_)|npm_config_local_prefix|NODE_ENV|INIT_CWD)/.test(name),
-    ),
-  ),
-  npm_config_better_sqlite3_local_prebuilds: prebuilds,
-  npm_config_prefer_offline: 'true',
-  npm_config_audit: 'false',
-};
-
-async function run(cwd: string, ...command: string[]) {
-  const { code, stdout, output } = await startChild(command, { env, cwd }).ended;
-  if (code !== 0) throw new Error(`${command.join(' ')} ended with ${code}:\n${output}`);
-  return stdout.trim();
-}
 
 /** Offers the checkout's SQLite binary as a prebuilt one, which saves minutes of compiling. */
 async function offerSqliteBinary() {
@@ -40,6 +21,7 @@ async function offerSqliteBinary() {
   const folder = dirname(require.resolve('better-sqlite3/package.json'));
   mkdirSync(prebuilds);
   await run(folder, 'tar', 'czf', archive, 'build/Release/better_sqlite3.node');
+  process.env.npm_config_better_sqlite3_local_prebuilds = prebuilds;
 }
 
 /** Each gives what follows `npm install`. */
@@ -48,16 +30,7 @@ const SOURCES = {
     return join(scratch, await run(ROOT, 'npm', 'pack', '--silent', '--pack-destination', scratch));
   },
 
-  /** A repository of the working tree as it is now, committed or not. */
-  async 'a git URL'() {
-    const repository = join(scratch, 'source.git');
-    const identity = ['-c', 'user.name=Test', '-c', 'user.email=test@example.com'];
-    const git = ['git', ...identity, '--git-dir', repository, '--work-tree', ROOT];
-    await run(scratch, 'git', 'init', '--bare', repository);
-    await run(ROOT, ...git, 'add', '--all');
-    await run(ROOT, ...git, 'commit', '--no-gpg-sign', '--no-verify', '--message', 'Snapshot');
-    return `git+${pathToFileURL(repository)}`;
-  },
+  'a git URL': () => snapshot(ROOT, scratch),
 };
 
 beforeAll(offerSqliteBinary);
