@@ -8,13 +8,13 @@ import { Offline } from './offline.js';
 
 const QUIET_MS = 10 * MINUTE;
 /** There is at most one roll call in each stretch of this length, however many watches fall quiet. */
-const STRETCH_MS = 15 * SECOND;
+const STRETCH_MS = 5 * SECOND;
 /** Few enough that an alarm does not wait long behind one transaction. */
 const WATCHES_AT_ONCE = 200;
 
 const ROLL_CALL: JobKind<null> = { name: 'roll-call', lane: 'routine' };
 
-const startOfStretch = (time: number): number => time - (time % STRETCH_MS);
+const endOfStretch = (time: number): number => time - (time % STRETCH_MS) + STRETCH_MS;
 
 /**
  * Finds the watches that have been quiet for 10 minutes. One job serves them all, due when the
@@ -41,7 +41,7 @@ export class RollCall implements OnApplicationBootstrap {
 
   /** The roll calls stop while no watch is awaited, so each that is newly awaited books one. */
   book(tx: Tx, awaitedSince = tx.now): Promise<void> {
-    const dueAt = startOfStretch(awaitedSince + QUIET_MS);
+    const dueAt = endOfStretch(awaitedSince + QUIET_MS);
     return this.jobs.schedule(tx, ROLL_CALL, null, { dueAt, key: `${dueAt}`, keepExisting: true });
   }
 
@@ -51,7 +51,7 @@ export class RollCall implements OnApplicationBootstrap {
       .select(eb => eb.fn.min<number | null>('awaitedSince').as('earliest'))
       .executeTakeFirstOrThrow();
     if (earliest === null) return;
-    const quietBefore = startOfStretch(tx.now) + STRETCH_MS - QUIET_MS;
+    const quietBefore = tx.now - QUIET_MS;
     if (earliest >= quietBefore) return this.book(tx, earliest);
 
     const quiet = await tx
