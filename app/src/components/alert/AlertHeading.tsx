@@ -1,10 +1,24 @@
-import { alertHeadline, FALL_LEVEL_NAMES, MINUTE, type AlertDetail } from '@family-sos/contract';
+import {
+  alertHeadline,
+  FALL_LEVEL_NAMES,
+  isEmergency,
+  MINUTE,
+  type AlertDetail,
+} from '@family-sos/contract';
 import { useNow } from '../../hooks/useNow';
 import { ageOf, describeAge, describeMoment } from '../../utils/time';
 import { dotted } from '../../utils/words';
 import { Words } from '../ui/Words';
+import { HEALTH_WORDS } from './wording';
 
 const OUTCOMES = { real: 'a real fall', false_alarm: 'a false alarm' };
+
+function headlineOf({ type, state, resolvedBy, wearerName }: AlertDetail): string {
+  const cleared = state === 'resolved' && !resolvedBy;
+  return cleared && !isEmergency(type)
+    ? `${wearerName}'s ${HEALTH_WORDS[type].past}`
+    : alertHeadline(type, wearerName);
+}
 
 export function AlertHeading({ alert }: { alert: AlertDetail }) {
   const now = useNow();
@@ -23,7 +37,7 @@ export function AlertHeading({ alert }: { alert: AlertDetail }) {
   return (
     <>
       <Words role="heading" variant="display" ink="onSolid">
-        {alertHeadline(alert.type, alert.wearerName)}
+        {headlineOf(alert)}
       </Words>
       {lines.map(
         (line, index) =>

@@ -20,18 +20,20 @@ export const ALERT_KINDS: Record<
   missed_alarm: { name: 'Missed alarm', icon: 'bell-off', solid: 'red' },
 };
 
-/** For an alert about the watch itself: what to do, and what a resolve by hand leaves unsaid. */
+/** For an alert about the watch itself: its headline once over, what to do, and what follows a resolve. */
 export const HEALTH_WORDS: Record<
   Exclude<AlertType, EmergencyType>,
-  { title: string; advice: string; afterResolve: string }
+  { past: string; title: string; advice: string; afterResolve: string }
 > = {
   low_battery: {
+    past: 'watch battery was low',
     title: 'The watch needs charging',
     advice:
       'A flat watch cannot send an SOS or detect a fall. This alert clears once it has charged.',
     afterResolve: 'There is no new battery alert until the watch has been charged.',
   },
   offline: {
+    past: 'watch was offline',
     title: 'SOS and fall alerts cannot get through',
     advice:
       'The watch may be switched off, flat or out of coverage. This alert clears when it connects.',

@@ -1,5 +1,6 @@
 import { AlertStrips } from '../../components/alert/AlertStrips';
 import { emergencyOf } from '../../components/alert/wording';
+import { WITHOUT_CONTACTS } from '../../components/lists/wording';
 import { PositionCard } from '../../components/map/PositionCard';
 import { RoundButton } from '../../components/ui/Button';
 import { Card, Group } from '../../components/ui/Card';
@@ -56,7 +57,7 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
                   icon="alert-circle"
                   solid="amber"
                   title="No emergency contacts"
-                  detail="If the family misses an alert, nobody else is texted or called."
+                  detail={WITHOUT_CONTACTS}
                   onPress={open('Contacts')}
                 />
               </Group>
