@@ -121,6 +121,8 @@ test('a lapsed plan and a watch that is already paired are explained, and nothin
 
   await phone.tap('Change IMEI or code');
   await phone.camera.show(writeLabel(label));
+  await phone.sees('Who wears it?');
+  expect(phone.text).not.toContain('already paired');
   await phone.tap('Pair watch');
   await phone.sees('no active service plan');
   await phone.tap('Back');

@@ -37,7 +37,7 @@ test("an owner changes the wearer's details, and the family sees the photo come 
   await phone.sees('Enter the main city of the time zone');
   await phone.fill({ 'Time zone': 'new york' });
   await phone.tap('Save');
-  await phone.sees('Peggy · +447700900999 · New York time');
+  await phone.sees('Peggy\n+447700900999\nNew York time');
   await bens.sees('Peggy');
   const photo = await until(() => photosOn(bens)[0]);
   await until(() => bens.saved.includes(photo));

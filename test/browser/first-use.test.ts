@@ -68,6 +68,7 @@ test('a newcomer signs in, pairs a watch with a photo, adds a contact, saves the
   await ben.tap('Enter invite code');
   await ben.type('Invite code', invite);
   await ben.tap('Join family');
+  await ben.tap('Not now');
   await ben.sees('Margaret');
   const photo = ben.page.locator('img[src^="data:image/jpeg"]').first();
   await expect.poll(() => photo.evaluate(image => image.naturalWidth)).toBe(288);

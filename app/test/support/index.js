@@ -27,7 +27,6 @@ const FAULT_TARGETS = ['api', 'claim', 'push', 'sms', 'voice', 'mail'];
 
 /** The stand-in, as in the server's tests. */
 export let world;
-export let databaseFile;
 let folder, domain, phones, families;
 
 /** An address that no earlier test has used. */
@@ -63,8 +62,8 @@ export function passOnPhones(seconds) {
 }
 
 async function startWorld() {
-  databaseFile = join(folder, `${randomUUID()}.sqlite`);
-  world = await spawnWorld(join(__dirname, '../../..'), { databaseUrl: databaseFile });
+  const databaseUrl = join(folder, `${randomUUID()}.sqlite`);
+  world = await spawnWorld(join(__dirname, '../../..'), { databaseUrl });
   const signIn = world.signIn.bind(world);
   world.signIn = (name, options) => signIn(name, { email: emailOf(name), ...options });
 }

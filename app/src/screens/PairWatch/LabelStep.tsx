@@ -13,6 +13,7 @@ interface Props {
 
 export function LabelStep({ form, onRead }: Props) {
   async function next() {
+    form.clearErrors('root');
     if (await form.trigger(['imei', 'pairingCode'], { shouldFocus: true })) onRead();
   }
 

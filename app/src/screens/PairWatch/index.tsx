@@ -46,7 +46,8 @@ export function PairWatchScreen({ navigation }: ScreenProps<'PairWatch'>) {
   if (errors.timeZone && !askZone) setAskZone(true);
 
   return (
-    <Screen title="Pair a watch">
+    // The key makes each step start scrolled to its top.
+    <Screen key={String(labelRead)} title="Pair a watch">
       <KeepTyping when={isDirty && !watchId} />
       {labelRead ? (
         <>

@@ -5,14 +5,14 @@ import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { WithWatch } from '../../components/watch/WithWatch';
 import type { ScreenProps } from '../../navigation/routes';
-import { counted, dotted } from '../../utils/words';
+import { counted } from '../../utils/words';
 import { LowBatteryRow } from './LowBatteryRow';
 import { SaveNumberRow } from './SaveNumberRow';
 import { UnpairRow } from './UnpairRow';
 
 function describeWearer({ wearerName, phoneNumber, timeZone }: Watch): string {
   const city = timeZone.replace(/.*\//, '').replaceAll('_', ' ');
-  return dotted(wearerName, phoneNumber, `${city} time`);
+  return `${wearerName}\n${phoneNumber}\n${city} time`;
 }
 
 export function SettingsScreen({ navigation, route }: ScreenProps<'Settings'>) {
