@@ -234,7 +234,7 @@ describe('Alert detail', () => {
   });
 
   test('an SOS with no position can still be claimed', async () => {
-    const { phone } = await seesSos('ben', { watch: { fix: false } });
+    const { phone } = await seesSos('ben', { watch: { fix: false, hears: 'nothing' } });
     await phone.sees('No position');
     await phone.tap("I'm on it");
     await phone.sees('You are on it');
