@@ -4,9 +4,10 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Log } from '../log/log.js';
 import { decode } from './decoder.js';
 import { Framer, writeFrame, type Address, type Frame } from './framer.js';
-import type { InstantCommand, QueuedCommand } from './report.js';
+import type { InstantCommand, QueuedCommand, WatchReport } from './report.js';
 import type { WatchHandler, WatchSession } from './session.js';
 import { commandContent, toReport } from './translation.js';
+import type { UnstoredAlarms } from './unstored-alarms.js';
 
 // These two measure the network, so they run on real time and not on the product's clock.
 const PAUSE_MS = 500;
@@ -38,6 +39,7 @@ export class Connection implements WatchSession {
   constructor(
     private readonly socket: Socket,
     private readonly handler: WatchHandler,
+    private readonly unstored: UnstoredAlarms,
     private readonly log: Log,
     private readonly onIdentified: (connection: Connection) => void,
   ) {
@@ -133,13 +135,17 @@ export class Connection implements WatchSession {
 
   private async handle(frame: Frame): Promise<void> {
     this.messageInHand += 1;
+    let report: WatchReport | undefined;
     try {
+      const message = decode(frame.content);
+      report = toReport(message);
       if (!this.address && !this.refused) await this.identify(frame);
       if (frame.id !== this.address?.id) return;
-      const message = decode(frame.content);
-      await this.handler.report(this, toReport(message));
+      await this.handler.report(this, report);
+      this.unstored.stored(frame.id, report);
       if (message.reply) this.write(frame, message.reply);
     } catch (err) {
+      if (report) this.unstored.failed(frame.id, report);
       this.log.error({ err, wireId: frame.id }, 'A message from a watch was left unanswered');
     }
   }

@@ -5,6 +5,7 @@ import { Log } from '../log/log.js';
 import { Connection } from './connection.js';
 import type { InstantCommand } from './report.js';
 import type { WatchHandler } from './session.js';
+import { UnstoredAlarms } from './unstored-alarms.js';
 
 interface ListenOptions {
   host: string;
@@ -24,7 +25,10 @@ export class WatchLink {
   private handler?: WatchHandler;
   private server?: Server;
 
-  constructor(private readonly log: Log) {}
+  constructor(
+    private readonly log: Log,
+    private readonly unstored: UnstoredAlarms,
+  ) {}
 
   handOver(handler: WatchHandler): void {
     this.handler = handler;
@@ -43,6 +47,7 @@ export class WatchLink {
     await once(server.listen({ host, port, backlog: BACKLOG }), 'listening');
     server.on('error', err => this.log.error({ err }, 'A watch connection was not accepted'));
     this.server = server;
+    this.unstored.start(handler);
     return (server.address() as AddressInfo).port;
   }
 
@@ -64,10 +69,11 @@ export class WatchLink {
     const connections = [...this.connections];
     for (const connection of connections) connection.close();
     await Promise.all(connections.map(connection => connection.finished));
+    await this.unstored.stop();
   }
 
   private admit(socket: Socket, handler: WatchHandler): void {
-    const connection = new Connection(socket, handler, this.log, identified => {
+    const connection = new Connection(socket, handler, this.unstored, this.log, identified => {
       this.byImei.get(identified.imei)?.close();
       this.byImei.set(identified.imei, identified);
     });

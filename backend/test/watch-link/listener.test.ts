@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { UnstoredAlarms } from '../../src/watch-link/unstored-alarms.js';
 import { WatchLink } from '../../src/watch-link/watch-link.js';
 
 const ANN = { imei: '990012345000019', id: '1234500001' };
@@ -13,7 +14,8 @@ const until = check => vi.waitFor(check, { timeout: 10_000, interval: 5 });
 let link, port, reports, store, warn;
 
 async function listen(options = {}) {
-  link = new WatchLink({ warn, error: () => {} });
+  const log = { warn, error: () => {} };
+  link = new WatchLink(log, new UnstoredAlarms(log));
   link.handOver({
     lookUp: async wireId => [ANN, BEN].find(w => w.id === wireId || w.imei === wireId)?.imei,
     report: async ({ imei }, report) => {
