@@ -35,6 +35,8 @@ async function killServers(scene, dice, name) {
   scene.count('SIGKILLs', victims.length);
   await scene.pause(dice.between(0, 300));
   await Promise.all(victims.map(server => server.start()));
+  // On a busy machine, a server could otherwise be killed each time before it had served anyone.
+  await Promise.all(victims.map(server => server.health()));
 }
 
 async function crashDatabase(scene, dice, cluster) {

@@ -34,19 +34,24 @@ export class Phone {
   request(method, path, moment) {
     const { scene } = this;
     const headers = { authorization: `Bearer ${this.token}` };
+    const failures = [];
     const attempt = async () => {
       const server = await scene.anyServer(this.dice);
       const signal = AbortSignal.timeout(15_000);
       const answering = send(method, `${server.url}/api/${path}`, { headers, signal });
       if (moment) scene.emit(`${moment} sent`, server.name);
-      const answer = await answering.catch(() => undefined);
+      const answer = await answering.catch(error => void failures.push(error.code));
       if (!answer) return undefined;
-      if (answer.status >= 500) return scene.count('requests answered with 5xx');
+      if (answer.status >= 500) {
+        failures.push(answer.status);
+        return scene.count('requests answered with 5xx');
+      }
       if (moment) scene.emit(`${moment} answered`, server.name);
       if (answer.status < 300) return answer.body;
       throw new Violation('request refused', `${method} ${path}: ${JSON.stringify(answer.body)}`);
     };
-    const unanswered = () => new Violation('request not answered', `${method} ${path}`);
+    const unanswered = () =>
+      new Violation('request not answered', `${method} ${path}: ${failures.slice(-10)}`);
     return scene.within(PATIENCE_MS, attempt, unanswered);
   }
 

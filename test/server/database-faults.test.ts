@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { SILENCE_MS } from '../../backend/src/database/postgres-limits.js';
-import { openLine, startFleet } from '../support/fleet/index.js';
+import { acknowledgeFallCommands, openLine, startFleet } from '../support/fleet/index.js';
 import { freshDatabase, onPostgres, until } from '../support/index.js';
 import { runSql } from '../support/postgres-cluster.js';
 import { RawWatch } from '../support/watches.js';
@@ -38,6 +38,24 @@ describe.runIf(onPostgres)('faults between a server and PostgreSQL', () => {
       await healthOf(server).toBe(200);
     },
   );
+
+  test('a fall setting chosen unheard reaches the watch, though catching up fails at first', async () => {
+    const databaseUrl = await freshDatabase();
+    const line = await openLine(databaseUrl);
+    const fleet = await startFleet([databaseUrl, line.url]);
+    const { watch, watchId, anna } = await fleet.family();
+    const fall = `watches/${watchId}/fall-sensitivity`;
+    acknowledgeFallCommands(watch);
+    await watch.heartbeat();
+    await expect.poll(() => anna.get(fall)).toMatchObject({ status: 'confirmed' });
+    line.cut('listener');
+    await anna.put(fall, { level: 'high' });
+
+    const failed = line.failStatement('"fallStatus" = ');
+    line.mend();
+    await failed;
+    await expect.poll(() => anna.get(fall)).toMatchObject({ confirmed: 'high' });
+  });
 
   test('a commit whose reply is lost still reaches the open app', async () => {
     const { line, anna, watch, live } = await familyOnLine();

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { startFleet } from '../support/fleet/index.js';
+import { acknowledgeFallCommands, startFleet } from '../support/fleet/index.js';
 import { Caller } from '../support/http.js';
 import { freshDatabase, onPostgres, until } from '../support/index.js';
 
@@ -25,9 +25,7 @@ describe.runIf(onPostgres)('two processes on PostgreSQL', () => {
     await live.expect({ type: 'changed', watchId });
     expect(await ben.get(`watches/${watchId}`)).toMatchObject({ online: true, batteryPct: 57 });
 
-    watch.socket.on('data', data => {
-      for (const [, word] of data.matchAll(/\*(FALLDOWN|LSSET),/g)) watch.send(word);
-    });
+    acknowledgeFallCommands(watch);
     const fall = `watches/${watchId}/fall-sensitivity`;
     await expect.poll(() => ben.get(fall)).toMatchObject({ status: 'confirmed' });
     await anna.put(fall, { level: 'high' });

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND } from '@family-sos/contract';
 import type { Log } from '../log/log.js';
 import type { Receiver } from './engine.js';
 
@@ -10,6 +12,19 @@ export interface Topic<Payload> {
 }
 
 export type Signal = [topic: string, payload: unknown];
+
+const RESUME_TRIES = 5;
+
+/** Just after an outage, a handler may well be given a connection that died in it. */
+async function insist(handler: () => unknown, triesLeft = RESUME_TRIES): Promise<void> {
+  try {
+    await handler();
+  } catch (error) {
+    if (triesLeft === 1) throw error;
+    await sleep(SECOND, undefined, { ref: false });
+    await insist(handler, triesLeft - 1);
+  }
+}
 
 /** Signals are hints, and can be lost while a connection is down: see `onResume`. */
 export class Signals implements Receiver {
@@ -60,7 +75,7 @@ export class Signals implements Receiver {
   }
 
   resumed(): void {
-    for (const handler of this.resumeHandlers) void this.run(handler);
+    for (const handler of this.resumeHandlers) void this.run(() => insist(handler));
   }
 
   private dispatch([topic, payload]: Signal): void {

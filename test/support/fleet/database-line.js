@@ -48,6 +48,11 @@ export class DatabaseLine {
     return new Promise(resolve => (this.trap = { text, step: 'request', resolve }));
   }
 
+  /** Resolves when the connection that sent a statement with `text` has been closed instead. */
+  failStatement(text) {
+    return new Promise(resolve => (this.trap = { text, step: 'statement', resolve }));
+  }
+
   close() {
     this.server.close();
     this.cut('all');
@@ -59,6 +64,10 @@ export class DatabaseLine {
 
   relay(near, far) {
     const link = { isDead: this.hangs, close: () => [near, far].forEach(end => end.destroy()) };
+    const spring = () => {
+      link.close();
+      link.trap.resolve();
+    };
     this.links.add(link);
     for (const end of [near, far]) {
       end.on('error', () => undefined).on('close', () => link.isDead || link.close());
@@ -67,17 +76,14 @@ export class DatabaseLine {
       link.isListener ??= data.includes('listener');
       if (this.isRefused(link)) return link.close();
       if (this.trap && data.includes(this.trap.text)) [link.trap, this.trap] = [this.trap, null];
+      if (link.trap?.step === 'statement') return spring();
       link.isCommitting = link.trap && isCommit(data);
       if (link.isCommitting && link.trap.step === 'request') link.trap.resolve();
       else if (!link.isDead) far.write(data);
     });
     far.on('data', data => {
-      if (link.isCommitting && link.trap.step === 'reply') {
-        link.close();
-        link.trap.resolve();
-      } else if (!link.isDead) {
-        near.write(data);
-      }
+      if (link.isCommitting && link.trap.step === 'reply') spring();
+      else if (!link.isDead) near.write(data);
     });
   }
 }

@@ -18,3 +18,10 @@ export async function openLine(databaseUrl) {
   onTestFinished(() => line.close());
   return line;
 }
+
+/** Makes a raw watch accept every fall setting. */
+export function acknowledgeFallCommands(watch) {
+  watch.socket.on('data', data => {
+    for (const [, word] of data.matchAll(/\*(FALLDOWN|LSSET),/g)) watch.send(word);
+  });
+}
