@@ -15,12 +15,32 @@ const SLOT_NUMBERS = Array.from({ length: PHONE_BOOK_RULES.capacity }, (_, index
 
 const isKept = (entry: PlacedEntry): boolean => !entry.deleting;
 
-/** The lowest free slot, since a watch may have fewer. Failing that, one that waits to be erased. */
+/** The lowest, since a watch may have fewer slots than the list has room for. */
+function freeSlot(entries: PlacedEntry[]): number | undefined {
+  return SLOT_NUMBERS.find(slot => entries.every(entry => entry.slot !== slot));
+}
+
+/** Where a deleted entry waits to be erased, writing over it does that too. */
 function chooseSlot(entries: PlacedEntry[], phone: string): number {
-  const deletedTwin = entries.find(entry => entry.phone === phone);
-  if (deletedTwin) return deletedTwin.slot;
-  const free = SLOT_NUMBERS.find(slot => entries.every(entry => entry.slot !== slot));
-  return free ?? Math.min(...entries.filter(entry => entry.deleting).map(entry => entry.slot));
+  const deleted = entries.filter(entry => entry.deleting);
+  const twin = deleted.find(entry => entry.phone === phone);
+  return twin?.slot ?? freeSlot(entries) ?? Math.min(...deleted.map(entry => entry.slot));
+}
+
+/** Entries that failed may be beyond the watch's last slot, so they move to any that is free now. */
+async function moveFailedDown(tx: Tx, watch: WatchRow, entries: PlacedEntry[]): Promise<void> {
+  for (const entry of entries.filter(it => isKept(it) && it.syncState === 'failed')) {
+    const [from, to] = [entry.slot, freeSlot(entries)];
+    if (to === undefined || to > from) continue;
+    entry.slot = to;
+    await tx.sql
+      .updateTable('phoneBookEntries')
+      .set('slot', to)
+      .where('id', '=', entry.id)
+      .execute();
+    await emptySlot(tx, watch, from);
+    await fillSlot(tx, watch, to);
+  }
 }
 
 async function forget({ sql }: Tx, watchId: string, slot: number): Promise<void> {
@@ -87,7 +107,8 @@ export class PhoneBook {
   }
 
   retry(caller: Caller): Promise<void> {
-    return this.watches.change(caller, async (tx, watch) => {
+    return this.change(caller, async (tx, watch, entries) => {
+      await moveFailedDown(tx, watch, entries);
       await reviseSlots(tx, watch, retryFailed);
       wakeCourier(tx, PHONE_BOOK_DUE, watch);
     });

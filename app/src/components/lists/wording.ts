@@ -21,7 +21,7 @@ export function describeSync(
       tone: 'bad',
       icon: 'alert-circle',
       title: `${counted(count('failed'), 'change')} failed`,
-      body: 'The watch refused or did not answer. It may be out of signal, or its phone book may be full.',
+      body: 'The watch refused or did not answer. If its phone book is full, delete an entry first.',
     };
   }
   if (count('pending') === 0) return null;

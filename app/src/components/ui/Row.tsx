@@ -17,7 +17,9 @@ function RowText({ title, detail, badge }: TextProps) {
   return (
     <View style={styles.text}>
       <View style={styles.titleLine}>
-        <Words variant="label">{title}</Words>
+        <Words variant="label" style={styles.title}>
+          {title}
+        </Words>
         {badge}
       </View>
       {!!detail && (
@@ -104,6 +106,8 @@ const styles = StyleSheet.create({
   },
   openEnded: { flex: 1, paddingRight: 0 },
   text: { flex: 1, gap: 2 },
+  // A name may be one long word, or in a script that would turn the whole line around.
+  title: { maxWidth: '100%', writingDirection: 'ltr' },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
