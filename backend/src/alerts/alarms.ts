@@ -89,7 +89,7 @@ export class Alarms {
 
   async raise(tx: Tx, watch: WatchRow, raised: Raised): Promise<void> {
     const alarm = readAlarm(tx.now, watch, raised);
-    let alert = await findUnresolved(tx.sql, watch.id, 'emergency');
+    let alert = await findUnresolved(tx, watch.id, 'emergency');
     if (alert) await this.join(tx, watch, alert, alarm);
     else if (watch.planStatus === 'active') alert = await this.open(tx, watch, alarm);
     else return this.listAsMissed(tx, watch, alarm);

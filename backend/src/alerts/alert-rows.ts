@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isEmergency, type AlertType } from '@family-sos/contract';
 import type { Tx } from '../database/database.js';
 import type { Sql } from '../database/engine.js';
+import { insertInto, type Query } from '../database/query.js';
 import type { Row } from '../database/tables/index.js';
 import { notAMember } from '../watches/membership.js';
 
@@ -13,18 +14,18 @@ export function readAlert(sql: Sql, alertId: string): Promise<AlertRow> {
   return query.executeTakeFirstOrThrow(notAMember);
 }
 
-export function findUnresolved(
-  sql: Sql,
+const IN_SLOT: Query<{ watchId: string; slot: Slot }, AlertRow> = ({ sql }, { watchId, slot }) =>
+  sql.selectFrom('alerts').selectAll().where('watchId', '=', watchId).where('slot', '=', slot);
+
+export async function findUnresolved(
+  tx: Tx,
   watchId: string,
   slot: Slot,
 ): Promise<AlertRow | undefined> {
-  return sql
-    .selectFrom('alerts')
-    .selectAll()
-    .where('watchId', '=', watchId)
-    .where('slot', '=', slot)
-    .executeTakeFirst();
+  return (await tx.run(IN_SLOT, { watchId, slot }))[0];
 }
+
+const INSERT_ALERTS = insertInto('alerts');
 
 export async function insertAlert(
   tx: Tx,
@@ -54,7 +55,7 @@ export async function insertAlert(
     fallOutcome: null,
     ...more,
   };
-  await tx.sql.insertInto('alerts').values(alert).execute();
+  await tx.run(INSERT_ALERTS, [alert]);
   return alert;
 }
 

@@ -1,15 +1,17 @@
 import type { TimelineLine } from '@family-sos/contract';
 import type { Tx } from '../database/database.js';
+import type { Query } from '../database/query.js';
 
 export type Line = Pick<TimelineLine, 'kind' | 'tone' | 'text'> & { detail?: string | null };
 
-export async function addLine(tx: Tx, alertId: string, line: Line): Promise<void> {
-  const next = tx.sql
+const ADD_LINE: Query<Line & { alertId: string; at: number }> = ({ sql }, line) => {
+  const next = sql
     .selectFrom('timelineLines')
     .select(eb => eb(eb.fn.coalesce(eb.fn.max('number'), eb.lit(0)), '+', 1).as('next'))
-    .where('alertId', '=', alertId);
-  await tx.sql
-    .insertInto('timelineLines')
-    .values({ alertId, number: next, at: tx.now, detail: null, ...line })
-    .execute();
+    .where('alertId', '=', line.alertId);
+  return sql.insertInto('timelineLines').values({ ...line, number: next });
+};
+
+export async function addLine(tx: Tx, alertId: string, line: Line): Promise<void> {
+  await tx.run(ADD_LINE, { alertId, at: tx.now, ...line });
 }

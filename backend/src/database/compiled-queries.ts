@@ -1,10 +1,5 @@
-import type { Compilable, CompiledQuery } from 'kysely';
-
-/**
- * Builds a query from `values` alone. It may look at which keys and how many items there are, but
- * must only pass each value on, since it is handed a marker in that value's place.
- */
-export type Template<Context, Values, Row> = (context: Context, values: Values) => Compilable<Row>;
+import type { CompiledQuery } from 'kysely';
+import type { Query } from './query.js';
 
 class Marker {
   constructor(readonly index: number) {}
@@ -37,9 +32,9 @@ function withMarkers<Values>(values: Values): Values {
 export class CompiledQueries {
   private readonly byTemplate = new WeakMap<object, Map<string, CompiledQuery>>();
 
-  fill<Context, Values, Row>(
-    template: Template<Context, Values, Row>,
-    context: Context,
+  fill<Values, Row>(
+    template: Query<Values, Row>,
+    builder: Parameters<typeof template>[0],
     values: Values,
   ): CompiledQuery<Row> {
     const found: unknown[] = [];
@@ -47,7 +42,7 @@ export class CompiledQueries {
     const byShape = this.byTemplate.get(template) ?? new Map<string, CompiledQuery>();
     let query = byShape.get(shape);
     if (!query) {
-      query = template(context, withMarkers(values)).compile();
+      query = template(builder, withMarkers(values)).compile();
       this.byTemplate.set(template, byShape.set(shape, query));
     }
     const parameters = query.parameters.map(one =>

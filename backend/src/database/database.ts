@@ -1,11 +1,12 @@
 import { Kysely, Migrator } from 'kysely';
 import type { Clock } from '../clock/clock.js';
 import type { Log } from '../log/log.js';
-import { CompiledQueries, type Template } from './compiled-queries.js';
+import { CompiledQueries } from './compiled-queries.js';
 import type { Engine, Locker, Sql, Transactor, Urgency } from './engine.js';
 import { isPostgres } from './existing.js';
 import { MIGRATIONS } from './migrations/index.js';
 import { Notes } from './notes.js';
+import type { Query } from './query.js';
 import { Signals, type Signal, type Topic } from './signals.js';
 
 export type Mode = 'demo' | 'production';
@@ -17,13 +18,11 @@ export interface Tx {
   readonly now: number;
   readonly lock: Locker;
   readonly lockFree: Locker;
-  /** Runs a query that is built only once, for the path of an alarm. Define `template` once too. */
+  /** For the path of a report, where building queries would take longer than running them. */
   run<Values, Row>(template: Query<Values, Row>, values: Values): Promise<Row[]>;
   /** Tells every serving process, this one included, once the transaction has committed. */
   signal<Payload>(topic: Topic<Payload>, payload: Payload): void;
 }
-
-export type Query<Values, Row> = Template<Pick<Tx, 'sql' | 'lock'>, Values, Row>;
 
 export interface DatabaseOptions {
   /** A file path, `:memory:` or `postgres://…`. */

@@ -10,7 +10,7 @@ import type { Tx } from '../database/database.js';
 import type { JobKind, RunningJob } from '../jobs/job-kind.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { Jobs } from '../jobs/jobs.js';
-import { Watches } from '../watches/watches.js';
+import { WATCH_CHANGED, Watches } from '../watches/watches.js';
 import { wearerTime } from '../watches/wearer-time.js';
 
 type Check = NonNullable<typeof CHECK_RECEIPTS.payload>;
@@ -101,7 +101,7 @@ export class BackupTexts {
   /** Each try looks again at whether the text is still needed, and at the member's number. */
   private compose(job: TextJob): Promise<Text | undefined> {
     const { watchId, alertId, textId } = job.payload;
-    return this.watches.changeById(watchId, async (tx, watch) => {
+    return this.watches.withLocked(watchId, async (tx, watch) => {
       const stored = await readText(tx, textId);
       if (!stored || isHandedOver(stored) || !(await job.isHeld(tx))) return undefined;
       const member = await unreached(tx, job.payload)
@@ -109,6 +109,7 @@ export class BackupTexts {
         .executeTakeFirst();
       if (!member?.phone) {
         await advanceText(tx, textId, { status: 'failed', note: 'cancelled' });
+        tx.signal(WATCH_CHANGED, watchId);
         return undefined;
       }
       const alert = await readAlert(tx.sql, alertId);

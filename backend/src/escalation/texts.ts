@@ -4,11 +4,11 @@ import { readAlert } from '../alerts/alert-rows.js';
 import { Channels, type Text } from '../channels/channels.js';
 import { advances, HANDED_OVER, isHandedOver } from '../channels/text-progress.js';
 import { TextReceipts } from '../channels/text-receipts.js';
-import { Database, type Tx } from '../database/database.js';
+import type { Tx } from '../database/database.js';
 import type { RunningJob } from '../jobs/job-kind.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { Jobs } from '../jobs/jobs.js';
-import { lockWatch, Watches } from '../watches/watches.js';
+import { Watches } from '../watches/watches.js';
 import { CALL_NEXT, SEND_TEXT } from './escalation-jobs.js';
 import { Messages } from './messages.js';
 import { readStep, stepsOfRound, updateStep, type StepOutcome } from './steps.js';
@@ -29,7 +29,6 @@ export class Texts {
   private readonly textIdOf: (key: string) => string;
 
   constructor(
-    private readonly database: Database,
     private readonly watches: Watches,
     private readonly jobs: Jobs,
     private readonly messages: Messages,
@@ -60,9 +59,8 @@ export class Texts {
 
   private compose(job: TextJob): Promise<Text | undefined> {
     const { watchId, alertId, stepId } = job.payload;
-    return this.database.transaction(async tx => {
-      const watch = await lockWatch(tx, 'id', watchId);
-      if (!watch || !(await job.isHeld(tx))) return undefined;
+    return this.watches.withLocked(watchId, async (tx, watch) => {
+      if (!(await job.isHeld(tx))) return undefined;
       const step = await readStep(tx.sql, stepId);
       // A receipt shows that an earlier try got through after all.
       if (!step || isHandedOver(step)) return undefined;

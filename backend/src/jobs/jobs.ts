@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
+import { insertInto, type Query } from '../database/query.js';
 import type { Topic } from '../database/signals.js';
 import type { Row } from '../database/tables/index.js';
 import type { JobKind, LaneName } from './job-kind.js';
@@ -46,6 +47,20 @@ function wakeLanes(tx: Tx, planned: Planned[]): void {
   for (const lane of new Set(soon.map(({ kind }) => kind.lane))) tx.signal(JOBS_DUE, lane);
 }
 
+const INSERT_JOBS = insertInto('jobs');
+
+const ADD_IF_ABSENT: Query<Row<'jobs'>> = ({ sql }, row) =>
+  sql
+    .insertInto('jobs')
+    .values(row)
+    .onConflict(conflict => conflict.column('id').doNothing());
+
+const ADD_OR_REPLACE: Query<Row<'jobs'>> = ({ sql }, { id, ...row }) =>
+  sql
+    .insertInto('jobs')
+    .values({ id, ...row })
+    .onConflict(conflict => conflict.column('id').doUpdateSet(row));
+
 const keyedId = (kind: JobKind<unknown>, key: string): string => `${kind.name}:${key}`;
 
 /** Deadlines and outgoing messages, stored with the change that causes them. */
@@ -59,14 +74,8 @@ export class Jobs {
   ): Promise<void> {
     const planned = { kind, payload, ...timing };
     if (key === undefined) return this.scheduleAll(tx, [planned]);
-    const row = newRow(tx, planned);
-    await tx.sql
-      .insertInto('jobs')
-      .values({ id: keyedId(kind, key), ...row })
-      .onConflict(conflict =>
-        keepExisting ? conflict.column('id').doNothing() : conflict.column('id').doUpdateSet(row),
-      )
-      .execute();
+    const row = { id: keyedId(kind, key), ...newRow(tx, planned) };
+    await tx.run(keepExisting ? ADD_IF_ABSENT : ADD_OR_REPLACE, row);
     return wakeLanes(tx, [planned]);
   }
 
@@ -85,10 +94,10 @@ export class Jobs {
   /** Jobs of any kinds, in one statement. */
   async scheduleAll(tx: Tx, planned: Planned[]): Promise<void> {
     if (planned.length === 0) return;
-    await tx.sql
-      .insertInto('jobs')
-      .values(planned.map(job => ({ id: randomUUID(), ...newRow(tx, job) })))
-      .execute();
+    await tx.run(
+      INSERT_JOBS,
+      planned.map(job => ({ id: randomUUID(), ...newRow(tx, job) })),
+    );
     wakeLanes(tx, planned);
   }
 

@@ -59,7 +59,7 @@ export class Unpairing {
 
   unpair(caller: Caller): Promise<void> {
     return this.watches.change(caller, async (tx, watch) => {
-      if (await findUnresolved(tx.sql, watch.id, 'emergency')) {
+      if (await findUnresolved(tx, watch.id, 'emergency')) {
         const message = `${watch.wearerName} has an unresolved emergency. Resolve it, then unpair.`;
         throw new Refusal('emergency_unresolved', message);
       }

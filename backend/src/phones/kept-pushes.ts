@@ -4,6 +4,7 @@ import { Interval } from '@nestjs/schedule';
 import { Clock } from '../clock/clock.js';
 import { Database, type Tx } from '../database/database.js';
 import { instant } from '../database/instant.js';
+import type { Query } from '../database/query.js';
 import type { Row } from '../database/tables/index.js';
 import { WATCH_CHANGED } from '../watches/watches.js';
 
@@ -23,6 +24,17 @@ export function toPush(row: Pick<Row<'pushes'>, keyof Push>): Push {
 }
 
 type PushFilter = Partial<Pick<Row<'pushes'>, 'id' | 'userId' | 'alertId' | 'subject'>>;
+
+const CONFIRM: Query<
+  { which: PushFilter & { sessionId: string }; now: number },
+  Pick<Row<'pushes'>, 'watchId' | 'priority'>
+> = ({ sql }, { which, now }) =>
+  sql
+    .updateTable('pushes')
+    .set({ confirmedAt: now })
+    .where('confirmedAt', 'is', null)
+    .where(eb => eb.and(which))
+    .returning(['watchId', 'priority']);
 
 /** The stored pushes: what a closed app has yet to get, and what each phone has confirmed. */
 @Injectable()
@@ -51,14 +63,7 @@ export class KeptPushes {
   /** Records that a phone has these pushes. */
   async confirm(sessionId: string, which: PushFilter): Promise<void> {
     await this.database.transaction(async tx => {
-      const confirmed = await tx.sql
-        .updateTable('pushes')
-        .set({ confirmedAt: tx.now })
-        .where('sessionId', '=', sessionId)
-        .where('confirmedAt', 'is', null)
-        .where(eb => eb.and(which))
-        .returning(['watchId', 'priority'])
-        .execute();
+      const confirmed = await tx.run(CONFIRM, { which: { ...which, sessionId }, now: tx.now });
       const shownInTimeline = confirmed.find(push => push.priority === 'high');
       if (shownInTimeline) tx.signal(WATCH_CHANGED, shownInTimeline.watchId);
     });

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, type AlertType, type Push, type PushPriority } from '@family-sos/contract';
+import { DAY, type AlertType, type Push, type PushPriority, type Role } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
+import { insertInto, type Query } from '../database/query.js';
 import type { Topic } from '../database/signals.js';
 import { KeptPushes, toPush } from './kept-pushes.js';
 import { OutsidePushes } from './outside-pushes.js';
@@ -31,6 +32,18 @@ const PUSH_LIFE_MS = 7 * DAY;
 /** Keeps a signal within PostgreSQL's limit. */
 const SESSIONS_PER_SIGNAL = 100;
 
+const PHONES_OF: Query<string, { sessionId: string; userId: string; role: Role }> = (
+  { sql },
+  watchId,
+) =>
+  sql
+    .selectFrom('memberships')
+    .innerJoin('devices', 'devices.userId', 'memberships.userId')
+    .select(['devices.sessionId', 'devices.userId', 'role'])
+    .where('watchId', '=', watchId);
+
+const INSERT_PUSHES = insertInto('pushes');
+
 /** Pushes to every phone of a family. Open apps get it at the commit, with no job in between. */
 @Injectable()
 export class Notifier {
@@ -40,15 +53,9 @@ export class Notifier {
   ) {}
 
   async tell(tx: Tx, notice: Notice, { ownersOnly, only, except }: Audience = {}): Promise<void> {
-    let query = tx.sql
-      .selectFrom('memberships')
-      .innerJoin('devices', 'devices.userId', 'memberships.userId')
-      .select(['devices.sessionId', 'devices.userId'])
-      .where('watchId', '=', notice.watchId);
-    if (ownersOnly) query = query.where('role', '=', 'owner');
-    if (only) query = query.where('devices.userId', '=', only);
-    if (except) query = query.where('devices.userId', '!=', except);
-    const phones = await query.execute();
+    const phones = (await tx.run(PHONES_OF, notice.watchId))
+      .filter(({ role }) => role === 'owner' || !ownersOnly)
+      .filter(({ userId }) => userId === (only ?? userId) && userId !== except);
     if (phones.length === 0) return;
 
     const { alert, priority = 'normal', ...text } = notice;
@@ -61,10 +68,10 @@ export class Notifier {
       createdAt: tx.now,
       expiresAt: tx.now + PUSH_LIFE_MS,
     };
-    await tx.sql
-      .insertInto('pushes')
-      .values(phones.map(phone => ({ ...stored, ...phone })))
-      .execute();
+    await tx.run(
+      INSERT_PUSHES,
+      phones.map(({ sessionId, userId }) => ({ ...stored, sessionId, userId })),
+    );
 
     const sessionIds = phones.map(phone => phone.sessionId);
     const push = toPush(stored);

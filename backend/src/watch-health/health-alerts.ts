@@ -43,7 +43,7 @@ export class HealthAlerts {
     { cause, news }: { cause: string; news?: string },
   ): Promise<void> {
     await updateWatch(tx, watch, { [MARKS[type]]: null });
-    const alert = await findUnresolved(tx.sql, watch.id, type);
+    const alert = await findUnresolved(tx, watch.id, type);
     if (!alert) return;
     await this.states.resolve(tx, alert, null);
     await addLine(tx, alert.id, { kind: 'resolve', tone: 'good', text: cause });

@@ -2,6 +2,7 @@ import type { Role } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { Database, type Tx } from '../database/database.js';
 import type { Sql } from '../database/engine.js';
+import type { Query } from '../database/query.js';
 import type { Topic } from '../database/signals.js';
 import type { Row } from '../database/tables/index.js';
 import type { JobKind } from '../jobs/job-kind.js';
@@ -13,16 +14,25 @@ export type WatchRow = Row<'watches'>;
 /** Makes the family's open apps read this watch again. */
 export const WATCH_CHANGED: Topic<string> = { name: 'watch-changed' };
 
+const lockBy =
+  (column: 'id' | 'imei'): Query<string, WatchRow> =>
+  ({ sql, lock }, value) =>
+    lock(sql.selectFrom('watches').selectAll().where(column, '=', value));
+
+const LOCK_BY = { id: lockBy('id'), imei: lockBy('imei') };
+
+const UPDATE_WATCH: Query<{ id: string; change: Partial<WatchRow> }> = ({ sql }, { id, change }) =>
+  sql.updateTable('watches').set(change).where('id', '=', id);
+
 /** Every change to a watch's data takes this lock first, so changes happen one after another. */
 export async function lockWatch(
   tx: Tx,
   by: 'id' | 'imei',
   value: string,
 ): Promise<WatchRow | undefined> {
-  const query = tx.lock(tx.sql.selectFrom('watches').selectAll().where(by, '=', value));
-  const watch = await query.executeTakeFirst();
+  const lock = async () => (await tx.run(LOCK_BY[by], value))[0];
   // Unpairing replaces the row, and a statement that waited for its lock sees neither of the two.
-  return watch ?? (by === 'imei' ? query.executeTakeFirst() : undefined);
+  return (await lock()) ?? (by === 'imei' ? lock() : undefined);
 }
 
 export async function readWatch(sql: Sql, watchId: string): Promise<WatchRow> {
@@ -36,7 +46,7 @@ export async function updateWatch(
   watch: WatchRow,
   change: Partial<WatchRow>,
 ): Promise<void> {
-  await tx.sql.updateTable('watches').set(change).where('id', '=', watch.id).execute();
+  await tx.run(UPDATE_WATCH, { id: watch.id, change });
   Object.assign(watch, change);
 }
 
@@ -62,14 +72,23 @@ export class Watches {
     });
   }
 
-  /** The server's own change. It is skipped if the watch has been unpaired. */
-  changeById<Result>(
+  /** The server's own work, which is skipped if the watch has been unpaired. */
+  withLocked<Result>(
     watchId: string,
     work: (tx: Tx, watch: WatchRow) => Promise<Result>,
   ): Promise<Result | undefined> {
     return this.database.transaction(async tx => {
       const watch = await lockWatch(tx, 'id', watchId);
-      if (!watch) return undefined;
+      return watch && work(tx, watch);
+    });
+  }
+
+  /** The same, and the family's apps refresh. */
+  changeById<Result>(
+    watchId: string,
+    work: (tx: Tx, watch: WatchRow) => Promise<Result>,
+  ): Promise<Result | undefined> {
+    return this.withLocked(watchId, async (tx, watch) => {
       const result = await work(tx, watch);
       tx.signal(WATCH_CHANGED, watchId);
       return result;
