@@ -41,6 +41,13 @@ function describeError(error: unknown, depth = 0): Fields {
   };
 }
 
+const ignore = (): void => {};
+
+/** Lines that a full disk refuses are dropped. With pino's own stream they would end the process. */
+function standardOutput(): DestinationStream {
+  return process.stdout.off('error', ignore).on('error', ignore);
+}
+
 export function createLog(level: Level | 'silent', destination?: DestinationStream): Log {
   return pino(
     {
@@ -48,6 +55,6 @@ export function createLog(level: Level | 'silent', destination?: DestinationStre
       serializers: { err: error => describeError(error) },
       redact: ['token', 'pushToken', 'code', 'email', 'phone', 'to', 'lat', 'lng', 'address'],
     },
-    destination,
+    destination ?? standardOutput(),
   );
 }
