@@ -11,6 +11,12 @@ import { KEPT_MS, toPosition } from './position-rows.js';
 /** Few enough that an alarm does not wait long behind one statement. */
 const ROWS_PER_READ = 1000;
 
+/** Where the clocks go back at one in the morning, midnight comes twice. */
+function firstMidnight(noon: DateTime): number {
+  const midnights = noon.startOf('day').getPossibleOffsets();
+  return Math.min(...midnights.map(midnight => midnight.toMillis()));
+}
+
 @Injectable()
 export class History {
   constructor(
@@ -26,20 +32,21 @@ export class History {
       throw new Refusal('plan_lapsed', 'History is paused, because the plan has lapsed.');
     }
     const noon = DateTime.fromISO(`${day}T12`, { zone: watch.timeZone });
+    const end = firstMidnight(noon.plus({ days: 1 }));
     const positions: Position[] = [];
-    let after = Math.max(noon.startOf('day').toMillis() - 1, this.clock.now() - KEPT_MS);
+    let after = Math.max(firstMidnight(noon) - 1, this.clock.now() - KEPT_MS);
     for (;;) {
       const rows = await sql
         .selectFrom('positions')
-        .selectAll()
+        .select(['id', 'recordedAt', 'lat', 'lng', 'accuracyM', 'source', 'address'])
         .where('watchId', '=', watchId)
         .where('recordedAt', '>', after)
-        .where('recordedAt', '<', noon.plus({ days: 1 }).startOf('day').toMillis())
+        .where('recordedAt', '<', end)
         .where('changedAt', '>=', changedSince)
         .orderBy('recordedAt')
         .limit(ROWS_PER_READ)
         .execute();
-      positions.push(...rows.map(toPosition));
+      positions.push(...rows.map(row => toPosition(watchId, row)));
       const last = rows[ROWS_PER_READ - 1];
       if (!last) return positions;
       after = last.recordedAt;

@@ -2,6 +2,7 @@ import { METRES_PER_DEGREE, metresPerDegreeEast } from '@family-sos/contract';
 import { sql as raw, type SqlBool } from 'kysely';
 import type { Place, Scan } from '../channels/look-ups.js';
 import type { Tx } from '../database/database.js';
+import type { Query } from '../database/query.js';
 import { KEPT_MS, type PositionRow } from './position-rows.js';
 import {
   cellKeys,
@@ -10,6 +11,7 @@ import {
   rangeM,
   SETTLED_MS,
   travels,
+  type Router,
 } from './router-evidence.js';
 
 const GOOD_FIX_M = 50;
@@ -54,6 +56,9 @@ export async function learnRouters(tx: Tx, fix: PositionRow, scan: Scan): Promis
     .execute();
 }
 
+const ROUTERS: Query<{ watchId: string; macs: string[] }, Router> = ({ sql }, { watchId, macs }) =>
+  sql.selectFrom('routers').selectAll().where('watchId', '=', watchId).where('mac', 'in', macs);
+
 /** Returns the scan without the routers that are known to travel, and its place if that is sure. */
 export async function recognise(
   tx: Tx,
@@ -61,16 +66,7 @@ export async function recognise(
   { accessPoints, cells }: Scan,
 ): Promise<{ scan: Scan; place: Place | null }> {
   if (accessPoints.length === 0) return { scan: { accessPoints, cells }, place: null };
-  const stored = await tx.sql
-    .selectFrom('routers')
-    .selectAll()
-    .where('watchId', '=', watchId)
-    .where(
-      'mac',
-      'in',
-      accessPoints.map(({ mac }) => mac),
-    )
-    .execute();
+  const stored = await tx.run(ROUTERS, { watchId, macs: accessPoints.map(({ mac }) => mac) });
   const known = stored.filter(router => router.recordedAt > tx.now - KEPT_MS);
   const travelling = new Set(known.filter(travels).map(({ mac }) => mac));
   const isFixed = ({ mac }: { mac: string }) => !travelling.has(mac);

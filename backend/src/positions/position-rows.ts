@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HISTORY_DAYS, type Position, type PositionSource } from '@family-sos/contract';
 import type { Place } from '../channels/look-ups.js';
-import type { Query, Tx } from '../database/database.js';
+import type { Tx } from '../database/database.js';
 import type { Sql } from '../database/engine.js';
 import { instant } from '../database/instant.js';
+import type { Query } from '../database/query.js';
 import type { Row } from '../database/tables/index.js';
 import type { WatchRow } from '../watches/watches.js';
 import { knownAddress, vicinityOf, type Vicinity } from './addresses.js';
@@ -16,8 +17,11 @@ export interface SourcedPlace extends Place {
   source: PositionSource;
 }
 
-export function toPosition(row: PositionRow): Position {
-  const { id, watchId, lat, lng, accuracyM, source } = row;
+export function toPosition(
+  watchId: string,
+  row: Omit<PositionRow, 'watchId' | 'changedAt'>,
+): Position {
+  const { id, lat, lng, accuracyM, source } = row;
   const recordedAt = instant(row.recordedAt);
   return { id, watchId, lat, lng, accuracyM, source, recordedAt, address: row.address || null };
 }

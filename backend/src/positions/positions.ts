@@ -76,13 +76,14 @@ export class Positions {
       .orderBy('recordedAt', 'desc')
       .limit(1);
     const newest = await newestFirst.where('recordedAt', '>', now - KEPT_MS).executeTakeFirst();
-    if (newest?.source !== 'cell') return newest ? toPosition(newest) : null;
+    if (newest?.source !== 'cell') return newest ? toPosition(watch.id, newest) : null;
 
     const finer = await newestFirst
       .where('recordedAt', '>', Math.max(newest.recordedAt - POSITION_FRESH_MS, now - KEPT_MS))
       .where('source', '!=', 'cell')
       .executeTakeFirst();
-    return toPosition(finer && metresBetween(newest, finer) <= newest.accuracyM ? finer : newest);
+    const agrees = finer && metresBetween(newest, finer) <= newest.accuracyM;
+    return toPosition(watch.id, agrees ? finer : newest);
   }
 
   /** What is known without asking anyone. Failing that, the location server is asked later. */

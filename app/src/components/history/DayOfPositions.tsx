@@ -3,7 +3,7 @@ import { memo, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACE, usePalette } from '../../styles/tokens';
 import { clockIn } from '../../utils/time';
-import { counted, dotted } from '../../utils/words';
+import { dotted } from '../../utils/words';
 import { trackOf } from '../map/geometry';
 import { PositionMap } from '../map/PositionMap';
 import { Card } from '../ui/Card';
@@ -22,6 +22,7 @@ const Heading = memo(function Heading({ name, positions, timeZone }: Props) {
   const { info } = usePalette();
   const shown = trackOf(positions);
   if (!shown) return null;
+  const count = positions.length;
   const time = Date.parse(shown.position.recordedAt);
   const isAbroad = clockIn(timeZone)(time) !== clockIn()(time);
   return (
@@ -33,9 +34,9 @@ const Heading = memo(function Heading({ name, positions, timeZone }: Props) {
         </Words>
         <Words variant="small" ink="secondary">
           {dotted(
-            counted(positions.length, 'position'),
+            count === 1 ? '1 position' : `${count.toLocaleString()} positions`,
             isAbroad && `${timeZone.split('/').at(-1)?.replaceAll('_', ' ')} time`,
-            'tap one to open it in maps',
+            'tap one for maps',
           )}
         </Words>
       </View>

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SIZE, SPACE, usePalette } from '../../styles/tokens';
 import { describeDay } from '../../utils/time';
 import { Card } from '../ui/Card';
@@ -24,9 +24,11 @@ export function DayPicker({ days, chosen, onChoose }: Props) {
   const { brand } = usePalette();
   const spare = useWindowDimensions().width - 2 * SPACE.gutter - days.length * SIZE.target;
   // On a narrow phone it reaches into the gutters, so that each day is still a thumb wide.
-  const fit = spare < 2 * SPACE.xs ? { marginHorizontal: spare / 2 - SPACE.xs } : null;
+  const isTight = spare < 2 * SPACE.xs;
+  const Frame = isTight ? View : Card;
+  const fit = isTight ? { marginHorizontal: spare / 2 } : { padding: SPACE.xs };
   return (
-    <Card role="radiogroup" aria-label="Day" style={[styles.week, fit]}>
+    <Frame role="radiogroup" aria-label="Day" style={[styles.week, fit]}>
       {[...days].reverse().map(day => {
         const isChosen = day === chosen;
         const text = { numberOfLines: 1, maxFontSizeMultiplier: MOST_GROWTH };
@@ -48,11 +50,11 @@ export function DayPicker({ days, chosen, onChoose }: Props) {
           </Tappable>
         );
       })}
-    </Card>
+    </Frame>
   );
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row', padding: SPACE.xs },
+  week: { flexDirection: 'row' },
   day: { flex: 1, alignItems: 'center', paddingVertical: SPACE.s, borderRadius: RADIUS.control },
 });

@@ -1,7 +1,8 @@
-import type { CreateTableBuilder, Kysely } from 'kysely';
+import { sql, SqliteAdapter, type CreateTableBuilder, type Kysely } from 'kysely';
 import { orElse, partOf, required } from './columns.js';
 
-export async function up({ schema }: Kysely<unknown>): Promise<void> {
+export async function up(database: Kysely<unknown>): Promise<void> {
+  const { schema } = database;
   const tableOfPlaces = (name: string): CreateTableBuilder<string, string> =>
     schema
       .createTable(name)
@@ -12,6 +13,22 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
       .addColumn('accuracyM', 'integer', required);
 
   await schema.alterTable('positions').addColumn('changedAt', 'bigint', orElse(0)).execute();
+  if (database.getExecutor().adapter instanceof SqliteAdapter) {
+    // Stored in the order of its key, one watch's day is a few pages and not one for each position.
+    await schema.alterTable('positions').renameTo('scattered').execute();
+    await tableOfPlaces('positions')
+      .addColumn('id', 'text', required)
+      .addColumn('source', 'text', required)
+      .addColumn('address', 'text')
+      .addColumn('changedAt', 'bigint', orElse(0))
+      .addPrimaryKeyConstraint('positionsKey', ['watchId', 'recordedAt'])
+      .modifyEnd(sql`without rowid`)
+      .execute();
+    await sql`insert into positions
+      select "watchId", "recordedAt", lat, lng, "accuracyM", id, source, address, "changedAt"
+      from scattered order by "watchId", "recordedAt"`.execute(database);
+    await schema.dropTable('scattered').execute();
+  }
 
   await tableOfPlaces('routers')
     .addColumn('mac', 'text', required)
