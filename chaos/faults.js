@@ -35,8 +35,6 @@ async function killServers(scene, dice, name) {
   scene.count('SIGKILLs', victims.length);
   await scene.pause(dice.between(0, 300));
   await Promise.all(victims.map(server => server.start()));
-  // On a busy machine, a server could otherwise be killed each time before it had served anyone.
-  await Promise.all(victims.map(server => server.health()));
 }
 
 async function crashDatabase(scene, dice, cluster) {
@@ -52,6 +50,9 @@ export async function causeFaults({ scene, dice, cluster, isWanted }) {
     await scene.pause(dice.between(500, 4000));
     const [crash] = scene.fleet.crashes;
     if (crash) throw new Violation('server crashed', crash.message);
+    // This queues behind everyone who came back after the last fault. On a busy machine, a server
+    // could otherwise be killed again and again before their turn.
+    await Promise.all(scene.fleet.servers.map(server => server.health()));
     const moment = dice.pick(MOMENTS);
     const delayMs = moment.endsWith('sent') ? dice.between(0, 15) : 0;
     await at(scene, moment, delayMs, name =>

@@ -49,6 +49,9 @@ const options = new Command('chaos')
   .parse()
   .opts();
 
+// Unlike a signal's default, an exit takes PostgreSQL with it.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
+
 const engines = options.engine ? [options.engine] : ENGINES;
 const folder = mkdtempSync(join(tmpdir(), 'family-sos-chaos-'));
 console.log(`Seed ${options.seed}`);

@@ -29,8 +29,8 @@ export class Watch {
   /** Returns how many repeats it took. */
   async insist(reply, compose, what) {
     const { scene } = this;
-    const giveUpAt = performance.now() + PATIENCE_MS;
-    for (let repeats = 0; performance.now() < giveUpAt; repeats++) {
+    const giveUpAt = scene.servedMs + PATIENCE_MS;
+    for (let repeats = 0; scene.servedMs < giveUpAt; repeats++) {
       if (!this.line || this.line.socket.destroyed) await this.connect();
       if (await this.say(await compose(this.line), reply, what)) return repeats;
       await scene.pause(50);
