@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { FallSensitivityModule } from '../fall-sensitivity/fall-sensitivity.module.js';
 import { OverviewModule } from '../overview/overview.module.js';
 import { PhonesModule } from '../phones/phones.module.js';
+import { PositionsModule } from '../positions/positions.module.js';
 import { SignInModule } from '../sign-in/sign-in.module.js';
 import { WatchHealthModule } from '../watch-health/watch-health.module.js';
 import { WatchesModule } from '../watches/watches.module.js';
@@ -17,6 +18,7 @@ import { WatchDetails } from './watch-details.js';
     FallSensitivityModule,
     OverviewModule,
     PhonesModule,
+    PositionsModule,
     SignInModule,
     WatchesModule,
     WatchHealthModule,

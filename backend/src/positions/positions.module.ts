@@ -10,6 +10,6 @@ import { Retention } from './retention.js';
   imports: [WatchesModule],
   controllers: [PositionsController],
   providers: [Positions, History, LookUpJobs, Retention],
-  exports: [Positions],
+  exports: [Positions, Retention],
 })
 export class PositionsModule {}
