@@ -67,6 +67,24 @@ test("unpairing leaves none of the wearer's data in any table", async () => {
   ]).toEqual(expect.arrayContaining(inUse));
 });
 
+test("a long history is erased to the last position, and nobody else's", async () => {
+  const { world, anna, watchId, path } = await withWatch();
+  const other = await world.family({ people: ['Olga'] });
+  const place = { lat: 51, lng: 1, accuracyM: 9, source: 'gps' };
+  const now = await world.now();
+  const history = Array.from({ length: 1000 }, (_, n) => ({
+    ...{ id: `${n}`, watchId, recordedAt: now - (n + 1) * 60_000 },
+    ...place,
+  }));
+  await world.backend.database.sql.insertInto('positions').values(history).execute();
+
+  await anna.delete(path);
+
+  await expect
+    .poll(async () => new Set((await everyRow(world)).positions.map(row => row.watchId)))
+    .toEqual(new Set([other.watchId]));
+});
+
 test('the family is told, loses the watch at once, and hears nothing more of it', async () => {
   const { world, anna, ben, watch, path } = await withWatch();
   const { code } = await anna.post(`${path}/invites`);

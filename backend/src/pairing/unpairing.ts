@@ -5,7 +5,7 @@ import type { Tx } from '../database/database.js';
 import { Refusal } from '../http/refusal.js';
 import { clearPhoneBook } from '../phone-book/slots.js';
 import { Notifier } from '../phones/notifier.js';
-import { Retention } from '../positions/retention.js';
+import { Erasure } from '../positions/erasure.js';
 import { USER_CHANGED } from '../sign-in/accounts.js';
 import type { Caller } from '../watches/membership.js';
 import { Watches, type WatchRow } from '../watches/watches.js';
@@ -51,29 +51,24 @@ async function startAfresh({ sql }: Tx, watch: WatchRow): Promise<void> {
   }
 }
 
-async function requireCalm(tx: Tx, watch: WatchRow): Promise<void> {
-  if (!(await findUnresolved(tx, watch.id, 'emergency'))) return;
-  const message = `${watch.wearerName} has an unresolved emergency. Resolve it, then unpair.`;
-  throw new Refusal('emergency_unresolved', message);
-}
-
 @Injectable()
 export class Unpairing {
   constructor(
     private readonly watches: Watches,
     private readonly notifier: Notifier,
-    private readonly retention: Retention,
+    private readonly erasure: Erasure,
   ) {}
 
-  async unpair(caller: Caller): Promise<void> {
-    await this.watches.change(caller, requireCalm);
-    // Deleting a week of positions at once would keep every other watch's alarm waiting.
-    await this.retention.deleteAllButLastHour(caller.watchId);
-    await this.watches.change(caller, async (tx, watch) => {
-      await requireCalm(tx, watch);
+  unpair(caller: Caller): Promise<void> {
+    return this.watches.change(caller, async (tx, watch) => {
+      if (await findUnresolved(tx, watch.id, 'emergency')) {
+        const message = `${watch.wearerName} has an unresolved emergency. Resolve it, then unpair.`;
+        throw new Refusal('emergency_unresolved', message);
+      }
       await this.tellFamily(tx, watch, caller.userId);
       await clearPhoneBook(tx, watch);
       await startAfresh(tx, watch);
+      await this.erasure.erase(tx, watch.id);
     });
   }
 

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { WatchesModule } from '../watches/watches.module.js';
+import { Erasure } from './erasure.js';
 import { History } from './history.js';
 import { LookUpJobs } from './look-up-jobs.js';
 import { PositionsController } from './positions.controller.js';
@@ -9,7 +10,7 @@ import { Retention } from './retention.js';
 @Module({
   imports: [WatchesModule],
   controllers: [PositionsController],
-  providers: [Positions, History, LookUpJobs, Retention],
-  exports: [Positions, Retention],
+  providers: [Positions, History, LookUpJobs, Retention, Erasure],
+  exports: [Positions, Erasure],
 })
 export class PositionsModule {}

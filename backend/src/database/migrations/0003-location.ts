@@ -3,20 +3,24 @@ import { orElse, partOf, required } from './columns.js';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   const { schema } = database;
-  const tableOfPlaces = (name: string): CreateTableBuilder<string, string> =>
+  const tableOfPlaces = (
+    name: string,
+    owner = partOf('watches'),
+  ): CreateTableBuilder<string, string> =>
     schema
       .createTable(name)
-      .addColumn('watchId', 'text', partOf('watches'))
+      .addColumn('watchId', 'text', owner)
       .addColumn('recordedAt', 'bigint', required)
       .addColumn('lat', 'double precision', required)
       .addColumn('lng', 'double precision', required)
       .addColumn('accuracyM', 'integer', required);
 
   await schema.alterTable('positions').addColumn('changedAt', 'bigint', orElse(0)).execute();
+  // Positions are too many to go with their watch in one statement, so they lose that tie.
   if (database.getExecutor().adapter instanceof SqliteAdapter) {
     // Stored in the order of its key, one watch's day is a few pages and not one for each position.
     await schema.alterTable('positions').renameTo('scattered').execute();
-    await tableOfPlaces('positions')
+    await tableOfPlaces('positions', required)
       .addColumn('id', 'text', required)
       .addColumn('source', 'text', required)
       .addColumn('address', 'text')
@@ -28,6 +32,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       select "watchId", "recordedAt", lat, lng, "accuracyM", id, source, address, "changedAt"
       from scattered order by "watchId", "recordedAt"`.execute(database);
     await schema.dropTable('scattered').execute();
+  } else {
+    await schema.alterTable('positions').dropConstraint('positions_watchId_fkey').execute();
   }
 
   await tableOfPlaces('routers')
