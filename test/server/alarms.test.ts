@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { startWorld, until } from '../support/index.js';
+import { breakTable } from '../support/tables.js';
 
 const MINUTE = 60_000;
 const urgent = { priority: 'high' };
@@ -34,12 +35,11 @@ describe('a new alarm', () => {
 
   test('the watch is not answered unless the alert, its pushes and its deadline are stored', async () => {
     const { world, anna, watch, latestAlert } = await rawFamily();
-    const { schema } = world.backend.database.sql;
     await watch.heartbeat();
-    await schema.alterTable('pushes').renameTo('away').execute();
+    const mend = await breakTable(world, 'pushes');
     watch.send(`AL,${await watch.body({ status: 'sos' })}`);
     await watch.heartbeat();
-    await schema.alterTable('away').renameTo('pushes').execute();
+    await mend();
     expect(watch.heard).not.toContain('AL');
     expect(await latestAlert()).toBeUndefined();
 
@@ -112,6 +112,26 @@ describe('a new alarm', () => {
     );
     expect(alarmLines(alert)[0].detail).toContain('12 min');
     expect((await ben.expectPush(urgent)).body).toContain('12 min');
+  });
+
+  test("an alarm frame that the watch held gives its age, as the watch's word only", async () => {
+    const { world, ben, watch, latestAlert } = await rawFamily();
+    await watch.sos({ at: (await world.now()) - 12 * MINUTE });
+    const alert = await latestAlert();
+    const doubt = "or 12 min earlier if the watch's clock is right";
+    expect(alert.raisedAt).toBe(alert.startedAt);
+    expect(alarmLines(alert)[0].detail).toBe(doubt);
+    expect((await ben.expectPush(urgent)).body).toContain(doubt);
+  });
+
+  test.each([0, 30])('a late alarm that joins %i s on is pushed with its age', async seconds => {
+    const { world, ben, watch } = await rawFamily();
+    await watch.sos();
+    await watch.position({ status: 'none' });
+    await world.skip(seconds);
+    await watch.position({ word: 'UD2', status: 'sos', at: (await world.now()) - 12 * MINUTE });
+    await world.skip(30);
+    expect((await ben.expectPush({ body: /Another alarm/ })).body).toContain('12 min before');
   });
 
   test('a fall alerts even when the stored sensitivity is off', async () => {

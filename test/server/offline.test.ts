@@ -8,7 +8,9 @@ import {
   startWorld,
   until,
 } from '../support/index.js';
+import { keptLog } from '../support/logs.js';
 import { spawnWorld } from '../support/stand-in-process.js';
+import { breakTable } from '../support/tables.js';
 
 /** A family whose bare watch has just been heard. */
 async function heardFamily(world) {
@@ -171,6 +173,28 @@ describe("after the server's own downtime", () => {
     expect([await lost.statesAfter(1), await back.statesAfter(0)]).toEqual([['open'], []]);
   });
 
+  test.each([
+    { seconds: 70, states: [[], [], ['open']] },
+    { seconds: 20, states: [['open'], ['open'], ['open']] },
+  ])('$seconds s without the database hold the alert only if over a minute', async outage => {
+    const { log, lines } = keptLog();
+    const world = await startWorld({ log });
+    const { statesAfter } = await heardFamily(world);
+    await world.skip({ minutes: 13 });
+
+    const mend = await breakTable(world, 'workers');
+    // Downtime is measured in real time, which the stand-in's clock does not move.
+    const realNow = Date.now;
+    const jump = vi.spyOn(Date, 'now').mockImplementation(() => realNow() + outage.seconds * 1000);
+    onTestFinished(() => jump.mockRestore());
+    await until(() => lines.some(line => line.includes('The database is not answering')));
+    await mend();
+    await until(async () => (await world.stranger.request('GET', 'health')).status === 200);
+
+    const seen = [await statesAfter(2), await statesAfter(7), await statesAfter(3.5)];
+    expect(seen).toEqual(outage.states);
+  });
+
   test('restarts that keep coming hold the alert back for 30 minutes and a last 10 at most', async () => {
     const databaseUrl = await freshDatabase({ durable: true });
     const world = await startWorld({ databaseUrl });
@@ -236,7 +260,13 @@ test('an ordinary report of a paired watch is two statements: the lock and the u
       transformQuery: ({ node }) => (statements.push(JSON.stringify(node)), node),
       transformResult: async ({ result }) => result,
     };
-    return transact(tx => work({ ...tx, sql: tx.sql.withPlugin(counter) }));
+    return transact(tx => {
+      const run = (query, values) => (
+        statements.push(JSON.stringify(values)),
+        tx.run(query, values)
+      );
+      return work({ ...tx, run, sql: tx.sql.withPlugin(counter) });
+    });
   });
   await watch.heartbeat(14);
   const reports = transactions.filter(nodes => nodes.some(node => node.includes('lastSeenAt')));

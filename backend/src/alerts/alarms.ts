@@ -39,9 +39,12 @@ const PUSH_GAP_MS = 30 * SECOND;
 const CLAIM_GRACE_MS = 60 * SECOND;
 const REST_BETWEEN_ROUNDS_MS = 5 * MINUTE;
 
-const HELD_PUSH: JobKind<AlertRef> = { name: 'held-alarm-push', lane: 'deadlines' };
+const HELD_PUSH: JobKind<AlertRef & { when?: string }> = {
+  name: 'held-alarm-push',
+  lane: 'deadlines',
+};
 
-export interface Raised {
+interface Raised {
   types: EmergencyType[];
   report: WatchReport;
   positionId: string | null;
@@ -58,19 +61,24 @@ interface Alarm {
 }
 
 function readAlarm(now: number, watch: WatchRow, { types, report, positionId }: Raised): Alarm {
-  // A live alarm is dated by our clock: a wrong date on the watch must not make it look old.
-  const dated = report.sighting && !report.isAlarm ? believedTime(report.sighting, now) : null;
-  const age = now - (dated ?? now);
+  const age = now - ((report.sighting && believedTime(report.sighting, now)) ?? now);
   const isLate = age >= MINUTE;
+  // An alarm frame is dated by our clock: a wrong date on the watch must not make it look old.
+  const lateness = report.isAlarm
+    ? `or ${describeSpan(age)} earlier if the watch's clock is right`
+    : `raised on the watch ${describeSpan(age)} before it reached us`;
   return {
     type: types.includes('sos') ? 'sos' : 'fall',
-    raisedAt: isLate ? now - age : now,
+    raisedAt: isLate && !report.isAlarm ? now - age : now,
     positionId,
     // A fall disproves off, so the level is then not known.
     fallLevel: types.includes('fall') && watch.fallConfirmed !== 'off' ? watch.fallConfirmed : null,
-    lateness: isLate ? `raised on the watch ${describeSpan(age)} before it reached us` : null,
+    lateness: isLate ? lateness : null,
   };
 }
+
+const whenOf = (watch: WatchRow, { raisedAt, lateness }: Alarm): string =>
+  wearerTime(watch, raisedAt) + (lateness ? `, ${lateness}` : '');
 
 /** Turns what a watch raises into its one unresolved emergency. */
 @Injectable()
@@ -82,8 +90,8 @@ export class Alarms {
     private readonly tracking: LiveTracking,
     watches: Watches,
   ) {
-    watches.onDue(HELD_PUSH, async (tx, watch, { alertId }) => {
-      await this.pushAgain(tx, watch, await readAlert(tx.sql, alertId));
+    watches.onDue(HELD_PUSH, async (tx, watch, { alertId, when }) => {
+      await this.pushAgain(tx, watch, await readAlert(tx.sql, alertId), when);
     });
   }
 
@@ -106,10 +114,9 @@ export class Alarms {
     });
     const text = alertHeadline(type, watch.wearerName);
     await addLine(tx, alert.id, { kind: 'alarm', tone: 'bad', text, detail: lateness });
-    const when = `At ${wearerTime(watch, raisedAt)}${lateness ? `, ${lateness}` : ''}`;
     await this.pushes.send(tx, watch, alert, {
       subject: 'alarm',
-      body: `${when}. Tap to respond.`,
+      body: `At ${whenOf(watch, alarm)}. Tap to respond.`,
     });
     await this.states.startDeadline(tx, alert);
     return alert;
@@ -136,12 +143,13 @@ export class Alarms {
     });
     if (reopens) await this.states.reopen(tx, alert);
 
+    const when = whenOf(watch, alarm);
     const pushAt = alert.lastAlarmPushAt + PUSH_GAP_MS;
     if (isWorse || reopens || pushAt <= tx.now) {
-      await this.pushAgain(tx, watch, alert);
+      await this.pushAgain(tx, watch, alert, when);
     } else {
       const timing = { dueAt: pushAt, scope: untilResolved(alert.id), key: alert.id };
-      await this.jobs.schedule(tx, HELD_PUSH, refTo(alert), timing);
+      await this.jobs.schedule(tx, HELD_PUSH, { ...refTo(alert), when }, timing);
     }
 
     if (alert.state === 'escalating' && alert.callsEndedAt !== null) {
@@ -154,9 +162,14 @@ export class Alarms {
     }
   }
 
-  private async pushAgain(tx: Tx, watch: WatchRow, alert: AlertRow): Promise<void> {
+  private async pushAgain(
+    tx: Tx,
+    watch: WatchRow,
+    alert: AlertRow,
+    when = wearerTime(watch, alert.lastAlarmAt),
+  ): Promise<void> {
     await updateAlert(tx, alert, { lastAlarmPushAt: tx.now });
-    const body = `Another alarm at ${wearerTime(watch, alert.lastAlarmAt)}. Tap to respond.`;
+    const body = `Another alarm at ${when}. Tap to respond.`;
     await this.pushes.send(tx, watch, alert, { subject: 'alarm', body });
   }
 

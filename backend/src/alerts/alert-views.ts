@@ -5,6 +5,7 @@ import { listContacts } from '../contacts/contacts.js';
 import { Database } from '../database/database.js';
 import { instant } from '../database/instant.js';
 import type { Row } from '../database/tables/index.js';
+import { Log } from '../log/log.js';
 import { Positions } from '../positions/positions.js';
 import { shownName } from '../sign-in/accounts.js';
 import { notAMember, requireRole, type Caller } from '../watches/membership.js';
@@ -55,6 +56,7 @@ export class AlertViews {
     private readonly database: Database,
     private readonly positions: Positions,
     private readonly clock: Clock,
+    private readonly log: Log,
   ) {}
 
   /** Newest first, beginning after the alert `before`. */
@@ -111,12 +113,18 @@ export class AlertViews {
     ]);
     const steps = newestSteps.reverse();
     const now = this.clock.now();
+    const position = await this.positions
+      .latest(sql, watch, now, alert.resolvedAt ?? now)
+      .catch((err: unknown) => {
+        this.log.error({ err, alertId }, 'An alert is shown without its position');
+        return null;
+      });
     return {
       ...toAlert(alert),
       wearerName: watch.wearerName,
       watchPhoneNumber: watch.phoneNumber,
       timeZone: watch.timeZone,
-      position: await this.positions.latest(sql, watch, now, alert.resolvedAt ?? now),
+      position,
       contacts,
       steps: steps.map(toStep),
       timeline: await readTimeline(sql, alert, steps),

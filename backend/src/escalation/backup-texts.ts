@@ -1,22 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { alertHeadline, SECOND } from '@family-sos/contract';
+import { alertHeadline } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { CHECK_RECEIPTS, untilTextStops } from '../alerts/alert-jobs.js';
 import { readAlert } from '../alerts/alert-rows.js';
-import { Channels, type Text } from '../channels/channels.js';
-import { advances, HANDED_OVER, isHandedOver, type TextState } from '../channels/text-progress.js';
-import { TextReceipts } from '../channels/text-receipts.js';
+import type { Text } from '../channels/channels.js';
+import { advances, isHandedOver, type TextState } from '../channels/text-progress.js';
 import type { Tx } from '../database/database.js';
 import type { JobKind, RunningJob } from '../jobs/job-kind.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { Jobs } from '../jobs/jobs.js';
 import { WATCH_CHANGED, Watches } from '../watches/watches.js';
 import { wearerTime } from '../watches/wearer-time.js';
+import { TextSender, type TextIdOf } from './text-sender.js';
 
 type Check = NonNullable<typeof CHECK_RECEIPTS.payload>;
 type TextJob = RunningJob<Check & { textId: string }>;
-
-const SEND_LIMIT_MS = 10 * SECOND;
 
 /** Tried for about an hour, while nobody responds. */
 const SEND_BACKUP_TEXT: JobKind<TextJob['payload']> = {
@@ -55,21 +53,23 @@ async function advanceText(tx: Tx, textId: string, state: TextState): Promise<vo
 /** A net under push: one text, with no location, to each member whom the push has not reached. */
 @Injectable()
 export class BackupTexts {
-  private readonly textIdOf: (key: string) => string;
+  private readonly textIdOf: TextIdOf;
 
   constructor(
     private readonly watches: Watches,
     private readonly jobs: Jobs,
-    private readonly channels: Channels,
-    receipts: TextReceipts,
+    sender: TextSender,
     runner: JobRunner,
   ) {
-    this.textIdOf = receipts.follow('backup', (key, state) => {
-      const [watchId = '', textId = ''] = key.split('/');
-      return watches.changeById(watchId, tx => advanceText(tx, textId, state));
-    });
+    this.textIdOf = sender.follow('backup', advanceText);
     watches.onDue(CHECK_RECEIPTS, (tx, _, check) => this.plan(tx, check));
-    runner.handle(SEND_BACKUP_TEXT, job => this.send(job));
+    runner.handle(SEND_BACKUP_TEXT, job =>
+      sender.send(
+        job,
+        () => this.compose(job),
+        state => this.record(job, state),
+      ),
+    );
   }
 
   private async plan(tx: Tx, check: Check): Promise<void> {
@@ -81,20 +81,6 @@ export class BackupTexts {
         .execute();
       const scope = untilTextStops(textId);
       await this.jobs.schedule(tx, SEND_BACKUP_TEXT, { ...check, textId }, { scope });
-    }
-  }
-
-  private async send(job: TextJob): Promise<void> {
-    const { sms } = this.channels;
-    if (!sms) return this.record(job, { status: 'failed', note: 'channel_off' });
-    const text = await this.compose(job);
-    if (!text) return undefined;
-    try {
-      const answer = await job.callOut(SEND_LIMIT_MS, signal => sms.send(text, signal));
-      return await this.record(job, HANDED_OVER[answer]);
-    } catch (error) {
-      await this.record(job, { status: 'failed', note: 'channel_error' });
-      throw error;
     }
   }
 
@@ -115,7 +101,7 @@ export class BackupTexts {
       const alert = await readAlert(tx.sql, alertId);
       const what = `${alertHeadline(alert.type, watch.wearerName)} at ${wearerTime(watch, alert.raisedAt)}`;
       const text = `${what}. Open Family SOS to respond, or call the watch: ${watch.phoneNumber}`;
-      return { id: this.textIdOf(`${watchId}/${textId}`), to: member.phone, text };
+      return { id: this.textIdOf(watchId, textId), to: member.phone, text };
     });
   }
 

@@ -7,10 +7,11 @@ import { BackupTexts } from './backup-texts.js';
 import { Calls } from './calls.js';
 import { Escalation } from './escalation.js';
 import { Messages } from './messages.js';
+import { TextSender } from './text-sender.js';
 import { Texts } from './texts.js';
 
 @Module({
   imports: [WatchesModule, PositionsModule, AlertsModule, TextReceiptsModule],
-  providers: [BackupTexts, Calls, Escalation, Messages, Texts],
+  providers: [BackupTexts, Calls, Escalation, Messages, Texts, TextSender],
 })
 export class EscalationModule {}

@@ -9,6 +9,8 @@ import {
 import { Inject, Injectable } from '@nestjs/common';
 import type { AlertRow } from '../alerts/alert-rows.js';
 import type { Tx } from '../database/database.js';
+import { lesserOf } from '../database/lesser-work.js';
+import { Log } from '../log/log.js';
 import { Positions } from '../positions/positions.js';
 import type { WatchRow } from '../watches/watches.js';
 import { wearerTime } from '../watches/wearer-time.js';
@@ -40,11 +42,13 @@ const NO_POSITION = 'No position is known.';
 export class Messages {
   constructor(
     private readonly positions: Positions,
+    private readonly log: Log,
     @Inject(MAP_LINK) private readonly mapLink: string | null,
   ) {}
 
-  async text({ sql, now }: Tx, watch: WatchRow, alert: AlertRow): Promise<string> {
-    const position = await this.positions.latest(sql, watch, now);
+  async text(tx: Tx, watch: WatchRow, alert: AlertRow): Promise<string> {
+    const { now } = tx;
+    const position = await this.positionOf(tx, watch);
     const parts = [whatHappened(watch, alert, now, describeSpan), `Watch: ${watch.phoneNumber}.`];
     if (!position) return [...parts, NO_POSITION].join(' ');
     const near = position.address ? `near ${position.address}, ` : '';
@@ -57,8 +61,9 @@ export class Messages {
       .join(' ');
   }
 
-  async speech({ sql, now }: Tx, watch: WatchRow, alert: AlertRow): Promise<string> {
-    const position = await this.positions.latest(sql, watch, now);
+  async speech(tx: Tx, watch: WatchRow, alert: AlertRow): Promise<string> {
+    const { now } = tx;
+    const position = await this.positionOf(tx, watch);
     const place = position?.address
       ? `near ${position.address}`
       : position && describeCoordinates(position);
@@ -67,5 +72,10 @@ export class Messages {
       ? `${whereLabel(position, now, spokenSpan)}: ${doubt}${place}.`
       : NO_POSITION;
     return `Emergency. ${whatHappened(watch, alert, now, spokenSpan)} ${where} Press 1 if you will help.`;
+  }
+
+  /** A message goes out even if the position cannot be read. */
+  private positionOf(tx: Tx, watch: WatchRow): Promise<Position | null> {
+    return lesserOf(tx, this.log)(({ sql, now }) => this.positions.latest(sql, watch, now));
   }
 }

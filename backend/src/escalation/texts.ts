@@ -1,9 +1,7 @@
-import { SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { readAlert } from '../alerts/alert-rows.js';
-import { Channels, type Text } from '../channels/channels.js';
-import { advances, HANDED_OVER, isHandedOver } from '../channels/text-progress.js';
-import { TextReceipts } from '../channels/text-receipts.js';
+import type { Text } from '../channels/channels.js';
+import { advances, isHandedOver } from '../channels/text-progress.js';
 import type { Tx } from '../database/database.js';
 import type { RunningJob } from '../jobs/job-kind.js';
 import { JobRunner } from '../jobs/job-runner.js';
@@ -12,8 +10,7 @@ import { Watches } from '../watches/watches.js';
 import { CALL_NEXT, SEND_TEXT } from './escalation-jobs.js';
 import { Messages } from './messages.js';
 import { readStep, stepsOfRound, updateStep, type StepOutcome } from './steps.js';
-
-const SEND_LIMIT_MS = 10 * SECOND;
+import { TextSender, type TextIdOf } from './text-sender.js';
 
 type TextJob = RunningJob<NonNullable<typeof SEND_TEXT.payload>>;
 
@@ -26,35 +23,23 @@ async function advanceStep(tx: Tx, stepId: string, outcome: StepOutcome): Promis
 /** Sends and records each contact's text on its own. */
 @Injectable()
 export class Texts {
-  private readonly textIdOf: (key: string) => string;
+  private readonly textIdOf: TextIdOf;
 
   constructor(
     private readonly watches: Watches,
     private readonly jobs: Jobs,
     private readonly messages: Messages,
-    private readonly channels: Channels,
-    receipts: TextReceipts,
+    sender: TextSender,
     runner: JobRunner,
   ) {
-    this.textIdOf = receipts.follow('step', (key, outcome) => {
-      const [watchId = '', stepId = ''] = key.split('/');
-      return watches.changeById(watchId, tx => advanceStep(tx, stepId, outcome));
-    });
-    runner.handle(SEND_TEXT, job => this.send(job));
-  }
-
-  private async send(job: TextJob): Promise<void> {
-    const { sms } = this.channels;
-    if (!sms) return this.record(job, { status: 'failed', note: 'channel_off' });
-    const text = await this.compose(job);
-    if (!text) return undefined;
-    const handedOver = await job
-      .callOut(SEND_LIMIT_MS, signal => sms.send(text, signal))
-      .catch(async (error: unknown) => {
-        await this.record(job, { status: 'failed', note: 'channel_error' });
-        throw error;
-      });
-    return this.record(job, HANDED_OVER[handedOver]);
+    this.textIdOf = sender.follow('step', advanceStep);
+    runner.handle(SEND_TEXT, job =>
+      sender.send(
+        job,
+        () => this.compose(job),
+        state => this.record(job, state),
+      ),
+    );
   }
 
   private compose(job: TextJob): Promise<Text | undefined> {
@@ -65,7 +50,7 @@ export class Texts {
       // A receipt shows that an earlier try got through after all.
       if (!step || isHandedOver(step)) return undefined;
       const text = await this.messages.text(tx, watch, await readAlert(tx.sql, alertId));
-      return { id: this.textIdOf(`${watchId}/${stepId}`), to: step.contactPhone, text };
+      return { id: this.textIdOf(watchId, stepId), to: step.contactPhone, text };
     });
   }
 

@@ -1,9 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { Alarms } from '../alerts/alarms.js';
 import { Database, type Tx } from '../database/database.js';
+import { transactWithLesser, type Lesser } from '../database/lesser-work.js';
 import type { Topic } from '../database/signals.js';
 import { FallCouriers } from '../fall-sensitivity/couriers.js';
 import { FallSettings } from '../fall-sensitivity/fall-settings.js';
+import { Log } from '../log/log.js';
 import { BookCouriers } from '../phone-book/couriers.js';
 import { reviseSlots } from '../phone-book/slots.js';
 import { Positions } from '../positions/positions.js';
@@ -20,7 +22,10 @@ const SESSION_REPLACED: Topic<{ imei: string; sessionId: string }> = { name: 'se
 
 type Work = (tx: Tx, watch: WatchRow) => Promise<void>;
 
-/** Takes what a watch says to the features, in one transaction for each report. */
+/**
+ * Takes what a watch says to the features, in one transaction for each report. Its sign of life and
+ * its alarm are stored even if a lesser feature fails.
+ */
 @Injectable()
 export class ReportRouter implements WatchHandler {
   constructor(
@@ -33,6 +38,7 @@ export class ReportRouter implements WatchHandler {
     private readonly health: WatchHealth,
     private readonly fallCouriers: FallCouriers,
     private readonly bookCouriers: BookCouriers,
+    private readonly log: Log,
     link: WatchLink,
   ) {
     link.handOver(this);
@@ -83,25 +89,27 @@ export class ReportRouter implements WatchHandler {
   ): Promise<'connected' | 'returned' | null> {
     const { imei } = session;
     const urgency = report.emergencies.length > 0 ? 'alarm' : 'routine';
-    return this.database.transaction(async tx => {
+    const work = async (tx: Tx, lesser: Lesser) => {
       const watch = await lockWatch(tx, 'imei', imei);
       if (!watch) throw new Error('The watch is no longer registered');
       const earlier = watch.connectionId;
       const wasOnline = isOnline(watch, tx.now);
-      await this.route(tx, watch, session, report);
+      await this.route(tx, lesser, watch, session, report);
       await also?.(tx, watch);
 
       const tookOver = watch.connectionId !== earlier;
       if (tookOver && earlier !== null) tx.signal(SESSION_REPLACED, { imei, sessionId: earlier });
       if (tookOver) return 'connected';
       if (wasOnline) return null;
-      await this.fallSettings.watchReturned(tx, watch);
+      await lesser(part => this.fallSettings.watchReturned(part, watch));
       return 'returned';
-    }, urgency);
+    };
+    return transactWithLesser(this.database, this.log, work, urgency);
   }
 
   private async route(
     tx: Tx,
+    lesser: Lesser,
     watch: WatchRow,
     session: WatchSession,
     report: WatchReport,
@@ -109,9 +117,11 @@ export class ReportRouter implements WatchHandler {
     const before = { ...watch };
     const types = await this.presence.heard(tx, watch, session.isOpen ? session.id : null, report);
     if (watch.pairedAt === null) return;
-    const positionId = report.sighting && (await this.positions.record(tx, watch, report.sighting));
+    const { sighting } = report;
+    const positionId =
+      sighting && (await lesser(part => this.positions.record(part, watch, sighting)));
     if (types.length > 0) await this.alarms.raise(tx, watch, { types, report, positionId });
-    if (types.includes('fall')) await this.fallSettings.fallReported(tx, watch);
-    await this.health.reported(tx, watch, before, report);
+    if (types.includes('fall')) await lesser(part => this.fallSettings.fallReported(part, watch));
+    await this.health.reported(tx, lesser, watch, before, report);
   }
 }

@@ -1,4 +1,5 @@
 import { SERVER_TIME_HEADER } from '@family-sos/contract';
+import type { LoggerService } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { ExpressAdapter, type NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
@@ -8,6 +9,7 @@ import type { Database } from '../database/database.js';
 import { instant } from '../database/instant.js';
 import { inputPipe } from '../http/input.js';
 import { RefusalFilter } from '../http/refusal.filter.js';
+import type { Log } from '../log/log.js';
 import { RootModule, type Surroundings } from './root.module.js';
 
 const BODY_LIMIT = '16kb';
@@ -18,6 +20,15 @@ export interface HttpOptions extends Surroundings {
   /** Whether the X-Forwarded-For of a peer at this address is believed. None is, unless given. */
   trustsProxy?: (address: string) => boolean;
 }
+
+/** Nest catches what a timed task throws, such as the deletion of old positions, and only logs it. */
+const errorsTo = (log: Log): LoggerService => ({
+  log() {},
+  warn() {},
+  error(err: unknown) {
+    if (err instanceof Error) log.error({ err }, 'Work in the background failed');
+  },
+});
 
 export async function createHttpApp(
   database: Database,
@@ -39,7 +50,12 @@ export async function createHttpApp(
   const app = await NestFactory.create<NestExpressApplication>(
     RootModule.around(database, options),
     new ExpressAdapter(server),
-    { logger: false, bodyParser: false, abortOnError: false, forceCloseConnections: true },
+    {
+      logger: errorsTo(options.log),
+      bodyParser: false,
+      abortOnError: false,
+      forceCloseConnections: true,
+    },
   );
   app.setGlobalPrefix('api');
   app.useGlobalPipes(inputPipe());

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
+import type { Lesser } from '../database/lesser-work.js';
 import type { JobKind } from '../jobs/job-kind.js';
 import { Jobs } from '../jobs/jobs.js';
 import type { WatchReport } from '../watch-link/report.js';
@@ -29,11 +30,20 @@ export class WatchHealth {
     private readonly rollCall: RollCall,
     watches: Watches,
   ) {
-    watches.onDue(REVIEW, (tx, watch, review) => this.review(tx, watch, review));
+    watches.onDue(REVIEW, async (tx, watch, { returned, measured }) => {
+      if (returned) await rollCall.book(tx, watch.awaitedSince ?? tx.now);
+      await this.review(tx, watch, measured);
+    });
   }
 
   /** Follows each report of a paired watch. `before` is its row as it was until that report. */
-  async reported(tx: Tx, watch: WatchRow, before: WatchRow, report: WatchReport): Promise<void> {
+  async reported(
+    tx: Tx,
+    lesser: Lesser,
+    watch: WatchRow,
+    before: WatchRow,
+    report: WatchReport,
+  ): Promise<void> {
     const returned = before.awaitedSince === null;
     const measured = report.batteryPct !== null && !report.sighting?.buffered;
     const isNews =
@@ -41,10 +51,14 @@ export class WatchHealth {
       this.offline.needsReview(watch, tx.now) ||
       (measured && this.battery.needsReview(watch, tx.now));
     if (!isNews) return;
-    const review = { watchId: watch.id, returned, measured };
     // An emergency's commit does not wait for lesser alerts.
-    if (report.emergencies.length > 0) await this.jobs.schedule(tx, REVIEW, review);
-    else await this.review(tx, watch, review);
+    if (report.emergencies.length > 0) {
+      await this.jobs.schedule(tx, REVIEW, { watchId: watch.id, returned, measured });
+      return;
+    }
+    // The next report makes up for a review that fails, but would not book the roll call.
+    if (returned) await this.rollCall.book(tx);
+    await lesser(part => this.review(part, watch, measured));
   }
 
   async paired(tx: Tx, watch: WatchRow): Promise<void> {
@@ -59,12 +73,11 @@ export class WatchHealth {
 
   /** Raises what is still wrong, of all that the lapse kept from the family. */
   async planRenewed(tx: Tx, watch: WatchRow): Promise<void> {
-    await this.review(tx, watch, { watchId: watch.id, returned: false, measured: true });
+    await this.review(tx, watch, true);
     await this.offline.follow(tx, [watch.id]);
   }
 
-  private async review(tx: Tx, watch: WatchRow, { returned, measured }: Review): Promise<void> {
-    if (returned) await this.rollCall.book(tx, watch.awaitedSince ?? tx.now);
+  private async review(tx: Tx, watch: WatchRow, measured: boolean): Promise<void> {
     await this.offline.review(tx, watch);
     if (measured) await this.battery.review(tx, watch);
   }
