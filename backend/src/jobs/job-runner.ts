@@ -91,7 +91,14 @@ export class JobRunner {
 
   /** Settles when every signal is handled, and every due job has finished or is waiting on an outsider. */
   async settle(): Promise<void> {
-    await this.wakeAll();
+    const soon = await this.database.sql
+      .selectFrom('jobs')
+      .select('lane')
+      .distinct()
+      .where('workerId', 'is', null)
+      .where('dueAt', '<=', this.clock.now() + POLL_MS)
+      .execute();
+    await Promise.all(soon.map(async ({ lane }) => this.lanes.get(lane as LaneName)?.wake()));
     do await nextTurn();
     while (
       this.database.signals.isBusy ||
