@@ -3,6 +3,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { noImportCircles } from './eslint-import-circles.js';
 
 const EXPO_PUSH_SERVICE = '/^(getExpoPushTokenAsync|setAutoServerRegistrationEnabledAsync)$/';
 
@@ -16,7 +17,9 @@ export default defineConfig(
   {
     files: ['{backend,contract,program,stand-in}/src/**/*.ts'],
     languageOptions: { parserOptions: { projectService: true } },
+    plugins: { local: { rules: { 'no-import-circles': noImportCircles } } },
     rules: {
+      'local/no-import-circles': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-misused-promises': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',

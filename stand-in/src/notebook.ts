@@ -1,6 +1,6 @@
 import type { Notes } from '@family-sos/backend';
 import type { WatchMemory } from './pretend-watch/memory.js';
-import type { SampleFamily } from './sample-family.js';
+import type { SampleFamily } from './sample-record.js';
 
 interface Pages {
   'clock-offset': number;

@@ -2,28 +2,13 @@ import { Refusal } from '@family-sos/backend';
 import type {
   EmergencyContact,
   Invite,
-  NamedNumber,
   PairingRequest,
   SignedIn,
   Watch,
 } from '@family-sos/contract';
 import { apiCaller, type ApiCaller } from './api-caller.js';
+import type { SampleFamily, SamplePerson } from './sample-record.js';
 import type { Stage } from './stage.js';
-
-interface SamplePerson {
-  name: string;
-  email: string;
-  role: 'owner' | 'member';
-  token: string;
-}
-
-export interface SampleFamily {
-  imei: string;
-  watchId: string;
-  wearerName: string;
-  people: SamplePerson[];
-  contacts: NamedNumber[];
-}
 
 // Ofcom keeps 07700 900000 to 900999 for fiction.
 const WEARER = { wearerName: 'Margaret', phoneNumber: '+447700900100' };

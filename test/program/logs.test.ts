@@ -2,9 +2,9 @@ import Sqlite from 'better-sqlite3';
 import { createTransport } from 'nodemailer';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
-import { createLog } from '@family-sos/backend';
 import { startInbox } from '../support/inbox.js';
 import { onPostgres, startServedWorld, until } from '../support/index.js';
+import { keptLog } from '../support/logs.js';
 import { openDatabase, RELAY_SECRET, startStub } from './support.js';
 
 /** Stack frames and times are left out, since their digits could match a code by chance. */
@@ -88,13 +88,13 @@ test("other libraries' errors are logged without what they quote", async () => {
     () => Promise.reject(new Error('To +44 7700 900123 at 51.14, 0.87 with K7MQ2XWD')),
     () => Promise.reject(new Error('Wrapped', { cause: PRIVATE })),
   ];
-  let lines = '';
-  const log = createLog('debug', { write: line => (lines += line) });
+  const { log, lines: kept } = keptLog();
   for (const fault of faults) {
     await (async () => fault())().catch(err => log.error({ err }, 'Failed'));
   }
 
+  const lines = kept.join('');
   expect(lines.match(/Failed/g)).toHaveLength(faults.length);
   expect(lines).not.toMatch(/margaret|Mill|7700 900|51\.14|0\.87|K7MQ2XWD/i);
-  for (const kept of ['EENVELOPE', '451', 'SQLITE_ERROR', '22P02']) expect(lines).toContain(kept);
+  for (const code of ['EENVELOPE', '451', 'SQLITE_ERROR', '22P02']) expect(lines).toContain(code);
 });

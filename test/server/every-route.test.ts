@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
-import { createLog, startBackend, SystemClock } from '@family-sos/backend';
+import { startBareBackend } from '../support/bare-backend.js';
 import { startWorld } from '../support/index.js';
 import { ROUTES, Scene } from '../support/routes.js';
 
@@ -35,19 +35,7 @@ async function refusalOf(caller, request) {
 
 test('the walk knows every route that the server has', async () => {
   let express;
-  const backend = await startBackend({
-    mode: 'production',
-    databaseUrl: ':memory:',
-    host: '127.0.0.1',
-    port: 0,
-    watchPort: 0,
-    clock: new SystemClock(),
-    log: createLog('silent'),
-    channels: { mail: null, push: null, sms: null, voice: null },
-    lookUps: { locator: null, geocoder: null },
-    mapLink: null,
-    mount: server => (express = server),
-  });
+  const backend = await startBareBackend({ mount: server => (express = server) });
   onTestFinished(() => backend.close());
 
   const served = express.router.stack

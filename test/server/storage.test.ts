@@ -1,8 +1,8 @@
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { createLog, startBackend, SystemClock } from '@family-sos/backend';
 import { Retention } from '../../backend/src/positions/retention.js';
+import { startBareBackend } from '../support/bare-backend.js';
 import { freshDatabase, scratchFolder, startWorld } from '../support/index.js';
 
 test('a second server is refused on one SQLite file, which only its owner can read', async () => {
@@ -15,15 +15,7 @@ test('a second server is refused on one SQLite file, which only its owner can re
 test('a production server refuses a demo database', async () => {
   const databaseUrl = await freshDatabase({ durable: true });
   await (await startWorld({ databaseUrl })).close();
-  const production = startBackend({
-    mode: 'production',
-    databaseUrl,
-    host: '127.0.0.1',
-    port: 0,
-    watchPort: 0,
-    clock: new SystemClock(),
-    log: createLog('silent'),
-  });
+  const production = startBareBackend({ databaseUrl });
   await expect(production).rejects.toThrow('This is a demo database');
 });
 

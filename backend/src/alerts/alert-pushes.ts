@@ -10,9 +10,9 @@ import type { AlertRow } from './alert-rows.js';
  * `alarm`: the watch raised it. `nudge`: somebody still needs to respond. Both ring for an
  * emergency. `news`: who is on it, who answered, or that it is over.
  */
-export type Subject = 'alarm' | 'nudge' | 'news';
+type Subject = 'alarm' | 'nudge' | 'news';
 
-export interface AlertPush extends Audience {
+interface AlertPush extends Audience {
   subject: Subject;
   /** The alert's headline, unless given. */
   title?: string;

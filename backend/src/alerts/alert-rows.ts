@@ -7,7 +7,7 @@ import type { Row } from '../database/tables/index.js';
 import { notAMember } from '../watches/membership.js';
 
 export type AlertRow = Row<'alerts'>;
-export type Slot = NonNullable<AlertRow['slot']>;
+type Slot = NonNullable<AlertRow['slot']>;
 
 export function readAlert(sql: Sql, alertId: string): Promise<AlertRow> {
   const query = sql.selectFrom('alerts').selectAll().where('id', '=', alertId);

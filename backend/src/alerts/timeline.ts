@@ -2,7 +2,7 @@ import type { TimelineLine } from '@family-sos/contract';
 import type { Tx } from '../database/database.js';
 import type { Query } from '../database/query.js';
 
-export type Line = Pick<TimelineLine, 'kind' | 'tone' | 'text'> & { detail?: string | null };
+type Line = Pick<TimelineLine, 'kind' | 'tone' | 'text'> & { detail?: string | null };
 
 const ADD_LINE: Query<Line & { alertId: string; at: number }> = ({ sql }, line) => {
   const next = sql

@@ -51,7 +51,7 @@ module_app menu.so
 module_app ctrl_tcp.so
 `;
 
-export interface BaresipSetup {
+interface BaresipSetup {
   /** The line of baresip's `accounts` file. */
   account: string;
   networkInterface: string | undefined;

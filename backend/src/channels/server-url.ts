@@ -1,4 +1,8 @@
-import { isIPv4 } from 'node:net';
+import { BlockList, isIP } from 'node:net';
+
+const LOOPBACK = new BlockList();
+LOOPBACK.addSubnet('127.0.0.0', 8);
+LOOPBACK.addAddress('::1', 'ipv6');
 
 /** Reads a setting. The error shows `example`, never the value, which may hold a password. */
 export function readServerUrl(text: string, protocols: string[], example: string): URL {
@@ -8,5 +12,7 @@ export function readServerUrl(text: string, protocols: string[], example: string
 }
 
 export function isLoopback(host: string): boolean {
-  return isIPv4(host) ? host.startsWith('127.') : ['localhost', '::1'].includes(host.toLowerCase());
+  const family = isIP(host);
+  if (!family) return host.toLowerCase() === 'localhost';
+  return LOOPBACK.check(host, family === 6 ? 'ipv6' : 'ipv4');
 }

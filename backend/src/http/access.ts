@@ -3,7 +3,7 @@ import { applyDecorators, SetMetadata, type ExecutionContext } from '@nestjs/com
 import { ApiBearerAuth } from '@nestjs/swagger';
 
 /** A role means that role or better in the family of the route's `:watchId` or `:alertId`. */
-export type Access = 'public' | 'signed-in' | Role;
+type Access = 'public' | 'signed-in' | Role;
 
 const ACCESS = 'access';
 

@@ -7,7 +7,7 @@ import { LANE_WIDTHS, type LaneName } from './job-kind.js';
 import type { LeasedJob } from './job-run.js';
 import { POLL_MS } from './jobs.js';
 
-export interface LaneHost {
+interface LaneHost {
   database: Database;
   clock: Clock;
   log: Log;

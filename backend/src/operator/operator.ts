@@ -1,13 +1,13 @@
 import type { Label } from '@family-sos/contract';
 import { SystemClock } from '../clock/clock.js';
-import { Database, type Tx } from '../database/database.js';
+import { Database } from '../database/database.js';
 import { requireExisting } from '../database/existing.js';
 import { Refusal } from '../http/refusal.js';
 import { Jobs } from '../jobs/jobs.js';
 import { createLog } from '../log/log.js';
 import { hashSecret, newCode } from '../sign-in/secrets.js';
 import { Registry } from '../watches/registry.js';
-import { lockWatch, updateWatch, type WatchRow } from '../watches/watches.js';
+import { updateWatch, type WatchRow } from '../watches/watches.js';
 
 export type RegisteredWatch = Pick<WatchRow, 'imei' | 'planStatus' | 'pairedAt' | 'lastSeenAt'>;
 
@@ -49,7 +49,7 @@ export class Operator {
   }
 
   replacePairingCode(imei: string): Promise<Label> {
-    return this.change(imei, async (tx, watch) => {
+    return this.registry.change(imei, async (tx, watch) => {
       const pairingCode = newCode();
       await updateWatch(tx, watch, { pairingCodeHash: hashSecret(imei, pairingCode) });
       return { imei, pairingCode };
@@ -57,7 +57,7 @@ export class Operator {
   }
 
   remove(imei: string): Promise<void> {
-    return this.change(imei, async (tx, watch) => {
+    return this.registry.change(imei, async (tx, watch) => {
       if (watch.pairedAt !== null) {
         throw new Refusal(
           'already_paired',
@@ -65,17 +65,6 @@ export class Operator {
         );
       }
       await tx.sql.deleteFrom('watches').where('id', '=', watch.id).execute();
-    });
-  }
-
-  private change<Result>(
-    imei: string,
-    work: (tx: Tx, watch: WatchRow) => Promise<Result>,
-  ): Promise<Result> {
-    return this.database.transaction(async tx => {
-      const watch = await lockWatch(tx, 'imei', imei);
-      if (!watch) throw new Refusal('not_found', 'No watch with that IMEI is registered.');
-      return work(tx, watch);
     });
   }
 }

@@ -10,7 +10,7 @@ const ANSWER_LASTS_MS = HOUR;
 const ANSWERS_COMPARED = 8;
 
 /** What was heard, and where the location server put it. */
-export interface Answer {
+interface Answer {
   scan: Scan;
   place: SourcedPlace | null;
 }

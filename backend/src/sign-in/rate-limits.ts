@@ -20,7 +20,7 @@ const HOURLY = {
 };
 
 /** Which limits a try counts against, and whose they are. */
-export type Subjects = Partial<Record<keyof typeof HOURLY, string>>;
+type Subjects = Partial<Record<keyof typeof HOURLY, string>>;
 
 /** An IPv6 subscriber has a whole /64 to pick addresses from. */
 function subscriberAt(address: string): string {

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { readImei, type PlanStatus } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
-import { Database } from '../database/database.js';
+import { Database, type Tx } from '../database/database.js';
 import { Refusal } from '../http/refusal.js';
 import type { JobKind } from '../jobs/job-kind.js';
 import { Jobs } from '../jobs/jobs.js';
 import { hashSecret, newCode, newDigits } from '../sign-in/secrets.js';
-import { lockWatch, updateWatch } from './watches.js';
+import { lockWatch, updateWatch, type WatchRow } from './watches.js';
 
 /** A job, because the operator's command runs in a process with no phones attached. */
 export const PLAN_CHANGED: JobKind<{ watchId: string; planStatus: PlanStatus }> = {
@@ -63,12 +63,22 @@ export class Registry {
 
   async setPlan(typedImei: string, planStatus: PlanStatus): Promise<void> {
     const imei = cleanImei(typedImei);
-    await this.database.transaction(async tx => {
-      const watch = await lockWatch(tx, 'imei', imei);
-      if (!watch) throw new Refusal('not_found', 'No watch with that IMEI is registered.');
+    await this.change(imei, async (tx, watch) => {
       if (watch.planStatus === planStatus) return;
       await updateWatch(tx, watch, { planStatus });
       await this.jobs.schedule(tx, PLAN_CHANGED, { watchId: watch.id, planStatus }, { key: imei });
+    });
+  }
+
+  /** An operator's change to one locked watch. */
+  change<Result>(
+    imei: string,
+    work: (tx: Tx, watch: WatchRow) => Promise<Result>,
+  ): Promise<Result> {
+    return this.database.transaction(async tx => {
+      const watch = await lockWatch(tx, 'imei', imei);
+      if (!watch) throw new Refusal('not_found', 'No watch with that IMEI is registered.');
+      return work(tx, watch);
     });
   }
 }

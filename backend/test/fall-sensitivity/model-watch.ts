@@ -8,7 +8,7 @@ const FACTORY_STEP = { 6: 5, 8: 6 };
 const FALL = 'AL,140326,092653,V,0.0,N,0.0,E,0,0,0,7,80,44,0,0,00200000,0,0';
 
 /** One connection: each direction keeps its order, and what is on its way dies with it. */
-export class Wire {
+class Wire {
   toWatch = [];
   toServer = [];
   lastAck = null;

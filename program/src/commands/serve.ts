@@ -1,12 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { createLog, startBackend, SystemClock, type Log } from '@family-sos/backend';
+import { createLog, isLoopback, startBackend, SystemClock, type Log } from '@family-sos/backend';
 import { Operator } from '@family-sos/backend/operator';
 import { SECOND } from '@family-sos/contract';
 import { LRUCache } from 'lru-cache';
 import { blameDatabase, EXIT } from '../failure.js';
 import type { AddressRanges } from '../settings/address-ranges.js';
 import type { ChannelName } from '../settings/catalogue.js';
-import { isLoopback, readProduction } from '../settings/production.js';
+import { readProduction } from '../settings/production.js';
 import type { Settings } from '../settings/settings.js';
 import { aborted, stopSignal } from '../terminal.js';
 

@@ -1,4 +1,4 @@
-import { AddressRanges } from './address-ranges.js';
+import { isLoopback } from '@family-sos/backend';
 import {
   DATABASE,
   LISTENING,
@@ -10,9 +10,6 @@ import {
 } from './catalogue.js';
 import { lookUpsFrom, mailFrom, relayFrom, smsFrom, voiceFrom } from './outsiders.js';
 import type { Settings } from './settings.js';
-
-export const isLoopback = (host: string): boolean =>
-  host === 'localhost' || AddressRanges.loopback.includes(host);
 
 /** All that `serve` needs, or one refusal that names every problem. */
 export async function readProduction(settings: Settings) {

@@ -8,7 +8,7 @@ interface Timer {
 }
 
 /** The work that a skip must not leave behind. */
-export interface Workload {
+interface Workload {
   /** Resolves when all that is due has finished, or is waiting for later. */
   settle(): Promise<void>;
   nextDueAt(): Promise<number | null>;

@@ -1,15 +1,5 @@
-import { BlockList, isIP } from 'node:net';
 import type { Request, RequestHandler } from 'express';
-import { Refusal } from '@family-sos/backend';
-
-const LOOPBACK = new BlockList();
-LOOPBACK.addSubnet('127.0.0.0', 8);
-LOOPBACK.addAddress('::1', 'ipv6');
-
-export function isLoopback(host: string): boolean {
-  const family = isIP(host);
-  return family ? LOOPBACK.check(host, family === 6 ? 'ipv6' : 'ipv4') : host === 'localhost';
-}
+import { isLoopback, Refusal } from '@family-sos/backend';
 
 function isLocal({ socket, headers }: Request): boolean {
   const { host = '', origin } = headers;

@@ -2,12 +2,12 @@ import type { Instant } from '@family-sos/contract';
 import type { Fault } from '../outsiders/faults.js';
 import type { Sent } from '../outsiders/outbox.js';
 import type { WatchView } from '../pretend-watch/pretend-watch.js';
-import type { SampleFamily } from '../sample-family.js';
+import type { SampleFamily } from '../sample-record.js';
 import type { Stage } from '../stage.js';
 
 const NEWEST = 20;
 
-export interface ClockReading {
+interface ClockReading {
   now: Instant;
   aheadMs: number;
 }

@@ -1,5 +1,5 @@
 import type { Overview } from '../controls/overview.js';
-import type { SampleFamily } from '../sample-family.js';
+import type { SampleFamily } from '../sample-record.js';
 import { all, byId, draw, element } from './dom.js';
 import { control, onUse } from './server.js';
 

@@ -16,7 +16,7 @@ const COMMANDS_KEPT = 500;
 /** About 40 m to the north-east. */
 const STRIDE = { lat: 0.00025, lng: 0.0004 };
 
-export interface WatchSurroundings {
+interface WatchSurroundings {
   server: ServerAddress;
   clock: Clock;
   /** Keeps the watch's memory. It never rejects. */

@@ -1,7 +1,9 @@
 import { onTestFinished } from 'vitest';
-import { createLog, smtpMail, startBackend } from '@family-sos/backend';
+import { smtpMail } from '@family-sos/backend';
 import { SkippingClock } from '../../../stand-in/src/clock/skipping-clock.js';
+import { startBareBackend } from '../../support/bare-backend.js';
 import { freshDatabase } from '../../support/databases.js';
+import { keptLog } from '../../support/logs.js';
 import { freePort } from '../../support/ports.js';
 import { ServedWorld } from '../../support/served-world.js';
 import { startMailServer } from './mail-server.js';
@@ -15,16 +17,20 @@ export const EMAIL_FROM = 'Family SOS <sos@example.com>';
  * changed while it runs, and `world.logged` has its log lines.
  */
 export async function startSkipping(adapters) {
-  const [inbox, port, logged] = [await startMailServer(), await freePort(), []];
-  const log = createLog('debug', { write: line => logged.push(line) });
+  const [inbox, port] = [await startMailServer(), await freePort()];
+  const { log, lines: logged } = keptLog();
   const clock = new SkippingClock(err => log.error({ err }, 'A timer failed'));
   const mail = smtpMail({ url: inbox.url, from: EMAIL_FROM });
   const given = adapters(`http://127.0.0.1:${port}`);
   const channels = { mail, push: null, sms: null, voice: null, ...given };
-  const backend = await startBackend({
-    ...{ mode: 'production', databaseUrl: await freshDatabase(), mapLink: MAP_LINK },
-    ...{ host: '127.0.0.1', port, watchPort: 0, clock, log, channels },
-    lookUps: { locator: null, geocoder: null },
+  const databaseUrl = await freshDatabase();
+  const backend = await startBareBackend({
+    databaseUrl,
+    mapLink: MAP_LINK,
+    port,
+    clock,
+    log,
+    channels,
   });
   const stop = () => backend.close().then(() => clock.stop());
   const world = Object.assign(new ServedWorld(), {

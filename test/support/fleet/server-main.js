@@ -1,5 +1,6 @@
 // One process of a fleet: the real backend, with channels that lead to the process that started it.
-import { createLog, startBackend, SystemClock } from '@family-sos/backend';
+import { createLog, SystemClock } from '@family-sos/backend';
+import { startBareBackend } from '../bare-backend.js';
 import { send } from '../http.js';
 import { fastTime } from './fast-time.js';
 
@@ -19,12 +20,8 @@ const channel = kind => async (message, signal) => {
 
 process.on('disconnect', () => process.exit());
 
-const backend = await startBackend({
-  mode: 'production',
+const backend = await startBareBackend({
   databaseUrl,
-  host: '127.0.0.1',
-  port: 0,
-  watchPort: 0,
   clock: new FastClock(),
   channels: {
     mail: { send: channel('emails') },
@@ -32,8 +29,6 @@ const backend = await startBackend({
     sms: { send: channel('texts') },
     voice: { call: channel('calls') },
   },
-  lookUps: { locator: null, geocoder: null },
-  mapLink: null,
   log: createLog('warn'),
 });
 process.on('message', async () => process.send(await backend.registry.register()));

@@ -1,0 +1,16 @@
+import type { NamedNumber, Role } from '@family-sos/contract';
+
+export interface SamplePerson {
+  name: string;
+  email: string;
+  role: Role;
+  token: string;
+}
+
+export interface SampleFamily {
+  imei: string;
+  watchId: string;
+  wearerName: string;
+  people: SamplePerson[];
+  contacts: NamedNumber[];
+}
