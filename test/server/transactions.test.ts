@@ -82,6 +82,22 @@ test.skipIf(onPostgres)('an alarm goes ahead of routine work that is waiting', a
   expect(order).toEqual(['alarm', 'routine', 'routine']);
 });
 
+test('alarms that never stop do not shut out other work', async () => {
+  const { database } = await openDatabase();
+  let isServed = false;
+  const flood = async () => {
+    for (let sent = 0; sent < 1000 && !isServed; sent++) {
+      await database.transaction(async () => {}, 'alarm');
+    }
+    return isServed;
+  };
+
+  const flooding = flood();
+  await database.transaction(async () => (isServed = true));
+
+  expect(await flooding).toBe(true);
+});
+
 test('a query that is built once takes new values, in any number and order', async () => {
   const { database, stored } = await openDatabase();
 

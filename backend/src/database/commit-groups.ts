@@ -3,7 +3,9 @@ import { CompiledQuery } from 'kysely';
 import type { Sql, Urgency } from './engine.js';
 
 /** A group takes no more work after this long, so that an alarm never waits long for its turn. */
-const GROUP_MS = 5;
+const GROUP_MS: Record<Urgency, number> = { alarm: 20, routine: 5 };
+/** A flood of alarms must not shut out claims and everything else. */
+const ALARM_GROUPS_IN_A_ROW = 4;
 
 const SAVE = CompiledQuery.raw('savepoint turn');
 const UNDO = CompiledQuery.raw('rollback to turn');
@@ -41,22 +43,25 @@ export class CommitGroups {
     this.isWorking = true;
     // Every socket that has something is read first.
     await nextTurn();
+    let inARow = 0;
     while (alarm.length + routine.length > 0) {
-      const queue = alarm.length > 0 ? alarm : routine;
-      await this.commitFrom(queue);
+      const isRoutineDue = routine.length > 0 && inARow >= ALARM_GROUPS_IN_A_ROW;
+      const urgency = alarm.length === 0 || isRoutineDue ? 'routine' : 'alarm';
+      inARow = urgency === 'alarm' ? inARow + 1 : 0;
+      await this.commitFrom(this.waiting[urgency], GROUP_MS[urgency]);
       await nextTurn();
-      if (queue === routine && alarm.length === 0) this.tidyUp();
+      if (urgency === 'routine' && alarm.length === 0) this.tidyUp();
     }
     this.isWorking = false;
   }
 
-  private async commitFrom(queue: Turn[]): Promise<void> {
+  private async commitFrom(queue: Turn[], limitMs: number): Promise<void> {
     const [first] = queue;
     const taken = queue.splice(0, 1);
     try {
       const outcomes = await this.sql.transaction().execute(async transaction => {
         if (first && queue.length === 0) return [Promise.resolve(await first.work(transaction))];
-        const deadline = performance.now() + GROUP_MS;
+        const deadline = performance.now() + limitMs;
         const settled: Promise<unknown>[] = [];
         for (const { work } of taken) {
           await transaction.executeQuery(SAVE);

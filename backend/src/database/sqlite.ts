@@ -35,6 +35,8 @@ function open(path: string): Sqlite.Database {
   file.pragma('foreign_keys = ON');
   // Otherwise a deleted location stays readable in the file's free pages.
   file.pragma('secure_delete = ON');
+  // What a savepoint would undo is otherwise written to a temporary file.
+  file.pragma('temp_store = MEMORY');
   // Only a net: a checkpoint inside an alarm's commit would hold up its pushes.
   file.pragma(`wal_autocheckpoint = ${8 * CHECKPOINT_PAGES}`);
   return file;
