@@ -102,8 +102,7 @@ test('Account saves a name and a number as typed, with each refusal beside its f
   await phone.sees(anna.email);
   await phone.fill({ 'Your name': ' Anna  Nguyễn ', [NUMBER]: '07700 900123' });
   await phone.tap('Save');
-  await showsRow(phone, 'Start with the country code');
-  expect((await phone.field(NUMBER)).props.accessibilityHint).toContain('Start with the country');
+  await phone.seesBeside(NUMBER, 'Start with the country code');
   await phone.tap('Back', 'Keep typing');
 
   await phone.fill({ [NUMBER]: '+44 (0)7700 900-123' });

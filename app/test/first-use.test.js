@@ -29,7 +29,7 @@ test('sign-in takes what people really type, names what is wrong, and registers 
   phone.open();
   await phone.fill({ Email: 'ben@example' });
   await phone.tap('Send code');
-  await phone.sees('Enter one email address');
+  await phone.seesBeside('Email', 'Enter one email address');
 
   const code = await askForCode(phone, ` \u200E${emailOf('Ben').toUpperCase()} `, emailOf('Ben'));
   await phone.fill({ 'Sign-in code': code === '000000' ? '111111' : '000000' });
@@ -62,7 +62,7 @@ test('an owner shares an invite, and a relative redeems it and gets the alerts',
   await bens.tap('Enter invite code');
   await bens.fill({ 'Invite code': 'ZZZZZZZZ' });
   await bens.tap('Join family');
-  await bens.sees('That invite code is not valid');
+  await bens.seesBeside('Invite code', 'That invite code is not valid');
   await bens.fill({ 'Invite code': ` ${code.slice(0, 4)}-${code.slice(4)} `.toLowerCase() });
   await bens.tap('Join family');
   await bens.sees("You joined Margaret's family.", 'Online');

@@ -18,16 +18,6 @@ async function addEntry(phone, name, number) {
   await phone.stopsSeeing('New entry');
 }
 
-/** Waits until the message is the line under the field's input. */
-function refusedBeside(phone, label, message) {
-  return phone.waitFor(
-    async () =>
-      (await phone.field(label)).props.accessibilityHint === message &&
-      phone.lines.includes(message),
-    `"${message}" beside "${label}"`,
-  );
-}
-
 describe('emergency contacts', () => {
   test('are added, edited and deleted on a lapsed plan, with a warning for the last', async () => {
     const { ben, imei } = await newFamily({ contacts: 1 });
@@ -124,7 +114,8 @@ describe('what people type', () => {
     ]) {
       await phone.fill({ [name]: 'David', [number]: '+447700900456', [label]: typed });
       await phone.tap('Save');
-      await refusedBeside(phone, label, message);
+      await phone.seesBeside(label, message);
+      expect((await phone.field(label)).props.accessibilityHint).toBe(message);
       expect((await phone.field(label)).props.value).toBe(typed);
     }
     expect(await anna.get(path)).toHaveLength(1);

@@ -137,7 +137,9 @@ test('denying notifications shows the red banner until they are allowed, and an 
   await phone.waitFor(() => phone.opened.includes('app-settings:'), "the system's settings");
 
   await watch.sos();
-  await phone.sees(SOS, 'Alerts cannot reach you');
+  await phone.sees(SOS, "I'm on it");
+  await phone.tap('Back');
+  await phone.sees('SOS · Nobody has responded', 'Alerts cannot reach you');
   expect(phone.notifications.history).toEqual([]);
 
   phone.notifications.settings.status = 'granted';
@@ -146,6 +148,17 @@ test('denying notifications shows the red banner until they are allowed, and an 
   await phone.tap('Back');
   await phone.sees('Pair a watch');
   await phone.stopsSeeing('Alerts cannot reach you');
+});
+
+test("a wearer's name stays text in the push and on the alert", async () => {
+  const wearerName = '<b>Bà</b> & {name} $& %s "祖母"';
+  const { anna, watch } = await newFamily({ wearerName, people: ['Anna'] });
+  const phone = await phoneOf(anna);
+  await watch.sos();
+  const title = `${wearerName} pressed SOS`;
+  expect(await phone.notification('pressed SOS')).toMatchObject({ title });
+  await phone.tapNotification(title);
+  await phone.sees(title, "I'm on it");
 });
 
 test('muting the alerts shows the red banner until the sound is back', async () => {

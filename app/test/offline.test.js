@@ -1,4 +1,5 @@
 import { emailOf, newFamily, newPhone, passOnPhones, phoneOf, until, world } from './support';
+import { answerInstead } from './support/answers';
 
 const PLACE = { lat: 51.15, lng: 0.88 };
 
@@ -154,4 +155,35 @@ test('a member who was removed while offline loses the watch from the screen and
   await until(() => !/Margaret|51\.15/.test(phone.saved));
   await phone.tap('Back');
   await phone.sees('No watch yet');
+});
+
+test('a refusal as no longer a member wipes the watch by itself, with no new list to go by', async () => {
+  const { phone, watchId } = await withHomeSaved('ben');
+  answerInstead('watches', 503, { code: 'unavailable' });
+  answerInstead(`watches/${watchId}/fall-sensitivity`, 403, { code: 'not_a_member' });
+  await phone.tap('Fall detection');
+
+  await phone.sees('You no longer have access to this watch');
+  await until(() => !/Margaret|51\.15/.test(phone.saved));
+});
+
+test("offline, the keyboard's return key sends a form no more than its button does", async () => {
+  const { anna } = await newFamily();
+  const phone = await phoneOf(anna);
+  await phone.tap('Account');
+  await phone.fill({ 'Your name': 'Annie' });
+  phone.goOffline();
+  await phone.sees('You are offline, so this cannot be sent.');
+  const fetched = jest.spyOn(globalThis, 'fetch');
+  const changes = () => fetched.mock.calls.filter(([, request]) => request?.method === 'PATCH');
+  await phone.enter('Your mobile number (optional)');
+  await world.settle();
+  expect(changes()).toHaveLength(0);
+
+  phone.goOnline();
+  await phone.reachFor('Save');
+  await phone.enter('Your mobile number (optional)');
+  await phone.hears('Saved.');
+  expect(changes()).toHaveLength(1);
+  fetched.mockRestore();
 });

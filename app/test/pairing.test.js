@@ -18,11 +18,6 @@ async function scanAndDescribe(phone, label) {
   await phone.fill(WEARER);
 }
 
-async function expectBeside(phone, label, message) {
-  await phone.sees(message);
-  expect((await phone.field(label)).props.accessibilityHint).toContain(message);
-}
-
 test('acceptance check 2: after a scan, wearer details and one contact, the watch appears with battery and online status', async () => {
   const { anna, phone, label, imei } = await beginPairing();
   await world.pretendWatch(imei, { batteryPct: 73 });
@@ -56,7 +51,7 @@ test('another QR code is named as such, and a refused label leads back to its fi
   const wrong = { ...label, pairingCode: 'AAAAAAAA' };
   await scanAndDescribe(phone, wrong);
   await phone.tap('Pair watch');
-  await expectBeside(phone, 'Pairing code', 'do not match a watch');
+  await phone.seesBeside('Pairing code', 'do not match a watch');
   await phone.camera.show(writeLabel(wrong));
   expect(phone.announced.filter(said => said === 'Label scanned')).toHaveLength(1);
 
@@ -70,23 +65,23 @@ test('with the camera denied, the label, name and number are taken as people typ
   await phone.sees('The camera is not allowed', 'Type what the label says instead.');
   await phone.fill({ IMEI: imei.slice(1), 'Pairing code': 'abc' });
   await phone.tap('Continue');
-  await expectBeside(phone, 'IMEI', 'The IMEI has 15 digits');
-  await expectBeside(phone, 'Pairing code', 'has 8 letters and digits');
+  await phone.seesBeside('IMEI', 'The IMEI has 15 digits');
+  await phone.seesBeside('Pairing code', 'has 8 letters and digits');
 
   await phone.fill({
     IMEI: imei.replace(/(\d{5})/g, '$1 - '),
     'Pairing code': ` ${pairingCode.slice(0, 4)}-${pairingCode.slice(4)} `.toLowerCase(),
   });
   await phone.tap('Continue', 'Pair watch');
-  await expectBeside(phone, "Wearer's name", 'Enter a name.');
-  await expectBeside(phone, 'Watch phone number', 'Enter a phone number.');
+  await phone.seesBeside("Wearer's name", 'Enter a name.');
+  await phone.seesBeside('Watch phone number', 'Enter a phone number.');
 
   await phone.fill({
     "Wearer's name": '  Bà  <b>Nguyễn</b> ',
     'Watch phone number': '07700 900123',
   });
   await phone.tap('Pair watch');
-  await expectBeside(phone, 'Watch phone number', 'Start with the country code');
+  await phone.seesBeside('Watch phone number', 'Start with the country code');
   await phone.fill({ 'Watch phone number': '\u202A+44 (0)7700 900-123\u202C' });
   await phone.tap('Pair watch', 'Skip for now');
   await phone.sees('nobody else will be texted or called');
@@ -154,7 +149,7 @@ test("a phone's time zone that the server does not know is asked for", async () 
   resolved.mockRestore();
   await scanAndDescribe(phone, label);
   await phone.tap('Pair watch');
-  await expectBeside(phone, 'Time zone', 'Enter the main city');
+  await phone.seesBeside('Time zone', 'Enter the main city');
   await phone.fill({ 'Time zone': 'bangkok' });
   await phone.tap('Pair watch');
   await phone.sees('Add emergency contacts');

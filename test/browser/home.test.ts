@@ -51,3 +51,35 @@ test('the raised sheet leaves an emergency in reach on a small phone', async () 
   await phone.tap('SOS · Nobody has responded');
   await phone.button("I'm on it").waitFor();
 });
+
+test.each([
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+])('at %j, Call watch is in sight among warnings, and nothing scrolls sideways', async viewport => {
+  const { world, open } = await startPreview({ viewport });
+  const { anna, watch } = await world.family({ contacts: 0 });
+  await watch.set({ batteryPct: 10 });
+  await watch.powerOff();
+  const phone = await open(anna);
+  await phone.tap(/Last seen/);
+  await phone.sees('Open in maps');
+
+  const call = await phone.button('Call watch').boundingBox();
+  const sheet = await phone.button('Recent events').boundingBox();
+  expect(call.y + call.height).toBeLessThan(sheet.y);
+  expect(await phone.page.evaluate(() => document.documentElement.scrollWidth)).toBe(
+    viewport.width,
+  );
+});
+
+test('an emergency push can be tapped while a sheet is open, and the sheet makes way', async () => {
+  const { world, open } = await startPreview();
+  const { anna, watch, latestAlert } = await world.family();
+  const phone = await open(anna);
+  for (const name of [/Last seen/, 'Settings', /^Unpair watch/]) await phone.tap(name);
+  await watch.sos();
+  await phone.notification('Margaret pressed SOS').click();
+  await phone.tap("I'm on it");
+  await phone.sees('You are on it');
+  expect(await latestAlert()).toMatchObject({ claimerName: 'Anna' });
+});

@@ -1,4 +1,5 @@
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { useSession } from '../contexts/session';
 import { RequestError } from '../services/server';
 
 /** Checks a form and sends it. A refusal appears beside the field that it names, or under the form. */
@@ -6,6 +7,7 @@ export function useSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   send: (values: Values) => Promise<unknown>,
 ) {
+  const { server } = useSession();
   const { isSubmitting, errors } = form.formState;
   const submit = form.handleSubmit(async values => {
     try {
@@ -21,7 +23,9 @@ export function useSubmit<Values extends FieldValues>(
   });
   return {
     submit: () => {
-      if (!isSubmitting) void submit();
+      // The keyboard's return key is disabled with the button. Signed out, only a try finds the server.
+      const offline = !!server.token && !server.reachable.get();
+      if (!isSubmitting && !offline) void submit();
     },
     busy: isSubmitting,
     problem: errors.root?.message,

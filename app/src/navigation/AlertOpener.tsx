@@ -1,6 +1,7 @@
 import type { Push } from '@family-sos/contract';
 import { StackActions, type NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { emergencyOf } from '../components/alert/wording';
 import { useSession } from '../contexts/session';
 import { useOnReturn } from '../hooks/useOnReturn';
@@ -10,8 +11,14 @@ import type { SignedInRoutes } from './routes';
 
 type Navigation = NavigationContainerRefWithCurrent<SignedInRoutes>;
 
+function openAlert(navigation: Navigation, watchId: string, alertId: string): void {
+  // A form's keyboard would lie over "I'm on it".
+  Keyboard.dismiss();
+  navigation.navigate('AlertDetail', { watchId, alertId });
+}
+
 function openPush(navigation: Navigation, { opens, watchId, alertId }: Push): void {
-  if (opens === 'alert' && alertId) navigation.navigate('AlertDetail', { watchId, alertId });
+  if (opens === 'alert' && alertId) openAlert(navigation, watchId, alertId);
   else if (opens === 'fall-sensitivity') navigation.navigate('FallDetection', { watchId });
   else if (opens === 'watch-list') navigation.dispatch(StackActions.popTo('WatchList'));
   else navigation.navigate('Home', { watchId });
@@ -34,8 +41,7 @@ export function AlertOpener({ navigation }: { navigation: Navigation }) {
     const shown = navigation.getCurrentRoute();
     const showsOne =
       shown?.name === 'AlertDetail' && emergencies.some(({ id }) => id === shown.params.alertId);
-    if (!showsOne)
-      navigation.navigate('AlertDetail', { watchId: alert.watchId, alertId: alert.id });
+    if (!showsOne) openAlert(navigation, alert.watchId, alert.id);
   }, [cache, navigation, server]);
 
   useEffect(() => onNotificationTap(push => openPush(navigation, push)), [navigation]);

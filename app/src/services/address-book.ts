@@ -1,6 +1,6 @@
 import { Contact, ContactField, requestPermissionsAsync } from 'expo-contacts';
 
-export type SaveOutcome = 'saved' | 'there' | 'denied' | 'downloaded';
+type SaveOutcome = 'saved' | 'there' | 'denied' | 'downloaded';
 
 const SHORTEST_NUMBER = 8;
 

@@ -1,6 +1,7 @@
 import type { Push } from '@family-sos/contract';
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking } from 'react-native';
+import { Observable } from '../utils/observable';
 import type { NotificationAccess } from './notification-access';
 import { toast } from './toast';
 
@@ -11,6 +12,8 @@ const ALARM_SOUND = 'alarm.wav';
 
 /** The pushes that this run has shown or seen tapped. One can come by the socket and by a relay. */
 const seen = new Set<string>();
+/** The latest emergency that the system would not show. It is opened as if it had been tapped. */
+const blocked = new Observable<Push | null>(null);
 
 function pushIn({ request }: Notifications.Notification): Push {
   return request.content.data as unknown as Push;
@@ -108,6 +111,7 @@ export async function showNotification(push: Push): Promise<void> {
     // The system will show nothing. A push that nobody can see must stay unconfirmed.
     if (AppState.currentState === 'background') throw new Error('Notifications are off');
     toast(push.title);
+    if (urgent) blocked.set(push);
   }
   if (await wasShown(push)) return;
   await ensureChannels();
@@ -142,6 +146,13 @@ export function onNotificationTap(handler: (push: Push) => void): () => void {
     handler(pushIn(response.notification));
   }
   const subscription = Notifications.addNotificationResponseReceivedListener(report);
+  const stopWatching = blocked.subscribe(() => {
+    const push = blocked.get();
+    if (push) handler(push);
+  });
   report(Notifications.getLastNotificationResponse());
-  return () => subscription.remove();
+  return () => {
+    subscription.remove();
+    stopWatching();
+  };
 }

@@ -2,6 +2,6 @@ import Toast from 'react-native-toast-message';
 import { announce } from './announce';
 
 export function toast(message: string): void {
-  Toast.show({ type: 'message', text1: message });
+  Toast.show({ text1: message });
   announce(message);
 }

@@ -1,14 +1,14 @@
 import type { InputRule } from '@family-sos/contract';
 
-/** Only the server knows every country's numbers, so it judges all but an empty one. */
-export const readPhone: InputRule = typed =>
-  typed.trim() ? { value: typed } : { problem: 'Enter a phone number.' };
+/** Only the server knows every country's numbers and zones, so it judges all but an empty one. */
+function filledIn(problem: string): InputRule {
+  return typed => (typed.trim() ? { value: typed } : { problem });
+}
+
+export const readPhone = filledIn('Enter a phone number.');
+export const readTimeZone = filledIn('Enter a city, like London.');
 
 export const PHONE_HINT = 'With the country code, like +44 7700 900123.';
-
-/** The server judges all but an empty one here too. */
-export const readTimeZone: InputRule = typed =>
-  typed.trim() ? { value: typed } : { problem: 'Enter a city, like London.' };
 
 export const readServerAddress: InputRule = typed => {
   const [, scheme = 'https', rest] =

@@ -4,7 +4,7 @@ export function dotted(...parts: (string | false | null | undefined)[]): string 
 }
 
 export function counted(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+  return `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function describeDistance(metres: number): string {
@@ -14,4 +14,9 @@ export function describeDistance(metres: number): string {
 export function initials(name: string): string {
   const letters = name.split(' ').flatMap(word => word.match(/^[\p{L}\p{N}]/u) ?? []);
   return letters.slice(0, 2).join('').toUpperCase();
+}
+
+/** "New York time" for America/New_York. */
+export function describeZone(timeZone: string): string {
+  return `${timeZone.replace(/.*\//, '').replaceAll('_', ' ')} time`;
 }

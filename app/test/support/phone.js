@@ -136,6 +136,21 @@ export class Phone {
     );
   }
 
+  /** Waits until a field's own line, which a screen reader reads with it, has this message. */
+  async seesBeside(label, message) {
+    await this.waitFor(
+      async () =>
+        fits((await this.field(label)).props.accessibilityHint ?? '', message) &&
+        this.lines.some(line => fits(line, message)),
+      `"${message}" beside "${label}"`,
+    );
+  }
+
+  /** Presses the keyboard's return key in a field. */
+  async enter(label) {
+    this.app.fireEvent(await this.field(label), 'submitEditing');
+  }
+
   /** Replaces the text of each field, given by its label. */
   async fill(fields) {
     for (const [label, text] of Object.entries(fields)) {

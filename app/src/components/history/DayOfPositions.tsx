@@ -3,7 +3,7 @@ import { memo, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACE, usePalette } from '../../styles/tokens';
 import { clockIn } from '../../utils/time';
-import { dotted } from '../../utils/words';
+import { counted, describeZone, dotted } from '../../utils/words';
 import { trackOf } from '../map/geometry';
 import { PositionMap } from '../map/PositionMap';
 import { Card } from '../ui/Card';
@@ -22,7 +22,6 @@ const Heading = memo(function Heading({ name, positions, timeZone }: Props) {
   const { info } = usePalette();
   const shown = trackOf(positions);
   if (!shown) return null;
-  const count = positions.length;
   const time = Date.parse(shown.position.recordedAt);
   const isAbroad = clockIn(timeZone)(time) !== clockIn()(time);
   return (
@@ -34,8 +33,8 @@ const Heading = memo(function Heading({ name, positions, timeZone }: Props) {
         </Words>
         <Words variant="small" ink="secondary">
           {dotted(
-            count === 1 ? '1 position' : `${count.toLocaleString()} positions`,
-            isAbroad && `${timeZone.split('/').at(-1)?.replaceAll('_', ' ')} time`,
+            counted(positions.length, 'position'),
+            isAbroad && describeZone(timeZone),
             'tap one for maps',
           )}
         </Words>

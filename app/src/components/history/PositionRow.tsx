@@ -4,8 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { openInMaps } from '../../services/other-apps';
 import { useTextScale } from '../../styles/text-scale';
 import { SIZE, SPACE, TYPE, usePalette } from '../../styles/tokens';
-import { describeDistance, dotted } from '../../utils/words';
-import { describePlace, SOURCES } from '../map/wording';
+import { describeFix, describePlace, SOURCES } from '../map/wording';
 import { IconSquare } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { Words } from '../ui/Words';
@@ -31,16 +30,14 @@ interface Props extends ReturnType<typeof useRowShape> {
 export const PositionRow = memo(function PositionRow(props: Props) {
   const { position, time, height, lines, hasIcon } = props;
   const borderColor = usePalette().line;
-  const source = SOURCES[position.source];
+  const { icon } = SOURCES[position.source];
   return (
     <Tappable
       accessibilityHint="Opens it in maps"
       onPress={() => openInMaps(position)}
       style={[styles.row, { height, borderColor }]}
     >
-      {hasIcon && (
-        <IconSquare name={source.icon} solid={position.source === 'cell' ? 'slate' : 'blue'} />
-      )}
+      {hasIcon && <IconSquare name={icon} solid={position.source === 'cell' ? 'slate' : 'blue'} />}
       <View style={styles.text}>
         <Words variant="label" numberOfLines={1}>
           {time}
@@ -49,7 +46,7 @@ export const PositionRow = memo(function PositionRow(props: Props) {
           {describePlace(position)}
         </Words>
         <Words variant="small" ink="secondary" numberOfLines={lines}>
-          {dotted(source.name, `within ${describeDistance(position.accuracyM)}`)}
+          {describeFix(position)}
         </Words>
       </View>
     </Tappable>

@@ -5,10 +5,9 @@ import { useLeave } from '../../hooks/useLeave';
 import { useSendState } from '../../hooks/useSendState';
 import type { Listed, ListPart } from '../../services/queries/number-lists';
 import { Button } from '../ui/Button';
-import { Loaded } from '../ui/Loaded';
 import { Question } from '../ui/Question';
 import { Screen } from '../ui/Screen';
-import { WithWatch } from '../watch/WithWatch';
+import { WithWatchPart } from '../watch/WithWatch';
 import { ListedForm } from './ListedForm';
 
 interface Props {
@@ -29,13 +28,9 @@ export function ListedEditor(props: Props) {
   const { watchId, noun, query, id } = props;
   return (
     <Screen title={`${id ? 'Edit' : 'New'} ${noun}`}>
-      <WithWatch watchId={watchId} alongside={[query]}>
-        {() => (
-          <Loaded query={query} what={`the ${noun}`}>
-            {list => <Controls {...props} found={list.find(item => item.id === id)} />}
-          </Loaded>
-        )}
-      </WithWatch>
+      <WithWatchPart watchId={watchId} query={query} what={`the ${noun}`}>
+        {list => <Controls {...props} found={list.find(item => item.id === id)} />}
+      </WithWatchPart>
     </Screen>
   );
 }

@@ -4,13 +4,13 @@ import { useNow } from '../../hooks/useNow';
 import { openInMaps } from '../../services/other-apps';
 import { SPACE, usePalette } from '../../styles/tokens';
 import { ageOf, describeAge } from '../../utils/time';
-import { describeDistance, dotted } from '../../utils/words';
+import { dotted } from '../../utils/words';
 import { Button } from '../ui/Button';
 import { Card, Group } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { Words } from '../ui/Words';
 import { PositionMap } from './PositionMap';
-import { describePlace, SOURCES } from './wording';
+import { describeFix, describePlace } from './wording';
 
 interface Props {
   position: Position | null;
@@ -49,11 +49,7 @@ export function PositionCard({ position, emergency }: Props) {
           {describePlace(position)}
         </Words>
         <Words variant="small" ink="secondary">
-          {dotted(
-            SOURCES[position.source].name,
-            `within ${describeDistance(position.accuracyM)}`,
-            `updated ${describeAge(age)}`,
-          )}
+          {dotted(describeFix(position), `updated ${describeAge(age)}`)}
         </Words>
         {!!position.address && (
           <Words variant="small" ink="secondary" selectable>

@@ -1,4 +1,5 @@
 import { describeCoordinates, type Position, type PositionSource } from '@family-sos/contract';
+import { describeDistance, dotted } from '../../utils/words';
 import type { IconName } from '../ui/Icon';
 
 export const SOURCES: Record<PositionSource, { name: string; icon: IconName }> = {
@@ -9,4 +10,8 @@ export const SOURCES: Record<PositionSource, { name: string; icon: IconName }> =
 
 export function describePlace(position: Position): string {
   return position.address ? `Near ${position.address}` : describeCoordinates(position);
+}
+
+export function describeFix({ source, accuracyM }: Position): string {
+  return dotted(SOURCES[source].name, `within ${describeDistance(accuracyM)}`);
 }

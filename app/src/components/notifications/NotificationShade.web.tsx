@@ -1,5 +1,6 @@
 import type { Push } from '@family-sos/contract';
 import { useSyncExternalStore } from 'react';
+import { createPortal } from 'react-dom';
 import { StyleSheet, View } from 'react-native';
 import { previewShade } from '../../services/preview-shade';
 import { SPACE, usePalette } from '../../styles/tokens';
@@ -13,10 +14,11 @@ import { Words } from '../ui/Words';
 export function NotificationShade() {
   const pushes = useSyncExternalStore(previewShade.pushes.subscribe, previewShade.pushes.get);
   const shown = pushes.find(push => push.priority === 'high') ?? pushes[0];
-  return (
+  return createPortal(
     <View role="log" aria-label="Notifications" style={styles.shade}>
       {shown && <Notification key={shown.id} push={shown} />}
-    </View>
+    </View>,
+    document.body,
   );
 }
 
@@ -49,7 +51,8 @@ function Notification({ push }: { push: Push }) {
 }
 
 const styles = StyleSheet.create({
-  shade: { position: 'absolute', top: SPACE.s, left: SPACE.s, right: SPACE.s },
+  // Above an open sheet too, as a phone's own shade is.
+  shade: { position: 'absolute', zIndex: 10_000, top: SPACE.s, left: SPACE.s, right: SPACE.s },
   notification: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.s },
   open: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.m, padding: SPACE.m },
   text: { flex: 1 },

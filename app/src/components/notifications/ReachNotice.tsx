@@ -1,7 +1,7 @@
-import { isEmergency } from '@family-sos/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useReach } from '../../services/queries/reach';
 import { useWatchList } from '../../services/queries/watches';
+import { emergencyOf } from '../alert/wording';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { ONLY_WHILE_OPEN } from './wording';
@@ -11,9 +11,8 @@ export function ReachNotice() {
   const navigation = useNavigation();
   const { onlyWhileOpen, offerNumber } = useReach();
   const watches = useWatchList().data ?? [];
-  const inEmergency = watches.some(watch => watch.openAlerts.some(({ type }) => isEmergency(type)));
 
-  if (!onlyWhileOpen || watches.length === 0 || inEmergency) return null;
+  if (!onlyWhileOpen || watches.length === 0 || watches.some(emergencyOf)) return null;
   return (
     <Notice
       tone="waiting"

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,10 +23,12 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A sheet that asks before something that matters. It shows for as long as it is mounted. */
+/** A sheet that asks before something that matters. It shows while its screen is in front. */
 export function Question({ title, body, cancel = 'Cancel', onCancel, children, ...yes }: Props) {
   const { ground, line, scrim } = usePalette();
   const insets = useSafeAreaInsets();
+  // A modal lies over every screen, so it would cover an alert that opens on top of this one.
+  if (!useIsFocused()) return null;
   return (
     <Modal
       transparent

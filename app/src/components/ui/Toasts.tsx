@@ -17,7 +17,8 @@ const config: ToastConfig = {
 
 /** Toasts sit below the top bar, where they cover neither Back nor "I'm on it". */
 export function Toasts() {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + SIZE.row} />;
+  // Without the type, the library's own wide box waits off screen.
+  return <Toast type="message" config={config} topOffset={useSafeAreaInsets().top + SIZE.row} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,11 +6,10 @@ import { explainContacts, WITHOUT_CONTACTS } from '../../components/lists/wordin
 import { Button } from '../../components/ui/Button';
 import { Group } from '../../components/ui/Card';
 import { Intro } from '../../components/ui/Intro';
-import { Loaded } from '../../components/ui/Loaded';
 import { Question } from '../../components/ui/Question';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
-import { WithWatch } from '../../components/watch/WithWatch';
+import { WithWatchPart } from '../../components/watch/WithWatch';
 import type { ScreenProps } from '../../navigation/routes';
 import { useContacts } from '../../services/queries/contacts';
 
@@ -24,43 +23,39 @@ export function AddContactsScreen({ navigation, route }: ScreenProps<'AddContact
 
   return (
     <Screen title="Emergency contacts">
-      <WithWatch watchId={watchId} alongside={[query]}>
-        {watch => (
-          <Loaded query={query} what="the contacts">
-            {contacts => (
-              <>
-                <Intro title="Add emergency contacts" body={explainContacts(watch)} />
-                <ChannelsNotice />
-                {contacts.length > 0 && (
-                  <Group heading="Called in this order">
-                    {contacts.map(({ id, order, name, phone }) => (
-                      <Row key={id} icon="user" title={`${order}. ${name}`} detail={phone} />
-                    ))}
-                  </Group>
-                )}
-                {contacts.length < CONTACT_RULES.capacity && (
-                  <ListedForm
-                    key={added}
-                    watchId={watchId}
-                    part="contacts"
-                    button={{
-                      label: 'Add contact',
-                      icon: 'plus',
-                      kind: contacts.length === 0 ? 'main' : 'outline',
-                    }}
-                    onSaved={() => setAdded(added + 1)}
-                  />
-                )}
-                {contacts.length > 0 ? (
-                  <Button label="Finish" onPress={goOn} />
-                ) : (
-                  <Button kind="quiet" label="Skip for now" onPress={() => setSkipping(true)} />
-                )}
-              </>
+      <WithWatchPart watchId={watchId} query={query} what="the contacts">
+        {(contacts, watch) => (
+          <>
+            <Intro title="Add emergency contacts" body={explainContacts(watch)} />
+            <ChannelsNotice />
+            {contacts.length > 0 && (
+              <Group heading="Called in this order">
+                {contacts.map(({ id, order, name, phone }) => (
+                  <Row key={id} icon="user" title={`${order}. ${name}`} detail={phone} />
+                ))}
+              </Group>
             )}
-          </Loaded>
+            {contacts.length < CONTACT_RULES.capacity && (
+              <ListedForm
+                key={added}
+                watchId={watchId}
+                part="contacts"
+                button={{
+                  label: 'Add contact',
+                  icon: 'plus',
+                  kind: contacts.length === 0 ? 'main' : 'outline',
+                }}
+                onSaved={() => setAdded(added + 1)}
+              />
+            )}
+            {contacts.length > 0 ? (
+              <Button label="Finish" onPress={goOn} />
+            ) : (
+              <Button kind="quiet" label="Skip for now" onPress={() => setSkipping(true)} />
+            )}
+          </>
         )}
-      </WithWatch>
+      </WithWatchPart>
       {skipping && (
         <Question
           title="Skip emergency contacts?"

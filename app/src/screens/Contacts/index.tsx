@@ -3,11 +3,11 @@ import { AddButton } from '../../components/lists/AddButton';
 import { ChannelsNotice } from '../../components/lists/ChannelsNotice';
 import { OrderedContacts } from '../../components/lists/OrderedContacts';
 import { explainContacts, WITHOUT_CONTACTS } from '../../components/lists/wording';
-import { Loaded } from '../../components/ui/Loaded';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { Words } from '../../components/ui/Words';
-import { WithWatch } from '../../components/watch/WithWatch';
+import { LapsedPlanBanner } from '../../components/watch/LapsedPlanBanner';
+import { WithWatchPart } from '../../components/watch/WithWatch';
 import type { ScreenProps } from '../../navigation/routes';
 import { useContacts } from '../../services/queries/contacts';
 
@@ -18,34 +18,31 @@ export function ContactsScreen({ navigation, route }: ScreenProps<'Contacts'>) {
 
   return (
     <Screen title="Emergency contacts">
-      <WithWatch watchId={watchId} alongside={[query]}>
-        {watch => (
-          <Loaded query={query} what="the contacts">
-            {contacts => (
-              <>
-                <Words ink="secondary">{explainContacts(watch)}</Words>
-                <ChannelsNotice />
-                {contacts.length > 0 ? (
-                  <OrderedContacts watchId={watchId} contacts={contacts} onOpen={open} />
-                ) : (
-                  <Notice
-                    tone="waiting"
-                    icon="alert-triangle"
-                    title="No emergency contacts"
-                    body={WITHOUT_CONTACTS}
-                  />
-                )}
-                <AddButton
-                  label="Add contact"
-                  rules={CONTACT_RULES}
-                  count={contacts.length}
-                  onPress={open}
-                />
-              </>
+      <WithWatchPart watchId={watchId} query={query} what="the contacts">
+        {(contacts, watch) => (
+          <>
+            <LapsedPlanBanner watch={watch} />
+            <Words ink="secondary">{explainContacts(watch)}</Words>
+            <ChannelsNotice />
+            {contacts.length > 0 ? (
+              <OrderedContacts watchId={watchId} contacts={contacts} onOpen={open} />
+            ) : (
+              <Notice
+                tone="waiting"
+                icon="alert-triangle"
+                title="No emergency contacts"
+                body={WITHOUT_CONTACTS}
+              />
             )}
-          </Loaded>
+            <AddButton
+              label="Add contact"
+              rules={CONTACT_RULES}
+              count={contacts.length}
+              onPress={open}
+            />
+          </>
         )}
-      </WithWatch>
+      </WithWatchPart>
     </Screen>
   );
 }

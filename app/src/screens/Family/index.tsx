@@ -6,10 +6,10 @@ import { leaving, reachOf, ROLE_NAMES, type Step } from '../../components/family
 import { Button } from '../../components/ui/Button';
 import { Group } from '../../components/ui/Card';
 import { Chip } from '../../components/ui/Chip';
-import { Loaded } from '../../components/ui/Loaded';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
-import { WithWatch } from '../../components/watch/WithWatch';
+import { LapsedPlanBanner } from '../../components/watch/LapsedPlanBanner';
+import { WithWatchPart } from '../../components/watch/WithWatch';
 import type { ScreenProps } from '../../navigation/routes';
 import { useMe } from '../../services/queries/account';
 import { useMembers } from '../../services/queries/family';
@@ -19,13 +19,9 @@ export function FamilyScreen({ route }: ScreenProps<'Family'>) {
   const query = useMembers(watchId);
   return (
     <Screen title="Family">
-      <WithWatch watchId={watchId} alongside={[query]}>
-        {watch => (
-          <Loaded query={query} what="the family">
-            {members => <Family watch={watch} members={members} />}
-          </Loaded>
-        )}
-      </WithWatch>
+      <WithWatchPart watchId={watchId} query={query} what="the family">
+        {(members, watch) => <Family watch={watch} members={members} />}
+      </WithWatchPart>
     </Screen>
   );
 }
@@ -40,6 +36,7 @@ function Family({ watch, members }: { watch: Watch; members: Member[] }) {
 
   return (
     <>
+      <LapsedPlanBanner brief watch={watch} />
       <Group
         heading={`${watch.wearerName}'s family`}
         footnote={

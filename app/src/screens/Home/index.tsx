@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { AlertStrips } from '../../components/alert/AlertStrips';
 import { emergencyOf } from '../../components/alert/wording';
 import { WITHOUT_CONTACTS } from '../../components/lists/wording';
@@ -12,18 +13,35 @@ import { RecentEvents } from '../../components/watch/RecentEvents';
 import { WatchActions } from '../../components/watch/WatchActions';
 import { WatchCondition } from '../../components/watch/WatchCondition';
 import { WithWatch } from '../../components/watch/WithWatch';
+import { useOffline } from '../../hooks/useOffline';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLatestPosition, useWatch, useWatchEvents } from '../../services/queries/watches';
+import { useTextScale } from '../../styles/text-scale';
+
+/** Enough for the system's bars, the map, the buttons and the sheet. */
+const HEIGHT_FOR_MAP_FIRST = 820;
 
 export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
   const { watchId } = route.params;
   const known = useWatch(watchId).data;
   const latest = useLatestPosition(watchId);
   const events = useWatchEvents(watchId);
+  const offline = useOffline();
   const emergency = known && emergencyOf(known);
   const others = known?.openAlerts.filter(alert => alert !== emergency) ?? [];
   // An emergency that is running keeps its positions.
   const paused = known?.planStatus === 'lapsed' && !emergency;
+  const position = !paused && (
+    <Loaded query={latest} what="the position">
+      {({ position }) => <PositionCard position={position} emergency={!!emergency} />}
+    </Loaded>
+  );
+  // The map goes below the buttons whenever it would push "Call watch" or a warning out of sight.
+  const crowded =
+    useWindowDimensions().height / useTextScale().chosen < HEIGHT_FOR_MAP_FIRST ||
+    offline ||
+    !!known?.openAlerts.length ||
+    known?.contactCount === 0;
   const open = (screen: 'Settings' | 'FallDetection' | 'Contacts') => () =>
     navigation.navigate(screen, { watchId });
 
@@ -51,6 +69,8 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
               </Card>
             )}
             <WatchCondition watch={watch} alwaysFalls={watch.planStatus === 'active'} />
+            {!crowded && position}
+            <WatchActions watch={watch} />
             {watch.contactCount === 0 && (
               <Group>
                 <Row
@@ -62,16 +82,11 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
                 />
               </Group>
             )}
-            {!paused && (
-              <Loaded query={latest} what="the position">
-                {({ position }) => <PositionCard position={position} emergency={!!emergency} />}
-              </Loaded>
-            )}
-            <WatchActions watch={watch} />
+            {crowded && position}
             <Group>
               {watch.contactCount > 0 && (
                 <Row
-                  icon="users"
+                  icon="phone-call"
                   solid="green"
                   title="Emergency contacts"
                   onPress={open('Contacts')}

@@ -3,9 +3,8 @@ import { AddButton } from '../../components/lists/AddButton';
 import { BookEntries } from '../../components/lists/BookEntries';
 import { BookNotices } from '../../components/lists/BookNotices';
 import { Intro } from '../../components/ui/Intro';
-import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
-import { WithWatch } from '../../components/watch/WithWatch';
+import { WithWatchPart } from '../../components/watch/WithWatch';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePhoneBook } from '../../services/queries/phone-book';
 
@@ -24,31 +23,27 @@ export function PhoneBookScreen({ navigation, route }: ScreenProps<'PhoneBook'>)
         )
       }
     >
-      <WithWatch watchId={watchId} alongside={[query]}>
-        {watch => (
-          <Loaded query={query} what="the phone book">
-            {entries => (
-              <>
-                {entries.length === 0 && (
-                  <Intro
-                    title="No entries yet"
-                    body={`Add the people that ${watch.wearerName} should be able to call from the watch.`}
-                  />
-                )}
-                <BookNotices watch={watch} entries={entries} />
-                {entries.length > 0 && (
-                  <BookEntries
-                    watchId={watchId}
-                    heading={`${count} of ${PHONE_BOOK_RULES.capacity} entries`}
-                    entries={entries}
-                    onOpen={open}
-                  />
-                )}
-              </>
+      <WithWatchPart watchId={watchId} query={query} what="the phone book">
+        {(entries, watch) => (
+          <>
+            {entries.length === 0 && (
+              <Intro
+                title="No entries yet"
+                body={`Add the people that ${watch.wearerName} should be able to call from the watch.`}
+              />
             )}
-          </Loaded>
+            <BookNotices watch={watch} entries={entries} />
+            {entries.length > 0 && (
+              <BookEntries
+                watchId={watchId}
+                heading={`${count} of ${PHONE_BOOK_RULES.capacity} entries`}
+                entries={entries}
+                onOpen={open}
+              />
+            )}
+          </>
         )}
-      </WithWatch>
+      </WithWatchPart>
     </Screen>
   );
 }

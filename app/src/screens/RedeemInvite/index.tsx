@@ -1,9 +1,11 @@
 import { readInviteCode } from '@family-sos/contract';
 import { useForm } from 'react-hook-form';
 import { Field } from '../../components/forms/Field';
+import { KeepTyping } from '../../components/forms/KeepTyping';
 import { SendButton } from '../../components/forms/SendButton';
 import { Intro } from '../../components/ui/Intro';
 import { Screen } from '../../components/ui/Screen';
+import { useLeave } from '../../hooks/useLeave';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import { useReach } from '../../services/queries/reach';
@@ -16,16 +18,16 @@ export function RedeemInviteScreen({ navigation }: ScreenProps<'RedeemInvite'>) 
   const form = useForm({ defaultValues: { code: '' } });
   const { submit, busy, problem } = useSubmit(form, async invite => {
     const watch = await redeem.mutateAsync(invite);
-    if (offerNumber && navigation.isFocused()) {
-      navigation.replace('YourNumber', { watchId: watch.id });
-      return;
-    }
-    toast(`You joined ${watch.wearerName}'s family.`);
-    if (navigation.isFocused()) navigation.goBack();
+    if (!offerNumber) toast(`You joined ${watch.wearerName}'s family.`);
   });
+  const watchId = redeem.data?.id;
+  const goOn = (watchId: string) =>
+    offerNumber ? navigation.replace('YourNumber', { watchId }) : navigation.goBack();
+  useLeave(watchId ? () => goOn(watchId) : null);
 
   return (
     <Screen title="Join a family">
+      <KeepTyping when={form.formState.isDirty && !watchId} />
       <Intro
         title="Enter your invite code"
         body="The relative who paired the watch can make one for you. You will get the same alerts as they do."

@@ -5,14 +5,13 @@ import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { WithWatch } from '../../components/watch/WithWatch';
 import type { ScreenProps } from '../../navigation/routes';
-import { counted } from '../../utils/words';
+import { counted, describeZone } from '../../utils/words';
 import { LowBatteryRow } from './LowBatteryRow';
 import { SaveNumberRow } from './SaveNumberRow';
 import { UnpairRow } from './UnpairRow';
 
 function describeWearer({ wearerName, phoneNumber, timeZone }: Watch): string {
-  const city = timeZone.replace(/.*\//, '').replaceAll('_', ' ');
-  return `${wearerName}\n${phoneNumber}\n${city} time`;
+  return `${wearerName}\n${phoneNumber}\n${describeZone(timeZone)}`;
 }
 
 export function SettingsScreen({ navigation, route }: ScreenProps<'Settings'>) {

@@ -1,11 +1,13 @@
 import { useForm } from 'react-hook-form';
 import { Field } from '../../components/forms/Field';
+import { KeepTyping } from '../../components/forms/KeepTyping';
 import { SendButton } from '../../components/forms/SendButton';
 import { BACKUP_TEXT, ONLY_WHILE_OPEN } from '../../components/notifications/wording';
 import { Button } from '../../components/ui/Button';
 import { Intro } from '../../components/ui/Intro';
 import { Screen } from '../../components/ui/Screen';
 import { WithWatch } from '../../components/watch/WithWatch';
+import { useLeave } from '../../hooks/useLeave';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import { useChangeProfile } from '../../services/queries/account';
@@ -18,11 +20,13 @@ export function YourNumberScreen({ navigation, route }: ScreenProps<'YourNumber'
   const { submit, busy, problem } = useSubmit(form, async change => {
     await changeProfile.mutateAsync(change);
     toast('Your number is saved.');
-    if (navigation.isFocused()) navigation.goBack();
   });
+  const saved = changeProfile.isSuccess;
+  useLeave(saved ? navigation.goBack : null);
 
   return (
     <Screen title="Your number">
+      <KeepTyping when={form.formState.isDirty && !saved} />
       <WithWatch watchId={route.params.watchId}>
         {({ wearerName }) => (
           <>

@@ -1,7 +1,7 @@
 import type { AlertDetail, ResolveRequest } from '@family-sos/contract';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
-import { readWatchAgain, showAnswer } from './cache';
+import { showInWatch } from './cache';
 import { keys } from './keys';
 
 export type AlertCommand =
@@ -21,9 +21,6 @@ export function useAlertCommand(watchId: string, alertId: string) {
   return useMutation({
     mutationFn: ({ action, body }: AlertCommand) =>
       server.request<AlertDetail>('POST', `alerts/${alertId}/${action}`, body),
-    async onSuccess(alert) {
-      await showAnswer(cache, keys.watch(watchId, 'alerts', alertId), () => alert);
-      readWatchAgain(cache, watchId);
-    },
+    onSuccess: alert => showInWatch(cache, watchId, ['alerts', alertId], () => alert),
   });
 }

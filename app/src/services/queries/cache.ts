@@ -70,3 +70,28 @@ export async function showAnswer<T>(
   await cache.cancelQueries({ queryKey, exact: true });
   cache.setQueryData<T>(queryKey, update);
 }
+
+/** Shows a change in the watch list at once, and then reads the list again. */
+export async function showInList(
+  cache: QueryClient,
+  update: (list: Watch[]) => Watch[],
+): Promise<void> {
+  await showAnswer<Watch[]>(cache, keys.watchList, (list = []) => update(list));
+  readAgain(cache, keys.watchList);
+}
+
+/** For a watch that the person has left or unpaired. */
+export function showWithout(cache: QueryClient, watchId: string): Promise<void> {
+  return showInList(cache, list => list.filter(watch => watch.id !== watchId));
+}
+
+/** Shows a change in one part of a watch at once, and then reads all of that watch again. */
+export async function showInWatch<T>(
+  cache: QueryClient,
+  watchId: string,
+  part: string[],
+  update: (shown: T | undefined) => T,
+): Promise<void> {
+  await showAnswer(cache, keys.watch(watchId, ...part), update);
+  readWatchAgain(cache, watchId);
+}

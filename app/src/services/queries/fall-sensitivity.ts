@@ -1,8 +1,7 @@
 import type { FallLevel, FallSensitivity } from '@family-sos/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
-import { readWatchAgain, showAnswer } from './cache';
-import { keys } from './keys';
+import { showInWatch } from './cache';
 import { useWatchPart } from './watches';
 
 const PART = 'fall-sensitivity';
@@ -18,9 +17,6 @@ export function useChooseFallLevel(watchId: string) {
   return useMutation({
     mutationFn: (level: FallLevel) =>
       server.request<FallSensitivity>('PUT', `watches/${watchId}/${PART}`, { level }),
-    async onSuccess(sensitivity) {
-      await showAnswer(cache, keys.watch(watchId, PART), () => sensitivity);
-      readWatchAgain(cache, watchId);
-    },
+    onSuccess: sensitivity => showInWatch(cache, watchId, [PART], () => sensitivity),
   });
 }

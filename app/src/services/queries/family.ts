@@ -1,12 +1,11 @@
-import type { Invite, Member, Role, RoleChange, Watch } from '@family-sos/contract';
+import type { Invite, Member, Role, RoleChange } from '@family-sos/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
-import { readWatchAgain, showAnswer } from './cache';
-import { keys } from './keys';
+import { showInWatch, showWithout } from './cache';
 import { useWatchPart } from './watches';
 
 /** A new role, or null for out of the family. */
-export type MemberChange = { userId: string; role: Role | null };
+type MemberChange = { userId: string; role: Role | null };
 
 export function useMembers(watchId: string) {
   return useWatchPart<Member[]>(watchId, 'members');
@@ -28,19 +27,13 @@ export function useChangeMember(watchId: string, myId: string) {
       if (!role) return server.request('DELETE', path);
       return server.request('PATCH', path, { role } satisfies RoleChange);
     },
-    async onSuccess(_, { userId, role }) {
-      if (userId === myId && !role) {
-        await showAnswer<Watch[]>(cache, keys.watchList, (list = []) =>
-          list.filter(watch => watch.id !== watchId),
-        );
-      } else {
-        await showAnswer<Member[]>(cache, keys.watch(watchId, 'members'), (list = []) =>
-          list.flatMap(member =>
-            member.userId !== userId ? member : role ? { ...member, role } : [],
-          ),
-        );
-      }
-      readWatchAgain(cache, watchId);
+    onSuccess(_, { userId, role }) {
+      if (userId === myId && !role) return showWithout(cache, watchId);
+      return showInWatch<Member[]>(cache, watchId, ['members'], (list = []) =>
+        list.flatMap(member =>
+          member.userId !== userId ? member : role ? { ...member, role } : [],
+        ),
+      );
     },
   });
 }

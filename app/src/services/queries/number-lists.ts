@@ -2,8 +2,7 @@ import type { NamedNumber } from '@family-sos/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
 import type { Server } from '../server';
-import { readWatchAgain, showAnswer } from './cache';
-import { keys } from './keys';
+import { showInWatch } from './cache';
 
 /** The lists of names and numbers that a watch has, by their part of its address. */
 export type ListPart = 'contacts' | 'phone-book';
@@ -23,12 +22,8 @@ export function useListChange<Change, Answer, Item extends Listed = Listed>(
   const cache = useQueryClient();
   return useMutation({
     mutationFn: (change: Change) => send(server, `watches/${watchId}/${part}`, change),
-    async onSuccess(answer, change) {
-      await showAnswer<Item[]>(cache, keys.watch(watchId, part), (list = []) =>
-        show(list, answer, change),
-      );
-      readWatchAgain(cache, watchId);
-    },
+    onSuccess: (answer, change) =>
+      showInWatch<Item[]>(cache, watchId, [part], (list = []) => show(list, answer, change)),
   });
 }
 

@@ -2,7 +2,7 @@ import type { LatestPosition, PairingRequest, Watch, WatchEvent } from '@family-
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
 import type { Server } from '../server';
-import { readAgain, showAnswer } from './cache';
+import { showInList } from './cache';
 import { keys } from './keys';
 
 export function watchListQuery(server: Server) {
@@ -51,13 +51,8 @@ function useAddWatch<Body extends object>(path: string) {
   const cache = useQueryClient();
   return useMutation({
     mutationFn: (body: Body) => server.request<Watch>('POST', path, body),
-    async onSuccess(added) {
-      await showAnswer<Watch[]>(cache, keys.watchList, (list = []) => [
-        ...list.filter(watch => watch.id !== added.id),
-        added,
-      ]);
-      readAgain(cache, keys.watchList);
-    },
+    onSuccess: added =>
+      showInList(cache, list => [...list.filter(watch => watch.id !== added.id), added]),
   });
 }
 

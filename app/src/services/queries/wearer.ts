@@ -2,18 +2,12 @@ import type { Watch, WatchChange } from '@family-sos/contract';
 import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
 import { bytesOfPhoto, photoFromBytes, type Photo } from '../../utils/photo';
-import { readAgain, showAnswer } from './cache';
+import { showInList, showWithout } from './cache';
 import { keys } from './keys';
 
 interface KeptPhoto {
   url: string | null;
   photo: Photo | null;
-}
-
-/** Shows a change in the watch list at once, and then reads the list again. */
-async function showInList(cache: QueryClient, update: (list: Watch[]) => Watch[]): Promise<void> {
-  await showAnswer<Watch[]>(cache, keys.watchList, (list = []) => update(list));
-  readAgain(cache, keys.watchList);
 }
 
 function showChange(cache: QueryClient, watchId: string, change: Partial<Watch>): Promise<void> {
@@ -70,7 +64,7 @@ export function useUnpair(watchId: string, onUnpaired: () => void) {
     mutationFn: () => server.request('DELETE', `watches/${watchId}`),
     onSuccess() {
       onUnpaired();
-      return showInList(cache, list => list.filter(watch => watch.id !== watchId));
+      return showWithout(cache, watchId);
     },
   });
 }

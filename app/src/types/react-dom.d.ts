@@ -1,0 +1,6 @@
+// The one function that the browser preview takes from it.
+declare module 'react-dom' {
+  import type { ReactNode, ReactPortal } from 'react';
+
+  export function createPortal(children: ReactNode, container: Element): ReactPortal;
+}
