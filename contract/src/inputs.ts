@@ -1,11 +1,11 @@
 /** One kind of typed input. Forms and the server both read it through the same rule. */
 export type InputRule = (typed: string) => Reading;
-export type Reading = { value: string; problem?: undefined } | { problem: string };
+type Reading = { value: string; problem?: undefined } | { problem: string };
 
 export const SIGN_IN_CODE_LENGTH = 6;
 /** The length of pairing and invite codes. */
 export const CODE_LENGTH = 8;
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 
 /** Marks that come along when text is pasted, and that can reorder the text around a name. */
 const INVISIBLE = /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;

@@ -1,20 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import {
-  alertHeadline,
-  describeSpan,
-  MINUTE,
-  SECOND,
-  type EmergencyType,
-  type FallLevel,
-} from '@family-sos/contract';
+import { alertHeadline, MINUTE, SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
 import type { JobKind } from '../jobs/job-kind.js';
 import { Jobs } from '../jobs/jobs.js';
-import { believedTime } from '../positions/positions.js';
-import type { WatchReport } from '../watch-link/report.js';
 import { Watches, type WatchRow } from '../watches/watches.js';
 import { wearerTime } from '../watches/wearer-time.js';
+import { readAlarm, whenOf, type Alarm, type Raised } from './alarm-reading.js';
 import {
   ESCALATE_AGAIN,
   refTo,
@@ -43,42 +35,6 @@ const HELD_PUSH: JobKind<AlertRef & { when?: string }> = {
   name: 'held-alarm-push',
   lane: 'deadlines',
 };
-
-interface Raised {
-  types: EmergencyType[];
-  report: WatchReport;
-  positionId: string | null;
-}
-
-interface Alarm {
-  type: EmergencyType;
-  raisedAt: number;
-  positionId: string | null;
-  /** For a fall: the level that the watch was known to hold. */
-  fallLevel: FallLevel | null;
-  /** Says how old it is, if it was held up on the watch. */
-  lateness: string | null;
-}
-
-function readAlarm(now: number, watch: WatchRow, { types, report, positionId }: Raised): Alarm {
-  const age = now - ((report.sighting && believedTime(report.sighting, now)) ?? now);
-  const isLate = age >= MINUTE;
-  // An alarm frame is dated by our clock: a wrong date on the watch must not make it look old.
-  const lateness = report.isAlarm
-    ? `or ${describeSpan(age)} earlier if the watch's clock is right`
-    : `raised on the watch ${describeSpan(age)} before it reached us`;
-  return {
-    type: types.includes('sos') ? 'sos' : 'fall',
-    raisedAt: isLate && !report.isAlarm ? now - age : now,
-    positionId,
-    // A fall disproves off, so the level is then not known.
-    fallLevel: types.includes('fall') && watch.fallConfirmed !== 'off' ? watch.fallConfirmed : null,
-    lateness: isLate ? lateness : null,
-  };
-}
-
-const whenOf = (watch: WatchRow, { raisedAt, lateness }: Alarm): string =>
-  wearerTime(watch, raisedAt) + (lateness ? `, ${lateness}` : '');
 
 /** Turns what a watch raises into its one unresolved emergency. */
 @Injectable()
