@@ -4,7 +4,7 @@ import { DAY, HOUR, SECOND } from '@family-sos/contract';
 import { up as addLocationTables } from '../../backend/src/database/migrations/0003-location.js';
 import { History } from '../../backend/src/positions/history.js';
 import { fullDayBefore, storeWalk } from '../support/history.js';
-import { startWorld, until } from '../support/index.js';
+import { onPostgres, startWorld, until } from '../support/index.js';
 import { house, lookUpServer } from '../support/look-up-servers.js';
 import { HOME, locatedFamily, northOf } from './location-support.js';
 
@@ -139,6 +139,12 @@ test('positions that were stored before the location tables came are still there
     await sql.schema.dropTable(table).execute();
   }
   await sql.schema.alterTable('positions').dropColumn('changedAt').execute();
+  if (onPostgres) {
+    await sql.schema
+      .alterTable('positions')
+      .addForeignKeyConstraint('positions_watchId_fkey', ['watchId'], 'watches', ['id'])
+      .execute();
+  }
   await addLocationTables(sql);
   expect(before).toHaveLength(3);
   expect(await read()).toEqual(before);

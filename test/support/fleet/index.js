@@ -19,9 +19,15 @@ export async function openLine(databaseUrl) {
   return line;
 }
 
-/** Makes a raw watch accept every fall setting. */
+/** Makes a raw watch accept every fall setting, with any that it has heard already. */
 export function acknowledgeFallCommands(watch) {
-  watch.socket.on('data', data => {
-    for (const [, word] of data.matchAll(/\*(FALLDOWN|LSSET),/g)) watch.send(word);
-  });
+  let read = 0;
+  const answer = () => {
+    for (; read < watch.heard.length; read++) {
+      const [word] = watch.heard[read].split(',');
+      if (word === 'FALLDOWN' || word === 'LSSET') watch.send(word);
+    }
+  };
+  watch.socket.on('data', answer);
+  answer();
 }
