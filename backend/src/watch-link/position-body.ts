@@ -84,8 +84,9 @@ function readCells(fields: string[], count: number, radio: Cell['radio']): Cell[
 function readAccessPoints(fields: string[]): AccessPoint[] {
   const found = new Map<string, { name: string; signalDbm: number }>();
   for (let at = AT.cellCount; at < fields.length && found.size < MAX_ACCESS_POINTS; at++) {
+    if (!MAC.test(fields[at] ?? '')) continue;
     const [name = '', address = '', signal = ''] = fields.slice(at - 1, at + 2);
-    if (!MAC.test(address) || !INTEGER.test(signal) || NO_ONES_MAC.test(address)) continue;
+    if (!INTEGER.test(signal) || NO_ONES_MAC.test(address)) continue;
     const octets = address.toLowerCase().split(/[:-]/);
     const mac = octets.map(octet => octet.padStart(2, '0')).join(':');
     found.set(mac, { name, signalDbm: -Math.abs(Number(signal)) });
