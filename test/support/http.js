@@ -1,9 +1,8 @@
 import { request } from 'node:http';
-import { text } from 'node:stream/consumers';
 
 /**
- * Returns `{status, headers, body}`, whatever the status. A string or a buffer is sent as it is.
- * It uses node:http because fetch cannot set Host, and the app's test presets replace it.
+ * Returns `{status, headers, body, receivedAt}`, whatever the status. A string or a buffer is sent as
+ * it is. It uses node:http because fetch cannot set Host, and the app's test presets replace it.
  */
 export async function send(method, url, { body, headers, signal } = {}) {
   const raw = typeof body === 'string' || Buffer.isBuffer(body);
@@ -18,12 +17,15 @@ export async function send(method, url, { body, headers, signal } = {}) {
       .on('error', reject)
       .end(payload);
   });
-  const content = await text(response);
+  const chunks = await response.toArray();
+  const receivedAt = performance.now();
+  const content = Buffer.concat(chunks).toString();
   const isJson = content && response.headers['content-type']?.includes('json');
   return {
     status: response.statusCode,
     headers: response.headers,
     body: isJson ? JSON.parse(content) : content,
+    receivedAt,
   };
 }
 

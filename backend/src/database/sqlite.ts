@@ -1,7 +1,13 @@
 import { closeSync, mkdirSync, openSync, realpathSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { SqliteAdapter, SqliteDialect, type DialectAdapter, type SqliteDatabase } from 'kysely';
+import {
+  SqliteAdapter,
+  SqliteDialect,
+  type DialectAdapter,
+  type SqliteDatabase,
+  type SqliteStatement,
+} from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Log } from '../log/log.js';
 import { CommitGroups } from './commit-groups.js';
@@ -47,11 +53,28 @@ function checkpointIfDue(file: Sqlite.Database): void {
   if (wal.log - wal.checkpointed >= CHECKPOINT_PAGES) file.pragma('wal_checkpoint(PASSIVE)');
 }
 
+/** better-sqlite3 is slower than JavaScript at making objects of many rows. */
+function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  const toRow = (values: unknown): unknown => {
+    const row: Record<string, unknown> = {};
+    names.forEach((name, index) => (row[name] = (values as unknown[])[index]));
+    return row;
+  };
+  return {
+    reader: true,
+    all: parameters => statement.raw().all(parameters).map(toRow),
+    iterate: parameters => statement.raw(false).iterate(parameters),
+    run: parameters => statement.run(parameters),
+  };
+}
+
 function keepingStatements(file: Sqlite.Database): SqliteDatabase {
-  const statements = new LRUCache<string, Sqlite.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
     // An operator's command may be writing too. Only an immediate transaction waits its turn.
-    memoMethod: text => file.prepare(text === 'begin' ? 'begin immediate' : text),
+    memoMethod: text => withQuickRows(file.prepare(text === 'begin' ? 'begin immediate' : text)),
   });
   return {
     // A full disk ends the transaction by itself, and a second rollback would hide that error.

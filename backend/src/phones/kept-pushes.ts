@@ -23,10 +23,10 @@ export function toPush(row: Pick<Row<'pushes'>, keyof Push>): Push {
   };
 }
 
-type PushFilter = Partial<Pick<Row<'pushes'>, 'id' | 'userId' | 'alertId' | 'subject'>>;
+type PushFilter = Partial<Pick<Row<'pushes'>, 'id' | 'sessionId' | 'alertId' | 'subject'>>;
 
 const CONFIRM: Query<
-  { which: PushFilter & { sessionId: string }; now: number },
+  { which: PushFilter; now: number },
   Pick<Row<'pushes'>, 'watchId' | 'priority'>
 > = ({ sql }, { which, now }) =>
   sql

@@ -83,7 +83,11 @@ export class Notifier {
 
   /** For someone who is out of the family: no push about this watch goes to them any more. */
   async dropMember(tx: Tx, watchId: string, userId: string): Promise<void> {
-    await this.kept.withdraw(tx, watchId, { userId });
+    // By session, for which there is an index, and not through all of the watch's pushes.
+    const sessions = tx.sql.selectFrom('sessions').select('id').where('userId', '=', userId);
+    for (const { id } of await sessions.execute()) {
+      await this.kept.withdraw(tx, watchId, { sessionId: id });
+    }
     await this.outside.cancel(tx, watchId, userId);
   }
 }

@@ -5,6 +5,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
   await schema.alterTable('devices').addColumn('blockedAt', 'bigint').execute();
   await schema.alterTable('devices').addColumn('tokenDeadAt', 'bigint').execute();
   await schema.alterTable('pushes').addColumn('relayFailedAt', 'bigint').execute();
+  await schema.createIndex('sessionsByUser').on('sessions').columns(['userId']).execute();
 
   await schema
     .createTable('backupTexts')
