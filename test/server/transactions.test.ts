@@ -69,6 +69,37 @@ test.skipIf(onPostgres)(
   },
 );
 
+test.runIf(onPostgres)('routine work that is stuck leaves a connection for an alarm', async () => {
+  const { database, stored } = await openDatabase();
+  let release;
+  const stuck = new Promise(resolve => (release = resolve));
+  const routine = Array.from({ length: 100 }, () => database.transaction(() => stuck));
+
+  await database.transaction(tx => tx.run(addNotes, { key: 'sos', value: '' }), 'alarm');
+  const meanwhile = await stored();
+  release('done');
+
+  expect(meanwhile).toEqual({ mode: 'demo', sos: '' });
+  expect(await Promise.all(routine)).toEqual(Array(100).fill('done'));
+});
+
+test.runIf(onPostgres)('routine work that gets no turn is refused, and never runs', async () => {
+  const { database, stored } = await openDatabase();
+  let release;
+  const stuck = new Promise(resolve => (release = resolve));
+  const ahead = Promise.allSettled(
+    Array.from({ length: 20 }, () => database.transaction(() => stuck)),
+  );
+
+  const late = database.transaction(tx => tx.run(addNotes, { key: 'late', value: '' }));
+  await expect(late).rejects.toThrow('timeout');
+  release();
+  await ahead;
+  await database.transaction(tx => tx.run(addNotes, { key: 'next', value: '' }));
+
+  expect(await stored()).toEqual({ mode: 'demo', next: '' });
+});
+
 test.skipIf(onPostgres)('an alarm goes ahead of routine work that is waiting', async () => {
   const { database } = await openDatabase();
   const order = [];

@@ -52,9 +52,7 @@ export class Database {
     log: Log,
   ) {
     this.sql = new Kysely({ dialect: engine.dialect });
-    this.transactor = engine.queueFor?.(this.sql) ?? {
-      run: work => this.sql.transaction().execute(work),
-    };
+    this.transactor = engine.queueFor(this.sql);
     this.signals = new Signals(log);
     this.notes = new Notes(this.sql);
   }

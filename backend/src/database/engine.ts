@@ -29,8 +29,8 @@ export interface Engine {
   readonly lock: Locker;
   /** The same, but passes over rows that another transaction holds. */
   readonly lockFree: Locker;
-  /** For an engine with one writer at a time: the queue that transactions wait in. */
-  queueFor?(sql: Sql): Transactor;
+  /** The queue that transactions wait in. */
+  queueFor(sql: Sql): Transactor;
   /** Sends messages to every serving process when the transaction commits. */
   broadcast(transaction: Sql, messages: () => string[]): Promise<void>;
   /** Makes this process a server of the database, or refuses. */

@@ -1,17 +1,33 @@
 import { SECOND } from '@family-sos/contract';
+import { Semaphore, withTimeout } from 'async-mutex';
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Log } from '../log/log.js';
-import type { Engine } from './engine.js';
+import type { Engine, Sql, Transactor } from './engine.js';
 import { ImpatientDialect, SILENCE_MS } from './postgres-limits.js';
 import { PostgresListener, SIGNAL_CHANNEL } from './postgres-listener.js';
+
+const CONNECTIONS = 20;
+const ROUTINE_AT_ONCE = 15;
+const WAIT_LIMIT_MS = 5 * SECOND;
+
+/** The pool serves in order of arrival, so routine work waits here, where an alarm can pass it. */
+function alarmsFirst(database: Sql): Transactor {
+  const routine = withTimeout(new Semaphore(ROUTINE_AT_ONCE), WAIT_LIMIT_MS);
+  return {
+    run(work, urgency) {
+      const transact = () => database.transaction().execute(work);
+      return urgency === 'alarm' ? transact() : routine.runExclusive(transact);
+    },
+  };
+}
 
 export function postgresEngine(url: string, log: Log): Engine {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const connection: pg.ClientConfig = {
     connectionString: url,
-    connectionTimeoutMillis: 5 * SECOND,
+    connectionTimeoutMillis: WAIT_LIMIT_MS,
     // A frozen process must not keep a watch's row locked.
     idle_in_transaction_session_timeout: 5 * SECOND,
     // A statement must not be left waiting on the server after we have given up on it.
@@ -19,7 +35,7 @@ export function postgresEngine(url: string, log: Log): Engine {
     keepAlive: true,
     types,
   };
-  const pool = new pg.Pool({ ...connection, max: 20, min: 2 });
+  const pool = new pg.Pool({ ...connection, max: CONNECTIONS, min: 2 });
   // The query in flight rejects and reports the fault. Unheard, these events end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
@@ -30,6 +46,7 @@ export function postgresEngine(url: string, log: Log): Engine {
     shared: true,
     lock: query => query.forNoKeyUpdate(),
     lockFree: query => query.forUpdate().skipLocked(),
+    queueFor: alarmsFirst,
     async broadcast(transaction, messages) {
       await sql`select pg_notify(${SIGNAL_CHANNEL}, unnest(${messages()}::text[]))`.execute(
         transaction,
