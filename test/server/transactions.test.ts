@@ -1,6 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { createLog, SystemClock } from '@family-sos/backend';
 import { Database } from '../../backend/src/database/database.js';
+import { KeptPushes } from '../../backend/src/phones/kept-pushes.js';
 import { freshDatabase, onPostgres } from '../support/index.js';
 
 async function openDatabase() {
@@ -127,6 +128,21 @@ test('alarms that never stop do not shut out other work', async () => {
   await database.transaction(async () => (isServed = true));
 
   expect(await flooding).toBe(true);
+});
+
+test('other work does not wait for a flood of push receipts', async () => {
+  const { database } = await openDatabase();
+  const pushes = new KeptPushes(database, new SystemClock());
+  let recorded = 0;
+  const receipts = Array.from({ length: 1000 }, () =>
+    pushes.confirm('a phone', { id: 'a push' }).then(() => recorded++),
+  );
+  await Promise.race(receipts);
+
+  const recordedFirst = await database.transaction(async () => recorded);
+  await Promise.all(receipts);
+
+  expect(recordedFirst).toBeLessThan(500);
 });
 
 test('a query that is built once takes new values, in any number and order', async () => {

@@ -1,6 +1,7 @@
 import { HOUR, type Push } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
+import { Semaphore } from 'async-mutex';
 import { Clock } from '../clock/clock.js';
 import { Database, type Tx } from '../database/database.js';
 import { instant } from '../database/instant.js';
@@ -23,6 +24,9 @@ export function toPush(row: Pick<Row<'pushes'>, keyof Push>): Push {
   };
 }
 
+/** The rest wait here and not in the database's queue, where they would hold up a claim. */
+const RECEIPTS_AT_ONCE = 32;
+
 type PushFilter = Partial<Pick<Row<'pushes'>, 'id' | 'sessionId' | 'alertId' | 'subject'>>;
 
 const CONFIRM: Query<
@@ -39,6 +43,8 @@ const CONFIRM: Query<
 /** The stored pushes: what a closed app has yet to get, and what each phone has confirmed. */
 @Injectable()
 export class KeptPushes {
+  private readonly receiptTurns = new Semaphore(RECEIPTS_AT_ONCE);
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
@@ -62,11 +68,12 @@ export class KeptPushes {
 
   /** Records that a phone has these pushes. */
   async confirm(sessionId: string, which: PushFilter): Promise<void> {
-    await this.database.transaction(async tx => {
+    const record = async (tx: Tx): Promise<void> => {
       const confirmed = await tx.run(CONFIRM, { which: { ...which, sessionId }, now: tx.now });
       const shownInTimeline = confirmed.find(push => push.priority === 'high');
       if (shownInTimeline) tx.signal(WATCH_CHANGED, shownInTimeline.watchId);
-    });
+    };
+    await this.receiptTurns.runExclusive(() => this.database.transaction(record));
   }
 
   /** Stops pushes that have not gone out from going out. */
