@@ -198,13 +198,17 @@ describe('the text', () => {
     expect(speech).toMatch(new RegExp(`${time}.*Press 1`));
   });
 
-  test('gives the age of an old position', async () => {
+  test.each([
+    [20, '22 min', '22 minutes'],
+    [70, '1 h', '1 hour'],
+    [130, '2 h', '2 hours'],
+  ])('gives the age of a position from %i minutes before', async (minutes, written, spoken) => {
     const { text, speech } = await textAfter(async (watch, now) => {
-      await watch.position({ at: now - 20 * MINUTE });
+      await watch.position({ at: now - minutes * MINUTE });
       await watch.sos({ fix: false });
     });
-    expect(text).toContain('Last known position, 22 min old');
-    expect(speech).toContain('22 minutes old');
+    expect(text).toContain(`Last known position, ${written} old`);
+    expect(speech).toContain(`${spoken} old`);
   });
 
   test('says when there is no position', async () => {

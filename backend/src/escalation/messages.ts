@@ -3,6 +3,7 @@ import {
   describeCoordinates,
   describeSpan,
   DAY,
+  HOUR,
   POSITION_FRESH_MS,
   type Position,
 } from '@family-sos/contract';
@@ -22,7 +23,9 @@ type SpanWording = (ms: number) => string;
 
 /** A voice would spell the short units out letter by letter. */
 const spokenSpan: SpanWording = ms =>
-  describeSpan(ms).replace('min', 'minutes').replace('h', 'hours');
+  describeSpan(ms)
+    .replace('min', 'minutes')
+    .replace('h', ms < 2 * HOUR ? 'hour' : 'hours');
 
 function whatHappened(watch: WatchRow, alert: AlertRow, now: number, span: SpanWording): string {
   const age = now - alert.raisedAt;
