@@ -1,5 +1,5 @@
 import type { FallChange, FallLevel } from '@family-sos/contract';
-import type { Time } from './core.js';
+import type { Time } from './time.js';
 
 export interface FallTables {
   /** The rest of a watch's fall setting. The levels and the status are in its `watches` row. */

@@ -1,16 +1,18 @@
 import type { Selectable } from 'kysely';
-import type { CoreTables } from './core.js';
+import type { AlertTables } from './alerts.js';
 import type { FallTables } from './fall-sensitivity.js';
-import type { FamilyTables } from './family.js';
 import type { LocationTables } from './location.js';
+import type { PeopleTables } from './people.js';
 import type { PhoneBookTables } from './phone-book.js';
-import type { PhotoTables } from './photos.js';
+import type { ServerTables } from './server.js';
+import type { WatchTables } from './watches.js';
 
-export type Tables = CoreTables &
+export type Tables = AlertTables &
   FallTables &
-  FamilyTables &
   LocationTables &
+  PeopleTables &
   PhoneBookTables &
-  PhotoTables;
+  ServerTables &
+  WatchTables;
 
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

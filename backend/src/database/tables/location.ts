@@ -1,5 +1,6 @@
+import type { PositionSource } from '@family-sos/contract';
 import type { Generated } from 'kysely';
-import type { Time } from './core.js';
+import type { Time } from './time.js';
 
 /** A copy of a location is dated by the sighting that it came from, and deleted with it. */
 interface Sighted {
@@ -14,8 +15,11 @@ interface SightedPlace extends Sighted {
 }
 
 export interface LocationTables {
-  /** Its `address` is null until it is looked up, and empty if the place has none. */
-  positions: {
+  positions: SightedPlace & {
+    id: string;
+    source: PositionSource;
+    /** Null until it is looked up, and empty if the place has none. */
+    address: string | null;
     /** When it was stored or given its address. */
     changedAt: Generated<Time>;
   };

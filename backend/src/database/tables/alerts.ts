@@ -1,0 +1,75 @@
+import type {
+  AlertState,
+  AlertType,
+  FallLevel,
+  FallOutcome,
+  StepKind,
+  StepNote,
+  StepStatus,
+  TimelineKind,
+  TimelineLine,
+  WatchEvent,
+} from '@family-sos/contract';
+import type { Time } from './time.js';
+
+export interface AlertTables {
+  watchEvents: { id: string; watchId: string; at: Time; kind: WatchEvent['kind']; text: string };
+  alerts: {
+    id: string;
+    watchId: string;
+    type: AlertType;
+    state: AlertState;
+    /** Unique for a watch, and null once resolved. SOS and fall share the emergency slot. */
+    slot: 'emergency' | 'low_battery' | 'offline' | null;
+    startedAt: Time;
+    raisedAt: Time;
+    lastAlarmAt: Time;
+    lastAlarmPushAt: Time;
+    escalatesAt: Time | null;
+    /** When this escalation's calls ended. Null while they run. */
+    callsEndedAt: Time | null;
+    /** Counts each run through the contacts. */
+    round: number;
+    claimedBy: string | null;
+    claimedAt: Time | null;
+    resolvedBy: string | null;
+    resolvedAt: Time | null;
+    positionId: string | null;
+    fallLevel: FallLevel | null;
+    fallOutcome: FallOutcome | null;
+  };
+  timelineLines: {
+    alertId: string;
+    /** Counts up within the alert. */
+    number: number;
+    at: Time;
+    kind: TimelineKind;
+    tone: TimelineLine['tone'];
+    text: string;
+    detail: string | null;
+  };
+  escalationSteps: {
+    id: string;
+    alertId: string;
+    /** Counts up within the alert, in the order in which the steps are taken. */
+    number: number;
+    round: number;
+    contactId: string;
+    contactName: string;
+    contactPhone: string;
+    kind: StepKind;
+    status: StepStatus;
+    note: StepNote | null;
+    at: Time;
+    startedAt: Time | null;
+  };
+  /** Texts to members whose phones did not confirm an emergency. */
+  backupTexts: {
+    id: string;
+    alertId: string;
+    userId: string;
+    status: StepStatus;
+    note: StepNote | null;
+    at: Time;
+  };
+}

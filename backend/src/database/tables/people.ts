@@ -1,0 +1,46 @@
+import type { AlertType, Platform, Push, PushPriority } from '@family-sos/contract';
+import type { Time } from './time.js';
+
+export interface PeopleTables {
+  rateLimits: { key: string; used: number; resetAt: Time };
+  signInCodes: { email: string; codeHash: string; tries: number; expiresAt: Time };
+  users: {
+    id: string;
+    authSubject: string;
+    displayName: string;
+    phone: string | null;
+    createdAt: Time;
+  };
+  sessions: { id: string; userId: string; tokenHash: string; lastUsedAt: Time };
+  devices: {
+    id: string;
+    sessionId: string;
+    userId: string;
+    pushToken: string;
+    platform: Platform;
+    /** When the app last said that the phone hides its notifications. */
+    blockedAt: Time | null;
+    /** When the relay called the token dead, unless it has taken a push for it since. */
+    tokenDeadAt: Time | null;
+  };
+  /** A row for each phone that a push is meant for. */
+  pushes: {
+    id: string;
+    sessionId: string;
+    userId: string;
+    watchId: string;
+    alertId: string | null;
+    alertType: AlertType | null;
+    /** Pushes with one subject go stale together. */
+    subject: string;
+    priority: PushPriority;
+    title: string;
+    body: string;
+    opens: Push['opens'];
+    createdAt: Time;
+    expiresAt: Time;
+    confirmedAt: Time | null;
+    /** When the relay first failed to take it, unless it has taken it since. */
+    relayFailedAt: Time | null;
+  };
+}

@@ -1,0 +1,17 @@
+import type { Time } from './time.js';
+
+export interface ServerTables {
+  notes: { key: string; value: string };
+  workers: { id: string; seenAt: Time };
+  jobs: {
+    id: string;
+    kind: string;
+    lane: string;
+    scope: string | null;
+    payload: string;
+    dueAt: Time;
+    tries: number;
+    workerId: string | null;
+    lease: string | null;
+  };
+}

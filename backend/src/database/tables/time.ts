@@ -1,0 +1,2 @@
+/** Epoch milliseconds. */
+export type Time = number;

@@ -1,0 +1,49 @@
+import type { FallLevel, FallStatus, PlanStatus, Role } from '@family-sos/contract';
+import type { Generated } from 'kysely';
+import type { Time } from './time.js';
+
+export interface WatchTables {
+  /** A row for each registered watch. The wearer's columns hold defaults until it is paired. */
+  watches: {
+    id: string;
+    imei: string;
+    shortId: string;
+    pairingCodeHash: string;
+    planStatus: PlanStatus;
+    pairedAt: Time | null;
+    wearerName: Generated<string>;
+    phoneNumber: Generated<string>;
+    timeZone: Generated<string>;
+    /** New for each photo, and null without one. */
+    photoId: string | null;
+    lowBatteryPct: Generated<number>;
+    batteryPct: number | null;
+    lastSeenAt: Time | null;
+    poweredOffAt: Time | null;
+    /** The last message or the pairing. Null once that silence has a job of its own. */
+    awaitedSince: Time | null;
+    /** These two outlast a resolve, so that one silence or one discharge alerts once. */
+    offlineAlertedAt: Time | null;
+    lowBatteryAlertedAt: Time | null;
+    rungAt: Time | null;
+    /** The open connection, and the process that holds it. */
+    connectionId: string | null;
+    connectionWorkerId: string | null;
+    /** The emergency flags of the last sighting, comma-separated, and when it was made. */
+    flags: Generated<string>;
+    flagsAt: Time | null;
+    fallRequested: Generated<FallLevel>;
+    fallConfirmed: FallLevel | null;
+    fallStatus: Generated<FallStatus>;
+  };
+  photos: { watchId: string; jpeg: Buffer };
+  memberships: { watchId: string; userId: string; role: Role; joinedAt: Time };
+  invites: {
+    codeHash: string;
+    watchId: string;
+    createdBy: string;
+    expiresAt: Time;
+    usedBy: string | null;
+  };
+  contacts: { id: string; watchId: string; name: string; phone: string; order: number };
+}
