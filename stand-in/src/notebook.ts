@@ -1,4 +1,5 @@
 import type { Notes } from '@family-sos/backend';
+import { Mutex } from 'async-mutex';
 import type { WatchMemory } from './pretend-watch/memory.js';
 import type { SampleFamily } from './sample-record.js';
 
@@ -10,7 +11,7 @@ interface Pages {
 
 /** What the stand-in keeps in the backend's database, to carry on after a restart. */
 export class Notebook {
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly writing = new Mutex();
 
   constructor(private readonly notes: Notes) {}
 
@@ -22,8 +23,6 @@ export class Notebook {
   /** Writes land in the order in which they were asked for. */
   async write<Key extends keyof Pages>(key: Key, value: Pages[Key]): Promise<void> {
     const text = JSON.stringify(value);
-    const write = this.lastWrite.then(() => this.notes.write(`stand-in:${key}`, text));
-    this.lastWrite = write.catch(() => undefined);
-    await write;
+    await this.writing.runExclusive(() => this.notes.write(`stand-in:${key}`, text));
   }
 }

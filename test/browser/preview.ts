@@ -8,7 +8,7 @@ import { ROOT, startWorld } from '../support/index.js';
 const PREVIEW = join(ROOT, 'app/dist');
 
 /** One phone-sized tab, used the way a person uses it: by what is on the screen. */
-export class PreviewPhone {
+class PreviewPhone {
   constructor(readonly page: Page) {}
 
   text(text) {

@@ -127,9 +127,9 @@ test('a new token after a dead one wakes the phone, and a local token never does
   expect(await ben.get('devices/current')).toEqual({ registered: true, wakeable: false });
 });
 
-test.each(['ftp://127.0.0.1/push', 'http://user:word@127.0.0.1/push'])(
-  'the address %s is refused at once',
-  url => {
-    expect(() => pushRelay({ url, secret: SECRET })).toThrow('no user name or password');
-  },
-);
+test.each([
+  ['ftp://127.0.0.1/push', 'must look like https://'],
+  ['http://user:word@127.0.0.1/push', 'no user or password'],
+])('the address %s is refused at once', (url, reason) => {
+  expect(() => pushRelay({ url, secret: SECRET })).toThrow(reason);
+});

@@ -18,6 +18,9 @@ export interface AddressedPush extends Push {
   platform: Platform;
 }
 
+/** How a push channel rejects when the phone's system no longer knows the token. */
+export class DeadToken extends Error {}
+
 /** A way to a phone whose app is closed. An open app gets each push over its live socket too. */
 export interface PushChannel {
   send(push: AddressedPush, signal: AbortSignal): Promise<void>;

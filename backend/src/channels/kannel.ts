@@ -1,5 +1,5 @@
 import type { SmsChannel } from './channels.js';
-import { readServerUrl } from './server-url.js';
+import { readWebUrl } from './server-url.js';
 
 /** Kannel turns any other character into a question mark, unless it is told to use UCS-2. */
 const GSM_ALPHABET = /^[\n\r -_a-~£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà€]*$/;
@@ -18,10 +18,7 @@ export interface KannelOptions {
 }
 
 export function kannelSms({ url, from, receiptsUrl }: KannelOptions): SmsChannel {
-  const gateway = readServerUrl(url, ['http:', 'https:'], URL_FORM);
-  if (gateway.username || gateway.password) {
-    throw new Error(`The user and password belong in the query: ${URL_FORM}`);
-  }
+  const gateway = readWebUrl(url, URL_FORM);
   const receipts = `${receiptsUrl.replace(/\/+$/, '')}/api/text-receipts`;
   return {
     async send({ id, to, text }, signal) {

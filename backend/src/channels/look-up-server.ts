@@ -1,9 +1,8 @@
-import { readServerUrl } from './server-url.js';
+import { readWebUrl } from './server-url.js';
 
 /** The address of `path` under a server's base address, whose query is kept. */
 export function endpointOf(base: string, path: string, example: string): URL {
-  const url = readServerUrl(base, ['http:', 'https:'], example);
-  if (url.username || url.password) throw new Error('The address must hold no user or password');
+  const url = readWebUrl(base, example);
   url.pathname = url.pathname.replace(/\/*$/, `/${path}`);
   return url;
 }

@@ -1,7 +1,7 @@
 import { createHash, createHmac } from 'node:crypto';
 import { isLocalToken, SECOND } from '@family-sos/contract';
-import type { AddressedPush, PushChannel } from './channels.js';
-import { DeadToken } from './dead-token.js';
+import { DeadToken, type AddressedPush, type PushChannel } from './channels.js';
+import { readWebUrl } from './server-url.js';
 
 const GONE = 410;
 
@@ -22,10 +22,7 @@ function toMessage({ pushToken, platform, ...push }: AddressedPush) {
 
 /** POSTs each push to the operator's relay, signed. docs/closed-apps.md has the format. */
 export function pushRelay({ url, secret }: { url: string; secret: string }): PushChannel {
-  const { protocol, username, password } = new URL(url);
-  if (!/^https?:$/.test(protocol) || username || password) {
-    throw new Error('Give an http:// or https:// address with no user name or password in it.');
-  }
+  const relay = readWebUrl(url, 'https://host/path');
   return {
     async send(push, signal) {
       const message = toMessage(push);
@@ -33,7 +30,7 @@ export function pushRelay({ url, secret }: { url: string; secret: string }): Pus
       // The relay compares this with its own clock, so it is real time.
       const timestamp = String(Math.floor(Date.now() / SECOND));
       const signature = createHmac('sha256', secret).update(`${timestamp}.${body}`).digest('hex');
-      const response = await fetch(url, {
+      const response = await fetch(relay, {
         method: 'POST',
         headers: {
           'content-type': 'application/json',

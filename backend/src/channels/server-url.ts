@@ -11,6 +11,15 @@ export function readServerUrl(text: string, protocols: string[], example: string
   throw new Error(`The address must look like ${example}`);
 }
 
+/** An address for `fetch`, which refuses one with a login and would quote it in its error. */
+export function readWebUrl(text: string, example: string): URL {
+  const url = readServerUrl(text, ['http:', 'https:'], example);
+  if (!url.username && !url.password) return url;
+  throw new Error(
+    `The address must look like ${example}, with no user or password before the host`,
+  );
+}
+
 export function isLoopback(host: string): boolean {
   const family = isIP(host);
   if (!family) return host.toLowerCase() === 'localhost';

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { Refusal } from '../http/refusal.js';
 
 const SIDE_PX = 288;
@@ -15,7 +16,7 @@ async function loadSharp() {
 }
 
 let loading: ReturnType<typeof loadSharp> | undefined;
-let turns: Promise<unknown> = Promise.resolve();
+const decoder = new Mutex();
 
 async function redraw(upload: Buffer): Promise<Buffer> {
   const sharp = await (loading ??= loadSharp());
@@ -36,7 +37,5 @@ async function redraw(upload: Buffer): Promise<Buffer> {
  * One at a time, since the decoder shares its threads with DNS look-ups for outgoing alerts.
  */
 export function toPortrait(upload: Buffer): Promise<Buffer> {
-  const turn = turns.then(() => redraw(upload));
-  turns = turn.catch(() => undefined);
-  return turn;
+  return decoder.runExclusive(() => redraw(upload));
 }

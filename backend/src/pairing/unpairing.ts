@@ -6,7 +6,7 @@ import { Refusal } from '../http/refusal.js';
 import { clearPhoneBook } from '../phone-book/slots.js';
 import { Notifier } from '../phones/notifier.js';
 import { Erasure } from '../positions/erasure.js';
-import { USER_CHANGED } from '../sign-in/accounts.js';
+import { nameOf, USER_CHANGED } from '../sign-in/accounts.js';
 import type { Caller } from '../watches/membership.js';
 import { Watches, type WatchRow } from '../watches/watches.js';
 
@@ -76,11 +76,10 @@ export class Unpairing {
   private async tellFamily(tx: Tx, watch: WatchRow, ownerId: string): Promise<void> {
     const members = await tx.sql
       .selectFrom('memberships')
-      .innerJoin('users', 'users.id', 'userId')
-      .select(['userId', 'displayName'])
+      .select('userId')
       .where('watchId', '=', watch.id)
       .execute();
-    const owner = members.find(({ userId }) => userId === ownerId)?.displayName || 'An owner';
+    const owner = await nameOf(tx.sql, ownerId);
     await tx.sql.deleteFrom('pushes').where('watchId', '=', watch.id).execute();
     await this.notifier.tell(
       tx,

@@ -1,7 +1,6 @@
 import { SECOND, type PushPriority } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
-import { Channels } from '../channels/channels.js';
-import { DeadToken } from '../channels/dead-token.js';
+import { Channels, DeadToken } from '../channels/channels.js';
 import { Clock } from '../clock/clock.js';
 import { Database, type Tx } from '../database/database.js';
 import type { Row } from '../database/tables/index.js';

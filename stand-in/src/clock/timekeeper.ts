@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Backend } from '@family-sos/backend';
+import { Mutex } from 'async-mutex';
 import type { Notebook } from '../notebook.js';
 import type { PretendWatches } from '../pretend-watch/pretend-watches.js';
 import type { SkippingClock } from './skipping-clock.js';
@@ -12,7 +13,7 @@ async function readSockets(): Promise<void> {
 
 /** Skips the clock ahead with the backend's jobs and the pretend watches keeping up. */
 export class Timekeeper {
-  private lastSkip: Promise<unknown> = Promise.resolve();
+  private readonly skipping = new Mutex();
 
   constructor(
     private readonly clock: SkippingClock,
@@ -31,7 +32,7 @@ export class Timekeeper {
   }
 
   skip(ms: number): Promise<void> {
-    const skip = this.lastSkip.then(async () => {
+    return this.skipping.runExclusive(async () => {
       // Saved first, so that time cannot run backwards after a crash in the middle of a skip.
       if (ms > 0) await this.notebook.write('clock-offset', this.clock.offsetMs + ms);
       await this.clock.skip(ms, {
@@ -40,7 +41,5 @@ export class Timekeeper {
       });
       if (ms > 0) this.backend.live.refreshAll();
     });
-    this.lastSkip = skip.catch(() => undefined);
-    return skip;
   }
 }
