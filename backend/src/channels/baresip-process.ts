@@ -105,6 +105,8 @@ export class BaresipProcess {
       env: {
         PATH: process.env.PATH,
         TMPDIR: tmpdir(),
+        // Otherwise espeak-ng looks for a sound server, and leaves folders behind as it does.
+        PULSE_SERVER: '',
         CONFIG: `${CONFIG}ctrl_tcp_listen ${CONTROL_HOST}:${port}\n${network}`,
         ACCOUNT: setup.account,
         SPEECH: asPlainWords(setup.speech),

@@ -22,7 +22,9 @@ function correlation(...pair) {
 }
 
 function spoken(words) {
-  const input = execFileSync('espeak-ng', ['-v', 'en', '-s', '150', '--stdout'], { input: words });
+  // A sound server's folder that was made here would hide a call that makes one.
+  const options = { input: words, env: { ...process.env, PULSE_SERVER: '' } };
+  const input = execFileSync('espeak-ng', ['-v', 'en', '-s', '150', '--stdout'], options);
   const toRaw = '-V1 -G -t wav - -r 8000 -t raw -'.split(' ');
   return loudness(execFileSync('sox', toRaw, { input }));
 }
