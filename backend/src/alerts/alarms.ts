@@ -22,8 +22,8 @@ import {
   updateAlert,
   type AlertRow,
 } from './alert-rows.js';
-import { AlertStates, RESPONSE_WINDOW_MS } from './alert-states.js';
-import { LiveTracking } from './live-tracking.js';
+import { AlertStates, deadlinesOf, RESPONSE_WINDOW_MS } from './alert-states.js';
+import { trackingOf } from './live-tracking.js';
 import { addLine } from './timeline.js';
 
 const PUSH_GAP_MS = 30 * SECOND;
@@ -43,7 +43,6 @@ export class Alarms {
     private readonly jobs: Jobs,
     private readonly states: AlertStates,
     private readonly pushes: AlertPushes,
-    private readonly tracking: LiveTracking,
     watches: Watches,
   ) {
     watches.onDue(HELD_PUSH, async (tx, watch, { alertId, when }) => {
@@ -53,14 +52,13 @@ export class Alarms {
 
   async raise(tx: Tx, watch: WatchRow, raised: Raised): Promise<void> {
     const alarm = readAlarm(tx.now, watch, raised);
-    let alert = await findUnresolved(tx, watch.id, 'emergency');
+    const alert = await findUnresolved(tx, watch.id, 'emergency');
     if (alert) await this.join(tx, watch, alert, alarm);
-    else if (watch.planStatus === 'active') alert = await this.open(tx, watch, alarm);
-    else return this.listAsMissed(tx, watch, alarm);
-    return this.tracking.begin(tx, alert);
+    else if (watch.planStatus === 'active') await this.open(tx, watch, alarm);
+    else await this.listAsMissed(tx, watch, alarm);
   }
 
-  private async open(tx: Tx, watch: WatchRow, alarm: Alarm): Promise<AlertRow> {
+  private async open(tx: Tx, watch: WatchRow, alarm: Alarm): Promise<void> {
     const { type, raisedAt, positionId, fallLevel, lateness } = alarm;
     const alert = await insertAlert(tx, watch.id, type, {
       raisedAt,
@@ -74,8 +72,7 @@ export class Alarms {
       subject: 'alarm',
       body: `At ${whenOf(watch, alarm)}. Tap to respond.`,
     });
-    await this.states.startDeadline(tx, alert);
-    return alert;
+    await this.jobs.scheduleAll(tx, [...deadlinesOf(alert, tx.now), trackingOf(alert, tx.now)]);
   }
 
   private async join(tx: Tx, watch: WatchRow, alert: AlertRow, alarm: Alarm): Promise<void> {
@@ -98,6 +95,7 @@ export class Alarms {
         [alarm.lateness, reopens && 'the alert is open again'].filter(Boolean).join(', ') || null,
     });
     if (reopens) await this.states.reopen(tx, alert);
+    await this.jobs.scheduleAll(tx, [trackingOf(alert, tx.now)]);
 
     const when = whenOf(watch, alarm);
     const pushAt = alert.lastAlarmPushAt + PUSH_GAP_MS;

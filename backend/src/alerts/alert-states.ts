@@ -1,7 +1,7 @@
 import { BACKUP_TEXT_AFTER_MS, isEmergency, SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
-import { Jobs } from '../jobs/jobs.js';
+import { Jobs, type Planned } from '../jobs/jobs.js';
 import {
   CHECK_RECEIPTS,
   ESCALATE,
@@ -15,6 +15,17 @@ import { dropWaitingCalls, updateAlert, type AlertRow } from './alert-rows.js';
 
 export const RESPONSE_WINDOW_MS = 120 * SECOND;
 
+/** What falls due for an alert that is open from `now`, unless somebody responds. */
+export function deadlinesOf(alert: AlertRow, now: number): Planned[] {
+  if (alert.escalatesAt === null) return [];
+  const [ref, scope] = [refTo(alert), untilResponse(alert.id)];
+  const check = { since: now, ...ref } satisfies typeof CHECK_RECEIPTS.payload;
+  return [
+    { kind: ESCALATE, payload: ref, dueAt: alert.escalatesAt, scope },
+    { kind: CHECK_RECEIPTS, payload: check, dueAt: now + BACKUP_TEXT_AFTER_MS, scope },
+  ];
+}
+
 /** The moves between states, each with the jobs, steps and pushes that it ends or begins. */
 @Injectable()
 export class AlertStates {
@@ -22,16 +33,6 @@ export class AlertStates {
     private readonly jobs: Jobs,
     private readonly pushes: AlertPushes,
   ) {}
-
-  async startDeadline(tx: Tx, alert: AlertRow): Promise<void> {
-    if (alert.escalatesAt === null) return;
-    const [ref, scope] = [refTo(alert), untilResponse(alert.id)];
-    const check = { ...ref, since: tx.now } satisfies typeof CHECK_RECEIPTS.payload;
-    await this.jobs.scheduleAll(tx, [
-      { kind: ESCALATE, payload: ref, dueAt: alert.escalatesAt, scope },
-      { kind: CHECK_RECEIPTS, payload: check, dueAt: tx.now + BACKUP_TEXT_AFTER_MS, scope },
-    ]);
-  }
 
   async claim(tx: Tx, alert: AlertRow, claimedBy: string): Promise<void> {
     await this.jobs.cancel(tx, untilResponse(alert.id));
@@ -52,7 +53,7 @@ export class AlertStates {
     await this.pushes.withdraw(tx, alert, 'news');
     const escalatesAt = isEmergency(alert.type) ? tx.now + RESPONSE_WINDOW_MS : null;
     await updateAlert(tx, alert, { state: 'open', claimedBy: null, claimedAt: null, escalatesAt });
-    await this.startDeadline(tx, alert);
+    await this.jobs.scheduleAll(tx, deadlinesOf(alert, tx.now));
   }
 
   /** With no `resolvedBy`, the alert cleared itself. */

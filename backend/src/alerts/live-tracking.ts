@@ -1,8 +1,7 @@
 import { MINUTE } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
-import type { Tx } from '../database/database.js';
 import type { JobKind } from '../jobs/job-kind.js';
-import { Jobs } from '../jobs/jobs.js';
+import { Jobs, type Planned } from '../jobs/jobs.js';
 import { WatchCommands } from '../watches/watch-commands.js';
 import { Watches } from '../watches/watches.js';
 import { refTo, untilResolved, type AlertRef } from './alert-jobs.js';
@@ -15,24 +14,24 @@ const TRACKING_MS = 30 * MINUTE;
 
 const LOCATE: JobKind<AlertRef> = { name: 'locate', lane: 'routine' };
 
+/** The next request for positions. It replaces any that waits. */
+export const trackingOf = (alert: AlertRow, dueAt: number): Planned<AlertRef> => ({
+  kind: LOCATE,
+  payload: refTo(alert),
+  dueAt,
+  scope: untilResolved(alert.id),
+  key: alert.id,
+});
+
 /** Keeps a watch reporting its position during an emergency. */
 @Injectable()
 export class LiveTracking {
-  constructor(
-    private readonly jobs: Jobs,
-    commands: WatchCommands,
-    watches: Watches,
-  ) {
+  constructor(jobs: Jobs, commands: WatchCommands, watches: Watches) {
     watches.onDue(LOCATE, async (tx, watch, { alertId }) => {
       const alert = await readAlert(tx.sql, alertId);
       if (tx.now >= alert.lastAlarmAt + TRACKING_MS) return;
       commands.sendNow(tx, watch.imei, 'locate');
-      await this.begin(tx, alert, tx.now + BURST_MS);
+      await jobs.scheduleAll(tx, [trackingOf(alert, tx.now + BURST_MS)]);
     });
-  }
-
-  begin(tx: Tx, alert: AlertRow, dueAt = tx.now): Promise<void> {
-    const timing = { dueAt, scope: untilResolved(alert.id), key: alert.id };
-    return this.jobs.schedule(tx, LOCATE, refTo(alert), timing);
   }
 }

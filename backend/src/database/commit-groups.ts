@@ -41,8 +41,8 @@ export class CommitGroups {
   private async workThrough(): Promise<void> {
     const { alarm, routine } = this.waiting;
     this.isWorking = true;
-    // Every socket that has something is read first.
-    await nextTurn();
+    // Routine work lets every socket be read first, since one may hold an alarm.
+    if (alarm.length === 0) await nextTurn();
     let inARow = 0;
     while (alarm.length + routine.length > 0) {
       const isRoutineDue = routine.length > 0 && inARow >= ALARM_GROUPS_IN_A_ROW;

@@ -45,7 +45,7 @@ export class FallNotices {
       title: 'Fall sensitivity is confirmed',
       body: `${watch.wearerName}'s watch has confirmed ${FALL_LEVEL_NAMES[watch.fallRequested]}.`,
     };
-    await this.notifier.tell(tx, notice, { ownersOnly: true });
+    await this.notifier.tell(tx, notice, { role: 'owner' });
   }
 
   async offChosen(tx: Tx, watch: WatchRow, userId: string): Promise<void> {
@@ -69,6 +69,6 @@ export class FallNotices {
       title: `Fall sensitivity is still pending after ${describeSpan(LONG_PENDING_MS)}`,
       body: `${watch.wearerName}'s watch has not confirmed ${level}. ${describeHeld(watch)}`,
     };
-    await this.notifier.tell(tx, notice, { ownersOnly: true });
+    await this.notifier.tell(tx, notice, { role: 'owner' });
   }
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
-import { insertInto, type Query } from '../database/query.js';
+import type { Query } from '../database/query.js';
 import type { Topic } from '../database/signals.js';
 import type { Row } from '../database/tables/index.js';
 import type { JobKind, LaneName } from './job-kind.js';
@@ -13,77 +13,79 @@ export const LEASE_ENDED: Topic<string> = { name: 'lease-ended' };
 /** Every lane looks for work this often, so only sooner jobs need to wake it. */
 export const POLL_MS = SECOND;
 
-export interface Timing {
+interface Timing {
   /** Now, unless given. */
   dueAt?: number;
   /** Jobs with one scope are cancelled together. */
   scope?: string;
-  /** There is at most one job of a kind with one key. */
+  /** There is at most one job of a kind with one key: a new one replaces the old. */
   key?: string;
-  /** With a key: whether a job that is already there stays as it is. It is replaced otherwise. */
-  keepExisting?: boolean;
 }
 
-export interface Planned<Payload = unknown> extends Pick<Timing, 'dueAt' | 'scope'> {
+export interface Planned<Payload = unknown> extends Timing {
   kind: JobKind<Payload>;
   payload: Payload;
 }
 
-function newRow(tx: Tx, { kind, payload, dueAt, scope }: Planned): Omit<Row<'jobs'>, 'id'> {
-  return {
+const NOT_STARTED = { tries: 0, workerId: null, lease: null };
+
+const ADD_IF_ABSENT: Query<Row<'jobs'>[]> = ({ sql }, rows) =>
+  sql
+    .insertInto('jobs')
+    .values(rows)
+    .onConflict(conflict => conflict.column('id').doNothing());
+
+const ADD_OR_REPLACE: Query<Row<'jobs'>[]> = ({ sql }, rows) =>
+  sql
+    .insertInto('jobs')
+    .values(rows)
+    .onConflict(conflict =>
+      conflict.column('id').doUpdateSet(({ ref }) => ({
+        ...NOT_STARTED,
+        payload: ref('excluded.payload'),
+        dueAt: ref('excluded.dueAt'),
+        scope: ref('excluded.scope'),
+      })),
+    );
+
+const keyedId = (kind: JobKind<unknown>, key: string): string => `${kind.name}:${key}`;
+
+async function store(tx: Tx, query: typeof ADD_IF_ABSENT, planned: Planned[]): Promise<void> {
+  if (planned.length === 0) return;
+  // Ids that begin alike share a page of the index.
+  const batch = randomUUID();
+  const rows = planned.map(({ kind, payload, dueAt = tx.now, scope = null, key }, index) => ({
+    id: key === undefined ? `${batch}:${index}` : keyedId(kind, key),
     kind: kind.name,
     lane: kind.lane,
     payload: JSON.stringify(payload),
-    dueAt: dueAt ?? tx.now,
-    scope: scope ?? null,
-    tries: 0,
-    workerId: null,
-    lease: null,
-  };
+    dueAt,
+    scope,
+    ...NOT_STARTED,
+  }));
+  await tx.run(query, rows);
+  const soon = rows.filter(({ dueAt }) => dueAt <= tx.now + POLL_MS);
+  for (const lane of new Set(soon.map(job => job.lane))) tx.signal(JOBS_DUE, lane);
 }
-
-function wakeLanes(tx: Tx, planned: Planned[]): void {
-  const soon = planned.filter(({ dueAt = tx.now }) => dueAt <= tx.now + POLL_MS);
-  for (const lane of new Set(soon.map(({ kind }) => kind.lane))) tx.signal(JOBS_DUE, lane);
-}
-
-const INSERT_JOBS = insertInto('jobs');
-
-const ADD_IF_ABSENT: Query<Row<'jobs'>> = ({ sql }, row) =>
-  sql
-    .insertInto('jobs')
-    .values(row)
-    .onConflict(conflict => conflict.column('id').doNothing());
-
-const ADD_OR_REPLACE: Query<Row<'jobs'>> = ({ sql }, { id, ...row }) =>
-  sql
-    .insertInto('jobs')
-    .values({ id, ...row })
-    .onConflict(conflict => conflict.column('id').doUpdateSet(row));
-
-const keyedId = (kind: JobKind<unknown>, key: string): string => `${kind.name}:${key}`;
 
 /** Deadlines and outgoing messages, stored with the change that causes them. */
 @Injectable()
 export class Jobs {
-  async schedule<Payload>(
+  /** With `keepExisting`, a job that has the key already stays as it is. */
+  schedule<Payload>(
     tx: Tx,
     kind: JobKind<Payload>,
     payload: Payload,
-    { key, keepExisting, ...timing }: Timing = {},
+    { keepExisting, ...timing }: Timing & { keepExisting?: boolean } = {},
   ): Promise<void> {
-    const planned = { kind, payload, ...timing };
-    if (key === undefined) return this.scheduleAll(tx, [planned]);
-    const row = { id: keyedId(kind, key), ...newRow(tx, planned) };
-    await tx.run(keepExisting ? ADD_IF_ABSENT : ADD_OR_REPLACE, row);
-    return wakeLanes(tx, [planned]);
+    return store(tx, keepExisting ? ADD_IF_ABSENT : ADD_OR_REPLACE, [{ kind, payload, ...timing }]);
   }
 
   scheduleEach<Payload>(
     tx: Tx,
     kind: JobKind<Payload>,
     payloads: Payload[],
-    timing: Pick<Timing, 'dueAt' | 'scope'> = {},
+    timing: Omit<Timing, 'key'> = {},
   ): Promise<void> {
     return this.scheduleAll(
       tx,
@@ -92,13 +94,8 @@ export class Jobs {
   }
 
   /** Jobs of any kinds, in one statement. */
-  async scheduleAll(tx: Tx, planned: Planned[]): Promise<void> {
-    if (planned.length === 0) return;
-    await tx.run(
-      INSERT_JOBS,
-      planned.map(job => ({ id: randomUUID(), ...newRow(tx, job) })),
-    );
-    wakeLanes(tx, planned);
+  scheduleAll(tx: Tx, planned: Planned[]): Promise<void> {
+    return store(tx, ADD_OR_REPLACE, planned);
   }
 
   async has(tx: Tx, kind: JobKind<unknown>, key: string): Promise<boolean> {

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { DAY, type AlertType, type Push, type PushPriority, type Role } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
-import { insertInto, type Query } from '../database/query.js';
+import type { Query } from '../database/query.js';
 import type { Topic } from '../database/signals.js';
+import type { Row } from '../database/tables/index.js';
 import { KeptPushes, toPush } from './kept-pushes.js';
 import { OutsidePushes } from './outside-pushes.js';
 
@@ -21,7 +22,7 @@ export interface Notice {
 
 /** The whole family, unless narrowed. */
 export interface Audience {
-  ownersOnly?: boolean;
+  role?: Role;
   only?: string;
   except?: string;
 }
@@ -32,17 +33,27 @@ const PUSH_LIFE_MS = 7 * DAY;
 /** Keeps a signal within PostgreSQL's limit. */
 const SESSIONS_PER_SIGNAL = 100;
 
-const PHONES_OF: Query<string, { sessionId: string; userId: string; role: Role }> = (
-  { sql },
-  watchId,
-) =>
-  sql
+type ForEveryPhone = Omit<Row<'pushes'>, 'sessionId' | 'userId' | 'confirmedAt' | 'relayFailedAt'>;
+
+const STORE_FOR_EACH_PHONE: Query<
+  { push: ForEveryPhone; audience: Audience },
+  Pick<Row<'pushes'>, 'sessionId' | 'userId'>
+> = ({ sql }, { push, audience: { role, only, except } }) => {
+  let phones = sql
     .selectFrom('memberships')
     .innerJoin('devices', 'devices.userId', 'memberships.userId')
-    .select(['devices.sessionId', 'devices.userId', 'role'])
-    .where('watchId', '=', watchId);
-
-const INSERT_PUSHES = insertInto('pushes');
+    .select(['sessionId', 'devices.userId'])
+    .select(({ val }) => Object.entries(push).map(([name, value]) => val(value).as(name)))
+    .where('memberships.watchId', '=', push.watchId);
+  if (role) phones = phones.where('role', '=', role);
+  if (only) phones = phones.where('devices.userId', '=', only);
+  if (except) phones = phones.where('devices.userId', '!=', except);
+  return sql
+    .insertInto('pushes')
+    .columns(['sessionId', 'userId', ...(Object.keys(push) as (keyof ForEveryPhone)[])])
+    .expression(phones)
+    .returning(['sessionId', 'userId']);
+};
 
 /** Pushes to every phone of a family. Open apps get it at the commit, with no job in between. */
 @Injectable()
@@ -52,26 +63,22 @@ export class Notifier {
     private readonly outside: OutsidePushes,
   ) {}
 
-  async tell(tx: Tx, notice: Notice, { ownersOnly, only, except }: Audience = {}): Promise<void> {
-    const phones = (await tx.run(PHONES_OF, notice.watchId))
-      .filter(({ role }) => role === 'owner' || !ownersOnly)
-      .filter(({ userId }) => userId === (only ?? userId) && userId !== except);
-    if (phones.length === 0) return;
-
-    const { alert, priority = 'normal', ...text } = notice;
+  async tell(tx: Tx, notice: Notice, audience: Audience = {}): Promise<void> {
+    const { watchId, subject, title, body, opens, priority = 'normal', alert } = notice;
     const stored = {
-      ...text,
       id: randomUUID(),
+      watchId,
+      subject,
+      title,
+      body,
+      opens,
       priority,
       alertId: alert?.id ?? null,
       alertType: alert?.type ?? null,
       createdAt: tx.now,
       expiresAt: tx.now + PUSH_LIFE_MS,
     };
-    await tx.run(
-      INSERT_PUSHES,
-      phones.map(({ sessionId, userId }) => ({ ...stored, sessionId, userId })),
-    );
+    const phones = await tx.run(STORE_FOR_EACH_PHONE, { push: stored, audience });
 
     const sessionIds = phones.map(phone => phone.sessionId);
     const push = toPush(stored);
