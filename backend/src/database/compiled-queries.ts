@@ -1,5 +1,9 @@
 import type { CompiledQuery } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import type { Query } from './query.js';
+
+/** Each length of a list makes another query. */
+const SHAPES_KEPT = 32;
 
 class Marker {
   constructor(readonly index: number) {}
@@ -30,7 +34,7 @@ function withMarkers<Values>(values: Values): Values {
 
 /** Building a query costs several times more than SQLite takes to run it, so each is built once. */
 export class CompiledQueries {
-  private readonly byTemplate = new WeakMap<object, Map<string, CompiledQuery>>();
+  private readonly byTemplate = new WeakMap<object, LRUCache<string, CompiledQuery>>();
 
   fill<Values, Row>(
     template: Query<Values, Row>,
@@ -39,7 +43,7 @@ export class CompiledQueries {
   ): CompiledQuery<Row> {
     const found: unknown[] = [];
     const shape = shapeOf(values, found);
-    const byShape = this.byTemplate.get(template) ?? new Map<string, CompiledQuery>();
+    const byShape = this.byTemplate.get(template) ?? new LRUCache({ max: SHAPES_KEPT });
     let query = byShape.get(shape);
     if (!query) {
       query = template(builder, withMarkers(values)).compile();

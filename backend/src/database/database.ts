@@ -77,6 +77,16 @@ export class Database {
     return this.engine.shared;
   }
 
+  /** As `Tx.run`, outside a transaction unless `sql` is that of one. */
+  async run<Values, Row>(
+    template: Query<Values, Row>,
+    values: Values,
+    sql = this.sql,
+  ): Promise<Row[]> {
+    const query = this.compiled.fill(template, { sql, lock: this.engine.lock }, values);
+    return (await sql.executeQuery(query)).rows;
+  }
+
   async transaction<Result>(
     work: (tx: Tx) => Promise<Result>,
     urgency: Urgency = 'routine',
@@ -89,8 +99,7 @@ export class Database {
         now: this.clock.now(),
         lock,
         lockFree,
-        run: async (template, values) =>
-          (await sql.executeQuery(this.compiled.fill(template, { sql, lock }, values))).rows,
+        run: (template, values) => this.run(template, values, sql),
         signal: (topic, payload) => signals.push([topic.name, payload]),
       });
       if (signals.length > 0) {

@@ -1,5 +1,6 @@
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
 import { Database } from '../database/database.js';
+import type { Query } from '../database/query.js';
 import { Log } from '../log/log.js';
 import { USER_CHANGED } from '../sign-in/accounts.js';
 import { WATCH_CHANGED } from '../watches/watches.js';
@@ -8,6 +9,9 @@ import { OpenApps, sendTo } from './open-apps.js';
 /** Hints are gathered this long, so that a burst of changes costs one query and one refresh. */
 const GATHER_MS = 5;
 const WATCHES_PER_QUERY = 500;
+
+const MEMBERS_OF: Query<string[], { watchId: string; userId: string }> = ({ sql }, watchIds) =>
+  sql.selectFrom('memberships').select(['watchId', 'userId']).where('watchId', 'in', watchIds);
 
 /** Tells open apps what to read again. A hint carries no data, and goes only to members. */
 @Injectable()
@@ -55,11 +59,7 @@ export class ChangeHints implements OnModuleDestroy {
     const watchIds = [...this.changed];
     this.changed.clear();
     while (watchIds.length > 0) {
-      const members = await this.database.sql
-        .selectFrom('memberships')
-        .select(['watchId', 'userId'])
-        .where('watchId', 'in', watchIds.splice(0, WATCHES_PER_QUERY))
-        .execute();
+      const members = await this.database.run(MEMBERS_OF, watchIds.splice(0, WATCHES_PER_QUERY));
       for (const { watchId, userId } of members) {
         sendTo(this.apps.of(userId), { type: 'changed', watchId });
       }

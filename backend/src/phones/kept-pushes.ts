@@ -67,9 +67,9 @@ export class KeptPushes {
   }
 
   /** Records that a phone has these pushes. */
-  async confirm(sessionId: string, which: PushFilter): Promise<void> {
+  async confirm(sessionId: string, which: Pick<PushFilter, 'id' | 'alertId'>): Promise<void> {
     const record = async (tx: Tx): Promise<void> => {
-      const confirmed = await tx.run(CONFIRM, { which: { ...which, sessionId }, now: tx.now });
+      const confirmed = await tx.run(CONFIRM, { which: { sessionId, ...which }, now: tx.now });
       const shownInTimeline = confirmed.find(push => push.priority === 'high');
       if (shownInTimeline) tx.signal(WATCH_CHANGED, shownInTimeline.watchId);
     };

@@ -85,7 +85,7 @@ export class LiveGateway {
       if (!session) return socket.close(LIVE_SIGNED_OUT);
       if (socket.readyState !== socket.OPEN) return undefined;
       clearTimeout(helloLimit);
-      app = { ...session, socket };
+      app = { socket, ...session };
       this.apps.add(app);
       return this.catchUp(app);
     };

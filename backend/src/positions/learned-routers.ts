@@ -17,43 +17,52 @@ import {
 const GOOD_FIX_M = 50;
 
 /**
- * Notes the routers that were heard beside a satellite fix, in one statement. A router keeps its
- * place until it is heard better, a day later or far away: if its place followed each fix, a
- * hotspot in the wearer's pocket would never be seen to move.
+ * A router keeps its place until it is heard better, a day later or far away: if its place followed
+ * each fix, a hotspot in the wearer's pocket would never be seen to move.
  */
-export async function learnRouters(tx: Tx, fix: PositionRow, scan: Scan): Promise<void> {
-  if (scan.accessPoints.length === 0 || fix.accuracyM > GOOD_FIX_M) return;
-  const { watchId, recordedAt, lat, lng } = fix;
-  const cells = cellKeys(scan.cells).join();
-  const heard = { recordedAt, lat, lng, cells };
-  const hasMoved = raw<SqlBool>`(abs(routers.lat - ${lat}) > ${EARSHOT_M / METRES_PER_DEGREE}
-    or abs(routers.lng - ${lng}) > ${EARSHOT_M / metresPerDegreeEast(lat)})`;
-  await tx.sql
+const LEARN: Query<{ heard: Router[]; earshotEast: number }> = (
+  { sql },
+  { heard, earshotEast },
+) => {
+  const hasMoved = raw<SqlBool>`(abs(routers.lat - excluded.lat) > ${EARSHOT_M / METRES_PER_DEGREE}
+    or abs(routers.lng - excluded.lng) > ${earshotEast})`;
+  return sql
     .insertInto('routers')
-    .values(
-      scan.accessPoints.map(({ mac, signalDbm }) => ({
-        ...{ watchId, mac, hereSince: recordedAt, moves: 0, ...heard },
-        accuracyM: fix.accuracyM + rangeM(signalDbm),
-      })),
-    )
+    .values(heard)
     .onConflict(conflict =>
       conflict
         .columns(['watchId', 'mac'])
-        .doUpdateSet(eb => ({
-          ...heard,
-          accuracyM: eb.ref('excluded.accuracyM'),
-          hereSince: raw`case when ${hasMoved} then ${recordedAt} else routers."hereSince" end`,
+        .doUpdateSet(({ ref }) => ({
+          recordedAt: ref('excluded.recordedAt'),
+          lat: ref('excluded.lat'),
+          lng: ref('excluded.lng'),
+          cells: ref('excluded.cells'),
+          accuracyM: ref('excluded.accuracyM'),
+          hereSince: raw`case when ${hasMoved} then excluded."hereSince" else routers."hereSince" end`,
           moves: raw`routers.moves + case when ${hasMoved} then 1 else 0 end`,
         }))
         .where(eb =>
           eb.or([
             hasMoved,
             eb('routers.accuracyM', '>', eb.ref('excluded.accuracyM')),
-            eb('routers.recordedAt', '<=', recordedAt - SETTLED_MS),
+            eb('routers.recordedAt', '<=', eb('excluded.recordedAt', '-', SETTLED_MS)),
           ]),
         ),
-    )
-    .execute();
+    );
+};
+
+/** Notes the routers that were heard beside a satellite fix. */
+export async function learnRouters(tx: Tx, fix: PositionRow, scan: Scan): Promise<void> {
+  if (scan.accessPoints.length === 0 || fix.accuracyM > GOOD_FIX_M) return;
+  const { watchId, recordedAt, lat, lng } = fix;
+  const cells = cellKeys(scan.cells).join();
+  const here = { watchId, recordedAt, lat, lng, cells, hereSince: recordedAt, moves: 0 };
+  const heard = scan.accessPoints.map(({ mac, signalDbm }) => ({
+    mac,
+    accuracyM: fix.accuracyM + rangeM(signalDbm),
+    ...here,
+  }));
+  await tx.run(LEARN, { heard, earshotEast: EARSHOT_M / metresPerDegreeEast(lat) });
 }
 
 const ROUTERS: Query<{ watchId: string; macs: string[] }, Router> = ({ sql }, { watchId, macs }) =>

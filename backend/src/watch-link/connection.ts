@@ -27,7 +27,7 @@ export class Connection implements WatchSession {
   readonly finished: Promise<void>;
 
   private readonly framer = new Framer();
-  private readonly identifyTimer: NodeJS.Timeout;
+  private identifyTimer?: NodeJS.Timeout;
   private pauseTimer?: NodeJS.Timeout;
   private address: Address | null = null;
   private opening = '';
@@ -157,6 +157,7 @@ export class Connection implements WatchSession {
       return this.refuse('no watch is registered with its id', id);
     }
     clearTimeout(this.identifyTimer);
+    this.identifyTimer = undefined;
     this.imei = imei;
     this.address = { prefix, id, index };
     if (this.isOpen) this.onIdentified(this);

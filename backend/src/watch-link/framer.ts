@@ -85,10 +85,10 @@ export class Framer {
       const endsAsDeclared = end >= at && text[end] === ']';
       const next = findHeader(endsAsDeclared ? text.slice(0, end) : text, at, address.id);
       if (next >= 0) {
-        frames.push({ ...address, content: beforeLastBracket(searched + text.slice(at, next)) });
+        frames.push({ content: beforeLastBracket(searched + text.slice(at, next)), ...address });
         at = next;
       } else if (endsAsDeclared) {
-        frames.push({ ...address, content: searched + text.slice(at, end) });
+        frames.push({ content: searched + text.slice(at, end), ...address });
         at = end + 1;
       } else {
         break;
@@ -119,7 +119,7 @@ export class Framer {
     const content = beforeLastBracket(held);
     if (content.length === held.length && !evenWithoutBracket) return [];
 
-    const frame = { ...this.open.address, content };
+    const frame = { content, ...this.open.address };
     this.open = null;
     this.carried = '';
     this.bytesWithoutFrame = 0;
