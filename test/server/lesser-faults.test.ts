@@ -92,6 +92,6 @@ describe('a fault in a lesser feature', () => {
   test('that stops the deletion of old positions is logged', async () => {
     const { log, lines } = keptLog();
     await breakTable(await startWorld({ log }), 'watches');
-    await expect.poll(() => lines.join()).toContain('deleteOldPositions');
+    await expect.poll(() => lines.join()).toContain('Work in the background failed');
   });
 });
