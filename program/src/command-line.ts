@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { readImei, type PlanStatus } from '@family-sos/contract';
+import { PLAN_STATUSES, readImei } from '@family-sos/contract';
 import { Argument, Command } from 'commander';
 import { UsageError } from './failure.js';
 import { CHANNEL_NAMES, DEMO, SERVE_SECTIONS, type ChannelName } from './settings/catalogue.js';
@@ -15,7 +15,6 @@ Examples:
   family-sos --settings /etc/family-sos.env watch register 990012345000019
   family-sos --settings /etc/family-sos.env test call +447700900123`;
 
-const PLANS: PlanStatus[] = ['active', 'lapsed'];
 const IMEI = ['<imei...>', "the watch's 15 digits"] as const;
 const LABEL = ['--label <file>', 'the new PNG file to write (default: watch-<imei>.png)'] as const;
 
@@ -56,11 +55,15 @@ function addWatchCommands(watch: Command, settings: () => Settings): void {
   watch
     .command('plan')
     .description("set a watch's service plan, and tell its family")
-    .argument('<imei>', IMEI[1])
-    .addArgument(new Argument('<status>', 'lapsed pauses its alerts and location').choices(PLANS))
-    .action(async (imei: string, status: PlanStatus) =>
-      (await commands()).setPlan(settings(), imeiOf(imei), status),
-    );
+    .usage(`<imei> ${PLAN_STATUSES.join('|')}`)
+    .argument('<imei and plan...>', `${IMEI[1]}, then active, or lapsed to pause its alerts`)
+    .action(async (words: string[], _, command: Command) => {
+      const typed = words.pop()?.toLowerCase();
+      const status =
+        PLAN_STATUSES.find(plan => plan === typed) ??
+        command.error(`error: end with the plan: ${PLAN_STATUSES.join(' or ')}`);
+      await (await commands()).setPlan(settings(), imeiOf(...words), status);
+    });
   watch
     .command('list')
     .description('list the registered watches, and when each was last heard')

@@ -120,6 +120,18 @@ test('a settings file is read, and the environment wins over it', async () => {
   });
 });
 
+test.each([
+  ['a byte order mark', '\uFEFFDATABASE_URL=my.sqlite\r\n', '/my.sqlite. Check'],
+  ['a line of spaces', 'PORT=1\n  \nDATABASE_URL=my.sqlite\n', '/my.sqlite. Check'],
+  ['an indented comment', 'PORT=1\n  # ours\nexport DATABASE_URL = my.sqlite', '/my.sqlite. Check'],
+  ['a misspelt name', 'DATABASE_URL=my.sqlite\nWATCH_SOURCE=loopback', 'WATCH_SOURCE, in the'],
+])('no setting is lost from a file with %s', async (_, content, said) => {
+  const cwd = await scratchFolder();
+  writeFileSync(join(cwd, 'sos.env'), content);
+  const { stderr } = await new Program({}, { cwd }).run('--settings', 'sos.env', 'watch', 'list');
+  expect(stderr).toContain(said);
+});
+
 test("the operator's guide covers each command and setting in the help", async () => {
   const guide = readFileSync(join(ROOT, 'docs/operating.md'), 'utf8');
   const program = new Program({});

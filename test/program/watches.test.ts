@@ -80,11 +80,11 @@ test("a running server's phones learn of a change of plan", async () => {
   const { world, watch } = await startOperating();
   const { anna, imei, watchId } = await world.family({ people: ['Anna'] });
   const live = await anna.openLive();
-  for (const [planStatus, title] of [
-    ['lapsed', /has lapsed/],
-    ['active', /is active again/],
+  for (const [planStatus, typed, title] of [
+    ['lapsed', [imei, 'lapsed'], /has lapsed/],
+    ['active', [...imei.match(/.{5}/g), 'Active'], /is active again/],
   ] as const) {
-    expect((await watch('plan', imei, planStatus)).code).toBe(0);
+    expect((await watch('plan', ...typed)).code).toBe(0);
     await live.expectPush({ title });
     expect(await anna.get(`watches/${watchId}`)).toMatchObject({ planStatus });
   }

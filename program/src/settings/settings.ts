@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { parseEnv } from 'node:util';
+import { parse } from 'dotenv';
 import { cleanEnv, EnvMissingError, type CleanedEnv, type ValidatorSpec } from 'envalid';
 import { explain, UsageError } from '../failure.js';
+import { SERVE_SECTIONS } from './catalogue.js';
 
 export type Specs = Record<string, ValidatorSpec<unknown>>;
 
@@ -17,7 +18,7 @@ const withoutBlanks = (values: Values): Values =>
 
 function readFile(file: string): Values {
   try {
-    return parseEnv(readFileSync(file, 'utf8')) as Values;
+    return parse(readFileSync(file));
   } catch (cause) {
     throw new UsageError(`The settings file cannot be read. ${explain(cause)}`, { cause });
   }
@@ -32,6 +33,10 @@ export class Settings {
   constructor(file: string | undefined) {
     const saved = file === undefined ? {} : readFile(file);
     this.values = { ...withoutBlanks(saved), ...withoutBlanks(process.env) };
+    for (const name of Object.keys(saved)) {
+      const isKnown = Object.values(SERVE_SECTIONS).some(section => name in section);
+      if (!isKnown) this.complain(`${name}, in the settings file, is not a setting.`);
+    }
   }
 
   /** Undefined if the group has a problem. `wayOut` is said after its problems. */
