@@ -28,6 +28,15 @@ test('a test text goes to the number as it was typed, and fails if it is only qu
   expect(await text()).toMatchObject({ code: 1, stderr: expect.stringContaining('only queued') });
 });
 
+test('a test text gives up on a gateway that hangs, also after a garbage collection', async () => {
+  const { url } = await startStub();
+  const NODE_OPTIONS = '--expose-gc --import=data:text/javascript,setInterval(gc,1000)';
+  const settings = { KANNEL_URL: url, TEXT_FROM: 'FamilySOS', RECEIPTS_URL: url, NODE_OPTIONS };
+  const sender = new Program(settings).start('test', 'text', '+447700900123');
+  onTestFinished(sender.kill);
+  expect(await sender.ended).toMatchObject({ code: 1, stderr: expect.stringContaining('Timeout') });
+});
+
 test.each([
   ['07700900123', 'country code'],
   ['+447700900123', 'SIP_ACCOUNT is not set'],

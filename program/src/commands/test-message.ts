@@ -9,8 +9,12 @@ import { say, stopSignal } from '../terminal.js';
 
 const NOTICE = 'This is a test from Family SOS Alert. There is no emergency.';
 
-const within = (ms: number): AbortSignal =>
-  AbortSignal.any([stopSignal(), AbortSignal.timeout(ms)]);
+/** Node 20 would collect an `AbortSignal.timeout` that only `any` refers to, before it fires. */
+function within(ms: number): AbortSignal {
+  const limit = new AbortController();
+  setTimeout(() => limit.abort(new DOMException('No answer in time', 'TimeoutError')), ms);
+  return AbortSignal.any([stopSignal(), limit.signal]);
+}
 
 function recipient(rule: InputRule, typed: string): string {
   const reading = rule(typed);
