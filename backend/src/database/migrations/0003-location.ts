@@ -1,4 +1,4 @@
-import { sql, SqliteAdapter, type CreateTableBuilder, type Kysely } from 'kysely';
+import { sql, SqliteIntrospector, type CreateTableBuilder, type Kysely } from 'kysely';
 import { orElse, partOf, required } from './columns.js';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
@@ -17,7 +17,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
   await schema.alterTable('positions').addColumn('changedAt', 'bigint', orElse(0)).execute();
   // Positions are too many to go with their watch in one statement, so they lose that tie.
-  if (database.getExecutor().adapter instanceof SqliteAdapter) {
+  if (database.introspection instanceof SqliteIntrospector) {
     // Stored in the order of its key, one watch's day is a few pages and not one for each position.
     await schema.alterTable('positions').renameTo('scattered').execute();
     await tableOfPlaces('positions', required)
