@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { DateTime } from 'luxon';
 import { expect, test } from 'vitest';
 import { DAY, HOUR, SECOND } from '@family-sos/contract';
@@ -51,15 +52,19 @@ test.each([
   const history = new History(world.backend.database, { now: () => noon + 3 * DAY });
 
   const days = [];
-  for (const ago of [1, 0, -1]) days.push(await history.ofDay(watchId, dayOf(noon - ago * DAY)));
+  for (const ago of [1, 0, -1]) {
+    const parts = Readable.from(history.ofDay(watchId, dayOf(noon - ago * DAY)));
+    days.push((await parts.toArray()).flat());
+  }
   expect(days.map(({ length }) => length)).toEqual([24, hours, 24]);
   expect(new Set(timesOf(days.flat())).size).toBe(48 + hours);
 });
 
-test('a full day comes whole, and nothing of another watch with it', async () => {
+test.each([2000, 8640])('a day of %i comes whole, and nothing of another watch', async count => {
   const { world, watchId, read } = await withHistory();
   const other = await world.family({ people: ['Cy'], watch: 'none' });
   const { day, times } = fullDayBefore(await world.now());
+  times.splice(count);
   await storeWalk(world, watchId, times);
   await storeWalk(world, other.watchId, [times[0] + 1]);
   expect(timesOf(await read(day))).toEqual(times);

@@ -24,8 +24,8 @@ export class History {
     private readonly clock: Clock,
   ) {}
 
-  /** The positions of one day where the wearer lives, oldest first. */
-  async ofDay(watchId: string, day: string, changedSince = 0): Promise<Position[]> {
+  /** The positions of one day where the wearer lives, oldest first, some at a time. */
+  async *ofDay(watchId: string, day: string, changedSince = 0): AsyncGenerator<Position[]> {
     const { sql } = this.database;
     const watch = await readWatch(sql, watchId);
     if (watch.planStatus !== 'active') {
@@ -33,7 +33,6 @@ export class History {
     }
     const noon = DateTime.fromISO(`${day}T12`, { zone: watch.timeZone });
     const end = firstMidnight(noon.plus({ days: 1 }));
-    const positions: Position[] = [];
     let after = Math.max(firstMidnight(noon) - 1, this.clock.now() - KEPT_MS);
     for (;;) {
       const rows = await sql
@@ -46,9 +45,9 @@ export class History {
         .orderBy('recordedAt')
         .limit(ROWS_PER_READ)
         .execute();
-      positions.push(...rows.map(row => toPosition(watchId, row)));
+      yield rows.map(row => toPosition(watchId, row));
       const last = rows[ROWS_PER_READ - 1];
-      if (!last) return positions;
+      if (!last) return;
       after = last.recordedAt;
       await nextTurn();
     }

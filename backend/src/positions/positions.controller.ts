@@ -1,8 +1,9 @@
-import type { LatestPosition, Position } from '@family-sos/contract';
-import { Controller, Get, Query } from '@nestjs/common';
+import type { LatestPosition } from '@family-sos/contract';
+import { Controller, Get, Query, type StreamableFile } from '@nestjs/common';
 import { Clock } from '../clock/clock.js';
 import { Database } from '../database/database.js';
 import { Allow } from '../http/access.js';
+import { jsonList } from '../http/json-list.js';
 import { CurrentCaller } from '../watches/membership.guard.js';
 import type { Caller } from '../watches/membership.js';
 import { readWatch } from '../watches/watches.js';
@@ -24,8 +25,8 @@ export class PositionsController {
   ofDay(
     @CurrentCaller() { watchId }: Caller,
     @Query() { day, changedSince }: HistoryDto,
-  ): Promise<Position[]> {
-    return this.history.ofDay(watchId, day, changedSince ? Date.parse(changedSince) : 0);
+  ): Promise<StreamableFile> {
+    return jsonList(this.history.ofDay(watchId, day, changedSince ? Date.parse(changedSince) : 0));
   }
 
   @Get('latest')
