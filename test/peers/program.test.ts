@@ -4,9 +4,8 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { scratchFolder, startServedWorld, until } from '../support/index.js';
 import { Program } from '../support/program.js';
 import { Callee, CALLER } from './support/callee.js';
-import { startKannel } from './support/kannel.js';
+import { discardReceipts, startKannel } from './support/kannel.js';
 import { leftoversIn } from './support/leftovers.js';
-import { deadPort } from './support/servers.js';
 import { likeness, listenFor } from './support/speech.js';
 import { linesOf } from './support/worlds.js';
 
@@ -14,7 +13,7 @@ const to = '+447700900001';
 
 describe('family-sos test text', () => {
   async function run(kannel) {
-    const RECEIPTS_URL = `http://127.0.0.1:${await deadPort()}`;
+    const RECEIPTS_URL = await discardReceipts();
     const program = new Program({ KANNEL_URL: kannel.url, TEXT_FROM: CALLER, RECEIPTS_URL });
     return program.run('test', 'text', '+44 7700 900001');
   }

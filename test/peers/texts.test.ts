@@ -2,7 +2,7 @@ import { inspect } from 'node:util';
 import { describe, expect, test } from 'vitest';
 import { kannelSms } from '@family-sos/backend';
 import { CALLER as from } from './support/callee.js';
-import { KANNEL_PASSWORD, startKannel } from './support/kannel.js';
+import { discardReceipts, KANNEL_PASSWORD, startKannel } from './support/kannel.js';
 import { deadPort } from './support/servers.js';
 import { startSkipping, linesOf } from './support/worlds.js';
 
@@ -10,7 +10,7 @@ const to = '+447700900001';
 const UCS_2 = 8;
 
 async function send(url, text, number = to) {
-  const sms = kannelSms({ url, from, receiptsUrl: `http://127.0.0.1:${await deadPort()}` });
+  const sms = kannelSms({ url, from, receiptsUrl: await discardReceipts() });
   return sms.send({ id: 'test', to: number, text }, new AbortController().signal);
 }
 

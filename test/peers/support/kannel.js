@@ -1,10 +1,11 @@
 import { writeFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { scratchFolder } from '../../support/databases.js';
 import { freePort } from '../../support/ports.js';
 import { until } from '../../support/until.js';
 import { Carrier } from './carrier.js';
-import { runForTest } from './servers.js';
+import { listenForTest, runForTest } from './servers.js';
 
 export const KANNEL_PASSWORD = 'kannel-secret';
 
@@ -53,6 +54,11 @@ const read = url =>
     response => response.text(),
     () => '',
   );
+
+/** For a test that reads no receipt. A port that resets its connections can crash smsbox. */
+export async function discardReceipts() {
+  return `http://127.0.0.1:${await listenForTest(createServer((_, response) => response.end()))}`;
+}
 
 /** Debian's Kannel, linked to a carrier. Returns its `sendsms` address and that carrier. */
 export async function startKannel({ isLinkUp = true } = {}) {
