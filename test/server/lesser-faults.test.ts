@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { startWorld, until } from '../support/index.js';
 import { keptLog } from '../support/logs.js';
 import { breakTable } from '../support/tables.js';
@@ -90,8 +90,15 @@ describe('a fault in a lesser feature', () => {
   });
 
   test('that stops the deletion of old positions is logged', async () => {
+    // The stack names the work, below a number of database frames that varies.
+    const { stackTraceLimit } = Error;
+    Error.stackTraceLimit = 100;
+    onTestFinished(() => {
+      Error.stackTraceLimit = stackTraceLimit;
+    });
     const { log, lines } = keptLog();
     await breakTable(await startWorld({ log }), 'watches');
-    await expect.poll(() => lines.join()).toContain('Work in the background failed');
+    await expect.poll(() => lines.join()).toContain('deleteOldPositions');
+    expect(lines.join()).toContain('Work in the background failed');
   });
 });
