@@ -23,7 +23,7 @@ printf '%s\\n' "$CONFIG" >config
 printf '%s\\n' "$ACCOUNT" >accounts
 speak() { espeak-ng -v en -s 150 --stdin --stdout | sox -G -t wav - -r 8000 "$@"; }
 printf %s "$SPEECH" | speak message.wav pad 1 1 repeat 1 trim 0 70 pad 0 4
-printf %s "$FAREWELL" | speak farewell.wav pad 0.5 0
+printf %s "$FAREWELL" | speak farewell.wav pad 0.5 0.5 # The hang-up can overtake the audio.
 sox -n -r 8000 -c 1 -b 16 silence.wav trim 0 60
 timeout --foreground --kill-after 5 150 baresip -f "$folder" -t 140 &
 exec >/dev/null
