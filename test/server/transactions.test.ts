@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { createLog, SystemClock } from '@family-sos/backend';
 import { Database } from '../../backend/src/database/database.js';
@@ -129,6 +130,27 @@ test('alarms that never stop do not shut out other work', async () => {
 
   expect(await flooding).toBe(true);
 });
+
+test.runIf(onPostgres)(
+  'a long backlog of alarms refuses none, and lets other work in',
+  async () => {
+    const { database, stored } = await openDatabase();
+    let served = 0;
+    // Six seconds of work for the pool, which gives up on a caller after five.
+    const alarms = Promise.allSettled(
+      Array.from({ length: 1000 }, () =>
+        database.transaction(() => sleep(120), 'alarm').then(() => served++),
+      ),
+    );
+
+    await stored();
+    const servedFirst = await database.transaction(async () => served);
+    await alarms;
+
+    expect(servedFirst).toBeLessThan(500);
+    expect(served).toBe(1000);
+  },
+);
 
 test('other work does not wait for a flood of push receipts', async () => {
   const { database } = await openDatabase();

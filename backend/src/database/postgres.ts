@@ -1,26 +1,11 @@
 import { SECOND } from '@family-sos/contract';
-import { Semaphore, withTimeout } from 'async-mutex';
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Log } from '../log/log.js';
-import type { Engine, Sql, Transactor } from './engine.js';
+import type { Engine } from './engine.js';
 import { ImpatientDialect, SILENCE_MS } from './postgres-limits.js';
 import { PostgresListener, SIGNAL_CHANNEL } from './postgres-listener.js';
-
-const CONNECTIONS = 20;
-const ROUTINE_AT_ONCE = 15;
-const WAIT_LIMIT_MS = 5 * SECOND;
-
-/** The pool serves in order of arrival, so routine work waits here, where an alarm can pass it. */
-function alarmsFirst(database: Sql): Transactor {
-  const routine = withTimeout(new Semaphore(ROUTINE_AT_ONCE), WAIT_LIMIT_MS);
-  return {
-    run(work, urgency) {
-      const transact = () => database.transaction().execute(work);
-      return urgency === 'alarm' ? transact() : routine.runExclusive(transact);
-    },
-  };
-}
+import { CONNECTIONS, takingTurns, WAIT_LIMIT_MS } from './postgres-turns.js';
 
 export function postgresEngine(url: string, log: Log): Engine {
   const types = new pg.TypeOverrides();
@@ -46,7 +31,7 @@ export function postgresEngine(url: string, log: Log): Engine {
     shared: true,
     lock: query => query.forNoKeyUpdate(),
     lockFree: query => query.forUpdate().skipLocked(),
-    queueFor: alarmsFirst,
+    queueFor: takingTurns,
     async broadcast(transaction, messages) {
       await sql`select pg_notify(${SIGNAL_CHANNEL}, unnest(${messages()}::text[]))`.execute(
         transaction,
