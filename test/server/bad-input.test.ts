@@ -9,6 +9,9 @@ import { ROUTES, Scene } from '../support/routes.js';
 const SEED = Number(process.env.FUZZ_SEED ?? 20270106);
 const TRIES_PER_ROUTE = 30;
 const FRAMES = 2500;
+const FRAMES_AT_ONCE = 100;
+
+vi.setConfig({ testTimeout: 240_000 });
 
 /** A server in a process of its own, which dies if its heap passes 160 MB. */
 async function startCappedWorld() {
@@ -81,7 +84,7 @@ const spoilers = fc.oneof(
     .map(headers => request => ({ headers: { ...request.headers, ...headers } })),
 );
 
-test('no spoiled request crashes, hangs or fails the server', { timeout: 240_000 }, async () => {
+test('no spoiled request crashes, hangs or fails the server', async () => {
   const world = await startCappedWorld();
   const scene = await Scene.start(world);
 
@@ -123,17 +126,17 @@ test('no junk from a watch crashes the server or costs the SOS that follows it',
     cutAt: fc.option(fc.nat(200), { freq: 2, nil: undefined }),
   });
 
-  for (const { content, changes, between, cutAt } of fc.sample(frames, {
-    seed: SEED,
-    numRuns: FRAMES,
-  })) {
-    const fields = content.split(',');
-    for (const [at, junk] of changes) fields[at % fields.length] = junk;
-    watch.send(fields.join().slice(0, cutAt));
-    watch.write(between);
+  const unsent = fc.sample(frames, { seed: SEED, numRuns: FRAMES });
+  while (unsent.length > 0) {
+    for (const { content, changes, between, cutAt } of unsent.splice(0, FRAMES_AT_ONCE)) {
+      const fields = content.split(',');
+      for (const [at, junk] of changes) fields[at % fields.length] = junk;
+      watch.send(fields.join().slice(0, cutAt));
+      watch.write(between);
+    }
+    watch.send('TKQ2');
+    await watch.expect('TKQ2');
   }
-  watch.send('TKQ2');
-  await watch.expect('TKQ2');
   await watch.heartbeat();
   const { openAlerts } = await owner.get(`watches/${watchId}`);
   for (const { id } of openAlerts) await owner.post(`alerts/${id}/resolve`);
