@@ -11,8 +11,6 @@ const TRIES_PER_ROUTE = 30;
 const FRAMES = 2500;
 const FRAMES_AT_ONCE = 100;
 
-vi.setConfig({ testTimeout: 240_000 });
-
 /** A server in a process of its own, which dies if its heap passes 160 MB. */
 async function startCappedWorld() {
   vi.stubEnv('NODE_OPTIONS', '--max-old-space-size=160');
@@ -84,7 +82,7 @@ const spoilers = fc.oneof(
     .map(headers => request => ({ headers: { ...request.headers, ...headers } })),
 );
 
-test('no spoiled request crashes, hangs or fails the server', async () => {
+test('no spoiled request crashes, hangs or fails the server', { timeout: 240_000 }, async () => {
   const world = await startCappedWorld();
   const scene = await Scene.start(world);
 
