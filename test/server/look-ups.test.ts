@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { DAY, HOUR, metresBetween, SECOND } from '@family-sos/contract';
 import { Retention } from '../../backend/src/positions/retention.js';
@@ -151,7 +152,7 @@ describe("a mast's position", () => {
   });
 });
 
-test('a hanging server gets a few questions, and leaves no work behind', async () => {
+test('a hanging server gets four questions, and leaves no work behind', async () => {
   const { world, watch, geocoder, lookUpJobs, done, look, rows } = await withServers(
     AT_HOME,
     never,
@@ -166,12 +167,30 @@ test('a hanging server gets a few questions, and leaves no work behind', async (
   await world.skip(10);
   await done();
   expect(await rows('positions')).toHaveLength(100);
-  expect(geocoder.requests.length).toBeLessThan(31);
+  expect(geocoder.requests).toHaveLength(4);
 
   geocoder.answer = house;
   await world.skip(30);
   await look(northOf(HOME, 40));
   expect((await rows('positions')).filter(row => row.address === ADDRESS)).toHaveLength(2);
+});
+
+test('in an emergency, a slow answer is kept though a newer report has come', async () => {
+  const held = [];
+  const slow = asked => new Promise(resolve => held.push(() => resolve(house(asked))));
+  const { world, watch, sos, done, rows } = await withServers(AT_HOME, slow);
+  await sos({});
+  await world.skip(10);
+  const now = await world.now();
+  await watch.position({ ...HOME, at: now - SECOND });
+  await until(() => held.length === 1);
+  await watch.position({ ...northOf(HOME, 100), at: now });
+  await until(() => held.length === 2);
+  // Longer than two checks for jobs that were cancelled unheard.
+  await pause(600);
+  held.forEach(release => release());
+  await done();
+  expect((await rows('positions')).map(row => row.address)).toEqual([ADDRESS, ADDRESS]);
 });
 
 test('only a believable date and place make a position, filed by its own time', async () => {

@@ -147,9 +147,12 @@ export class JobRunner {
     return run.complete();
   }
 
-  /** A net under the cancel signal, which another process may have sent unheard. */
+  /**
+   * A net under the cancel signal, which another process may have sent unheard. A job with no scope
+   * cannot be cancelled: when a newer one has taken its key, its answer is still wanted.
+   */
   private async abortLostCalls(): Promise<void> {
-    const waiting = [...this.runs.values()].filter(({ run }) => run.isOut);
+    const waiting = [...this.runs.values()].filter(({ run }) => run.isOut && run.row.scope);
     if (waiting.length === 0 || !this.database.shared) return;
     const held = await this.storedLeases();
     for (const { run } of waiting) if (!held.includes(run.row.lease)) run.abort();
