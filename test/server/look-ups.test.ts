@@ -178,7 +178,7 @@ test('a hanging server gets four questions, and leaves no work behind', async ()
 test('in an emergency, a slow answer is kept though a newer report has come', async () => {
   const held = [];
   const slow = asked => new Promise(resolve => held.push(() => resolve(house(asked))));
-  const { world, watch, sos, done, rows } = await withServers(AT_HOME, slow);
+  const { world, watch, sos, rows } = await withServers(AT_HOME, slow);
   await sos({});
   await world.skip(10);
   const now = await world.now();
@@ -189,8 +189,9 @@ test('in an emergency, a slow answer is kept though a newer report has come', as
   // Longer than two checks for jobs that were cancelled unheard.
   await pause(600);
   held.forEach(release => release());
-  await done();
-  expect((await rows('positions')).map(row => row.address)).toEqual([ADDRESS, ADDRESS]);
+  await expect
+    .poll(async () => (await rows('positions')).map(row => row.address))
+    .toEqual([ADDRESS, ADDRESS]);
 });
 
 test('only a believable date and place make a position, filed by its own time', async () => {
