@@ -10,6 +10,8 @@ const SEED = Number(process.env.FUZZ_SEED ?? 20270106);
 const TRIES_PER_ROUTE = 30;
 const FRAMES = 2500;
 const FRAMES_AT_ONCE = 100;
+/** On PostgreSQL, a fuzz test takes over a minute when three workers share a core. */
+const LONG = { timeout: 240_000 };
 
 /** A server in a process of its own, which dies if its heap passes 160 MB. */
 async function startCappedWorld() {
@@ -82,7 +84,7 @@ const spoilers = fc.oneof(
     .map(headers => request => ({ headers: { ...request.headers, ...headers } })),
 );
 
-test('no spoiled request crashes, hangs or fails the server', { timeout: 240_000 }, async () => {
+test('no spoiled request crashes, hangs or fails the server', LONG, async () => {
   const world = await startCappedWorld();
   const scene = await Scene.start(world);
 
@@ -110,7 +112,7 @@ test('no spoiled request crashes, hangs or fails the server', { timeout: 240_000
 const CONTENTS = corpus.cases.flatMap(({ wire }) => /\*([A-Za-z][^*]*)\]$/.exec(wire)?.[1] ?? []);
 const bytes = fc.uint8Array({ maxLength: 80 }).map(list => Buffer.from(list).toString('latin1'));
 
-test('no junk from a watch crashes the server or costs the SOS that follows it', async () => {
+test('no junk from a watch crashes the server or costs the SOS that follows it', LONG, async () => {
   const world = await startCappedWorld();
   const { owner, watch, watchId, latestAlert } = await world.family({ watch: 'raw' });
   const current = [
