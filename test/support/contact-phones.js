@@ -45,6 +45,7 @@ export class ContactPhones {
     const currentState = async () => (await this.world.outbox()).calls[call.index].state;
     return {
       ...call,
+      /** Returns the call, with its `closingWords`. */
       pressOne: act('press_1'),
       voicemail: act('voicemail'),
       busy: act('busy'),

@@ -43,12 +43,24 @@ export interface Call {
   to: string;
   speech: string;
   ringMs: number;
+  /**
+   * Runs once, as soon as 1 is pressed, and returns the words to say before hanging up. A call that
+   * asks for no key has none.
+   */
+  onPressOne?: () => Promise<string>;
 }
+
+const NOT_RECORDED = 'Sorry, your answer could not be recorded yet.';
+
+/** What to say to someone who has pressed 1. It never rejects. */
+export const closingWordsOf = async ({ onPressOne }: Call): Promise<string | undefined> =>
+  onPressOne?.().catch(() => NOT_RECORDED);
 
 export interface VoiceChannel {
   /**
-   * Settles when the outcome is known, and hangs up when `signal` aborts. Only the digit 1 is
-   * `answered`. It rejects when the call could not be placed.
+   * Settles when the call is over. Only the digit 1 is `answered`, even if `onPressOne` failed. It
+   * rejects when the call failed on our side. `signal` hangs up, unless 1 has been pressed: the
+   * closing words are always said, since the claim that they report is what aborts the signal.
    */
   call(call: Call, signal: AbortSignal): Promise<'answered' | 'no_answer'>;
 }

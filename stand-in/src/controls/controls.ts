@@ -42,7 +42,7 @@ export function controls(stage: Stage, hasPreview: boolean): Router {
     })
     .post('/calls/:id', async (request, response) => {
       const { action } = readBody(request.body, { action: oneOf(CALL_ACTIONS) });
-      const call = outbox.answer(request.params.id, action);
+      const call = await outbox.answer(request.params.id, action);
       await timekeeper.settle();
       response.json(call);
     })

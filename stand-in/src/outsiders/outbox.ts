@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  closingWordsOf,
   Refusal,
   type AddressedPush,
   type Call,
@@ -18,6 +19,8 @@ export interface PlacedCall {
   id: string;
   to: string;
   speech: string;
+  /** What was said after 1 was pressed. */
+  closingWords?: string;
   state: CallState;
   at: Instant;
 }
@@ -33,7 +36,7 @@ export interface Sent {
 /** Channels that keep what they are given, where real ones would send it. */
 export class Outbox {
   readonly sent: Sent = { emails: [], pushes: [], texts: [], calls: [] };
-  private readonly ringing = new Map<string, (state: CallState) => void>();
+  private readonly ringing = new Map<string, (state: CallState) => Promise<void>>();
 
   readonly channels: Channels = {
     mail: {
@@ -64,12 +67,12 @@ export class Outbox {
   ) {}
 
   /** Does what the person who is being called does. */
-  answer(id: string, action: CallAction): PlacedCall {
+  async answer(id: string, action: CallAction): Promise<PlacedCall> {
     const call = this.sent.calls.find(placed => placed.id === id);
     if (!call) throw new Refusal('not_found', 'No call has that id.');
     const end = this.ringing.get(id);
     if (!end) throw new Refusal('list_changed', `That call is over: its state is ${call.state}.`);
-    end(action === 'press_1' ? 'answered' : 'no_answer');
+    await end(action === 'press_1' ? 'answered' : 'no_answer');
     return call;
   }
 
@@ -83,15 +86,16 @@ export class Outbox {
     }
     const placed = this.listCall(call, 'ringing');
     return new Promise(resolve => {
-      const end = (state: CallState) => {
+      const end = async (state: CallState) => {
         placed.state = state;
         this.ringing.delete(placed.id);
         stopRinging();
         signal.removeEventListener('abort', hangUp);
+        if (state === 'answered') placed.closingWords = await closingWordsOf(call);
         resolve(state === 'answered' ? 'answered' : 'no_answer');
       };
-      const hangUp = () => end('cancelled');
-      const stopRinging = this.clock.after(call.ringMs, () => end('no_answer'));
+      const hangUp = () => void end('cancelled');
+      const stopRinging = this.clock.after(call.ringMs, () => void end('no_answer'));
       signal.addEventListener('abort', hangUp);
       this.ringing.set(placed.id, end);
     });

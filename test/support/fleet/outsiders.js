@@ -29,6 +29,7 @@ export class Outsiders extends EventEmitter {
   }
 
   receive(kind, message, response) {
+    if (kind === 'closing-words') return this.hearClosingWords(message, response);
     if (kind === 'pushes' && this.holdsPushes) return void this.heldPushes.push(message);
     if (kind === 'calls') this.ring(message, response);
     else response.end('sent');
@@ -38,13 +39,20 @@ export class Outsiders extends EventEmitter {
 
   /** A call lasts as long as its request: a server hangs up by dropping it, or by dying. */
   ring(call, response) {
+    const number = this.seen.calls.length;
     const end = state => {
       if (call.state !== 'ringing') return;
       Object.assign(call, { state, endedAt: performance.now() });
-      response.end(state);
+      response.end(`${state} ${number}`);
     };
     Object.assign(call, { state: 'ringing', end });
     if (response.socket.destroyed) end('cancelled');
     response.on('close', () => end('cancelled'));
+  }
+
+  /** After `end('answered')`, a server that lives long enough says these. */
+  hearClosingWords({ number, words }, response) {
+    this.seen.calls[number].closingWords = words;
+    response.end();
   }
 }

@@ -1,5 +1,5 @@
 // One process of a fleet: the real backend, with channels that lead to the process that started it.
-import { createLog, SystemClock } from '@family-sos/backend';
+import { closingWordsOf, createLog, SystemClock } from '@family-sos/backend';
 import { startBareBackend } from '../bare-backend.js';
 import { send } from '../http.js';
 import { fastTime } from './fast-time.js';
@@ -18,6 +18,13 @@ const channel = kind => async (message, signal) => {
   return (await send('POST', `${outsidersUrl}/${kind}`, { body, signal })).body;
 };
 
+async function placeCall(call, signal) {
+  const [outcome, number] = (await channel('calls')(call, signal)).split(' ');
+  if (outcome !== 'answered') return outcome;
+  await channel('closing-words')({ number, words: await closingWordsOf(call) });
+  return outcome;
+}
+
 process.on('disconnect', () => process.exit());
 
 const backend = await startBareBackend({
@@ -27,7 +34,7 @@ const backend = await startBareBackend({
     mail: { send: channel('emails') },
     push: { send: channel('pushes') },
     sms: { send: channel('texts') },
-    voice: { call: channel('calls') },
+    voice: { call: placeCall },
   },
   log: createLog('warn'),
 });
