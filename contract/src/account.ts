@@ -7,6 +7,8 @@ export interface User {
   /** Empty until the person gives a name after their first sign-in. */
   displayName: string;
   phone: string | null;
+  /** Whether they gave the code that was sent to `phone`. Only a verified number is called. */
+  phoneVerified: boolean;
   createdAt: Instant;
 }
 
@@ -16,7 +18,7 @@ export interface SignedIn {
   user: User;
 }
 
-/** `PATCH me`. A null or empty phone removes the number. */
+/** `PATCH me`. A null or empty phone removes the number, and a new one is not verified. */
 export interface ProfileChange {
   displayName?: string;
   phone?: string | null;

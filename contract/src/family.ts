@@ -5,6 +5,14 @@ export type Role = (typeof ROLES)[number];
 
 export const INVITE_DAYS = 7;
 
+/**
+ * The strongest way in which an emergency reaches a member whose app is closed. A call, or a push
+ * through a relay, wakes them. A text or an email may lie unread.
+ */
+export type ReachedBy = 'call' | 'relay' | 'text' | 'email' | 'nothing';
+
+export const wouldWake = (way: ReachedBy): boolean => way === 'call' || way === 'relay';
+
 export interface Member {
   watchId: string;
   userId: string;
@@ -17,6 +25,7 @@ export interface Member {
   wakeable: boolean;
   /** Whether the server can text them when no phone of theirs confirms an emergency. */
   textable: boolean;
+  reachedBy: ReachedBy;
 }
 
 /** `PATCH watches/:id/members/:userId`, which answers with the member. */

@@ -6,6 +6,7 @@ export const SIGN_IN_CODE_LENGTH = 6;
 /** The length of pairing and invite codes. */
 export const CODE_LENGTH = 8;
 const MAX_NAME_LENGTH = 60;
+const MAX_ADDRESS_LENGTH = 120;
 
 /** Marks that come along when text is pasted, and that can reorder the text around a name. */
 const INVISIBLE = /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
@@ -68,3 +69,10 @@ export function nameRule(maxLength: number): InputRule {
 }
 
 export const readName = nameRule(MAX_NAME_LENGTH);
+
+/** May be empty. An address that was pasted as several lines becomes one, with commas. */
+export const readHomeAddress: InputRule = typed => {
+  const lines = typed.split(/[\r\n]+/).map(line => line.trim().replace(/,$/, ''));
+  const address = lines.filter(line => /[^\p{C}\s]/u.test(line)).join(', ');
+  return address ? nameRule(MAX_ADDRESS_LENGTH)(address) : { value: '' };
+};

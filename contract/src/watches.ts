@@ -21,6 +21,8 @@ export interface Watch {
   phoneNumber: string;
   /** The wearer's IANA time zone. */
   timeZone: string;
+  /** Given to those who help when the watch has no fresh position. */
+  homeAddress: string | null;
   planStatus: PlanStatus;
   /** The level that was asked for. The watch holds it only when `fallStatus` is confirmed. */
   fallSensitivity: FallLevel;
@@ -38,11 +40,14 @@ export interface Watch {
 
 export type Wearer = Pick<Watch, 'wearerName' | 'phoneNumber' | 'timeZone'>;
 
+/** Null or empty is no address. */
+type HomeAddress = Partial<Pick<Watch, 'homeAddress'>>;
+
 /** `POST watches` */
-export type PairingRequest = Label & Wearer;
+export type PairingRequest = Label & Wearer & HomeAddress;
 
 /** `PATCH watches/:id` */
-export type WatchChange = Partial<Wearer & Pick<Watch, 'lowBatteryPct'>>;
+export type WatchChange = Partial<Wearer & HomeAddress & Pick<Watch, 'lowBatteryPct'>>;
 
 /** A line of `GET watches/:id/events`, which lists the newest first. */
 export interface WatchEvent {

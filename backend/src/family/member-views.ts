@@ -2,7 +2,7 @@ import type { Member } from '@family-sos/contract';
 import type { Channels } from '../channels/channels.js';
 import type { Sql } from '../database/engine.js';
 import { instant } from '../database/instant.js';
-import { isWakeable, showsAlerts } from '../phones/reach.js';
+import { isWakeable, numberToText, reachedBy, showsAlerts } from '../phones/reach.js';
 import { shownName } from '../sign-in/accounts.js';
 
 /** In the order in which they joined, with how alerts reach each. Their numbers stay private. */
@@ -14,14 +14,14 @@ export async function listMembers(
   const family = sql.selectFrom('memberships').where('watchId', '=', watchId);
   const members = await family
     .innerJoin('users', 'users.id', 'userId')
-    .select(['userId', 'role', 'joinedAt', 'displayName', 'phone'])
+    .select(['userId', 'role', 'joinedAt', 'displayName', 'phone', 'phoneVerifiedAt'])
     .orderBy('joinedAt')
     .execute();
   const devices = await family
     .innerJoin('devices', 'devices.userId', 'memberships.userId')
     .selectAll('devices')
     .execute();
-  return members.map(({ userId, role, joinedAt, displayName, phone }) => {
+  return members.map(({ userId, role, joinedAt, displayName, ...number }) => {
     const own = devices.filter(device => device.userId === userId && showsAlerts(device));
     return {
       watchId,
@@ -31,7 +31,8 @@ export async function listMembers(
       joinedAt: instant(joinedAt),
       deviceCount: own.length,
       wakeable: own.some(device => isWakeable(channels, device)),
-      textable: channels.sms !== null && phone !== null,
+      textable: numberToText(channels, number) !== null,
+      reachedBy: reachedBy(channels, number, own),
     };
   });
 }

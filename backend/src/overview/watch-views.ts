@@ -42,6 +42,7 @@ export class WatchViews {
       wearerPhotoUrl: photoUrlOf(row),
       phoneNumber: row.phoneNumber,
       timeZone: row.timeZone,
+      homeAddress: row.homeAddress,
       planStatus: row.planStatus,
       fallSensitivity: row.fallRequested,
       fallStatus: row.fallStatus,

@@ -35,7 +35,8 @@ export class Pairing {
           'This watch has no active service plan. Renew it, then pair.',
         );
       }
-      await updateWatch(tx, watch, { ...wearer, pairedAt: tx.now });
+      const homeAddress = wearer.homeAddress || null;
+      await updateWatch(tx, watch, { ...wearer, homeAddress, pairedAt: tx.now });
       await tx.sql
         .insertInto('memberships')
         .values({ watchId: watch.id, userId, role: 'owner', joinedAt: tx.now })

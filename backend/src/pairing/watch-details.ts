@@ -18,10 +18,17 @@ export class WatchDetails {
         wearerName = watch.wearerName,
         phoneNumber = watch.phoneNumber,
         timeZone = watch.timeZone,
+        homeAddress = watch.homeAddress,
         lowBatteryPct = watch.lowBatteryPct,
       } = change;
       const thresholdChanges = lowBatteryPct !== watch.lowBatteryPct;
-      await updateWatch(tx, watch, { wearerName, phoneNumber, timeZone, lowBatteryPct });
+      await updateWatch(tx, watch, {
+        wearerName,
+        phoneNumber,
+        timeZone,
+        homeAddress: homeAddress || null,
+        lowBatteryPct,
+      });
       if (thresholdChanges) await this.health.thresholdChanged(tx, watch);
     });
   }

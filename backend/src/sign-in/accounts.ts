@@ -11,7 +11,14 @@ import type { Row } from '../database/tables/index.js';
 /** Something about this user that their families see has changed. */
 export const USER_CHANGED: Topic<string> = { name: 'user-changed' };
 
-const toUser = (row: Row<'users'>): User => ({ ...row, createdAt: instant(row.createdAt) });
+const toUser = (row: Row<'users'>): User => ({
+  id: row.id,
+  authSubject: row.authSubject,
+  displayName: row.displayName,
+  phone: row.phone,
+  phoneVerified: row.phoneVerifiedAt !== null,
+  createdAt: instant(row.createdAt),
+});
 
 /** How a person is named to their family, also before they have given a name. */
 export const shownName = (displayName: string | null): string => displayName || 'A family member';
@@ -55,11 +62,15 @@ export class Accounts {
   async change(userId: string, { displayName, phone }: ProfileChange): Promise<User> {
     if (displayName !== undefined || phone !== undefined) {
       await this.database.transaction(async tx => {
-        await tx.sql
-          .updateTable('users')
-          .set({ displayName, phone: phone === '' ? null : phone })
-          .where('id', '=', userId)
-          .execute();
+        const user = tx.sql.updateTable('users').where('id', '=', userId);
+        if (displayName !== undefined) await user.set({ displayName }).execute();
+        if (phone !== undefined) {
+          // What was proved of one number says nothing about another.
+          await user
+            .set({ phone: phone || null, phoneVerifiedAt: null })
+            .where('phone', 'is distinct from', phone || null)
+            .execute();
+        }
         tx.signal(USER_CHANGED, userId);
       });
     }

@@ -6,6 +6,7 @@ import * as watchHealth from './0004-watch-health.js';
 import * as phoneBook from './0005-phone-book.js';
 import * as photos from './0006-photos.js';
 import * as family from './0007-family.js';
+import * as reach from './0008-reach.js';
 
 /** Applied in name order. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0005-phone-book': phoneBook,
   '0006-photos': photos,
   '0007-family': family,
+  '0008-reach': reach,
 };

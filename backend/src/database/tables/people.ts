@@ -9,6 +9,8 @@ export interface PeopleTables {
     authSubject: string;
     displayName: string;
     phone: string | null;
+    /** When they gave the code that was sent to `phone`. Only then is it called. */
+    phoneVerifiedAt: Time | null;
     createdAt: Time;
   };
   sessions: { id: string; userId: string; tokenHash: string; lastUsedAt: Time };

@@ -14,6 +14,7 @@ export interface WatchTables {
     wearerName: Generated<string>;
     phoneNumber: Generated<string>;
     timeZone: Generated<string>;
+    homeAddress: string | null;
     /** New for each photo, and null without one. */
     photoId: string | null;
     lowBatteryPct: Generated<number>;

@@ -1,5 +1,6 @@
 import {
   LOW_BATTERY_PCT,
+  readHomeAddress,
   readImei,
   readName,
   readPairingCode,
@@ -20,6 +21,10 @@ class WearerDto {
 
   @Typed(readTimeZone)
   timeZone!: string;
+
+  @Omittable()
+  @Typed(readHomeAddress)
+  homeAddress?: string;
 }
 
 export class PairingDto extends WearerDto implements PairingRequest {
