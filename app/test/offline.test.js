@@ -44,7 +44,7 @@ test('a form that times out says so, and can be sent again', async () => {
   await phone.waitFor(() => phone.front.queryByRole('button', { busy: true }), 'a busy button');
   await world.settle();
   passOnPhones(15);
-  await phone.sees('The server took too long to answer. Try again.');
+  await phone.sees('The server took too long to answer, so this may or may not have gone through');
 
   await world.fault('api', 'none');
   await phone.tap('Send code');

@@ -29,7 +29,10 @@ export interface Watch {
   fallStatus: FallStatus;
   lowBatteryPct: number;
   batteryPct: number | null;
+  /** It was heard in the last 15 minutes, and has not said that it is switching off. */
   online: boolean;
+  /** It is online and has a connection open, so a command would reach it now. */
+  connected: boolean;
   lastSeenAt: Instant | null;
   /** The caller's role in this family. */
   role: Role;

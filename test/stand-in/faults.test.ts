@@ -34,6 +34,17 @@ describe('faults', () => {
     expect(Date.parse(answer.headers['server-time']) - askedAt).toBeGreaterThanOrEqual(3_600_000);
   });
 
+  test('a command whose answer is lost is carried out, while reads are answered', async () => {
+    const { world, anna, claimPath, latestAlert } = await duringAnSos();
+    await world.fault('command', 'lose_answer');
+    await expect(anna.request('POST', claimPath)).rejects.toThrow();
+    expect(await latestAlert()).toMatchObject({ state: 'claimed', claimedBy: anna.id });
+
+    await world.fault('api', 'lose_answer');
+    await expect(anna.request('GET', 'me')).rejects.toThrow();
+    await expect(world.fault('sms', 'lose_answer')).rejects.toThrow('api, command, claim');
+  });
+
   test('a claim fault fails claims alone', async () => {
     const { world, anna, claimPath, latestAlert } = await duringAnSos();
     await world.fault('claim', 'fail');

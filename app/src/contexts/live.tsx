@@ -4,8 +4,7 @@ import { LiveSocket } from '../services/live-socket';
 import { LocalPushGateway } from '../services/local-push-gateway';
 import { showNotification } from '../services/notifications';
 import type { PushGateway } from '../services/push-gateway';
-import { readAgain } from '../services/queries/cache';
-import { stayCurrent } from '../services/stay-current';
+import { catchUp, stayCurrent } from '../services/stay-current';
 import { stayRegistered } from '../services/stay-registered';
 import { useSession } from './session';
 
@@ -33,7 +32,7 @@ export function LiveProvider({ token, children }: { token: string; children: Rea
   // A socket that slept with the app can look open and be dead.
   useOnReturn(() => {
     socket.open();
-    readAgain(cache);
+    catchUp(cache, server);
   });
 
   return <GatewayContext value={gateway}>{children}</GatewayContext>;

@@ -12,6 +12,8 @@ export class RequestError extends Error {
     readonly code: ErrorCode | 'unreachable' | 'timed_out',
     message: string,
     readonly field?: string,
+    /** It was a command, and the server may have carried it out. */
+    readonly outcomeUnknown = false,
   ) {
     super(message);
   }
@@ -21,10 +23,29 @@ export function failedWith(error: unknown, code: RequestError['code']): boolean 
   return error instanceof RequestError && error.code === code;
 }
 
+/** Whether a command may have been carried out although it ended in this error. */
+export function outcomeIsUnknown(error: unknown): boolean {
+  return error instanceof RequestError && error.outcomeUnknown;
+}
+
 /** Whether the same request may well work later, which a refusal will not. */
 export function isPassing(error: unknown): boolean {
   const codes = ['unreachable', 'timed_out', 'server_error', 'unavailable'] as const;
   return codes.some(code => failedWith(error, code));
+}
+
+/** The ways to end with neither a result nor a refusal. A proxy's 502 or 504 is a `server_error`. */
+const NO_VERDICT = {
+  unreachable: { cause: 'The server cannot be reached', advice: 'Check your connection.' },
+  timed_out: { cause: 'The server took too long to answer', advice: 'Try again.' },
+  server_error: { cause: 'Something went wrong on the server', advice: 'Try again.' },
+};
+
+function noVerdict(code: keyof typeof NO_VERDICT, method: Method): RequestError {
+  const { cause, advice } = NO_VERDICT[code];
+  const isCommand = method !== 'GET';
+  const doubt = isCommand ? ', so this may or may not have gone through' : '';
+  return new RequestError(code, `${cause}${doubt}. ${advice}`, undefined, isCommand);
 }
 
 const isJpeg = (body: object): body is Uint8Array<ArrayBuffer> => body instanceof Uint8Array;
@@ -42,6 +63,8 @@ async function readAnswer(response: Response): Promise<unknown> {
 export class Server {
   /** False from a request that the server failed to serve until the next one that it serves. */
   readonly reachable = new Observable(true);
+  /** The phone's time when it may last have missed news: on opening, waking or losing the socket. */
+  readonly lostTouchAt = new Observable(Date.now());
   /** Turns true when the server stops accepting the token. */
   readonly sessionEnded = new Observable(false);
   /** How far the server's clock is ahead of the phone's. */
@@ -64,11 +87,8 @@ export class Server {
     this.reachable.set(status < 500);
     if (status < 400) return answer as T;
 
-    const {
-      code = 'server_error',
-      message = 'The server could not do that. Try again.',
-      field,
-    } = (answer ?? {}) as Partial<ErrorBody>;
+    const { code, message, field } = (answer ?? {}) as Partial<ErrorBody>;
+    if (!code || !message || code === 'server_error') throw noVerdict('server_error', method);
     if (code === 'signed_out') this.sessionEnded.set(true);
     throw new RequestError(code, message, field);
   }
@@ -98,9 +118,7 @@ export class Server {
       return { status: response.status, answer: await readAnswer(response) };
     } catch {
       this.reachable.set(false);
-      throw timeout.signal.aborted
-        ? new RequestError('timed_out', 'The server took too long to answer. Try again.')
-        : new RequestError('unreachable', 'The server cannot be reached. Check your connection.');
+      throw noVerdict(timeout.signal.aborted ? 'timed_out' : 'unreachable', method);
     } finally {
       clearTimeout(timer);
     }

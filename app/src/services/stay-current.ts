@@ -6,6 +6,12 @@ import { isPassing, type Server } from './server';
 
 const POLL_MS = 3 * SECOND;
 
+/** For when news may have been missed. Nothing counts as current until it has been read again. */
+export function catchUp(cache: QueryClient, server: Server): void {
+  server.lostTouchAt.set(Date.now());
+  readAgain(cache);
+}
+
 /** Follows the socket's hints, and polls while it is down or a read has failed. */
 export function stayCurrent(cache: QueryClient, server: Server, socket: LiveSocket): () => void {
   const stopListening = socket.listen(message => {
@@ -15,7 +21,7 @@ export function stayCurrent(cache: QueryClient, server: Server, socket: LiveSock
 
   // A lost socket is the first sign of being offline, and a read settles whether it is so.
   const stopWatching = socket.connected.subscribe(() => {
-    if (!socket.connected.get()) readAgain(cache);
+    if (!socket.connected.get()) catchUp(cache, server);
   });
 
   const poll = setInterval(() => {

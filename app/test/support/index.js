@@ -23,7 +23,7 @@ import { Signal } from './signal';
 
 export { until };
 
-const FAULT_TARGETS = ['api', 'claim', 'push', 'sms', 'voice', 'mail'];
+const FAULT_TARGETS = ['api', 'command', 'claim', 'push', 'sms', 'voice', 'mail'];
 
 /** The stand-in, as in the server's tests. */
 export let world;

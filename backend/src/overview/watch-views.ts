@@ -24,6 +24,12 @@ export class WatchViews {
       .selectAll('watches')
       .select(eb => [
         'role',
+        // A process that died has left its connections recorded, but has no row here.
+        eb
+          .selectFrom('workers')
+          .select('workers.id')
+          .whereRef('workers.id', '=', 'watches.connectionWorkerId')
+          .as('connectionHolder'),
         eb
           .selectFrom('contacts')
           .select(eb.fn.countAll<number>().as('count'))
@@ -49,6 +55,7 @@ export class WatchViews {
       lowBatteryPct: row.lowBatteryPct,
       batteryPct: row.batteryPct,
       online: isOnline(row, now),
+      connected: isOnline(row, now) && row.connectionHolder !== null,
       lastSeenAt: instant(row.lastSeenAt),
       role: row.role,
       contactCount: row.contactCount ?? 0,

@@ -1,4 +1,4 @@
-import { Router, type Request, type RequestHandler } from 'express';
+import { Router, type Request, type RequestHandler, type Response } from 'express';
 import { Refusal } from '@family-sos/backend';
 import { SERVER_TIME_HEADER, type Alert, type Member, type User } from '@family-sos/contract';
 import { apiCaller } from '../api-caller.js';
@@ -20,7 +20,12 @@ async function claimAsRival(stage: Stage, request: Request<{ id: string }>): Pro
   );
 }
 
-/** Stands in front of the API, and delays or fails its requests as the faults say. */
+/** Lets the API do its work, and cuts the connection at the moment when it would answer. */
+function loseAnswer(response: Response): void {
+  response.end = () => response.destroy();
+}
+
+/** Stands in front of the API, and hinders its requests as the faults say. */
 export function apiFaults(stage: Stage): Router {
   const hinder =
     (target: FaultTarget): RequestHandler =>
@@ -35,11 +40,16 @@ export function apiFaults(stage: Stage): Router {
         response.status(error.status).json(error.body);
         return;
       }
+      if (stage.faults.losesAnswers(target)) loseAnswer(response);
       next();
     };
+  const hinderCommand = hinder('command');
 
   return Router()
     .use(hinder('api'))
+    .use((request, response, next) =>
+      request.method === 'GET' ? next() : hinderCommand(request, response, next),
+    )
     .post('/alerts/:id/claim', hinder('claim'))
     .post('/alerts/:id/claim', async (request, _response, next) => {
       try {

@@ -1,16 +1,22 @@
 import { Refusal } from '@family-sos/backend';
 import type { SkippingClock } from '../clock/skipping-clock.js';
 
-export const FAULT_TARGETS = ['api', 'push', 'sms', 'voice', 'mail', 'claim'] as const;
+export const FAULT_TARGETS = ['api', 'command', 'push', 'sms', 'voice', 'mail', 'claim'] as const;
 export type FaultTarget = (typeof FAULT_TARGETS)[number];
 
-export const FAULT_MODES = ['none', 'delay', 'fail', 'conflict'] as const;
+export const FAULT_MODES = ['none', 'delay', 'fail', 'lose_answer', 'conflict'] as const;
 
 export interface Fault {
   target: FaultTarget;
   mode: (typeof FAULT_MODES)[number];
   delayMs?: number;
 }
+
+/** The modes that only some targets can have. */
+const ONLY_FOR: Partial<Record<Fault['mode'], FaultTarget[]>> = {
+  conflict: ['claim'],
+  lose_answer: ['api', 'command', 'claim'],
+};
 
 /** Longer than the app waits for an answer. */
 const USUAL_DELAY_MS = 20_000;
@@ -26,8 +32,10 @@ export class Faults {
   }
 
   set(fault: Fault): void {
-    if (fault.mode === 'conflict' && fault.target !== 'claim') {
-      throw new Refusal('invalid_input', 'Only the target "claim" can have a conflict.', 'mode');
+    const targets = ONLY_FOR[fault.mode];
+    if (targets && !targets.includes(fault.target)) {
+      const message = `The mode "${fault.mode}" needs one of these targets: ${targets.join(', ')}.`;
+      throw new Refusal('invalid_input', message, 'mode');
     }
     if (fault.mode === 'none') this.active.delete(fault.target);
     else this.active.set(fault.target, fault);
@@ -35,6 +43,10 @@ export class Faults {
 
   get conflictIsDue(): boolean {
     return this.active.get('claim')?.mode === 'conflict';
+  }
+
+  losesAnswers(target: FaultTarget): boolean {
+    return this.active.get(target)?.mode === 'lose_answer';
   }
 
   /** Resolves when `target` may go ahead, and rejects if it is to fail or `signal` aborts first. */

@@ -5,6 +5,7 @@ import { control, onUse } from './server.js';
 
 const TARGETS: Record<FaultTarget, string> = {
   api: 'Every API request',
+  command: 'Requests that change something',
   claim: 'Claims',
   push: 'Pushes',
   sms: 'Texts',
@@ -16,13 +17,17 @@ const MODES: Record<Fault['mode'], string> = {
   none: 'Working',
   delay: 'Slow',
   fail: 'Failing',
+  lose_answer: 'Done, but the answer is lost',
   conflict: 'The next one loses',
 };
+
+const REQUESTS = ['api', 'command', 'claim'];
 
 export function wireFaults(): void {
   for (const [target, label] of Object.entries(TARGETS)) {
     const options = Object.entries(MODES)
       .filter(([mode]) => mode !== 'conflict' || target === 'claim')
+      .filter(([mode]) => mode !== 'lose_answer' || REQUESTS.includes(target))
       .map(([value, name]) => element('option', { value }, name));
     const select = element('select', { id: `fault-${target}` }, ...options);
     onUse(select, () => control('POST', 'faults', { target, mode: select.value }));

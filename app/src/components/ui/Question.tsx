@@ -13,6 +13,7 @@ interface Props {
   /** Without it, the sheet only explains, or offers its children as the choices. */
   confirm?: string;
   cancel?: string;
+  /** Its request is under way. That cannot be called back, so the sheet cannot be cancelled. */
   busy?: boolean;
   /** The confirming button cannot be used now. */
   disabled?: boolean;
@@ -29,17 +30,20 @@ export function Question({ title, body, cancel = 'Cancel', onCancel, children, .
   const insets = useSafeAreaInsets();
   // A modal lies over every screen, so it would cover an alert that opens on top of this one.
   if (!useIsFocused()) return null;
+  const dismiss = () => {
+    if (!yes.busy) onCancel();
+  };
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onCancel}
+      onRequestClose={dismiss}
       aria-label={title}
     >
       <View style={[styles.scrim, { backgroundColor: scrim, paddingTop: insets.top }]}>
-        <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={onCancel} />
+        <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={dismiss} />
         <ScrollView
           style={[styles.sheet, { backgroundColor: ground, borderColor: line }]}
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.l }]}
@@ -59,7 +63,7 @@ export function Question({ title, body, cancel = 'Cancel', onCancel, children, .
                 onPress={yes.onConfirm}
               />
             )}
-            <Button kind="outline" label={cancel} onPress={onCancel} />
+            <Button kind="outline" label={cancel} disabled={yes.busy} onPress={onCancel} />
           </View>
         </ScrollView>
       </View>

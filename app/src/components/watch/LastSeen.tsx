@@ -1,13 +1,11 @@
 import type { Watch } from '@family-sos/contract';
-import { useNow } from '../../hooks/useNow';
-import { ageOf, describeAge } from '../../utils/time';
 import { Words } from '../ui/Words';
+import { useConnection } from './useConnection';
 
-export function LastSeen({ watch: { lastSeenAt } }: { watch: Watch }) {
-  const now = useNow();
+export function LastSeen({ watch }: { watch: Watch }) {
   return (
     <Words variant="small" ink="secondary">
-      {lastSeenAt ? `Last seen ${describeAge(ageOf(lastSeenAt, now))}` : 'Has not connected yet'}
+      {useConnection(watch).lastSeen}
     </Words>
   );
 }

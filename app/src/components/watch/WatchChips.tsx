@@ -1,20 +1,10 @@
 import type { Watch } from '@family-sos/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useOffline } from '../../hooks/useOffline';
 import { SPACE } from '../../styles/tokens';
 import { fallChip } from '../fall/wording';
 import { Chip, type ChipProps } from '../ui/Chip';
-
-function connectionChip({ online, planStatus }: Watch, cached: boolean): ChipProps {
-  if (!online) return { icon: 'wifi-off', tone: 'waiting', text: 'Offline' };
-  return {
-    icon: 'wifi',
-    // Green would say that all is well.
-    tone: cached || planStatus === 'lapsed' ? 'neutral' : 'good',
-    text: cached ? 'Was online' : 'Online',
-  };
-}
+import { useConnection } from './useConnection';
 
 function batteryChip({ batteryPct, lowBatteryPct }: Watch): ChipProps {
   if (batteryPct === null) return { icon: 'battery', tone: 'neutral', text: 'Battery unknown' };
@@ -32,11 +22,11 @@ interface Props {
 
 /** A watch's state at a glance. The fall level is left out when it is on and confirmed, unless asked for. */
 export function WatchChips({ watch, alwaysFalls, children }: Props) {
-  const cached = useOffline();
+  const { chip } = useConnection(watch);
   const falls = fallChip(watch);
   return (
     <View style={styles.chips}>
-      <Chip {...connectionChip(watch, cached)} />
+      <Chip {...chip} />
       <Chip {...batteryChip(watch)} />
       {(alwaysFalls || falls.tone === 'waiting') && <Chip {...falls} />}
       {children}

@@ -3,18 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../styles/tokens';
 import { useCramped } from '../../styles/type';
 import { LastSeen } from './LastSeen';
+import { useConnection } from './useConnection';
 import { WatchChips } from './WatchChips';
 import { WearerAvatar } from './WearerAvatar';
 
 /** The wearer beside their watch's chips, on a screen that already gives the name. */
 export function WatchCondition({ watch, alwaysFalls }: { watch: Watch; alwaysFalls?: boolean }) {
   const cramped = useCramped();
+  const { state } = useConnection(watch);
   return (
     <View style={styles.line}>
       {!cramped && <WearerAvatar watch={watch} />}
       <View style={styles.state}>
         <WatchChips watch={watch} alwaysFalls={alwaysFalls} />
-        {!watch.online && <LastSeen watch={watch} />}
+        {state !== 'online' && <LastSeen watch={watch} />}
       </View>
     </View>
   );

@@ -10,7 +10,7 @@ import type { Server } from '../server';
 import { cacheFile } from '../storage';
 
 /** Change this when the shape of a cached answer changes, so that older files are ignored. */
-const FORMAT = 1;
+const FORMAT = 2;
 const SAVE_DELAY_MS = 200;
 
 interface SavedCache {

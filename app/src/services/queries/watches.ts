@@ -16,6 +16,11 @@ export function useWatchList() {
   return useQuery(watchListQuery(useSession().server));
 }
 
+/** The list as it stands, for the small parts of a screen, which should not each read it again. */
+export function useKnownWatchList() {
+  return useQuery({ ...watchListQuery(useSession().server), refetchOnMount: false });
+}
+
 /** Its data is null when the person is no longer in this watch's family. */
 export function useWatch(watchId: string) {
   return useQuery({
