@@ -118,6 +118,20 @@
                   </select>
                 </label>
                 <label>
+                  A fall level (LSSET)
+                  <select data-setting="acksLsset">
+                    <option value="true">Is acknowledged</option>
+                    <option value="false">Is obeyed, with no ack</option>
+                  </select>
+                </label>
+                <label>
+                  Second fall switch (FON)
+                  <select data-setting="needsFon">
+                    <option value="false">Has none</option>
+                    <option value="true">Needs it to report a fall</option>
+                  </select>
+                </label>
+                <label>
                   Delay of a late ack
                   <select data-setting="ackDelayMs">
                     <option value="3000">3 s</option>

@@ -35,7 +35,7 @@ const MEDIA = new Map([
   ['TK2', null],
   ['IMG', null],
 ]);
-const ACK = /^(?:FALLDOWN|LSSET|FIND|CR|VERNO|UPLOAD|SOS[1-3]?|D?PHBX?[23]?)$/;
+const ACK = /^(?:FALLDOWN|LSSET|FON|FIND|CR|VERNO|UPLOAD|SOS[1-3]?|D?PHBX?[23]?)$/;
 const IMEI = /^\d{15}$/;
 /** Far more than a position with all of its cells and routers has. */
 const MAX_FIELDS = 256;

@@ -75,4 +75,4 @@ export interface WatchReport {
 }
 
 /** Commands that are sent at once or not at all, and never wait for an acknowledgement. */
-export type InstantCommand = 'ring' | 'locate' | 'probe';
+export type InstantCommand = 'ring' | 'locate' | 'probe' | 'allow-fall-alarms';

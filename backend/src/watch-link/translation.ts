@@ -14,6 +14,8 @@ const INSTANT_WORDS: Record<InstantCommand, string> = {
   ring: 'FIND',
   locate: 'CR',
   probe: 'VERNO',
+  // A second switch that some models have. The others never answer it.
+  'allow-fall-alarms': 'FON,1',
 };
 const STEP_AND_SCALE = /^(\d{1,2})(?:\+(\d{1,2}))?$/;
 

@@ -12,6 +12,8 @@ const WATCH_CHANGE = {
   acks: optional(oneOf(ACK_MODES)),
   ackShape: optional(oneOf(ACK_SHAPES)),
   ackDelayMs: optional(wholeNumberTo(DAY)),
+  acksLsset: optional(oneOf([true, false])),
+  needsFon: optional(oneOf([true, false])),
   batteryPct: optional(wholeNumberTo(100)),
   fix: optional(oneOf([true, false])),
   hears: optional(oneOf(HEARS)),

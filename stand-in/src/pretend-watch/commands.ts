@@ -11,6 +11,9 @@ const COMMANDS = new Map<string, Obey>(
     FALLDOWN({ fall }, [on]) {
       fall.on = on === '1';
     },
+    FON(memory, [on]) {
+      memory.hadFon = on === '1';
+    },
     LSSET({ fall }, [setting = '']) {
       const level = parseInt(setting, 10);
       if (level >= 1 && level <= fall.scale) fall.level = level;
@@ -35,8 +38,9 @@ export function obey(memory: WatchMemory, command: string): string | null {
   if (word === 'VERNO') return `VERNO,${FIRMWARE}`;
   if (word === 'PHBX' && Number(fields[0]) > memory.bookSlots) return 'PHBX,0';
   const carryOut = COMMANDS.get(word);
-  if (!carryOut) return null;
+  if (!carryOut || (word === 'FON' && !memory.needsFon)) return null;
   const value = carryOut(memory, fields);
+  if (word === 'LSSET' && !memory.acksLsset) return null;
   return { word, value: value ? `${word},${value}` : word, echo: command }[memory.ackShape];
 }
 

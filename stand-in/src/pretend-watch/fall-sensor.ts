@@ -19,6 +19,9 @@ export function factorySensor(scale: Scale): FallSensor {
   return { on: true, level: scale === 6 ? 5 : 6, scale };
 }
 
-export function notices({ on, level, scale }: FallSensor, force: FallForce): boolean {
-  return on && level / scale <= REACH[force];
+export function notices(
+  { fall, needsFon, hadFon = false }: { fall: FallSensor; needsFon: boolean; hadFon?: boolean },
+  force: FallForce,
+): boolean {
+  return fall.on && (hadFon || !needsFon) && fall.level / fall.scale <= REACH[force];
 }

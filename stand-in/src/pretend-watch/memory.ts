@@ -14,6 +14,10 @@ export interface WatchSettings {
   acks: (typeof ACK_MODES)[number];
   ackShape: (typeof ACK_SHAPES)[number];
   ackDelayMs: number;
+  /** False for firmware that obeys `LSSET` and never acknowledges it. */
+  acksLsset: boolean;
+  /** True for firmware that reports no fall until it has had `FON,1`. Others do not know the word. */
+  needsFon: boolean;
   batteryPct: number;
   /** Whether it has a satellite fix. */
   fix: boolean;
@@ -32,6 +36,8 @@ export interface WatchChange extends Partial<WatchSettings> {
 export interface WatchMemory extends WatchSettings {
   imei: string;
   fall: FallSensor;
+  /** Whether it has had `FON,1` since its last reset. */
+  hadFon?: boolean;
   phoneBook: Record<string, { name: string; phone: string }>;
   /** The contents of the alarm frames that the server has not answered, oldest first. */
   unansweredAlarms: string[];
@@ -42,6 +48,8 @@ export const USUAL_SETTINGS: WatchSettings = {
   acks: 'prompt',
   ackShape: 'value',
   ackDelayMs: 10_000,
+  acksLsset: true,
+  needsFon: false,
   batteryPct: 84,
   fix: true,
   hears: 'wifi',

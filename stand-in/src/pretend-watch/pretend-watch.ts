@@ -51,7 +51,7 @@ export class PretendWatch {
       ...this.memory,
       socketOpen: this.line?.isOpen ?? false,
       ringing: this.around.clock.now() < this.ringsUntil,
-      notices: FALL_FORCES.filter(force => notices(this.memory.fall, force)),
+      notices: FALL_FORCES.filter(force => notices(this.memory, force)),
       commands: this.commands,
     };
   }
@@ -90,6 +90,7 @@ export class PretendWatch {
   /** Goes back to the factory's fall setting and restarts, so that its next CONFIG shows it. */
   async reset(): Promise<void> {
     this.memory.fall = factorySensor(this.memory.fall.scale);
+    this.memory.hadFon = false;
     await this.hangUp();
     await this.change({});
   }
@@ -102,7 +103,7 @@ export class PretendWatch {
   /** Returns whether the watch noticed. */
   async fall(force: FallForce): Promise<boolean> {
     this.requirePower();
-    const noticed = notices(this.memory.fall, force);
+    const noticed = notices(this.memory, force);
     if (noticed) await this.raise(STATUS.fall);
     return noticed;
   }
