@@ -1,12 +1,13 @@
-import { Kysely, Migrator } from 'kysely';
+import { Kysely } from 'kysely';
 import type { Clock } from '../clock/clock.js';
 import type { Log } from '../log/log.js';
 import { CompiledQueries } from './compiled-queries.js';
 import type { Engine, Locker, Sql, Transactor, Urgency } from './engine.js';
 import { isPostgres } from './existing.js';
-import { MIGRATIONS } from './migrations/index.js';
+import { migrate } from './migrate.js';
 import { Notes } from './notes.js';
 import type { Query } from './query.js';
+import { catchUpWithStoredTime } from './reached-time.js';
 import { Signals, type Signal, type Topic } from './signals.js';
 
 export type Mode = 'demo' | 'production';
@@ -63,8 +64,9 @@ export class Database {
     const database = new Database(engine, options.clock, options.log);
     try {
       if (user === 'server') await engine.serve(database.signals);
-      await database.migrate();
+      await migrate(database.sql);
       await database.requireMode(options.mode);
+      await catchUpWithStoredTime(database.sql, options.clock.real);
       return database;
     } catch (error) {
       await database.close();
@@ -114,12 +116,6 @@ export class Database {
   async close(): Promise<void> {
     await this.sql.destroy();
     await this.engine.close();
-  }
-
-  private async migrate(): Promise<void> {
-    const provider = { getMigrations: async () => MIGRATIONS };
-    const { error } = await new Migrator({ db: this.sql, provider }).migrateToLatest();
-    if (error) throw error;
   }
 
   /** Keeps real alerts out of a pretend outbox, and sample people off real channels. */

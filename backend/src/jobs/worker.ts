@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { Clock } from '../clock/clock.js';
 import { Database, type Tx } from '../database/database.js';
+import { storeReachedTime } from '../database/reached-time.js';
+import { Log } from '../log/log.js';
 
 export const HEARTBEAT_MS = 2 * SECOND;
 const PRESUMED_DEAD_MS = 8 * SECOND;
+const LEAD_WORTH_LOGGING_MS = 5 * SECOND;
 
 /**
  * This process, as the others see it. A job's lease lasts as long as its worker's heartbeat,
@@ -14,15 +18,20 @@ const PRESUMED_DEAD_MS = 8 * SECOND;
 export class Worker {
   readonly id = randomUUID();
   /** Since when this process has reached the database without a break. */
-  private steadySince = Date.now();
-  private lastBeatAt = Date.now();
+  private steadySince = performance.now();
+  private lastBeatAt = performance.now();
   private lastBeatFailed = false;
+  private wasClockBehind = false;
 
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly log: Log,
+  ) {}
 
   /** Whether the heartbeat is being stored. */
   get isBeating(): boolean {
-    return Date.now() - this.lastBeatAt < PRESUMED_DEAD_MS;
+    return performance.now() - this.lastBeatAt < PRESUMED_DEAD_MS;
   }
 
   /** Stricter than `isBeating`: one refused heartbeat is enough to make it false. */
@@ -34,19 +43,21 @@ export class Worker {
   async beat(): Promise<void> {
     const stored = this.database.transaction(async tx => {
       const { sql } = tx;
-      const now = Date.now();
+      await storeReachedTime(sql, this.clock.real);
+      const seenAt = this.clock.real.now();
       await sql
         .insertInto('workers')
-        .values({ id: this.id, seenAt: now })
-        .onConflict(conflict => conflict.column('id').doUpdateSet({ seenAt: now }))
+        .values({ id: this.id, seenAt })
+        .onConflict(conflict => conflict.column('id').doUpdateSet({ seenAt }))
         .execute();
+      const now = performance.now();
       if (now - this.lastBeatAt > 2 * HEARTBEAT_MS) this.steadySince = now;
       const others = sql.deleteFrom('workers').where('id', '!=', this.id);
       if (!this.database.shared) {
         await others.execute();
       } else if (now - this.steadySince > HEARTBEAT_MS) {
         // After a database outage everyone looks dead, so the others first get a beat's grace.
-        await others.where('seenAt', '<', now - PRESUMED_DEAD_MS).execute();
+        await others.where('seenAt', '<', seenAt - PRESUMED_DEAD_MS).execute();
       }
       await this.freeOrphans(tx);
     });
@@ -55,14 +66,25 @@ export class Worker {
       throw error;
     });
     this.lastBeatFailed = false;
-    this.lastBeatAt = Date.now();
+    this.lastBeatAt = performance.now();
+    this.noteClockStep();
   }
 
   async retire(): Promise<void> {
     await this.database.transaction(async tx => {
+      await storeReachedTime(tx.sql, this.clock.real);
       await tx.sql.deleteFrom('workers').where('id', '=', this.id).execute();
       await this.freeOrphans(tx);
     });
+  }
+
+  private noteClockStep(): void {
+    const { leadMs } = this.clock.real;
+    const isBehind = leadMs > LEAD_WORTH_LOGGING_MS;
+    if (isBehind && !this.wasClockBehind) {
+      this.log.warn({ leadMs }, "The system's clock is behind a time that the server has reached");
+    }
+    this.wasClockBehind = isBehind;
   }
 
   /** Rows in use are left for the next beat: waiting for them could deadlock with a claim. */

@@ -26,7 +26,7 @@ export class SkippingClock extends Clock {
   }
 
   now(): number {
-    return Date.now() + this.offsetMs;
+    return this.real.now() + this.offsetMs;
   }
 
   after(ms: number, task: () => unknown): Cancel {

@@ -1,0 +1,15 @@
+import type { RealTime } from '../clock/real-time.js';
+import type { Sql } from './engine.js';
+import { Notes } from './notes.js';
+
+const KEY = 'reached-time';
+
+/** Keeps time from running backwards across a restart, or from one process to another. */
+export async function catchUpWithStoredTime(sql: Sql, time: RealTime): Promise<void> {
+  time.catchUpWith(Number((await new Notes(sql).read(KEY)) ?? 0));
+}
+
+export async function storeReachedTime(sql: Sql, time: RealTime): Promise<void> {
+  await catchUpWithStoredTime(sql, time);
+  await new Notes(sql).write(KEY, String(time.now()));
+}
