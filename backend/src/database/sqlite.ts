@@ -1,17 +1,11 @@
 import { closeSync, mkdirSync, openSync, realpathSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import {
-  SqliteAdapter,
-  SqliteDialect,
-  type DialectAdapter,
-  type SqliteDatabase,
-  type SqliteStatement,
-} from 'kysely';
-import { LRUCache } from 'lru-cache';
+import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler, type Dialect } from 'kysely';
 import type { Log } from '../log/log.js';
 import { CommitGroups } from './commit-groups.js';
 import type { Engine } from './engine.js';
+import { SqliteDriver } from './sqlite-driver.js';
 
 const IN_MEMORY = ':memory:';
 const CHECKPOINT_PAGES = 1000;
@@ -23,11 +17,12 @@ class AtomicMigrations extends SqliteAdapter {
   }
 }
 
-class Dialect extends SqliteDialect {
-  override createAdapter(): DialectAdapter {
-    return new AtomicMigrations();
-  }
-}
+const dialectFor = (file: Sqlite.Database): Dialect => ({
+  createDriver: () => new SqliteDriver(file),
+  createAdapter: () => new AtomicMigrations(),
+  createQueryCompiler: () => new SqliteQueryCompiler(),
+  createIntrospector: sql => new SqliteIntrospector(sql),
+});
 
 function open(path: string): Sqlite.Database {
   if (path !== IN_MEMORY) {
@@ -53,37 +48,6 @@ function checkpointIfDue(file: Sqlite.Database): void {
   if (wal.log - wal.checkpointed >= CHECKPOINT_PAGES) file.pragma('wal_checkpoint(PASSIVE)');
 }
 
-/** better-sqlite3 is slower than JavaScript at making objects of many rows. */
-function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
-  if (!statement.reader) return statement;
-  const names = statement.columns().map(({ name }) => name);
-  const toRow = (values: unknown): unknown => {
-    const row: Record<string, unknown> = {};
-    names.forEach((name, index) => (row[name] = (values as unknown[])[index]));
-    return row;
-  };
-  return {
-    reader: true,
-    all: parameters => statement.raw().all(parameters).map(toRow),
-    iterate: parameters => statement.raw(false).iterate(parameters),
-    run: parameters => statement.run(parameters),
-  };
-}
-
-function keepingStatements(file: Sqlite.Database): SqliteDatabase {
-  const statements = new LRUCache<string, SqliteStatement>({
-    max: 500,
-    // An operator's command may be writing too. Only an immediate transaction waits its turn.
-    memoMethod: text => withQuickRows(file.prepare(text === 'begin' ? 'begin immediate' : text)),
-  });
-  return {
-    // A full disk ends the transaction by itself, and a second rollback would hide that error.
-    prepare: text =>
-      statements.memo(text === 'rollback' && !file.inTransaction ? 'select 1' : text),
-    close: () => file.close(),
-  };
-}
-
 /** The operating system drops this lock when the process dies. */
 function lockOutOtherServers(path: string): Sqlite.Database {
   const lock = new Sqlite(`${realpathSync(path)}.lock`, { timeout: 0 });
@@ -100,7 +64,7 @@ export function sqliteEngine(path: string, log: Log): Engine {
   const file = open(path);
   let serverLock: Sqlite.Database | undefined;
   return {
-    dialect: new Dialect({ database: keepingStatements(file) }),
+    dialect: dialectFor(file),
     shared: false,
     lock: query => query,
     lockFree: query => query,
