@@ -5,7 +5,10 @@ export const LANE_WIDTHS = {
   deadlines: 10,
   'urgent-push': 200,
   sms: 50,
-  voice: 100,
+  /** Calls wait for a line of the trunk, so the lane must not be what limits them. */
+  voice: 1000,
+  mail: 20,
+  'routine-messages': 8,
   push: 20,
   'look-up': 4,
   routine: 4,
@@ -13,12 +16,14 @@ export const LANE_WIDTHS = {
 
 export type LaneName = keyof typeof LANE_WIDTHS;
 
-export const EMERGENCY_LANES: LaneName[] = ['deadlines', 'urgent-push', 'sms', 'voice'];
+export const EMERGENCY_LANES: LaneName[] = ['deadlines', 'urgent-push', 'sms', 'voice', 'mail'];
 
 export interface JobKind<Payload> {
   /** Stored with each job, so it must not change. */
   readonly name: string;
   readonly lane: LaneName;
+  /** When the lane is short of room, due jobs of such a kind pass the others. */
+  readonly goesFirst?: boolean;
   /** A job that throws is tried again with back-off: this many times in all, or for ever. */
   readonly maxTries?: number;
   /** Never set. It carries the type. */

@@ -73,21 +73,26 @@ export class JobRun implements RunningJob<unknown> {
     limitMs: number,
     call: (signal: AbortSignal) => Promise<Result>,
   ): Promise<Result> {
-    const limit = new AbortController();
-    const signal = AbortSignal.any([this.stopper.signal, limit.signal]);
-    signal.throwIfAborted();
+    const { signal: stopped } = this.stopper;
+    stopped.throwIfAborted();
+    // Not `AbortSignal.any`, whose signal Node keeps for as long as anything listens to it.
+    const ending = new AbortController();
+    const { signal } = ending;
+    const stop = (): void => ending.abort(stopped.reason);
+    stopped.addEventListener('abort', stop);
     const cancelLimit = this.clock.after(limitMs, () =>
-      limit.abort(new Error('No answer in time')),
+      ending.abort(new Error('No answer in time')),
     );
     this.isOut = true;
     try {
       return await new Promise<Result>((resolve, reject) => {
-        signal.addEventListener('abort', () => reject(signal.reason), { once: true });
+        signal.addEventListener('abort', () => reject(signal.reason));
         call(signal).then(resolve, reject);
       });
     } finally {
       this.isOut = false;
       cancelLimit();
+      stopped.removeEventListener('abort', stop);
     }
   }
 }

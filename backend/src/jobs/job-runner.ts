@@ -23,7 +23,7 @@ const OVERDUE_MS = 30 * SECOND;
 /** Runs each job at least once, in whichever process gets to it first. */
 @Injectable()
 export class JobRunner {
-  private readonly kinds = new Map<string, { maxTries?: number; handler: JobHandler<unknown> }>();
+  private readonly kinds = new Map<string, JobKind<unknown> & { handler: JobHandler<unknown> }>();
   private readonly lanes = new Map<LaneName, Lane>();
   /** By lease. */
   private readonly runs = new Map<string, { run: JobRun; over: Promise<void> }>();
@@ -40,7 +40,7 @@ export class JobRunner {
   ) {}
 
   handle<Payload>(kind: JobKind<Payload>, handler: JobHandler<Payload>): void {
-    this.kinds.set(kind.name, { maxTries: kind.maxTries, handler: handler as JobHandler<unknown> });
+    this.kinds.set(kind.name, { ...kind, handler: handler as JobHandler<unknown> });
   }
 
   async start(): Promise<void> {
@@ -48,7 +48,15 @@ export class JobRunner {
     await this.worker.beat();
     const host = { database, clock, log, workerId: this.worker.id, run: this.run.bind(this) };
     for (const name of Object.keys(LANE_WIDTHS) as LaneName[]) {
-      this.lanes.set(name, new Lane(name, host));
+      const first = [...this.kinds.values()].filter(kind => kind.lane === name && kind.goesFirst);
+      this.lanes.set(
+        name,
+        new Lane(
+          name,
+          first.map(kind => kind.name),
+          host,
+        ),
+      );
     }
     database.signals.on(JOBS_DUE, lane => this.lanes.get(lane)?.wake());
     database.signals.on(LEASE_ENDED, lease => this.runs.get(lease)?.run.abort());

@@ -28,6 +28,7 @@ export class Lane {
 
   constructor(
     private readonly name: LaneName,
+    private readonly kindsThatGoFirst: string[],
     private readonly host: LaneHost,
   ) {}
 
@@ -87,6 +88,7 @@ export class Lane {
 
   private lease(room: number): Promise<LeasedJob[]> {
     const { database, workerId } = this.host;
+    const first = this.kindsThatGoFirst;
     return database.transaction(async tx => {
       const due = await tx
         .lockFree(
@@ -96,6 +98,7 @@ export class Lane {
             .where('workerId', 'is', null)
             .where('lane', '=', this.name)
             .where('dueAt', '<=', tx.now)
+            .$if(first.length > 0, jobs => jobs.orderBy(eb => eb('kind', 'in', first), 'desc'))
             .orderBy('dueAt')
             .limit(room),
         )

@@ -1,4 +1,4 @@
-import { DAY, POSITION_FRESH_MS, SECOND } from '@family-sos/contract';
+import { POSITION_FRESH_MS, SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { LookUps, type Scan } from '../channels/look-ups.js';
 import { Clock } from '../clock/clock.js';
@@ -28,7 +28,12 @@ export interface Wanted {
 export type Need = 'alarm' | 'emergency' | 'routine';
 
 /** Its tries last some minutes, well past the texts to the emergency contacts. */
-const URGENT: JobKind<Wanted> = { name: 'urgent-look-up', lane: 'look-up', maxTries: 15 };
+const URGENT: JobKind<Wanted> = {
+  name: 'urgent-look-up',
+  lane: 'look-up',
+  goesFirst: true,
+  maxTries: 15,
+};
 /** The watch's next report makes up for one that fails. */
 const ROUTINE: JobKind<Wanted> = { name: 'look-up', lane: 'look-up', maxTries: 1 };
 
@@ -62,9 +67,7 @@ export class LookUpJobs {
       const slot = Math.floor(recordedAt / SECOND) % ROUTINE_SLOTS;
       return this.jobs.schedule(tx, ROUTINE, wanted, { key: `${watchId}/${slot}` });
     }
-    // A lane takes its oldest jobs first.
-    const timing = { key: `${watchId}/${need}`, dueAt: tx.now - DAY };
-    return this.jobs.schedule(tx, URGENT, wanted, timing);
+    return this.jobs.schedule(tx, URGENT, wanted, { key: `${watchId}/${need}` });
   }
 
   private asker(job: RunningJob<Wanted>, isUrgent: boolean): Ask {
