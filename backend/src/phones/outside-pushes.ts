@@ -1,4 +1,4 @@
-import { SECOND, type PushPriority } from '@family-sos/contract';
+import { isEmergency, SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { Channels, DeadToken } from '../channels/channels.js';
 import { Clock } from '../clock/clock.js';
@@ -21,9 +21,10 @@ interface PushKey {
 const MAX_TRIES = 120;
 const SEND_LIMIT_MS = 10 * SECOND;
 
-const SEND_PUSH: Record<PushPriority, JobKind<PushKey>> = {
-  high: { name: 'send-urgent-push', lane: 'urgent-push', maxTries: MAX_TRIES },
-  normal: { name: 'send-push', lane: 'push', maxTries: MAX_TRIES },
+/** All news of an emergency has a lane of its own, whether or not it rings. */
+const SEND_PUSH: Record<'emergency' | 'routine', JobKind<PushKey>> = {
+  emergency: { name: 'send-urgent-push', lane: 'urgent-push', maxTries: MAX_TRIES },
+  routine: { name: 'send-push', lane: 'push', maxTries: MAX_TRIES },
 };
 
 const whileMember = (watchId: string, userId: string): string => `${watchId}/${userId}/pushes`;
@@ -43,14 +44,18 @@ export class OutsidePushes {
     for (const kind of Object.values(SEND_PUSH)) runner.handle(kind, job => this.send(job));
   }
 
+  /** A push takes the place of an older one on its subject that has not gone out yet. */
   async schedule(
     tx: Tx,
-    { id, priority, watchId }: Pick<Row<'pushes'>, 'id' | 'priority' | 'watchId'>,
+    push: Pick<Row<'pushes'>, 'id' | 'watchId' | 'alertId' | 'alertType' | 'subject'>,
     phones: Pick<Row<'pushes'>, 'sessionId' | 'userId'>[],
   ): Promise<void> {
     if (!this.channels.push) return;
+    const { id, watchId, alertId, alertType, subject } = push;
+    const kind = SEND_PUSH[alertType && isEmergency(alertType) ? 'emergency' : 'routine'];
     const planned = phones.map(({ sessionId, userId }): Planned<PushKey> => ({
-      kind: SEND_PUSH[priority],
+      kind,
+      key: `${sessionId}/${alertId ?? watchId}/${subject}`,
       payload: { id, sessionId },
       scope: whileMember(watchId, userId),
     }));
