@@ -14,14 +14,13 @@ export function isEmergency(type: AlertType): type is EmergencyType {
 /** A member is texted when no phone of theirs has confirmed an unclaimed emergency by then. */
 export const BACKUP_TEXT_AFTER_MS = 30 * SECOND;
 
-/** What happened, as the title of a push, a text and Alert detail. */
-export function alertHeadline(type: AlertType, wearerName: string): string {
-  return {
-    sos: `${wearerName} pressed SOS`,
-    fall: `${wearerName} may have fallen`,
-    low_battery: `${wearerName}'s watch battery is low`,
-    offline: `${wearerName}'s watch is offline`,
-  }[type];
+/** One press of SOS, or one fall. */
+export interface Alarm {
+  type: EmergencyType;
+  /** Earlier than `heardAt` if the watch held it. That time rests on the watch's clock. */
+  raisedAt: Instant;
+  /** When it reached the server. */
+  heardAt: Instant;
 }
 
 export interface Alert {
@@ -34,6 +33,8 @@ export interface Alert {
   /** When the watch raised it. Earlier than `startedAt` if the watch was out of coverage. */
   raisedAt: Instant;
   lastAlarmAt: Instant;
+  /** The latest alarm of each kind, the later one first. Empty unless it is an emergency. */
+  alarms: Alarm[];
   /** When the contacts are texted and called. Null unless it is an open emergency. */
   escalatesAt: Instant | null;
   claimedBy: string | null;

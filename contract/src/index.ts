@@ -1,4 +1,5 @@
 export * from './account.js';
+export * from './alert-wording.js';
 export * from './alerts.js';
 export * from './channels.js';
 export * from './contacts.js';

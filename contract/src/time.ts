@@ -16,3 +16,15 @@ export function describeSpan(ms: number): string {
   if (ms < 2 * DAY) return `${Math.floor(ms / HOUR)} h`;
   return `${Math.floor(ms / DAY)} days`;
 }
+
+/** The same for a voice, which would spell the short units out: "12 minutes", "1 hour". */
+export function speakSpan(ms: number): string {
+  const [count = '', unit = ''] = describeSpan(ms).split(' ');
+  const word = { s: 'second', min: 'minute', h: 'hour' }[unit] ?? 'day';
+  return `${count} ${word}${count === '1' ? '' : 's'}`;
+}
+
+/** "New York time" for America/New_York. */
+export function describeZone(timeZone: string): string {
+  return `${timeZone.replace(/.*\//, '').replaceAll('_', ' ')} time`;
+}

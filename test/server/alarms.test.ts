@@ -51,7 +51,7 @@ describe('a new alarm', () => {
     ['no body', 'AL'],
     ['an impossible date', 'AL,999999,999999,A,51.1,N,0.8,E,0,0,0,7,80,84,0,0,00010000,0,0'],
     ['a future date', 'AL,010199,120000,A,51.1,N,0.8,E,0,0,0,7,80,84,0,0,00010000,0,0'],
-    ['coordinates out of range', 'AL,060127,070000,A,951.1,N,x,E,0,0,0,7,80,84,0,0,00010000'],
+    ['coordinates out of range', 'AL,060126,070000,A,951.1,N,x,E,0,0,0,7,80,84,0,0,00010000'],
     ['a broken tail', 'AL_LTE,,,V,,,,,,,,,,,,,00010000,9,\0,zz,,,'],
   ])('an alarm with %s still alerts, and shows no position', async (_, content) => {
     const { watch, latestAlert } = await rawFamily();
@@ -118,10 +118,13 @@ describe('a new alarm', () => {
     const { world, ben, watch, latestAlert } = await rawFamily();
     await watch.sos({ at: (await world.now()) - 12 * MINUTE });
     const alert = await latestAlert();
-    const doubt = "or 12 min earlier if the watch's clock is right";
-    expect(alert.raisedAt).toBe(alert.startedAt);
-    expect(alarmLines(alert)[0].detail).toBe(doubt);
-    expect((await ben.expectPush(urgent)).body).toContain(doubt);
+    expect(Date.parse(alert.startedAt) - Date.parse(alert.raisedAt)).toBeGreaterThan(11 * MINUTE);
+    expect(alarmLines(alert)[0].detail).toBe(
+      "raised 12 min before it reached us, by the watch's clock",
+    );
+    expect((await ben.expectPush(urgent)).body).toContain(
+      "by the watch's clock, 12 min before it reached us",
+    );
   });
 
   test.each([0, 30])('a late alarm that joins %i s on is pushed with its age', async seconds => {

@@ -1,12 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { alertHeadline, MINUTE, SECOND } from '@family-sos/contract';
+import {
+  alertHeadline,
+  describeAlarmTime,
+  describeLateness,
+  MINUTE,
+  SECOND,
+} from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
 import type { JobKind } from '../jobs/job-kind.js';
 import { Jobs } from '../jobs/jobs.js';
+import { nameOf } from '../sign-in/accounts.js';
 import { Watches, type WatchRow } from '../watches/watches.js';
 import { wearerTime } from '../watches/wearer-time.js';
-import { readAlarm, whenOf, type Alarm, type Raised } from './alarm-reading.js';
+import { readAlarm, type AlarmReading, type Raised } from './alarm-reading.js';
 import {
   ESCALATE_AGAIN,
   refTo,
@@ -19,6 +26,7 @@ import {
   findUnresolved,
   insertAlert,
   readAlert,
+  toAlarm,
   updateAlert,
   type AlertRow,
 } from './alert-rows.js';
@@ -31,10 +39,39 @@ const PUSH_GAP_MS = 30 * SECOND;
 const CLAIM_GRACE_MS = 60 * SECOND;
 const REST_BETWEEN_ROUNDS_MS = 5 * MINUTE;
 
-const HELD_PUSH: JobKind<AlertRef & { when?: string }> = {
+const HELD_PUSH: JobKind<AlertRef & { olderAlarm?: string | undefined }> = {
   name: 'held-alarm-push',
   lane: 'deadlines',
 };
+
+/** The alert's columns for this alarm, unless it already has a later one of the kind. */
+function timesOf(alarm: AlarmReading, heardAt: number, alert?: AlertRow): Partial<AlertRow> {
+  const times: Partial<AlertRow> = {};
+  for (const type of alarm.types) {
+    if (alarm.raisedAt < (alert?.[`${type}RaisedAt`] ?? 0)) continue;
+    times[`${type}RaisedAt`] = alarm.raisedAt;
+    times[`${type}HeardAt`] = heardAt;
+  }
+  return times;
+}
+
+/** For the timeline, whose line stands at the alarm's arrival. */
+function latenessOf({ type, raisedAt }: AlarmReading, now: number): string | null {
+  const lateness = describeLateness(toAlarm(type, raisedAt, now));
+  return lateness && `raised ${lateness}, by the watch's clock`;
+}
+
+/** A held alarm from before the latest one does not lead the push, so it gets its own sentence. */
+function describeIfOlder(
+  watch: WatchRow,
+  alert: AlertRow,
+  { type, raisedAt }: AlarmReading,
+  now: number,
+): string | undefined {
+  if (raisedAt >= (alert[`${type}RaisedAt`] ?? 0)) return undefined;
+  const time = (at: number) => wearerTime(watch, at);
+  return `Another alarm was raised ${describeAlarmTime(toAlarm(type, raisedAt, now), { time })}.`;
+}
 
 /** Turns what a watch raises into its one unresolved emergency. */
 @Injectable()
@@ -45,8 +82,8 @@ export class Alarms {
     private readonly pushes: AlertPushes,
     watches: Watches,
   ) {
-    watches.onDue(HELD_PUSH, async (tx, watch, { alertId, when }) => {
-      await this.pushAgain(tx, watch, await readAlert(tx.sql, alertId), when);
+    watches.onDue(HELD_PUSH, async (tx, watch, { alertId, olderAlarm }) => {
+      await this.pushAgain(tx, watch, await readAlert(tx.sql, alertId), olderAlarm);
     });
   }
 
@@ -58,24 +95,23 @@ export class Alarms {
     else await this.listAsMissed(tx, watch, alarm);
   }
 
-  private async open(tx: Tx, watch: WatchRow, alarm: Alarm): Promise<void> {
-    const { type, raisedAt, positionId, fallLevel, lateness } = alarm;
+  private async open(tx: Tx, watch: WatchRow, alarm: AlarmReading): Promise<void> {
+    const { type, raisedAt, positionId, fallLevel } = alarm;
     const alert = await insertAlert(tx, watch.id, type, {
       raisedAt,
       positionId,
       escalatesAt: tx.now + RESPONSE_WINDOW_MS,
       fallLevel,
+      ...timesOf(alarm, tx.now),
     });
     const text = alertHeadline(type, watch.wearerName);
-    await addLine(tx, alert.id, { kind: 'alarm', tone: 'bad', text, detail: lateness });
-    await this.pushes.send(tx, watch, alert, {
-      subject: 'alarm',
-      body: `At ${whenOf(watch, alarm)}. Tap to respond.`,
-    });
+    const detail = latenessOf(alarm, tx.now);
+    await addLine(tx, alert.id, { kind: 'alarm', tone: 'bad', text, detail });
+    await this.pushes.send(tx, watch, alert, { subject: 'alarm', body: 'Tap to respond.' });
     await this.jobs.scheduleAll(tx, [...deadlinesOf(alert, tx.now), trackingOf(alert, tx.now)]);
   }
 
-  private async join(tx: Tx, watch: WatchRow, alert: AlertRow, alarm: Alarm): Promise<void> {
+  private async join(tx: Tx, watch: WatchRow, alert: AlertRow, alarm: AlarmReading): Promise<void> {
     const isWorse = alarm.type === 'sos' && alert.type === 'fall';
     const reopens =
       alert.claimedAt !== null &&
@@ -86,24 +122,27 @@ export class Alarms {
       lastAlarmAt: Math.max(tx.now, alert.lastAlarmAt + 1),
       positionId: alarm.positionId ?? alert.positionId,
       fallLevel: alert.fallLevel ?? alarm.fallLevel,
+      ...timesOf(alarm, tx.now, alert),
     });
     await addLine(tx, alert.id, {
       kind: 'alarm',
       tone: 'bad',
       text: `Another alarm: ${alertHeadline(alarm.type, watch.wearerName)}`,
       detail:
-        [alarm.lateness, reopens && 'the alert is open again'].filter(Boolean).join(', ') || null,
+        [latenessOf(alarm, tx.now), reopens && 'the alert is open again']
+          .filter(Boolean)
+          .join(', ') || null,
     });
     if (reopens) await this.states.reopen(tx, alert);
     await this.jobs.scheduleAll(tx, [trackingOf(alert, tx.now)]);
 
-    const when = whenOf(watch, alarm);
+    const olderAlarm = describeIfOlder(watch, alert, alarm, tx.now);
     const pushAt = alert.lastAlarmPushAt + PUSH_GAP_MS;
     if (isWorse || reopens || pushAt <= tx.now) {
-      await this.pushAgain(tx, watch, alert, when);
+      await this.pushAgain(tx, watch, alert, olderAlarm);
     } else {
       const timing = { dueAt: pushAt, scope: untilResolved(alert.id), key: alert.id };
-      await this.jobs.schedule(tx, HELD_PUSH, { ...refTo(alert), when }, timing);
+      await this.jobs.schedule(tx, HELD_PUSH, { ...refTo(alert), olderAlarm }, timing);
     }
 
     if (alert.state === 'escalating' && alert.callsEndedAt !== null) {
@@ -120,14 +159,22 @@ export class Alarms {
     tx: Tx,
     watch: WatchRow,
     alert: AlertRow,
-    when = wearerTime(watch, alert.lastAlarmAt),
+    olderAlarm: string | undefined,
   ): Promise<void> {
     await updateAlert(tx, alert, { lastAlarmPushAt: tx.now });
-    const body = `Another alarm at ${when}. Tap to respond.`;
+    // Presses from before a claim, or just after it, still ring. They say who is on it.
+    const next = alert.claimedBy
+      ? `${await nameOf(tx.sql, alert.claimedBy)} is on it.`
+      : 'Tap to respond.';
+    const body = `${olderAlarm ?? 'Another alarm.'} ${next}`;
     await this.pushes.send(tx, watch, alert, { subject: 'alarm', body });
   }
 
-  private async listAsMissed(tx: Tx, watch: WatchRow, { type, raisedAt }: Alarm): Promise<void> {
+  private async listAsMissed(
+    tx: Tx,
+    watch: WatchRow,
+    { type, raisedAt }: AlarmReading,
+  ): Promise<void> {
     const text = `${alertHeadline(type, watch.wearerName)}. Nobody was alerted: the plan had lapsed`;
     await tx.sql
       .insertInto('watchEvents')

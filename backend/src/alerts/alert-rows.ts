@@ -1,13 +1,28 @@
 import { randomUUID } from 'node:crypto';
-import { isEmergency, type AlertType } from '@family-sos/contract';
+import { isEmergency, type Alarm, type AlertType, type EmergencyType } from '@family-sos/contract';
 import type { Tx } from '../database/database.js';
 import type { Sql } from '../database/engine.js';
+import { instant } from '../database/instant.js';
 import { insertInto, type Query } from '../database/query.js';
 import type { Row } from '../database/tables/index.js';
 import { notAMember } from '../watches/membership.js';
 
 export type AlertRow = Row<'alerts'>;
 type Slot = NonNullable<AlertRow['slot']>;
+
+export function toAlarm(type: EmergencyType, raisedAt: number, heardAt: number): Alarm {
+  return { type, raisedAt: instant(raisedAt), heardAt: instant(heardAt) };
+}
+
+/** The latest alarm of each kind, the later one first. Of two at one moment, the SOS leads. */
+export function alarmsOf(alert: AlertRow): Alarm[] {
+  return (['sos', 'fall'] as const)
+    .flatMap(type => {
+      const [raisedAt, heardAt] = [alert[`${type}RaisedAt`], alert[`${type}HeardAt`]];
+      return raisedAt === null || heardAt === null ? [] : [toAlarm(type, raisedAt, heardAt)];
+    })
+    .sort((a, b) => Date.parse(b.raisedAt) - Date.parse(a.raisedAt));
+}
 
 export function readAlert(sql: Sql, alertId: string): Promise<AlertRow> {
   const query = sql.selectFrom('alerts').selectAll().where('id', '=', alertId);
@@ -43,6 +58,10 @@ export async function insertAlert(
     raisedAt: tx.now,
     lastAlarmAt: tx.now,
     lastAlarmPushAt: tx.now,
+    sosRaisedAt: null,
+    sosHeardAt: null,
+    fallRaisedAt: null,
+    fallHeardAt: null,
     escalatesAt: null,
     callsEndedAt: null,
     round: 0,

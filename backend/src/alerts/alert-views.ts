@@ -10,7 +10,7 @@ import { Positions } from '../positions/positions.js';
 import { shownName } from '../sign-in/accounts.js';
 import { notAMember, requireRole, type Caller } from '../watches/membership.js';
 import { readWatch } from '../watches/watches.js';
-import type { AlertRow } from './alert-rows.js';
+import { alarmsOf, type AlertRow } from './alert-rows.js';
 import { mayResolve } from './responses.js';
 import { MAX_LINES, readTimeline } from './timeline-view.js';
 
@@ -26,6 +26,7 @@ function toAlert(row: NamedRow): Alert {
     startedAt: instant(row.startedAt),
     raisedAt: instant(row.raisedAt),
     lastAlarmAt: instant(row.lastAlarmAt),
+    alarms: alarmsOf(row),
     escalatesAt: instant(row.escalatesAt),
     claimedAt: instant(row.claimedAt),
     claimerName: claimedBy && shownName(row.claimerName),

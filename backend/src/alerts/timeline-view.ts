@@ -1,5 +1,4 @@
 import {
-  isEmergency,
   type StepKind,
   type StepNote,
   type StepStatus,
@@ -10,11 +9,11 @@ import { instant } from '../database/instant.js';
 import type { Row } from '../database/tables/index.js';
 import { shownName } from '../sign-in/accounts.js';
 import type { AlertRow } from './alert-rows.js';
+import { withDeliveries, type TimedLine } from './delivery-lines.js';
 
 /** An alert that runs for days shows its newest lines and steps. */
 export const MAX_LINES = 200;
 
-type TimedLine = Omit<TimelineLine, 'at'> & { at: number };
 type Wording = [tone: TimelineLine['tone'], detail: string];
 
 const BY_STATUS: Record<StepStatus, Wording> = {
@@ -65,39 +64,6 @@ async function backupTextLines(sql: Sql, alert: AlertRow): Promise<TimedLine[]> 
   });
 }
 
-function deliveryOf(pushes: Pick<Row<'pushes'>, 'confirmedAt' | 'relayFailedAt'>[]): Wording {
-  if (pushes.length === 0) return ['bad', 'no phone set up for alerts'];
-  if (pushes.some(push => push.confirmedAt !== null)) return ['good', 'delivered to the phone'];
-  return pushes.every(push => push.relayFailedAt !== null)
-    ? ['bad', 'not confirmed: the push relay failed']
-    : ['waiting', 'sent, not confirmed'];
-}
-
-/** For each member: whether one of their phones has confirmed the newest alarm's push. */
-async function deliveryLines(sql: Sql, alert: AlertRow): Promise<TimedLine[]> {
-  const members = await sql
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['userId', 'displayName'])
-    .where('watchId', '=', alert.watchId)
-    .where('joinedAt', '<=', alert.lastAlarmPushAt)
-    .orderBy('joinedAt', 'desc')
-    .execute();
-  const pushes = await sql
-    .selectFrom('pushes')
-    .select(['userId', 'confirmedAt', 'relayFailedAt'])
-    .where('watchId', '=', alert.watchId)
-    .where('alertId', '=', alert.id)
-    .where('subject', '=', 'alarm')
-    .where('createdAt', '>=', alert.lastAlarmPushAt)
-    .execute();
-  return members.map(({ userId, displayName }) => {
-    const [tone, detail] = deliveryOf(pushes.filter(push => push.userId === userId));
-    const text = `Alert to ${shownName(displayName)}`;
-    return { id: `push-${userId}`, at: alert.lastAlarmPushAt, kind: 'push', tone, text, detail };
-  });
-}
-
 /** Newest first. `steps` come oldest first, and a call shows once it has begun. */
 export async function readTimeline(
   sql: Sql,
@@ -116,10 +82,12 @@ export async function readTimeline(
       .filter(step => step.kind === 'sms' || step.startedAt !== null)
       .map(stepLine)
       .reverse(),
-    ...(isEmergency(alert.type)
-      ? [...(await backupTextLines(sql, alert)), ...(await deliveryLines(sql, alert))]
-      : []),
-    ...stored.map(({ number, ...line }) => ({ id: `line-${number}`, ...line })),
+    ...(await backupTextLines(sql, alert)),
+    ...(await withDeliveries(
+      sql,
+      alert,
+      stored.map(({ number, ...line }) => ({ id: `line-${number}`, ...line })),
+    )),
   ]
     .sort((a, b) => b.at - a.at)
     .map(line => ({ ...line, at: instant(line.at) }));

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, type AlertType, type Push, type PushPriority, type Role } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { Channels } from '../channels/channels.js';
 import type { Tx } from '../database/database.js';
 import type { Query } from '../database/query.js';
 import type { Topic } from '../database/signals.js';
@@ -25,6 +26,8 @@ export interface Audience {
   role?: Role;
   only?: string;
   except?: string;
+  /** The phone that someone acted on. Their other phones still need the news. */
+  exceptSession?: string;
 }
 
 export const PUSHED: Topic<{ push: Push; sessionIds: string[] }> = { name: 'pushed' };
@@ -33,12 +36,15 @@ const PUSH_LIFE_MS = 7 * DAY;
 /** Keeps a signal within PostgreSQL's limit. */
 const SESSIONS_PER_SIGNAL = 100;
 
-type ForEveryPhone = Omit<Row<'pushes'>, 'sessionId' | 'userId' | 'confirmedAt' | 'relayFailedAt'>;
+type ForEveryPhone = Omit<
+  Row<'pushes'>,
+  'sessionId' | 'userId' | 'confirmedAt' | 'socketSentAt' | 'relayFailedAt'
+>;
 
 const STORE_FOR_EACH_PHONE: Query<
   { push: ForEveryPhone; audience: Audience },
   Pick<Row<'pushes'>, 'sessionId' | 'userId'>
-> = ({ sql }, { push, audience: { role, only, except } }) => {
+> = ({ sql }, { push, audience: { role, only, except, exceptSession } }) => {
   let phones = sql
     .selectFrom('memberships')
     .innerJoin('devices', 'devices.userId', 'memberships.userId')
@@ -48,6 +54,7 @@ const STORE_FOR_EACH_PHONE: Query<
   if (role) phones = phones.where('role', '=', role);
   if (only) phones = phones.where('devices.userId', '=', only);
   if (except) phones = phones.where('devices.userId', '!=', except);
+  if (exceptSession) phones = phones.where('sessionId', '!=', exceptSession);
   return sql
     .insertInto('pushes')
     .columns(['sessionId', 'userId', ...(Object.keys(push) as (keyof ForEveryPhone)[])])
@@ -61,6 +68,7 @@ export class Notifier {
   constructor(
     private readonly kept: KeptPushes,
     private readonly outside: OutsidePushes,
+    private readonly channels: Channels,
   ) {}
 
   async tell(tx: Tx, notice: Notice, audience: Audience = {}): Promise<void> {
@@ -77,6 +85,7 @@ export class Notifier {
       alertType: alert?.type ?? null,
       createdAt: tx.now,
       expiresAt: tx.now + PUSH_LIFE_MS,
+      relayQueuedAt: this.channels.push ? tx.now : null,
     };
     const phones = await tx.run(STORE_FOR_EACH_PHONE, { push: stored, audience });
 

@@ -7,6 +7,7 @@ import * as phoneBook from './0005-phone-book.js';
 import * as photos from './0006-photos.js';
 import * as family from './0007-family.js';
 import * as reach from './0008-reach.js';
+import * as alarmTimes from './0009-alarm-times.js';
 
 /** Applied in name order. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0006-photos': photos,
   '0007-family': family,
   '0008-reach': reach,
+  '0009-alarm-times': alarmTimes,
 };

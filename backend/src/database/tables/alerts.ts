@@ -25,6 +25,11 @@ export interface AlertTables {
     raisedAt: Time;
     lastAlarmAt: Time;
     lastAlarmPushAt: Time;
+    /** The latest alarm of each kind: when the watch raised it, and when it reached the server. */
+    sosRaisedAt: Time | null;
+    sosHeardAt: Time | null;
+    fallRaisedAt: Time | null;
+    fallHeardAt: Time | null;
     escalatesAt: Time | null;
     /** When this escalation's calls ended. Null while they run. */
     callsEndedAt: Time | null;

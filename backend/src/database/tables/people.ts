@@ -42,6 +42,10 @@ export interface PeopleTables {
     createdAt: Time;
     expiresAt: Time;
     confirmedAt: Time | null;
+    /** When an urgent push was first written to the phone's live socket, unless confirmed at once. */
+    socketSentAt: Time | null;
+    /** Null if the server had no relay to hand it to. */
+    relayQueuedAt: Time | null;
     /** When the relay first failed to take it, unless it has taken it since. */
     relayFailedAt: Time | null;
   };
