@@ -17,7 +17,6 @@ const QUEUE_LIMIT_MS = HOUR;
 const STORING_PATIENCE_MS = 5 * SECOND;
 const TRIES_AFTER_ABORT = 3;
 
-const THANKS = 'Thank you.';
 const NOT_STORED_YET = 'Thank you. Your answer is not recorded yet. We will keep trying.';
 const ANSWERED: Outcome = { status: 'answered', note: null };
 
@@ -30,9 +29,9 @@ export interface OutgoingCall {
   prepare(): Promise<string | undefined>;
   /**
    * Stores that 1 was pressed, and gives the words to speak before hanging up. It is run again
-   * until it succeeds, so it must be safe to repeat.
+   * until it succeeds, so it must be safe to repeat. A call that asks for no key has none.
    */
-  onOne?(): Promise<string>;
+  onPressOne?: () => Promise<string>;
 }
 
 /** The one way to place a call. */
@@ -73,22 +72,19 @@ export class CallPlacer {
     const hangUp = new AbortController();
     let storing: Promise<string> | undefined;
     let ended: Promise<unknown> | undefined;
-    const call: Call = {
-      id: randomUUID(),
-      to: outgoing.to,
-      speech,
-      ringMs: RING_MS,
-      onConfirm: () => {
-        storing ??= this.storeAnswer(job, outgoing);
+    const call: Call = { id: randomUUID(), to: outgoing.to, speech, ringMs: RING_MS };
+    const { onPressOne, about } = outgoing;
+    if (onPressOne) {
+      call.onPressOne = () => {
+        storing ??= this.storeAnswer(job, onPressOne, about);
         return Promise.race([storing, sleep(STORING_PATIENCE_MS, NOT_STORED_YET, { ref: false })]);
-      },
-    };
+      };
+    }
     line.takenBack.addEventListener('abort', () => hangUp.abort(line.takenBack.reason));
     try {
       line.takenBack.throwIfAborted();
       const status = await job.callOut(CALL_LIMIT_MS, stop => {
-        // Whoever has pressed 1 hears the reply, even if that press is what cancels this job.
-        stop.addEventListener('abort', () => storing ?? hangUp.abort(stop.reason), { once: true });
+        stop.addEventListener('abort', () => hangUp.abort(stop.reason));
         const placed = voice.call(call, hangUp.signal);
         ended = placed.catch(() => {});
         return placed;
@@ -97,20 +93,21 @@ export class CallPlacer {
     } catch (err) {
       if (storing) return ANSWERED;
       if (job.isAborted || line.takenBack.aborted) return failed('cut_short');
-      this.log.warn({ err, ...outgoing.about }, 'A call could not be placed');
+      this.log.warn({ err, ...about }, 'A call could not be placed');
       return failed('channel_error');
     } finally {
+      // A cancel does not cut off the reply to a 1, so the line is in use until that has been said.
       if (storing) await Promise.all([storing, ended]);
     }
   }
 
   /** Once the job has been stopped, only a few more tries are made, so that a shutdown can end. */
-  private async storeAnswer(job: RunningJob<unknown>, outgoing: OutgoingCall): Promise<string> {
+  private async storeAnswer(job: RunningJob<unknown>, store: () => Promise<string>, about: OutgoingCall['about']): Promise<string> {
     for (let triesLeft = TRIES_AFTER_ABORT; triesLeft > 0; triesLeft -= Number(job.isAborted)) {
       try {
-        return (await outgoing.onOne?.()) ?? THANKS;
+        return await store();
       } catch (err) {
-        this.log.error({ err, ...outgoing.about }, 'An answer to a call is not stored yet');
+        this.log.error({ err, ...about }, 'An answer to a call is not stored yet');
         await sleep(SECOND);
       }
     }
