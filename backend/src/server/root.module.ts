@@ -16,6 +16,7 @@ import { PhoneBookModule } from '../phone-book/phone-book.module.js';
 import { ReportsModule } from '../reports/reports.module.js';
 import { SessionGuard } from '../sign-in/session.guard.js';
 import { SignInModule } from '../sign-in/sign-in.module.js';
+import { CALL_LINES, USUAL_CALL_LINES } from '../telephony/phone-lines.service.js';
 import { MembershipGuard } from '../watches/membership.guard.js';
 import { ChannelsController } from './channels.controller.js';
 import { HealthController } from './health.controller.js';
@@ -28,6 +29,8 @@ export interface Surroundings {
   log: Log;
   /** A URL with `{lat}` and `{lng}` in it, for texts. */
   mapLink: string | null;
+  /** How many calls the trunk carries at once. */
+  callLines?: number;
 }
 
 @Module({
@@ -51,7 +54,7 @@ export interface Surroundings {
 export class RootModule {
   static around(
     database: Database,
-    { clock, channels, lookUps, log, mapLink }: Surroundings,
+    { clock, channels, lookUps, log, mapLink, callLines = USUAL_CALL_LINES }: Surroundings,
   ): DynamicModule {
     const providers = [
       { provide: Database, useValue: database },
@@ -60,6 +63,7 @@ export class RootModule {
       { provide: LookUps, useValue: lookUps },
       { provide: Log, useValue: log },
       { provide: MAP_LINK, useValue: mapLink },
+      { provide: CALL_LINES, useValue: callLines },
     ];
     return { module: RootModule, global: true, providers, exports: providers };
   }

@@ -102,7 +102,11 @@ export class CallPlacer {
   }
 
   /** Once the job has been stopped, only a few more tries are made, so that a shutdown can end. */
-  private async storeAnswer(job: RunningJob<unknown>, store: () => Promise<string>, about: OutgoingCall['about']): Promise<string> {
+  private async storeAnswer(
+    job: RunningJob<unknown>,
+    store: () => Promise<string>,
+    about: OutgoingCall['about'],
+  ): Promise<string> {
     for (let triesLeft = TRIES_AFTER_ABORT; triesLeft > 0; triesLeft -= Number(job.isAborted)) {
       try {
         return await store();

@@ -54,6 +54,7 @@ export async function serve(settings: Settings): Promise<void> {
     channels,
     lookUps,
     mapLink,
+    callLines: server.CALL_LINES,
     log,
   }).catch(blameDatabase);
 

@@ -24,6 +24,10 @@ export const SERVER = {
     default: AddressRanges.none,
     desc: 'The proxies whose X-Forwarded-For is believed (none)',
   }),
+  CALL_LINES: rules.count({
+    default: undefined,
+    desc: 'How many calls the trunk carries at once (80)',
+  }),
   LOG_LEVEL: rules.oneOf(['debug', 'info', 'warn', 'error'])({
     default: 'info',
     desc: 'debug, info, warn or error (info)',

@@ -42,6 +42,10 @@ export const port = rule('must be a port number', text =>
   /^\d+$/.test(text) && Number(text) <= 65535 ? Number(text) : undefined,
 );
 
+export const count = rule('must be a whole number from 1 to 999', text =>
+  /^[1-9]\d{0,2}$/.test(text) ? Number(text) : undefined,
+);
+
 export const webUrl = textRule('must be an http:// or https:// address', text => isUrl(text, WEB));
 
 export const smtpUrl = textRule('must be an smtp:// or smtps:// address', text =>

@@ -5,6 +5,7 @@ import type { LocationTables } from './location.js';
 import type { PeopleTables } from './people.js';
 import type { PhoneBookTables } from './phone-book.js';
 import type { ServerTables } from './server.js';
+import type { TelephonyTables } from './telephony.js';
 import type { WatchTables } from './watches.js';
 
 export type Tables = AlertTables &
@@ -13,6 +14,7 @@ export type Tables = AlertTables &
   PeopleTables &
   PhoneBookTables &
   ServerTables &
+  TelephonyTables &
   WatchTables;
 
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
