@@ -8,6 +8,7 @@ import * as photos from './0006-photos.js';
 import * as family from './0007-family.js';
 import * as reach from './0008-reach.js';
 import * as alarmTimes from './0009-alarm-times.js';
+import * as waking from './0010-waking.js';
 
 /** Applied in name order. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -20,4 +21,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0007-family': family,
   '0008-reach': reach,
   '0009-alarm-times': alarmTimes,
+  '0010-waking': waking,
 };
