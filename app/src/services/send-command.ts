@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@family-sos/contract';
-import { failedWith, outcomeIsUnknown } from './server';
+import { failedWith, outcomeIsUnknown, type Server } from './server';
 
 interface Command<T> {
   send(): Promise<T>;
@@ -26,4 +26,22 @@ export async function sendCommand<T>(command: Command<T>): Promise<T> {
     if (result === undefined) throw error;
     return result;
   }
+}
+
+/** Deletes what is at `path`. The server answers a repeat as it does anything that is not yours. */
+export async function sendRemoval(
+  server: Server,
+  path: string,
+  isGone: () => Promise<boolean>,
+): Promise<void> {
+  await sendCommand<unknown>({
+    send: () => server.request('DELETE', path),
+    refusalsOfRepeat: ['not_a_member'],
+    findResult: async () => (await isGone()) || undefined,
+  });
+}
+
+/** Why a command failed, led by `notDone` only when the server has said that it was not done. */
+export function describeFailure(error: Error, notDone: string): string {
+  return outcomeIsUnknown(error) ? error.message : `${notDone} ${error.message}`;
 }

@@ -3,6 +3,7 @@ import { Observable } from '../utils/observable';
 
 const TIMEOUT_MS = 15 * SECOND;
 const JPEG = 'image/jpeg';
+const JPEG_END = [0xff, 0xd9];
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
@@ -50,13 +51,19 @@ function noVerdict(code: keyof typeof NO_VERDICT, method: Method): RequestError 
 
 const isJpeg = (body: object): body is Uint8Array<ArrayBuffer> => body instanceof Uint8Array;
 
+/** On Android, Expo's fetch hands over a body that was cut off as if it were whole. */
 async function readAnswer(response: Response): Promise<unknown> {
-  if (response.headers.get('content-type') === JPEG) {
-    return new Uint8Array(await response.arrayBuffer());
+  const type = response.headers.get('content-type');
+  if (type === JPEG) {
+    const bytes = new Uint8Array(await response.arrayBuffer());
+    if (!JPEG_END.every((byte, index) => bytes.at(index - JPEG_END.length) === byte)) {
+      throw new Error('The picture was cut off');
+    }
+    return bytes;
   }
-  // A page that is not JSON comes from something in between, such as a hotel's wifi.
+  // Parsing fails on a cut-off answer, and on a page from something in between, such as hotel wifi.
   const text = await response.text();
-  return text ? JSON.parse(text) : undefined;
+  return type || text ? JSON.parse(text) : undefined;
 }
 
 /** The HTTP API as one session sees it, with what its answers reveal: the time, and reachability. */
@@ -71,6 +78,8 @@ export class Server {
   clockOffsetMs = 0;
   /** The session is ending because the person asked. */
   signingOut = false;
+  private requestsSent = 0;
+  private newestEnded = 0;
 
   constructor(
     readonly address: string,
@@ -84,7 +93,6 @@ export class Server {
   /** Bodies and answers are JSON, except that a JPEG is a `Uint8Array` of its bytes. */
   async request<T = void>(method: Method, path: string, body?: object): Promise<T> {
     const { status, answer } = await this.exchange(method, path, body);
-    this.reachable.set(status < 500);
     if (status < 400) return answer as T;
 
     const { code, message, field } = (answer ?? {}) as Partial<ErrorBody>;
@@ -100,7 +108,15 @@ export class Server {
     this.sessionEnded.set(true);
   }
 
+  /** A request that stalled says nothing about the present once a later one has ended. */
+  private noteReachable(turn: number, reachable: boolean): void {
+    if (turn < this.newestEnded) return;
+    this.newestEnded = turn;
+    this.reachable.set(reachable);
+  }
+
   private async exchange(method: Method, path: string, body?: object) {
+    const turn = ++this.requestsSent;
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
     try {
@@ -115,9 +131,11 @@ export class Server {
       });
       const serverTime = response.headers.get(SERVER_TIME_HEADER);
       if (serverTime) this.clockOffsetMs = Date.parse(serverTime) - Date.now();
-      return { status: response.status, answer: await readAnswer(response) };
+      const answer = await readAnswer(response);
+      this.noteReachable(turn, response.status < 500);
+      return { status: response.status, answer };
     } catch {
-      this.reachable.set(false);
+      this.noteReachable(turn, false);
       throw noVerdict(timeout.signal.aborted ? 'timed_out' : 'unreachable', method);
     } finally {
       clearTimeout(timer);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { maps } from './maps';
 
 const ReactNative = require('react-native');
 
@@ -61,13 +62,7 @@ export function nativeModules(phone) {
       setItemAsync: async (key, value) => void keychain.set(key, value),
       deleteItemAsync: async key => void keychain.delete(key),
     },
-    'react-native-maps': {
-      __esModule: true,
-      default: 'MapView',
-      Circle: 'MapCircle',
-      Marker: 'MapMarker',
-      Polyline: 'MapPolyline',
-    },
+    'react-native-maps': maps,
   };
 }
 

@@ -1,6 +1,7 @@
 import { format } from 'node:util';
 import '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
+import { likeExpoFetch } from './expo-fetch';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock(
@@ -11,6 +12,8 @@ jest.mock(
 for (const [name, value] of Object.entries(globalThis.realNetwork)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
+
+globalThis.fetch = likeExpoFetch(globalThis.fetch);
 
 let complaints;
 

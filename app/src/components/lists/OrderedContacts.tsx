@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useOffline } from '../../hooks/useOffline';
 import { announce } from '../../services/announce';
 import { useReorderContacts } from '../../services/queries/contacts';
+import { describeFailure } from '../../services/send-command';
 import { Group } from '../ui/Card';
 import { Problem } from '../ui/Problem';
 import { Question } from '../ui/Question';
@@ -64,7 +65,9 @@ export function OrderedContacts({ watchId, contacts, onOpen }: Props) {
           onHandleTap={index => setMovingId(shown[index]?.id)}
         />
       </Group>
-      <Problem message={reorder.error && `The order was not saved. ${reorder.error.message}`} />
+      <Problem
+        message={reorder.error && describeFailure(reorder.error, 'The order was not saved.')}
+      />
       {moving && (
         <Question
           title={`When should ${moving.name} be called?`}

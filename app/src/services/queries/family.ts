@@ -1,8 +1,9 @@
 import type { Invite, Member, Role, RoleChange } from '@family-sos/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
+import { sendCommand, sendRemoval } from '../send-command';
 import { showInWatch, showWithout } from './cache';
-import { useWatchPart } from './watches';
+import { isOutOfFamily, useWatchPart } from './watches';
 
 /** A new role, or null for out of the family. */
 type MemberChange = { userId: string; role: Role | null };
@@ -22,10 +23,21 @@ export function useChangeMember(watchId: string, myId: string) {
   const { server } = useSession();
   const cache = useQueryClient();
   return useMutation({
-    mutationFn({ userId, role }: MemberChange) {
-      const path = `watches/${watchId}/members/${userId}`;
-      if (!role) return server.request('DELETE', path);
-      return server.request('PATCH', path, { role } satisfies RoleChange);
+    async mutationFn({ userId, role }: MemberChange) {
+      const path = `watches/${watchId}/members`;
+      const readMember = async () =>
+        (await server.request<Member[]>('GET', path)).find(member => member.userId === userId);
+      if (!role) {
+        return sendRemoval(server, `${path}/${userId}`, async () =>
+          userId === myId ? isOutOfFamily(server, watchId) : !(await readMember()),
+        );
+      }
+      await sendCommand<unknown>({
+        send: () => server.request('PATCH', `${path}/${userId}`, { role } satisfies RoleChange),
+        // An owner who has stepped down may no longer change roles.
+        refusalsOfRepeat: ['not_allowed'],
+        findResult: async () => (await readMember())?.role === role || undefined,
+      });
     },
     onSuccess(_, { userId, role }) {
       if (userId === myId && !role) return showWithout(cache, watchId);

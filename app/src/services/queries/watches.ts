@@ -1,7 +1,8 @@
 import type { LatestPosition, PairingRequest, Watch, WatchEvent } from '@family-sos/contract';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useSession } from '../../contexts/session';
-import type { Server } from '../server';
+import { failedWith, outcomeIsUnknown, type Server } from '../server';
 import { showInList } from './cache';
 import { keys } from './keys';
 
@@ -10,6 +11,10 @@ export function watchListQuery(server: Server) {
     queryKey: keys.watchList,
     queryFn: () => server.request<Watch[]>('GET', 'watches'),
   });
+}
+
+export async function isOutOfFamily(server: Server, watchId: string): Promise<boolean> {
+  return !(await server.request<Watch[]>('GET', 'watches')).some(({ id }) => id === watchId);
 }
 
 export function useWatchList() {
@@ -48,7 +53,17 @@ export function useWatchEvents(watchId: string) {
 
 export function useFindWatch(watchId: string) {
   const { server } = useSession();
-  return useMutation({ mutationFn: () => server.request('POST', `watches/${watchId}/find`) });
+  const lastWasLost = useRef(false);
+  return useMutation({
+    mutationFn: () =>
+      server.request('POST', `watches/${watchId}/find`).catch((error: unknown) => {
+        // The cooldown shows that the try before this one went through.
+        if (!lastWasLost.current || !failedWith(error, 'cooldown')) throw error;
+      }),
+    onSettled(_, error) {
+      lastWasLost.current = outcomeIsUnknown(error);
+    },
+  });
 }
 
 function useAddWatch<Body extends object>(path: string) {

@@ -2,8 +2,10 @@ import type { Watch, WatchChange } from '@family-sos/contract';
 import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
 import { bytesOfPhoto, photoFromBytes, type Photo } from '../../utils/photo';
+import { sendRemoval } from '../send-command';
 import { showInList, showWithout } from './cache';
 import { keys } from './keys';
+import { isOutOfFamily } from './watches';
 
 interface KeptPhoto {
   url: string | null;
@@ -61,7 +63,8 @@ export function useUnpair(watchId: string, onUnpaired: () => void) {
   const { server } = useSession();
   const cache = useQueryClient();
   return useMutation({
-    mutationFn: () => server.request('DELETE', `watches/${watchId}`),
+    mutationFn: () =>
+      sendRemoval(server, `watches/${watchId}`, () => isOutOfFamily(server, watchId)),
     onSuccess() {
       onUnpaired();
       return showWithout(cache, watchId);
