@@ -3,6 +3,8 @@ export type InputRule = (typed: string) => Reading;
 type Reading = { value: string; problem?: undefined } | { problem: string };
 
 export const SIGN_IN_CODE_LENGTH = 6;
+/** How long an emailed, texted or spoken code works. */
+export const CODE_LIFE_MINUTES = 10;
 /** The length of pairing and invite codes. */
 export const CODE_LENGTH = 8;
 const MAX_NAME_LENGTH = 60;
@@ -40,7 +42,7 @@ function letterCodeRule(name: string): InputRule {
 
 export const readSignInCode = codeRule(
   new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`),
-  `Enter the ${SIGN_IN_CODE_LENGTH} digits from the email.`,
+  `Enter the ${SIGN_IN_CODE_LENGTH} digits of the code.`,
 );
 export const readImei = codeRule(/^\d{15}$/, 'The IMEI has 15 digits. It is on the watch label.');
 export const readPairingCode = letterCodeRule('pairing code');

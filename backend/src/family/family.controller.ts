@@ -1,6 +1,7 @@
 import type { Invite, Member, Watch } from '@family-sos/contract';
-import { Body, Controller, Delete, Get, HttpCode, Ip, Param, Patch, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpCode, Param, Patch, Post } from '@nestjs/common';
 import { Allow } from '../http/access.js';
+import { Network } from '../http/network.js';
 import { WatchViews } from '../overview/watch-views.js';
 import { RateLimits } from '../sign-in/rate-limits.js';
 import { CurrentSession } from '../sign-in/session.guard.js';
@@ -56,10 +57,10 @@ export class FamilyController {
   async redeem(
     @CurrentSession() { userId }: Session,
     @Body() { code }: RedeemDto,
-    @Ip() address: string,
+    @Network() network: string,
   ): Promise<Watch> {
     const watchId = await this.limits.limitFailures(
-      { 'redemptions-by-user': userId, 'redemptions-from-address': address },
+      { 'redemptions-by-user': userId, 'redemptions-from-network': network },
       () => this.invites.redeem(userId, code),
     );
     return this.views.read(userId, watchId);

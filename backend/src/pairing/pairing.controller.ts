@@ -1,6 +1,7 @@
 import type { Watch } from '@family-sos/contract';
-import { Body, Controller, Delete, HttpCode, Ip, Patch, Post } from '@nestjs/common';
+import { Body, Controller, Delete, HttpCode, Patch, Post } from '@nestjs/common';
 import { Allow } from '../http/access.js';
+import { Network } from '../http/network.js';
 import { WatchViews } from '../overview/watch-views.js';
 import { RateLimits } from '../sign-in/rate-limits.js';
 import { CurrentSession } from '../sign-in/session.guard.js';
@@ -27,10 +28,10 @@ export class PairingController {
   async pair(
     @CurrentSession() { userId }: Session,
     @Body() request: PairingDto,
-    @Ip() address: string,
+    @Network() network: string,
   ): Promise<Watch> {
     const watchId = await this.limits.limitFailures(
-      { 'pairings-by-user': userId, 'pairings-from-address': address },
+      { 'pairings-by-user': userId, 'pairings-from-network': network },
       () => this.pairing.pair(userId, request),
     );
     return this.views.read(userId, watchId);

@@ -1,44 +1,54 @@
-import { HOUR, MINUTE } from '@family-sos/contract';
+import { CODE_LIFE_MINUTES } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
-import { Interval } from '@nestjs/schedule';
 import { AddressRefused, Channels } from '../channels/channels.js';
-import { Clock } from '../clock/clock.js';
-import { Database } from '../database/database.js';
 import { Refusal } from '../http/refusal.js';
 import { Log } from '../log/log.js';
-import { hashSecret, newDigits } from './secrets.js';
-
-const LIFE_MINUTES = 10;
-const MAX_TRIES = 5;
+import { OneTimeCodes } from './one-time-codes.service.js';
+import { isOverLimit, RateLimits, type Subjects } from './rate-limits.js';
 
 @Injectable()
 export class EmailCodes {
   constructor(
-    private readonly database: Database,
+    private readonly codes: OneTimeCodes,
+    private readonly limits: RateLimits,
     private readonly channels: Channels,
-    private readonly clock: Clock,
     private readonly log: Log,
   ) {}
 
+  /**
+   * Anybody can use up an address's codes for the hour. So each network may then still ask at a
+   * slow pace, and a stranger cannot keep the address's owner out.
+   */
+  async send(email: string, network: string): Promise<void> {
+    const sendWithin = (limit: Subjects) =>
+      this.limits.limitSending({ ...limit, 'codes-from-network': network }, () =>
+        this.codes.send({ subject: email, asker: network }, code => this.mail(email, code)),
+      );
+    try {
+      await sendWithin({ 'codes-for-email': email });
+    } catch (error) {
+      if (!isOverLimit(error)) throw error;
+      await sendWithin({ 'further-codes-for-email-from-network': `${email} ${network}` });
+    }
+  }
+
+  redeem(email: string, code: string, network: string): Promise<void> {
+    return this.limits.limitFailures({ 'sign-ins-from-network': network }, () =>
+      this.codes.redeem({ subject: email, asker: network }, code),
+    );
+  }
+
   /** Sent within the request, not as a job: the code is never stored, and a failure is shown. */
-  async send(email: string): Promise<void> {
+  private async mail(email: string, code: string): Promise<void> {
     const { mail } = this.channels;
     if (!mail) throw new Refusal('unavailable', 'Email is turned off on this server.');
-    const code = newDigits();
-    const expiresAt = this.clock.now() + LIFE_MINUTES * MINUTE;
-    const fresh = { codeHash: hashSecret(email, code), tries: 0, expiresAt };
-    await this.database.sql
-      .insertInto('signInCodes')
-      .values({ email, ...fresh })
-      .onConflict(conflict => conflict.column('email').doUpdateSet(fresh))
-      .execute();
     try {
       await mail.send({
         to: email,
         subject: 'Your Family SOS sign-in code',
         text:
           `Your Family SOS code is ${code}.\n\n` +
-          `It works once, for ${LIFE_MINUTES} minutes. If you did not ask for it, ignore this email.`,
+          `It works once, for ${CODE_LIFE_MINUTES} minutes. If you did not ask for it, ignore this email.`,
       });
     } catch (err) {
       this.log.error({ err }, 'A sign-in email was not sent');
@@ -48,32 +58,5 @@ export class EmailCodes {
       }
       throw new Refusal('unavailable', 'The email could not be sent. Try again in a moment.');
     }
-  }
-
-  /** Uses the code up, or refuses. A wrong code costs a try. */
-  async redeem(email: string, code: string): Promise<void> {
-    const problem = await this.database.transaction(async ({ sql, now }) => {
-      const stored = await sql
-        .updateTable('signInCodes')
-        .set(eb => ({ tries: eb('tries', '+', 1) }))
-        .where('email', '=', email)
-        .where('expiresAt', '>', now)
-        .where('tries', '<', MAX_TRIES)
-        .returning('codeHash')
-        .executeTakeFirst();
-      if (!stored) return 'That code no longer works. Ask for a new one.';
-      if (stored.codeHash !== hashSecret(email, code)) {
-        return 'That code is not right. Use the one in the newest email.';
-      }
-      await sql.deleteFrom('signInCodes').where('email', '=', email).execute();
-      return undefined;
-    });
-    if (problem) throw new Refusal('wrong_code', problem, 'code');
-  }
-
-  @Interval(HOUR)
-  async forgetOld(): Promise<void> {
-    const now = this.clock.now();
-    await this.database.sql.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute();
   }
 }

@@ -1,11 +1,11 @@
 import type { SignedIn, User } from '@family-sos/contract';
-import { Body, Controller, Delete, Get, HttpCode, Ip, Patch, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpCode, Patch, Post } from '@nestjs/common';
 import { Allow } from '../http/access.js';
+import { Network } from '../http/network.js';
 import { Accounts } from './accounts.js';
 import { ProfileDto } from './dto/profile.dto.js';
 import { CodeRequestDto, SessionRequestDto } from './dto/sign-in.dto.js';
 import { EmailCodes } from './email-codes.js';
-import { RateLimits } from './rate-limits.js';
 import { CurrentSession } from './session.guard.js';
 import { Sessions, type Session } from './sessions.js';
 
@@ -16,26 +16,22 @@ export class SignInController {
     private readonly codes: EmailCodes,
     private readonly accounts: Accounts,
     private readonly sessions: Sessions,
-    private readonly limits: RateLimits,
   ) {}
 
   @Post('sign-in/codes')
   @Allow('public')
   @HttpCode(204)
-  async emailCode(@Body() { email }: CodeRequestDto, @Ip() address: string): Promise<void> {
-    await this.limits.spend({ 'codes-for-email': email, 'codes-from-address': address });
-    await this.codes.send(email);
+  async emailCode(@Body() { email }: CodeRequestDto, @Network() network: string): Promise<void> {
+    await this.codes.send(email, network);
   }
 
   @Post('sign-in/sessions')
   @Allow('public')
   async signIn(
     @Body() { email, code }: SessionRequestDto,
-    @Ip() address: string,
+    @Network() network: string,
   ): Promise<SignedIn> {
-    await this.limits.limitFailures({ 'sign-ins-from-address': address }, () =>
-      this.codes.redeem(email, code),
-    );
+    await this.codes.redeem(email, code, network);
     const user = await this.accounts.findOrCreate(email);
     return { token: await this.sessions.begin(user.id), user };
   }

@@ -1,4 +1,5 @@
 import { plainText, SIGN_IN_CODE_LENGTH } from '@family-sos/contract';
+import { useEffect, useEffectEvent } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { RADIUS, SPACE, usePalette } from '../../styles/tokens';
@@ -6,16 +7,36 @@ import { Problem } from '../ui/Problem';
 import { Words } from '../ui/Words';
 import { useRuledInput, type RuledInput } from './Field';
 
-/** Six boxes drawn under one real input, so that pasting, autofill and screen readers all work. */
-export function CodeBoxes<Values extends FieldValues>(
-  props: RuledInput<Values> & { onFilled(): void },
-) {
+interface Props<Values extends FieldValues> extends RuledInput<Values> {
+  /** What a screen reader calls the input. */
+  label: string;
+  onFilled(): void;
+}
+
+/** What is typed or pasted after a whole code starts a new one. */
+function digitsOf(typed: string, before: string): string {
+  const digits = plainText(typed).replace(/\D/g, '');
+  const startsOver = before.length === SIGN_IN_CODE_LENGTH && digits.length > before.length;
+  return (startsOver ? digits.replace(before, '') : digits).slice(0, SIGN_IN_CODE_LENGTH);
+}
+
+/**
+ * Six boxes drawn under one real input, so that pasting, autofill and screen readers all work.
+ * Its form needs `reValidateMode: 'onSubmit'`, or emptying the boxes would replace the refusal.
+ */
+export function CodeBoxes<Values extends FieldValues>(props: Props<Values>) {
   const palette = usePalette();
-  const { input, focused, problem } = useRuledInput(props);
+  const { input, focused, error, problem } = useRuledInput(props);
   const cursor = Math.min(input.value.length, SIGN_IN_CODE_LENGTH - 1);
 
+  const refusal = error?.type === 'validate' ? undefined : error;
+  const empty = useEffectEvent(() => input.onChangeText(''));
+  useEffect(() => {
+    if (refusal) empty();
+  }, [refusal]);
+
   function type(typed: string) {
-    const digits = plainText(typed).replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+    const digits = digitsOf(typed, input.value);
     input.onChangeText(digits);
     if (digits.length === SIGN_IN_CODE_LENGTH && digits !== input.value) props.onFilled();
   }
@@ -41,7 +62,7 @@ export function CodeBoxes<Values extends FieldValues>(
         <TextInput
           {...input}
           onChangeText={type}
-          aria-label="Sign-in code"
+          aria-label={props.label}
           autoFocus
           caretHidden
           inputMode="numeric"

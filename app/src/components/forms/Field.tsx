@@ -44,7 +44,7 @@ export function useRuledInput<Values extends FieldValues>({
       field.onBlur();
     },
   };
-  return { input, focused, problem: fieldState.error?.message };
+  return { input, focused, error: fieldState.error, problem: fieldState.error?.message };
 }
 
 interface Props<Values extends FieldValues> extends RuledInput<Values> {

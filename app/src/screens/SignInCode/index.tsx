@@ -34,7 +34,13 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
         title="Check your email"
         body={`Enter the ${SIGN_IN_CODE_LENGTH}-digit code that we sent to ${email}.`}
       />
-      <CodeBoxes control={form.control} name="code" rule={readSignInCode} onFilled={submit} />
+      <CodeBoxes
+        label="Sign-in code"
+        control={form.control}
+        name="code"
+        rule={readSignInCode}
+        onFilled={submit}
+      />
       <Problem message={problem ?? sendCode.error?.message} />
       <Button label="Sign in" busy={busy} onPress={submit} />
       <Button

@@ -9,6 +9,7 @@ import * as family from './0007-family.js';
 import * as reach from './0008-reach.js';
 import * as alarmTimes from './0009-alarm-times.js';
 import * as waking from './0010-waking.js';
+import * as access from './0011-access.js';
 
 /** Applied in name order. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -22,4 +23,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0008-reach': reach,
   '0009-alarm-times': alarmTimes,
   '0010-waking': waking,
+  '0011-access': access,
 };

@@ -3,7 +3,14 @@ import type { Time } from './time.js';
 
 export interface PeopleTables {
   rateLimits: { key: string; used: number; resetAt: Time };
-  signInCodes: { email: string; codeHash: string; tries: number; expiresAt: Time };
+  oneTimeCodes: {
+    id: string;
+    subjectHash: string;
+    askerHash: string;
+    codeHash: string;
+    tries: number;
+    expiresAt: Time;
+  };
   users: {
     id: string;
     authSubject: string;
