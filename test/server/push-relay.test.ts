@@ -93,6 +93,49 @@ test.each([500, 401, 307, 'hang'])(
   },
 );
 
+test('a relay that comes back is given only the newest push on each subject', async () => {
+  const { world, relay, ben, watch, sentTo } = await family();
+  relay.answers[ben.pushToken] = 503;
+  for (let presses = 0; presses < 4; presses++) {
+    await watch.sos();
+    await world.skip(240);
+  }
+  const taken = () => sentTo(ben).filter(({ answer }) => answer === 204);
+
+  delete relay.answers[ben.pushToken];
+  await until(async () => {
+    await world.skip(1);
+    return taken().length >= 2;
+  });
+  await world.skip(31);
+
+  const ages = taken().map(({ message }) => Date.parse(message.data.createdAt));
+  expect(ages).toHaveLength(2);
+  expect(Math.min(...ages)).toBeGreaterThan((await world.now()) - 6 * 60_000);
+});
+
+test('news of an emergency passes routine pushes that the relay is slow to take', async () => {
+  const { world, relay, anna, ben, watch, watchId, sentTo, latestAlert } = await family();
+  await watch.sos();
+  const phones = [];
+  for (const name of ['Cleo', 'Dev', 'Eli', 'Fay', 'Gus', 'Hal']) {
+    const phone = await world.signIn(name);
+    relay.answers[phone.pushToken] = 'hang';
+    phones.push(phone);
+  }
+  relay.answers[anna.pushToken] = relay.answers[ben.pushToken] = 'hang';
+  for (const phone of phones) await world.join(watchId, anna, phone);
+  await until(() => relay.requests.filter(({ answer }) => answer === 'hang').length >= 20);
+
+  await anna.post(`alerts/${(await latestAlert()).id}/claim`);
+  await world.settle();
+
+  const news = await until(() => sentTo(ben, 'normal').find(({ message }) => message.data.alertId));
+  expect(news.message.title).toBe('Anna is on it');
+  // None of the routine ones has timed out, to make room.
+  expect(world.logged.join()).not.toContain('No answer in time');
+});
+
 test('a token that the relay calls dead no longer counts as waking the phone, until a push gets through', async () => {
   const { world, relay, anna, ben, watch, watchId, sentTo, showsForBen } = await family();
   const isWakeable = async () => (await ben.get('devices/current')).wakeable;

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { createLog, SystemClock } from '@family-sos/backend';
 import { Database } from '../../backend/src/database/database.js';
-import { KeptPushes } from '../../backend/src/phones/kept-pushes.js';
+import { ReceiptsService } from '../../backend/src/phones/receipts.service.js';
 import { freshDatabase, onPostgres } from '../support/index.js';
 
 async function openDatabase() {
@@ -154,10 +154,10 @@ test.runIf(onPostgres)(
 
 test('other work does not wait for a flood of push receipts', async () => {
   const { database } = await openDatabase();
-  const pushes = new KeptPushes(database, new SystemClock());
+  const pushes = new ReceiptsService(database);
   let recorded = 0;
   const receipts = Array.from({ length: 1000 }, () =>
-    pushes.confirm('a phone', { id: 'a push' }).then(() => recorded++),
+    pushes.confirmPush({ id: 'a push', sessionId: 'a phone' }).then(() => recorded++),
   );
   await Promise.race(receipts);
 

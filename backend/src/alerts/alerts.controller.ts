@@ -1,7 +1,7 @@
 import type { Alert, AlertDetail, WatchEvent } from '@family-sos/contract';
 import { Body, Controller, Get, HttpCode, Param, Post, Query } from '@nestjs/common';
 import { Allow } from '../http/access.js';
-import { KeptPushes } from '../phones/kept-pushes.js';
+import { ReceiptsService } from '../phones/receipts.service.js';
 import { CurrentSession } from '../sign-in/session.guard.js';
 import type { Session } from '../sign-in/sessions.js';
 import { CurrentCaller } from '../watches/membership.guard.js';
@@ -18,7 +18,7 @@ export class AlertsController {
     private readonly views: AlertViews,
     private readonly events: RecentEvents,
     private readonly responses: Responses,
-    private readonly pushes: KeptPushes,
+    private readonly receipts: ReceiptsService,
   ) {}
 
   @Get('watches/:watchId/alerts')
@@ -71,6 +71,8 @@ export class AlertsController {
     @Param('alertId') alertId: string,
     @Body() { pushId }: ReceiptDto,
   ): Promise<void> {
-    return this.pushes.confirm(sessionId, { alertId, ...(pushId && { id: pushId }) });
+    return pushId
+      ? this.receipts.confirmPush({ id: pushId, sessionId, alertId })
+      : this.receipts.confirmAll({ sessionId, alertId });
   }
 }

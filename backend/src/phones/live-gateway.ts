@@ -9,6 +9,7 @@ import { SESSION_ENDED, Sessions } from '../sign-in/sessions.js';
 import { KeptPushes } from './kept-pushes.js';
 import { PUSHED } from './notifier.js';
 import { OpenApps, sendTo, type OpenApp } from './open-apps.js';
+import { ReceiptsService } from './receipts.service.js';
 
 const HELLO_LIMIT_MS = 10 * SECOND;
 const MAX_MESSAGE_BYTES = 1024;
@@ -40,6 +41,7 @@ export class LiveGateway {
     database: Database,
     private readonly sessions: Sessions,
     private readonly kept: KeptPushes,
+    private readonly receipts: ReceiptsService,
     private readonly apps: OpenApps,
     private readonly log: Log,
   ) {
@@ -78,7 +80,7 @@ export class LiveGateway {
     let waiting = 0;
     const handle = async (request: LiveRequest | undefined): Promise<void> => {
       if (request?.type === 'received' && app) {
-        return this.kept.confirm(app.sessionId, { id: request.pushId });
+        return this.receipts.confirmPush({ id: request.pushId, sessionId: app.sessionId });
       }
       if (request?.type !== 'hello' || app) return socket.close(BAD_MESSAGE);
       const session = await this.sessions.find(request.token);

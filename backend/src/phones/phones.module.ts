@@ -8,11 +8,21 @@ import { LiveGateway } from './live-gateway.js';
 import { Notifier } from './notifier.js';
 import { OpenApps } from './open-apps.js';
 import { OutsidePushes } from './outside-pushes.js';
+import { ReceiptsService } from './receipts.service.js';
 
 @Module({
   imports: [SignInModule],
   controllers: [DevicesController],
-  providers: [ChangeHints, Devices, KeptPushes, LiveGateway, Notifier, OpenApps, OutsidePushes],
-  exports: [KeptPushes, Notifier],
+  providers: [
+    ChangeHints,
+    Devices,
+    KeptPushes,
+    LiveGateway,
+    Notifier,
+    OpenApps,
+    OutsidePushes,
+    ReceiptsService,
+  ],
+  exports: [KeptPushes, Notifier, ReceiptsService],
 })
 export class PhonesModule {}
