@@ -111,6 +111,11 @@ export interface ResolveRequest {
   fallOutcome?: FallOutcome;
 }
 
+/** `PUT alerts/:id/fall-outcome`, for any alert that had a fall. It answers with the detail. */
+export interface FallOutcomeRequest {
+  fallOutcome: FallOutcome;
+}
+
 /** `POST alerts/:id/receipt`. With no id, it confirms all of that alert's pushes to this phone. */
 export interface ReceiptRequest {
   pushId?: string;

@@ -183,6 +183,14 @@ export const ROUTES = {
   'GET watches/:watchId/alerts': ['member'],
   'GET alerts/:alertId': ['member', withNewAlert],
   'POST alerts/:alertId/receipt': ['member', withNewAlert],
+  'PUT alerts/:alertId/fall-outcome': [
+    'member',
+    async scene => {
+      const ids = await scene.newAlert();
+      await scene.watch.fall('hard');
+      return { ...ids, body: { fallOutcome: 'real' } };
+    },
+  ],
   'POST alerts/:alertId/claim': ['member', withNewAlert],
   'POST alerts/:alertId/release': ['member', (scene, caller) => scene.claimedAlert(caller)],
   'POST alerts/:alertId/resolve': [

@@ -10,7 +10,6 @@ import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
 import type { JobKind } from '../jobs/job-kind.js';
 import { Jobs } from '../jobs/jobs.js';
-import { nameOf } from '../sign-in/accounts.js';
 import { Watches, type WatchRow } from '../watches/watches.js';
 import { wearerTime } from '../watches/wearer-time.js';
 import { readAlarm, type AlarmReading, type Raised } from './alarm-reading.js';
@@ -21,7 +20,8 @@ import {
   untilResponse,
   type AlertRef,
 } from './alert-jobs.js';
-import { AlertPushes } from './alert-pushes.js';
+import { AlertLog } from './alert-log.service.js';
+import { AlertPushes, callToAction } from './alert-pushes.js';
 import {
   findUnresolved,
   insertAlert,
@@ -80,6 +80,7 @@ export class Alarms {
     private readonly jobs: Jobs,
     private readonly states: AlertStates,
     private readonly pushes: AlertPushes,
+    private readonly log: AlertLog,
     watches: Watches,
   ) {
     watches.onDue(HELD_PUSH, async (tx, watch, { alertId, olderAlarm }) => {
@@ -107,7 +108,11 @@ export class Alarms {
     const text = alertHeadline(type, watch.wearerName);
     const detail = latenessOf(alarm, tx.now);
     await addLine(tx, alert.id, { kind: 'alarm', tone: 'bad', text, detail });
-    await this.pushes.send(tx, watch, alert, { subject: 'alarm', body: 'Tap to respond.' });
+    await this.pushes.send(tx, watch, alert, {
+      subject: 'alarm',
+      body: await callToAction(tx, alert),
+    });
+    this.log.record(tx, alert, 'An alarm opened an alert', { alarm: type });
     await this.jobs.scheduleAll(tx, [...deadlinesOf(alert, tx.now), trackingOf(alert, tx.now)]);
   }
 
@@ -133,6 +138,7 @@ export class Alarms {
           .filter(Boolean)
           .join(', ') || null,
     });
+    this.log.record(tx, alert, 'An alarm joined an alert', { alarm: alarm.type });
     if (reopens) await this.states.reopen(tx, alert);
     await this.jobs.scheduleAll(tx, [trackingOf(alert, tx.now)]);
 
@@ -162,11 +168,7 @@ export class Alarms {
     olderAlarm: string | undefined,
   ): Promise<void> {
     await updateAlert(tx, alert, { lastAlarmPushAt: tx.now });
-    // Presses from before a claim, or just after it, still ring. They say who is on it.
-    const next = alert.claimedBy
-      ? `${await nameOf(tx.sql, alert.claimedBy)} is on it.`
-      : 'Tap to respond.';
-    const body = `${olderAlarm ?? 'Another alarm.'} ${next}`;
+    const body = `${olderAlarm ?? 'Another alarm.'} ${await callToAction(tx, alert)}`;
     await this.pushes.send(tx, watch, alert, { subject: 'alarm', body });
   }
 
@@ -176,6 +178,7 @@ export class Alarms {
     { type, raisedAt }: AlarmReading,
   ): Promise<void> {
     const text = `${alertHeadline(type, watch.wearerName)}. Nobody was alerted: the plan had lapsed`;
+    this.log.recordMissedAlarm(tx, watch.id, type);
     await tx.sql
       .insertInto('watchEvents')
       .values({ id: randomUUID(), watchId: watch.id, at: raisedAt, kind: 'missed_alarm', text })

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
 import { KeptPushes } from '../phones/kept-pushes.js';
 import { Notifier, type Audience } from '../phones/notifier.js';
+import { nameOf } from '../sign-in/accounts.js';
 import type { WatchRow } from '../watches/watches.js';
 import { headlineOf, whenRaised } from './alarm-words.js';
 import { alarmsOf, type AlertRow } from './alert-rows.js';
@@ -20,7 +21,16 @@ interface AlertPush extends Audience {
   body: string;
 }
 
-const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+function withTime(watch: WatchRow, alert: AlertRow, now: number, words: string): string {
+  if (!isEmergency(alert.type)) return words;
+  const when = whenRaised(watch, alarmsOf(alert), now);
+  return `${when.charAt(0).toUpperCase()}${when.slice(1)}. ${words}`;
+}
+
+/** How an alarm's push ends: nobody is asked to respond to an alert that someone has taken. */
+export async function callToAction({ sql }: Tx, { claimedBy }: AlertRow): Promise<string> {
+  return claimedBy ? `${await nameOf(sql, claimedBy)} is on it.` : 'Tap to respond.';
+}
 
 /** A push never holds a location, since it shows on a locked screen and outlives the 7 days. */
 @Injectable()
@@ -32,15 +42,21 @@ export class AlertPushes {
 
   send(tx: Tx, watch: WatchRow, alert: AlertRow, push: AlertPush): Promise<void> {
     const { subject, title = headlineOf(watch, alert), body: words, ...audience } = push;
-    const isTimed = !push.title && isEmergency(alert.type);
-    const when = isTimed && whenRaised(watch, alarmsOf(alert), tx.now);
-    const body = when ? `${capitalised(when)}. ${words}` : words;
+    const body = push.title ? words : withTime(watch, alert, tx.now, words);
     const priority = subject !== 'news' && isEmergency(alert.type) ? 'high' : 'normal';
     return this.notifier.tell(
       tx,
       { watchId: watch.id, alert, subject, priority, title, body, opens: 'alert' },
       audience,
     );
+  }
+
+  /** After a claim or a hand back, so that an alarm that reaches a phone late says how things stand. */
+  async updateWaitingAlarms(tx: Tx, watch: WatchRow, alert: AlertRow): Promise<void> {
+    if (!isEmergency(alert.type)) return;
+    const body = withTime(watch, alert, tx.now, await callToAction(tx, alert));
+    const words = { title: headlineOf(watch, alert), body };
+    await this.kept.reword(tx, watch.id, { alertId: alert.id, subject: 'alarm' }, words);
   }
 
   withdraw(tx: Tx, alert: AlertRow, subject?: Subject): Promise<void> {

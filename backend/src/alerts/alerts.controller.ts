@@ -1,5 +1,5 @@
 import type { Alert, AlertDetail, WatchEvent } from '@family-sos/contract';
-import { Body, Controller, Get, HttpCode, Param, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, HttpCode, Param, Post, Put, Query } from '@nestjs/common';
 import { Allow } from '../http/access.js';
 import { ReceiptsService } from '../phones/receipts.service.js';
 import { CurrentSession } from '../sign-in/session.guard.js';
@@ -7,7 +7,8 @@ import type { Session } from '../sign-in/sessions.js';
 import { CurrentCaller } from '../watches/membership.guard.js';
 import type { Caller } from '../watches/membership.js';
 import { AlertViews } from './alert-views.js';
-import { AlertPageDto, ReceiptDto, ResolveDto } from './dto/alert.dto.js';
+import { AlertPageDto, FallOutcomeDto, ReceiptDto, ResolveDto } from './dto/alert.dto.js';
+import { FallOutcomes } from './fall-outcomes.service.js';
 import { RecentEvents } from './recent-events.js';
 import { Responses } from './responses.js';
 
@@ -16,6 +17,7 @@ import { Responses } from './responses.js';
 export class AlertsController {
   constructor(
     private readonly views: AlertViews,
+    private readonly fallOutcomes: FallOutcomes,
     private readonly events: RecentEvents,
     private readonly responses: Responses,
     private readonly receipts: ReceiptsService,
@@ -61,6 +63,16 @@ export class AlertsController {
     @Body() request: ResolveDto,
   ): Promise<AlertDetail> {
     await this.responses.resolve(caller, id, request);
+    return this.views.detail(caller, id);
+  }
+
+  @Put('alerts/:alertId/fall-outcome')
+  async markFall(
+    @CurrentCaller() caller: Caller,
+    @Param('alertId') id: string,
+    @Body() { fallOutcome }: FallOutcomeDto,
+  ): Promise<AlertDetail> {
+    await this.fallOutcomes.mark(caller, id, fallOutcome);
     return this.views.detail(caller, id);
   }
 

@@ -3,10 +3,12 @@ import { PhonesModule } from '../phones/phones.module.js';
 import { PositionsModule } from '../positions/positions.module.js';
 import { WatchesModule } from '../watches/watches.module.js';
 import { Alarms } from './alarms.js';
+import { AlertLog } from './alert-log.service.js';
 import { AlertPushes } from './alert-pushes.js';
 import { AlertStates } from './alert-states.js';
 import { AlertViews } from './alert-views.js';
 import { AlertsController } from './alerts.controller.js';
+import { FallOutcomes } from './fall-outcomes.service.js';
 import { LiveTracking } from './live-tracking.js';
 import { RecentEvents } from './recent-events.js';
 import { Responses } from './responses.js';
@@ -14,7 +16,17 @@ import { Responses } from './responses.js';
 @Module({
   imports: [WatchesModule, PhonesModule, PositionsModule],
   controllers: [AlertsController],
-  providers: [Alarms, AlertPushes, AlertStates, AlertViews, LiveTracking, RecentEvents, Responses],
+  providers: [
+    Alarms,
+    AlertLog,
+    AlertPushes,
+    AlertStates,
+    AlertViews,
+    FallOutcomes,
+    LiveTracking,
+    RecentEvents,
+    Responses,
+  ],
   exports: [Alarms, AlertPushes, AlertStates, AlertViews, Responses],
 })
 export class AlertsModule {}

@@ -1,5 +1,5 @@
 import {
-  alertHeadline,
+  FALL_OUTCOME_WORDS,
   isEmergency,
   MINUTE,
   type ResolveRequest,
@@ -13,7 +13,9 @@ import { Jobs } from '../jobs/jobs.js';
 import { nameOf } from '../sign-in/accounts.js';
 import type { Caller } from '../watches/membership.js';
 import { Watches, type WatchRow } from '../watches/watches.js';
+import { whatHappened } from './alarm-words.js';
 import { refTo, untilResponse, type AlertRef } from './alert-jobs.js';
+import { AlertLog } from './alert-log.service.js';
 import { AlertPushes } from './alert-pushes.js';
 import { readAlert, updateAlert, type AlertRow } from './alert-rows.js';
 import { AlertStates } from './alert-states.js';
@@ -29,8 +31,6 @@ const REMIND_CLAIMER: JobKind<AlertRef & { claimerId: string; isFirst: boolean }
 export const mayResolve = (alert: AlertRow, userId: string, role: Role): boolean =>
   alert.state !== 'resolved' && (role === 'owner' || alert.claimedBy === userId);
 
-const OUTCOME_WORDS = { real: 'a real fall', false_alarm: 'a false alarm' };
-
 /** What members do about an alert. The watch's lock makes each of these atomic. */
 @Injectable()
 export class Responses {
@@ -39,6 +39,7 @@ export class Responses {
     private readonly jobs: Jobs,
     private readonly states: AlertStates,
     private readonly pushes: AlertPushes,
+    private readonly log: AlertLog,
   ) {
     watches.onDue(REMIND_CLAIMER, async (tx, watch, { alertId, claimerId, isFirst }) => {
       const alert = await readAlert(tx.sql, alertId);
@@ -61,7 +62,9 @@ export class Responses {
       await this.states.claim(tx, alert, userId);
       const text = `${await nameOf(tx.sql, userId)} is on it`;
       await addLine(tx, alertId, { kind: 'claim', tone: 'good', text });
-      await this.tellOthers(tx, watch, alert, userId, text);
+      this.log.record(tx, alert, 'An alert was claimed', { userId });
+      await this.pushes.updateWaitingAlarms(tx, watch, alert);
+      await this.tellOthers(tx, watch, alert, caller, text);
       if (isEmergency(alert.type)) await this.remindLater(tx, alert, userId, true);
     });
   }
@@ -92,13 +95,14 @@ export class Responses {
       if (request.lastAlarmAt && Date.parse(request.lastAlarmAt) < alert.lastAlarmAt) {
         throw new Refusal('newer_alarm', 'The watch has raised another alarm. Check again first.');
       }
-      const fallOutcome = alert.type === 'fall' ? request.fallOutcome : undefined;
+      const fallOutcome = alert.fallHeardAt === null ? undefined : request.fallOutcome;
       if (fallOutcome) await updateAlert(tx, alert, { fallOutcome });
       await this.states.resolve(tx, alert, userId);
       const text = `Resolved by ${await nameOf(tx.sql, userId)}`;
-      const detail = fallOutcome && OUTCOME_WORDS[fallOutcome];
+      const detail = fallOutcome && FALL_OUTCOME_WORDS[fallOutcome];
       await addLine(tx, alertId, { kind: 'resolve', tone: 'good', text, detail: detail ?? null });
-      await this.tellOthers(tx, watch, alert, userId, text);
+      this.log.record(tx, alert, 'An alert was resolved', { userId });
+      await this.tellOthers(tx, watch, alert, caller, text);
     });
   }
 
@@ -118,7 +122,9 @@ export class Responses {
 
   /** Opens a claimed alert again and pushes everyone. `reason` names who let go of it, and how. */
   private async reopen(tx: Tx, watch: WatchRow, alert: AlertRow, reason: string): Promise<void> {
+    this.log.record(tx, alert, 'An alert was handed back', { userId: alert.claimedBy });
     await this.states.reopen(tx, alert);
+    await this.pushes.updateWaitingAlarms(tx, watch, alert);
     await addLine(tx, alert.id, { kind: 'claim', tone: 'bad', text: reason, detail: 'open again' });
     const body = `${reason}. Somebody needs to respond.`;
     await this.pushes.send(tx, watch, alert, { subject: 'nudge', body });
@@ -128,11 +134,12 @@ export class Responses {
     tx: Tx,
     watch: WatchRow,
     alert: AlertRow,
-    except: string,
+    { sessionId }: Caller,
     title: string,
   ): Promise<void> {
-    const body = alertHeadline(alert.type, watch.wearerName);
-    return this.pushes.send(tx, watch, alert, { subject: 'news', title, body, except });
+    const body = whatHappened(watch, alert, tx.now);
+    const news = { subject: 'news', title, body, exceptSession: sessionId } as const;
+    return this.pushes.send(tx, watch, alert, news);
   }
 
   private remindLater(tx: Tx, alert: AlertRow, claimerId: string, isFirst: boolean): Promise<void> {

@@ -23,6 +23,8 @@ export interface Tx {
   run<Values, Row>(template: Query<Values, Row>, values: Values): Promise<Row[]>;
   /** Tells every serving process, this one included, once the transaction has committed. */
   signal<Payload>(topic: Topic<Payload>, payload: Payload): void;
+  /** Runs in this process after the commit, once whoever waits for it has had their answer. */
+  afterCommit(task: () => void): void;
 }
 
 export interface DatabaseOptions {
@@ -94,6 +96,7 @@ export class Database {
     urgency: Urgency = 'routine',
   ): Promise<Result> {
     const signals: Signal[] = [];
+    const tasks: (() => void)[] = [];
     const { lock, lockFree } = this.engine;
     const result = await this.transactor.run(async sql => {
       const outcome = await work({
@@ -103,6 +106,7 @@ export class Database {
         lockFree,
         run: (template, values) => this.run(template, values, sql),
         signal: (topic, payload) => signals.push([topic.name, payload]),
+        afterCommit: task => tasks.push(task),
       });
       if (signals.length > 0) {
         await this.engine.broadcast(sql, () => signals.map(signal => this.signals.encode(signal)));
@@ -110,6 +114,7 @@ export class Database {
       return outcome;
     }, urgency);
     for (const signal of signals) this.signals.deliver(signal);
+    for (const task of tasks) setImmediate(task);
     return result;
   }
 

@@ -14,6 +14,7 @@ export function lesserOf(tx: Tx, log: Log): Lesser {
     const result = await part({
       ...tx,
       signal: (topic, payload) => signals.push(() => tx.signal(topic, payload)),
+      afterCommit: task => signals.push(() => tx.afterCommit(task)),
     }).catch(async (err: unknown) => {
       log.error({ err }, 'A lesser part of a transaction failed');
       await raw`rollback to savepoint lesser`.execute(tx.sql);

@@ -58,6 +58,22 @@ export class KeptPushes {
       .execute();
   }
 
+  /** Changes the words of pushes that their phones have yet to confirm. */
+  async reword(
+    tx: Tx,
+    watchId: string,
+    which: PushFilter,
+    words: Pick<Push, 'title' | 'body'>,
+  ): Promise<void> {
+    await tx.sql
+      .updateTable('pushes')
+      .set(words)
+      .where('watchId', '=', watchId)
+      .where('confirmedAt', 'is', null)
+      .where(eb => eb.and(which))
+      .execute();
+  }
+
   /** An alert's urgent pushes stay, since its timeline shows who was reached. */
   @Interval(HOUR)
   async forgetOld(): Promise<void> {

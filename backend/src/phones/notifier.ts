@@ -27,7 +27,7 @@ export interface Audience {
   only?: string;
   except?: string;
   /** The phone that someone acted on. Their other phones still need the news. */
-  exceptSession?: string;
+  exceptSession?: string | undefined;
 }
 
 export const PUSHED: Topic<{ push: Push; sessionIds: string[] }> = { name: 'pushed' };

@@ -29,7 +29,8 @@ export class MembershipGuard implements CanActivate {
     if (!Object.values(request.params).every(id => isUUID(id))) throw notAMember();
     const watchId = request.params.watchId ?? (await this.watchOfAlert(request.params.alertId));
     if (!watchId) throw notAMember();
-    request.caller = { watchId, userId: sessionOf(context).userId, needs };
+    const { userId, sessionId } = sessionOf(context);
+    request.caller = { watchId, userId, needs, sessionId };
     await requireRole(this.database.sql, request.caller);
     return true;
   }

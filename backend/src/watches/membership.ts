@@ -7,6 +7,8 @@ export interface Caller {
   watchId: string;
   userId: string;
   needs: Role;
+  /** The signed-in phone that they act from, if it is one. */
+  sessionId?: string;
 }
 
 /** An unknown id gets this too, so that ids cannot be probed. */

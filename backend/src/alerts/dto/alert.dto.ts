@@ -1,6 +1,7 @@
 import {
   FALL_OUTCOMES,
   type FallOutcome,
+  type FallOutcomeRequest,
   type ReceiptRequest,
   type ResolveRequest,
 } from '@family-sos/contract';
@@ -22,6 +23,11 @@ export class ResolveDto implements ResolveRequest {
   @Omittable()
   @OneOf(FALL_OUTCOMES)
   fallOutcome?: FallOutcome;
+}
+
+export class FallOutcomeDto implements FallOutcomeRequest {
+  @OneOf(FALL_OUTCOMES)
+  fallOutcome!: FallOutcome;
 }
 
 export class ReceiptDto implements ReceiptRequest {
