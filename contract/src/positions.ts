@@ -26,6 +26,15 @@ export interface LatestPosition {
   position: Position | null;
 }
 
+/** The family can have the watch asked for a position this often. */
+export const POSITION_REQUEST_GAP_MS = 5 * MINUTE;
+
+/** `POST watches/:id/locate` */
+export interface PositionRequest {
+  /** Now, or when somebody else asked a moment ago. Null if the watch cannot be asked. */
+  askedAt: Instant | null;
+}
+
 export function describeCoordinates({ lat, lng }: Point): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }

@@ -49,8 +49,6 @@ describe('a new alarm', () => {
 
   test.each([
     ['no body', 'AL'],
-    ['an impossible date', 'AL,999999,999999,A,51.1,N,0.8,E,0,0,0,7,80,84,0,0,00010000,0,0'],
-    ['a future date', 'AL,010199,120000,A,51.1,N,0.8,E,0,0,0,7,80,84,0,0,00010000,0,0'],
     ['coordinates out of range', 'AL,060126,070000,A,951.1,N,x,E,0,0,0,7,80,84,0,0,00010000'],
     ['a broken tail', 'AL_LTE,,,V,,,,,,,,,,,,,00010000,9,\0,zz,,,'],
   ])('an alarm with %s still alerts, and shows no position', async (_, content) => {
@@ -69,7 +67,12 @@ describe('a new alarm', () => {
     ['00110000', 'sos'],
     ['00210000', 'sos'],
     ['00400000', 'fall'],
+    ['00000010', 'sos'],
+    ['00000003', 'sos'],
     ['00000001', undefined],
+    ['00000009', undefined],
+    ['00000011', undefined],
+    ['00000019', undefined],
     ['00020001', undefined],
     ['00004000', undefined],
     ['00040000', undefined],

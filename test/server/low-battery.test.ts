@@ -110,7 +110,7 @@ describe('a low battery', () => {
     expect(await states()).toEqual(['open']);
   });
 
-  test.each(['00020000', '00000001'])(
+  test.each(['00020000', '00000001', '00000009', '00000011'])(
     "in the watch's own alarm %s goes by the family's threshold, and is no emergency",
     async status => {
       const { anna, watch, watchId } = await batteryFamily();

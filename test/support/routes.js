@@ -154,6 +154,7 @@ export const ROUTES = {
       return { level: requested === 'high' ? 'low' : 'high' };
     }),
   ],
+  'POST watches/:watchId/locate': ['member'],
   'GET watches/:watchId/positions/latest': ['member'],
   'GET watches/:watchId/positions': [
     'member',

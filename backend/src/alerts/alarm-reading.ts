@@ -1,11 +1,12 @@
 import { DAY, MINUTE, type EmergencyType, type FallLevel } from '@family-sos/contract';
-import { believedTime } from '../positions/positions.js';
 import type { WatchReport } from '../watch-link/report.js';
 import type { WatchRow } from '../watches/watches.js';
 
 export interface Raised {
   types: EmergencyType[];
   report: WatchReport;
+  /** When the watch first had it to send, corrected for a clock that is known to be wrong. */
+  sentAt: number;
   positionId: string | null;
 }
 
@@ -22,16 +23,15 @@ export interface AlarmReading {
 export function readAlarm(
   now: number,
   watch: WatchRow,
-  { types, report, positionId }: Raised,
+  { types, report, sentAt, positionId }: Raised,
 ): AlarmReading {
-  const datedAt = (report.sighting && believedTime(report.sighting, now)) ?? now;
-  const age = now - datedAt;
+  const age = now - sentAt;
   // Under a minute is the watch's clock, and a live alarm over a day old carries a stuck date.
-  const wasHeld = age >= MINUTE && (age < DAY || !report.isAlarm);
+  const wasHeld = age >= MINUTE && (age < DAY || report.sighting?.buffered);
   return {
     type: types.includes('sos') ? 'sos' : 'fall',
     types,
-    raisedAt: wasHeld ? datedAt : now,
+    raisedAt: wasHeld ? sentAt : now,
     positionId,
     // A fall disproves off, so the level is then not known.
     fallLevel: types.includes('fall') && watch.fallConfirmed !== 'off' ? watch.fallConfirmed : null,

@@ -6,10 +6,10 @@ import { Database } from '../database/database.js';
 import { instant } from '../database/instant.js';
 import type { Row } from '../database/tables/index.js';
 import { Log } from '../log/log.js';
-import { Positions } from '../positions/positions.js';
 import { shownName } from '../sign-in/accounts.js';
 import { notAMember, requireRole, type Caller } from '../watches/membership.js';
 import { readWatch } from '../watches/watches.js';
+import { AlertPositions } from './alert-positions.service.js';
 import { alarmsOf, type AlertRow } from './alert-rows.js';
 import { mayResolve } from './responses.js';
 import { MAX_LINES, readTimeline } from './timeline-view.js';
@@ -55,7 +55,7 @@ function toStep(row: Row<'escalationSteps'>): EscalationStep {
 export class AlertViews {
   constructor(
     private readonly database: Database,
-    private readonly positions: Positions,
+    private readonly positions: AlertPositions,
     private readonly clock: Clock,
     private readonly log: Log,
   ) {}

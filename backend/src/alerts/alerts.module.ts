@@ -4,6 +4,7 @@ import { PositionsModule } from '../positions/positions.module.js';
 import { WatchesModule } from '../watches/watches.module.js';
 import { Alarms } from './alarms.js';
 import { AlertLog } from './alert-log.service.js';
+import { AlertPositions } from './alert-positions.service.js';
 import { AlertPushes } from './alert-pushes.js';
 import { AlertStates } from './alert-states.js';
 import { AlertViews } from './alert-views.js';
@@ -17,6 +18,7 @@ import { Responses } from './responses.js';
   imports: [WatchesModule, PhonesModule, PositionsModule],
   controllers: [AlertsController],
   providers: [
+    AlertPositions,
     Alarms,
     AlertLog,
     AlertPushes,
@@ -27,6 +29,6 @@ import { Responses } from './responses.js';
     RecentEvents,
     Responses,
   ],
-  exports: [Alarms, AlertPushes, AlertStates, AlertViews, Responses],
+  exports: [AlertPositions, LiveTracking, Alarms, AlertPushes, AlertStates, AlertViews, Responses],
 })
 export class AlertsModule {}

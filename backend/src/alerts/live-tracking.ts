@@ -1,11 +1,12 @@
 import { MINUTE } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import type { Tx } from '../database/database.js';
 import type { JobKind } from '../jobs/job-kind.js';
 import { Jobs, type Planned } from '../jobs/jobs.js';
 import { WatchCommands } from '../watches/watch-commands.js';
-import { Watches } from '../watches/watches.js';
+import { Watches, type WatchRow } from '../watches/watches.js';
 import { refTo, untilResolved, type AlertRef } from './alert-jobs.js';
-import { readAlert, type AlertRow } from './alert-rows.js';
+import { findUnresolved, readAlert, type AlertRow } from './alert-rows.js';
 
 /** One request makes the watch report for about this long. */
 const BURST_MS = 3 * MINUTE;
@@ -26,12 +27,22 @@ export const trackingOf = (alert: AlertRow, dueAt: number): Planned<AlertRef> =>
 /** Keeps a watch reporting its position during an emergency. */
 @Injectable()
 export class LiveTracking {
-  constructor(jobs: Jobs, commands: WatchCommands, watches: Watches) {
+  constructor(
+    private readonly jobs: Jobs,
+    commands: WatchCommands,
+    watches: Watches,
+  ) {
     watches.onDue(LOCATE, async (tx, watch, { alertId }) => {
       const alert = await readAlert(tx.sql, alertId);
       if (tx.now >= alert.lastAlarmAt + TRACKING_MS) return;
       commands.sendNow(tx, watch.imei, 'locate');
       await jobs.scheduleAll(tx, [trackingOf(alert, tx.now + BURST_MS)]);
     });
+  }
+
+  /** A watch that was away has missed the last request, or forgotten it. */
+  async watchReturned(tx: Tx, watch: WatchRow): Promise<void> {
+    const alert = await findUnresolved(tx, watch.id, 'emergency');
+    if (alert) await this.jobs.scheduleAll(tx, [trackingOf(alert, tx.now)]);
   }
 }

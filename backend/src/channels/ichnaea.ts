@@ -24,13 +24,15 @@ function questionFor({ accessPoints, cells }: Scan) {
       macAddress: mac,
       signalStrength: signalDbm,
     })),
-    cellTowers: cells.map(cell => ({
-      radioType: cell.radio,
-      mobileCountryCode: cell.countryCode,
-      mobileNetworkCode: cell.networkCode,
-      locationAreaCode: cell.areaCode,
-      cellId: cell.cellId,
-    })),
+    cellTowers: cells.flatMap(cell =>
+      (cell.radio === 'lte-or-wcdma' ? ['lte', 'wcdma'] : [cell.radio]).map(radioType => ({
+        radioType,
+        mobileCountryCode: cell.countryCode,
+        mobileNetworkCode: cell.networkCode,
+        locationAreaCode: cell.areaCode,
+        cellId: cell.cellId,
+      })),
+    ),
   };
 }
 

@@ -79,6 +79,9 @@ export class Messages {
 
   /** A message goes out even if the position cannot be read. */
   private positionOf(tx: Tx, watch: WatchRow): Promise<Position | null> {
-    return lesserOf(tx, this.log)(({ sql, now }) => this.positions.latest(sql, watch, now));
+    return lesserOf(
+      tx,
+      this.log,
+    )(({ sql, now }) => this.positions.latest(sql, watch, now, () => true));
   }
 }

@@ -24,11 +24,13 @@ function hardwareOf(watch: WatchRow) {
     connectionWorkerId: watch.connectionWorkerId,
     flags: watch.flags,
     flagsAt: watch.flagsAt,
+    clock: watch.clock,
+    commandPrefix: watch.commandPrefix,
   };
 }
 
 /** Deletes the watch's row with all that hangs on it, and registers the hardware under a new id. */
-async function startAfresh({ sql }: Tx, watch: WatchRow): Promise<void> {
+async function startAfresh({ sql, now }: Tx, watch: WatchRow): Promise<void> {
   // A watch may state its scale of fall levels only when it connects.
   const fall = await sql
     .selectFrom('fallSettings')
@@ -41,7 +43,7 @@ async function startAfresh({ sql }: Tx, watch: WatchRow): Promise<void> {
   const watchId = randomUUID();
   await sql
     .insertInto('watches')
-    .values({ id: watchId, ...hardwareOf(watch) })
+    .values({ id: watchId, unpairedAt: now, ...hardwareOf(watch) })
     .execute();
   if (fall) {
     await sql

@@ -74,6 +74,12 @@ export async function fillSlot(tx: Tx, watch: WatchRow, slot: number): Promise<v
   wakeCourier(tx, PHONE_BOOK_DUE, watch);
 }
 
+/** Has every entry written again, and every failed erasure tried again. */
+export async function resendPhoneBook(tx: Tx, watch: WatchRow): Promise<void> {
+  await reviseSlots(tx, watch, slots => slots.map(slot => ({ ...slot, status: 'due' })));
+  wakeCourier(tx, PHONE_BOOK_DUE, watch);
+}
+
 /** Has a slot erased. One that was never written to is done with at once. */
 export async function emptySlot(tx: Tx, watch: WatchRow, number: number): Promise<void> {
   await emptySlots(tx, watch, slot => slot.number === number);

@@ -1,4 +1,4 @@
-import { POSITION_FRESH_MS, SECOND } from '@family-sos/contract';
+import { SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { LookUps, type Scan } from '../channels/look-ups.js';
 import { Clock } from '../clock/clock.js';
@@ -37,16 +37,20 @@ const URGENT: JobKind<Wanted> = {
 /** The watch's next report makes up for one that fails. */
 const ROUTINE: JobKind<Wanted> = { name: 'look-up', lane: 'look-up', maxTries: 1 };
 
-/** Undefined when the server was not asked. */
-type Ask = <Result>(
-  server: keyof LookUps,
-  call: (signal: AbortSignal) => Promise<Result>,
-) => Promise<Result | undefined>;
+/** One run of a look-up job. */
+interface Errand {
+  /** It was asked for in an emergency, so it is finished even on a lapsed plan. */
+  isUrgent: boolean;
+  job: RunningJob<Wanted>;
+}
+
+type LocatedListener = (tx: Tx, position: PositionRow) => Promise<void>;
 
 /** Asks the operator's servers for positions and addresses, after the watch has had its reply. */
 @Injectable()
 export class LookUpJobs {
   private readonly restsUntil = { locator: 0, geocoder: 0 };
+  private readonly locatedListeners: LocatedListener[] = [];
 
   constructor(
     private readonly database: Database,
@@ -56,8 +60,13 @@ export class LookUpJobs {
     private readonly clock: Clock,
     runner: JobRunner,
   ) {
-    runner.handle(URGENT, job => this.run(job.payload, this.asker(job, true)));
-    runner.handle(ROUTINE, job => this.run(job.payload, this.asker(job, false)));
+    runner.handle(URGENT, job => this.run({ job, isUrgent: true }));
+    runner.handle(ROUTINE, job => this.run({ job, isUrgent: false }));
+  }
+
+  /** Tells of each position that a look-up stores, in the transaction that stores it. */
+  onLocated(listener: LocatedListener): void {
+    this.locatedListeners.push(listener);
   }
 
   /** A newer look-up takes the place of one that still waits, so a watch's queue cannot grow. */
@@ -70,63 +79,62 @@ export class LookUpJobs {
     return this.jobs.schedule(tx, URGENT, wanted, { key: `${watchId}/${need}` });
   }
 
-  private asker(job: RunningJob<Wanted>, isUrgent: boolean): Ask {
-    return async (server, call) => {
-      if (!isUrgent && this.clock.now() < this.restsUntil[server]) return undefined;
-      try {
-        const result = await job.callOut(ANSWER_LIMIT_MS, call);
-        this.restsUntil[server] = 0;
-        return result;
-      } catch (error) {
-        if (!job.isAborted) this.restsUntil[server] = this.clock.now() + REST_MS;
-        throw error;
-      }
-    };
+  /** Undefined when the server was not asked. */
+  private async ask<Result>(
+    { job, isUrgent }: Errand,
+    server: keyof LookUps,
+    call: (signal: AbortSignal) => Promise<Result>,
+  ): Promise<Result | undefined> {
+    if (!isUrgent && this.clock.now() < this.restsUntil[server]) return undefined;
+    try {
+      const result = await job.callOut(ANSWER_LIMIT_MS, call);
+      this.restsUntil[server] = 0;
+      return result;
+    } catch (error) {
+      if (!job.isAborted) this.restsUntil[server] = this.clock.now() + REST_MS;
+      throw error;
+    }
   }
 
-  private async run({ watchId, recordedAt, scan }: Wanted, ask: Ask): Promise<void> {
+  private async run(errand: Errand): Promise<void> {
+    const { watchId, recordedAt, scan } = errand.job.payload;
     const { sql } = this.database;
     if (recordedAt <= this.clock.now() - KEPT_MS) return;
     const query = sql.selectFrom('watches').selectAll().where('id', '=', watchId);
     const watch = await query.executeTakeFirst();
-    if (!watch || !(await isLocating(sql, watch))) return;
+    if (!watch || !(await isLocating(watch, () => errand.isUrgent))) return;
     const stored = await sql
       .selectFrom('positions')
       .selectAll()
       .where('watchId', '=', watchId)
       .where('recordedAt', '=', recordedAt)
       .executeTakeFirst();
-    const position = stored ?? (scan && (await this.locate({ watchId, recordedAt, scan }, ask)));
-    if (position?.address === null) await this.findAddress(position, ask);
+    const position = stored ?? (scan && (await this.locate({ watchId, recordedAt, scan }, errand)));
+    if (position?.address === null) await this.findAddress(position, errand);
   }
 
-  private async locate(heard: ScanAt, ask: Ask): Promise<PositionRow | undefined> {
+  private async locate(heard: ScanAt, errand: Errand): Promise<PositionRow | undefined> {
     const { locator } = this.lookUps;
     const { watchId, recordedAt, scan } = heard;
     if (!locator) return undefined;
     const earlier = await earlierAnswer(this.database.sql, heard);
-    const found = earlier ? null : await ask('locator', signal => locator.locate(scan, signal));
+    const found = earlier
+      ? null
+      : await this.ask(errand, 'locator', signal => locator.locate(scan, signal));
     if (found === undefined) return undefined;
     const answer = earlier ?? answerOf(scan, found);
 
-    return this.whileLocating(watchId, async tx => {
+    return this.whileLocating(errand, async tx => {
       if (!earlier) await keepAnswer(tx, heard, answer);
       if (!answer.place) return undefined;
       const position = await storePosition(tx, { watchId, recordedAt }, answer.place, 'keep');
       if (!position) return undefined;
-      await tx.sql
-        .updateTable('alerts')
-        .set({ positionId: position.id })
-        .where('watchId', '=', watchId)
-        .where('slot', '=', 'emergency')
-        .where('positionId', 'is', null)
-        .where('raisedAt', '<', recordedAt + POSITION_FRESH_MS)
-        .execute();
+      for (const listener of this.locatedListeners) await listener(tx, position);
       return position;
     });
   }
 
-  private async findAddress(position: PositionRow, ask: Ask): Promise<void> {
+  private async findAddress(position: PositionRow, errand: Errand): Promise<void> {
     const { geocoder } = this.lookUps;
     const { watchId, lat, lng, accuracyM } = position;
     if (!geocoder) return;
@@ -134,11 +142,13 @@ export class LookUpJobs {
     const known = await knownAddress(this.database.sql, watchId, vicinity).executeTakeFirst();
     const address = known
       ? known.address
-      : await ask('geocoder', signal => geocoder.addressOf({ lat, lng, accuracyM }, signal));
+      : await this.ask(errand, 'geocoder', signal =>
+          geocoder.addressOf({ lat, lng, accuracyM }, signal),
+        );
     if (address === undefined) return;
 
     const addressed = { ...position, address: address ?? '' };
-    await this.whileLocating(watchId, async tx => {
+    await this.whileLocating(errand, async tx => {
       if (!known) await keepAddress(tx, addressed);
       await giveAddress(tx, addressed);
     });
@@ -146,11 +156,11 @@ export class LookUpJobs {
 
   /** The plan may have lapsed while the answer was on its way. */
   private whileLocating<Result>(
-    watchId: string,
+    { job, isUrgent }: Errand,
     work: (tx: Tx) => Promise<Result>,
   ): Promise<Result | undefined> {
-    return this.watches.changeById(watchId, async (tx, watch) =>
-      (await isLocating(tx.sql, watch)) ? work(tx) : undefined,
+    return this.watches.changeById(job.payload.watchId, async (tx, watch) =>
+      (await isLocating(watch, () => isUrgent)) ? work(tx) : undefined,
     );
   }
 }

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { DAY, HISTORY_DAYS, type Position, type PositionSource } from '@family-sos/contract';
 import type { Place } from '../channels/look-ups.js';
 import type { Tx } from '../database/database.js';
-import type { Sql } from '../database/engine.js';
 import { instant } from '../database/instant.js';
 import type { Query } from '../database/query.js';
 import type { Row } from '../database/tables/index.js';
@@ -26,19 +25,12 @@ export function toPosition(
   return { id, watchId, lat, lng, accuracyM, source, recordedAt, address: row.address || null };
 }
 
-export async function hasEmergency(sql: Sql, watchId: string): Promise<boolean> {
-  const emergency = await sql
-    .selectFrom('alerts')
-    .select('id')
-    .where('watchId', '=', watchId)
-    .where('slot', '=', 'emergency')
-    .executeTakeFirst();
-  return emergency !== undefined;
-}
+/** The caller's word on whether the watch has an unresolved emergency. It is asked only if that matters. */
+export type InEmergency = () => boolean | Promise<boolean>;
 
 /** A lapsed plan pauses location, but an emergency that is running finishes with its positions. */
-export async function isLocating(sql: Sql, watch: WatchRow): Promise<boolean> {
-  return watch.planStatus === 'active' || hasEmergency(sql, watch.id);
+export async function isLocating(watch: WatchRow, inEmergency: InEmergency): Promise<boolean> {
+  return watch.planStatus === 'active' || inEmergency();
 }
 
 type Insert = Query<{ row: Omit<PositionRow, 'address'>; vicinity: Vicinity }, PositionRow>;

@@ -1,27 +1,22 @@
-import type { LatestPosition } from '@family-sos/contract';
-import { Controller, Get, Query, type StreamableFile } from '@nestjs/common';
-import { Clock } from '../clock/clock.js';
-import { Database } from '../database/database.js';
+import type { PositionRequest } from '@family-sos/contract';
+import { Controller, Get, HttpCode, Post, Query, type StreamableFile } from '@nestjs/common';
 import { Allow } from '../http/access.js';
 import { jsonList } from '../http/json-list.js';
 import { CurrentCaller } from '../watches/membership.guard.js';
 import type { Caller } from '../watches/membership.js';
-import { readWatch } from '../watches/watches.js';
 import { HistoryDto } from './dto/history.dto.js';
 import { History } from './history.js';
-import { Positions } from './positions.js';
+import { PositionRequests } from './position-requests.service.js';
 
-@Controller('watches/:watchId/positions')
+@Controller('watches/:watchId')
 @Allow('member')
 export class PositionsController {
   constructor(
-    private readonly database: Database,
-    private readonly positions: Positions,
     private readonly history: History,
-    private readonly clock: Clock,
+    private readonly requests: PositionRequests,
   ) {}
 
-  @Get()
+  @Get('positions')
   ofDay(
     @CurrentCaller() { watchId }: Caller,
     @Query() { day, changedSince }: HistoryDto,
@@ -29,10 +24,9 @@ export class PositionsController {
     return jsonList(this.history.ofDay(watchId, day, changedSince ? Date.parse(changedSince) : 0));
   }
 
-  @Get('latest')
-  async latest(@CurrentCaller() { watchId }: Caller): Promise<LatestPosition> {
-    const { sql } = this.database;
-    const watch = await readWatch(sql, watchId);
-    return { position: await this.positions.latest(sql, watch, this.clock.now()) };
+  @Post('locate')
+  @HttpCode(200)
+  locate(@CurrentCaller() caller: Caller): Promise<PositionRequest> {
+    return this.requests.askForMember(caller);
   }
 }

@@ -6,7 +6,9 @@ import { PositionsModule } from '../positions/positions.module.js';
 import { WatchHealthModule } from '../watch-health/watch-health.module.js';
 import { WatchLinkModule } from '../watch-link/watch-link.module.js';
 import { WatchesModule } from '../watches/watches.module.js';
+import { ReportRecorder } from './report-recorder.service.js';
 import { ReportRouter } from './report-router.js';
+import { SettingsRouter } from './settings-router.service.js';
 
 @Module({
   imports: [
@@ -18,6 +20,6 @@ import { ReportRouter } from './report-router.js';
     WatchHealthModule,
     WatchLinkModule,
   ],
-  providers: [ReportRouter],
+  providers: [ReportRecorder, ReportRouter, SettingsRouter],
 })
 export class ReportsModule {}

@@ -1,21 +1,18 @@
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
-import { isOnline } from '../watches/presence.js';
+import { hasLowBattery, isOnline } from '../watches/presence.js';
 import type { WatchRow } from '../watches/watches.js';
 import { HealthAlerts, isArmed } from './health-alerts.js';
 
 /** A reading wavers by a few points, so only this much above the threshold counts as a charge. */
 const CHARGED_MARGIN_PCT = 10;
 
-const isLow = ({ batteryPct, lowBatteryPct }: WatchRow): boolean =>
-  batteryPct !== null && batteryPct <= lowBatteryPct;
-
 const hasCharged = ({ batteryPct, lowBatteryPct, lowBatteryAlertedAt }: WatchRow): boolean =>
   lowBatteryAlertedAt !== null && (batteryPct ?? 0) >= lowBatteryPct + CHARGED_MARGIN_PCT;
 
 /** The last reading of a watch that is offline says nothing about its battery now. */
 const hasRunLow = (watch: WatchRow, now: number): boolean =>
-  isArmed(watch, 'low_battery') && isLow(watch) && isOnline(watch, now);
+  isArmed(watch, 'low_battery') && hasLowBattery(watch) && isOnline(watch, now);
 
 /** One alert for each discharge, by the family's threshold and not by the watch's own warning. */
 @Injectable()
@@ -40,7 +37,7 @@ export class LowBattery {
 
   /** A family that moves the threshold below the reading wants to hear when it is reached. */
   thresholdChanged(tx: Tx, watch: WatchRow): Promise<void> {
-    if (watch.lowBatteryAlertedAt === null || isLow(watch)) return this.review(tx, watch);
+    if (watch.lowBatteryAlertedAt === null || hasLowBattery(watch)) return this.review(tx, watch);
     const cause = `The low-battery level was changed to ${watch.lowBatteryPct}%`;
     return this.alerts.clear(tx, watch, 'low_battery', { cause });
   }

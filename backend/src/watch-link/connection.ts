@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Socket } from 'node:net';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Clock } from '../clock/clock.js';
 import type { Log } from '../log/log.js';
+import { CommandPrefix } from './command-prefix.js';
 import { decode } from './decoder.js';
 import { Framer, writeFrame, type Address, type Frame } from './framer.js';
 import type { InstantCommand, QueuedCommand, WatchReport } from './report.js';
@@ -27,6 +29,7 @@ export class Connection implements WatchSession {
   readonly finished: Promise<void>;
 
   private readonly framer = new Framer();
+  private readonly prefixes = new CommandPrefix();
   private identifyTimer?: NodeJS.Timeout;
   private pauseTimer?: NodeJS.Timeout;
   private address: Address | null = null;
@@ -40,6 +43,7 @@ export class Connection implements WatchSession {
     private readonly socket: Socket,
     private readonly handler: WatchHandler,
     private readonly unstored: UnstoredAlarms,
+    private readonly clock: Clock,
     private readonly log: Log,
     private readonly onIdentified: (connection: Connection) => void,
   ) {
@@ -55,10 +59,20 @@ export class Connection implements WatchSession {
     return !this.inputEnded && !this.socket.destroyed;
   }
 
+  get commandPrefix(): string | null {
+    return this.prefixes.answered;
+  }
+
+  set commandPrefix(prefix: string | null) {
+    this.prefixes.answered = prefix;
+  }
+
   send(command: InstantCommand | QueuedCommand): boolean {
     if (!this.address || !this.isOpen) return false;
     const index = this.address.index && COMMAND_INDEX;
-    this.write({ ...this.address, index }, commandContent(command));
+    const content = commandContent(command);
+    const prefix = this.prefixes.choose(this.address.prefix, content, this.clock.now());
+    this.write({ ...this.address, prefix, index }, content);
     return true;
   }
 
@@ -137,10 +151,11 @@ export class Connection implements WatchSession {
     this.messageInHand += 1;
     let report: WatchReport | undefined;
     try {
-      const message = decode(frame.content);
+      const message = decode(frame.content, frame.prefix);
       report = toReport(message);
       if (!this.address && !this.refused) await this.identify(frame);
       if (frame.id !== this.address?.id) return;
+      this.prefixes.heard(message.word);
       await this.handler.report(this, report);
       this.unstored.stored(frame.id, report);
       if (message.reply) this.write(frame, message.reply);

@@ -27,6 +27,8 @@ const ALARM_BITS: [AlarmKind, number][] = [
   ['fence', (1 << 18) | (1 << 19)],
 ];
 const LOW_BATTERY_STATE = 1;
+/** Whether the strap is closed and the wearer at rest. They say nothing of an alarm's cause. */
+const WEARING_STATES = (1 << 3) | (1 << 4);
 
 /** Voice clips and photos are discarded unread. Each word maps to its reply. */
 const MEDIA = new Map([
@@ -47,7 +49,7 @@ function readAlarms({ status, wellFormed }: PositionBody, isAlarm: boolean): Ala
   // Only a status that was surely read can make an alarm frame less than an emergency.
   if (!wellFormed) return ['unknown'];
   if (alarms.length > 0) return alarms;
-  return [status === LOW_BATTERY_STATE ? 'low_battery' : 'unknown'];
+  return [((status ?? 0) & ~WEARING_STATES) === LOW_BATTERY_STATE ? 'low_battery' : 'unknown'];
 }
 
 function radioOf(word: string): Cell['radio'] {
@@ -55,7 +57,14 @@ function radioOf(word: string): Cell['radio'] {
   return word.includes('WCDMA') ? 'wcdma' : 'gsm';
 }
 
-function interpret(word: string, args: string[]): Partial<Message> {
+/** Some SG watches put the battery second, between two zeros. Their last 0 is then no reading. */
+function readHeartbeatBattery([steps, second, third]: string[], prefix?: string): number | null {
+  const secondPct = prefix === 'SG' && third === '0' ? readPercent(second) : null;
+  if (!secondPct) return readPercent(third);
+  return steps === '0' ? secondPct : null;
+}
+
+function interpret(word: string, args: string[], prefix?: string): Partial<Message> {
   const isAlarm = word.startsWith('AL');
   if (isAlarm || word.startsWith('UD') || word.startsWith('WT')) {
     const body = readPositionBody(args, radioOf(word));
@@ -70,7 +79,7 @@ function interpret(word: string, args: string[]): Partial<Message> {
 
   switch (word) {
     case 'LK':
-      return { kind: 'heartbeat', reply: word, batteryPct: readPercent(args[2]) };
+      return { kind: 'heartbeat', reply: word, batteryPct: readHeartbeatBattery(args, prefix) };
     case 'KA':
       return { kind: 'heartbeat', reply: word, batteryPct: readPercent(args[3]) };
     case 'TKQ':
@@ -93,7 +102,7 @@ function interpret(word: string, args: string[]): Partial<Message> {
 }
 
 /** Never throws: what cannot be read is left out, and an alarm stays an alarm. */
-export function decode(content: string): Message {
+export function decode(content: string, prefix?: string): Message {
   const comma = content.indexOf(',');
   const word = (comma < 0 ? content : content.slice(0, comma)).trim().toUpperCase();
   const blank = { word, args: [], reply: null, batteryPct: null, body: null, alarms: [] };
@@ -104,5 +113,5 @@ export function decode(content: string): Message {
     .split(',', MAX_FIELDS)
     .slice(1)
     .map(field => field.trim());
-  return { ...blank, kind: 'other', args, ...interpret(word, args) };
+  return { ...blank, kind: 'other', args, ...interpret(word, args, prefix) };
 }

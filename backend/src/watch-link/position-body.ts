@@ -20,6 +20,7 @@ export interface PositionBody {
 const AT = { lat: 1, lng: 3, battery: 10, status: 13, cellCount: 14, country: 16, cells: 18 };
 const USUAL_FLAG_FIELD = 2;
 const MAX_CELLS = 8;
+const MAX_GSM_CELL_ID = 0xffff;
 const MAX_ACCESS_POINTS = 16;
 
 const FIX_FLAG = /^[AV]$/;
@@ -66,12 +67,13 @@ function readCells(fields: string[], count: number, radio: Cell['radio']): Cell[
     const cell = fields[AT.cells + 3 * n + 1] ?? '';
     const isDecimal = DIGITS.test(area) && DIGITS.test(cell);
     if (!isDecimal && !(HEX.test(area) && HEX.test(cell))) continue;
+    const cellId = parseInt(cell, isDecimal ? 10 : 16);
     cells.push({
-      radio,
+      radio: radio === 'gsm' && cellId > MAX_GSM_CELL_ID ? 'lte-or-wcdma' : radio,
       countryCode: Number(country),
       networkCode: Number(network),
       areaCode: parseInt(area, isDecimal ? 10 : 16),
-      cellId: parseInt(cell, isDecimal ? 10 : 16),
+      cellId,
     });
   }
   return cells;

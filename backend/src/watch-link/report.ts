@@ -14,7 +14,7 @@ export interface AccessPoint {
 }
 
 export interface Cell {
-  radio: 'gsm' | 'wcdma' | 'lte';
+  radio: 'gsm' | 'wcdma' | 'lte' | 'lte-or-wcdma';
   countryCode: number;
   networkCode: number;
   areaCode: number;

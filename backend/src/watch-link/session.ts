@@ -10,6 +10,8 @@ export interface WatchSession {
   readonly messagesReceived: number;
   /** The number of the message that is being handled, counted like `messagesReceived`. */
   readonly messageInHand: number;
+  /** How the watch has been found to take commands. The handler keeps it for the next connection. */
+  commandPrefix: string | null;
   /** False when the connection is no longer open. */
   send(command: InstantCommand | QueuedCommand): boolean;
 }

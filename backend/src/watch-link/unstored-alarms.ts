@@ -28,6 +28,7 @@ const closedSession = (imei: string): WatchSession => ({
   isOpen: false,
   messagesReceived: 1,
   messageInHand: 1,
+  commandPrefix: null,
   send: () => false,
 });
 

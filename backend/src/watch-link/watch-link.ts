@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo, type Server, type Socket } from 'node:net';
 import { Injectable } from '@nestjs/common';
+import { Clock } from '../clock/clock.js';
 import { Log } from '../log/log.js';
 import { Connection } from './connection.js';
 import type { InstantCommand } from './report.js';
@@ -28,6 +29,7 @@ export class WatchLink {
   constructor(
     private readonly log: Log,
     private readonly unstored: UnstoredAlarms,
+    private readonly clock: Clock,
   ) {}
 
   handOver(handler: WatchHandler): void {
@@ -73,7 +75,8 @@ export class WatchLink {
   }
 
   private admit(socket: Socket, handler: WatchHandler): void {
-    const connection = new Connection(socket, handler, this.unstored, this.log, identified => {
+    const { unstored, clock, log } = this;
+    const connection = new Connection(socket, handler, unstored, clock, log, identified => {
       this.byImei.get(identified.imei)?.close();
       this.byImei.set(identified.imei, identified);
     });

@@ -4,6 +4,8 @@ import type { Tx } from '../database/database.js';
 import type { Sql } from '../database/engine.js';
 import { Worker } from '../jobs/worker.js';
 import type { WatchReport } from '../watch-link/report.js';
+import type { WatchSession } from '../watch-link/session.js';
+import { dateReport, type Dating } from './watch-clock.js';
 import { updateWatch, WATCH_CHANGED, type WatchRow } from './watches.js';
 
 export const OFFLINE_AFTER_MS = 15 * MINUTE;
@@ -16,6 +18,11 @@ export function isOnline({ lastSeenAt, poweredOffAt }: WatchRow, now: number): b
   return lastSeenAt !== null && poweredOffAt === null && now - lastSeenAt < OFFLINE_AFTER_MS;
 }
 
+/** By the family's threshold. */
+export function hasLowBattery({ batteryPct, lowBatteryPct }: WatchRow): boolean {
+  return batteryPct !== null && batteryPct <= lowBatteryPct;
+}
+
 /** Whether a command sent now would go down an open connection of a living process. */
 export async function isReachable(sql: Sql, watch: WatchRow, now: number): Promise<boolean> {
   if (watch.connectionWorkerId === null || !isOnline(watch, now)) return false;
@@ -23,20 +30,22 @@ export async function isReachable(sql: Sql, watch: WatchRow, now: number): Promi
   return (await holder.executeTakeFirst()) !== undefined;
 }
 
+interface Heard extends Omit<Dating, 'clock'> {
+  /** The emergencies that the report newly raises. */
+  types: EmergencyType[];
+}
+
 /** What the last messages say about the watch itself. */
 @Injectable()
 export class Presence {
   constructor(private readonly worker: Worker) {}
 
-  /** Records a report in one statement, and returns the emergencies that it newly raises. */
-  async heard(
-    tx: Tx,
-    watch: WatchRow,
-    connectionId: string | null,
-    report: WatchReport,
-  ): Promise<EmergencyType[]> {
+  /** Records a report in one statement. */
+  async heard(tx: Tx, watch: WatchRow, session: WatchSession, report: WatchReport): Promise<Heard> {
     const { sighting, emergencies } = report;
-    const sightedAt = Math.min(sighting?.recordedAt ?? tx.now, tx.now);
+    const { clock, ...dated } = dateReport(watch, report, tx.now);
+    const sightedAt = sighting?.buffered ? dated.sentAt : tx.now;
+    session.commandPrefix ??= watch.commandPrefix;
     const remembered = Math.abs(sightedAt - (watch.flagsAt ?? 0)) < FLAG_MEMORY_MS;
     const sticky = remembered && !report.isAlarm ? watch.flags.split(',') : [];
     await updateWatch(tx, watch, {
@@ -44,11 +53,13 @@ export class Presence {
       awaitedSince: tx.now,
       poweredOffAt: report.poweredOff ? tx.now : null,
       batteryPct: sighting?.buffered ? watch.batteryPct : (report.batteryPct ?? watch.batteryPct),
-      ...(connectionId !== null && { connectionId, connectionWorkerId: this.worker.id }),
+      clock,
+      commandPrefix: session.commandPrefix,
+      ...(session.isOpen && { connectionId: session.id, connectionWorkerId: this.worker.id }),
       ...((sighting || report.isAlarm) && { flags: emergencies.join(','), flagsAt: sightedAt }),
     });
     tx.signal(WATCH_CHANGED, watch.id);
-    return emergencies.filter(type => !sticky.includes(type));
+    return { ...dated, types: emergencies.filter(type => !sticky.includes(type)) };
   }
 
   /** Does nothing if a newer connection has taken over. */

@@ -10,7 +10,7 @@ const BODY = '140326,092653,A,47.123456,N,8.6543210,E,0.00,0.0,0.0,7,80,44,1200,
 const reportOf = content => toReport(decode(content));
 
 function label(frame) {
-  const message = decode(frame.content);
+  const message = decode(frame.content, frame.prefix);
   const { body } = message;
   const fall = toReport(message).settings?.fall;
   return {

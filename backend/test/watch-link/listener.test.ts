@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { SystemClock } from '../../src/clock/clock.js';
 import { UnstoredAlarms } from '../../src/watch-link/unstored-alarms.js';
 import { WatchLink } from '../../src/watch-link/watch-link.js';
 
@@ -15,7 +16,7 @@ let link, port, reports, store, warn;
 
 async function listen(options = {}) {
   const log = { warn, error: () => {} };
-  link = new WatchLink(log, new UnstoredAlarms(log));
+  link = new WatchLink(log, new UnstoredAlarms(log), new SystemClock());
   link.handOver({
     lookUp: async wireId => [ANN, BEN].find(w => w.id === wireId || w.imei === wireId)?.imei,
     report: async ({ imei }, report) => {

@@ -10,6 +10,7 @@ import * as reach from './0008-reach.js';
 import * as alarmTimes from './0009-alarm-times.js';
 import * as waking from './0010-waking.js';
 import * as access from './0011-access.js';
+import * as realWatches from './0012-real-watches.js';
 
 /** Applied in name order. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -24,4 +25,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0009-alarm-times': alarmTimes,
   '0010-waking': waking,
   '0011-access': access,
+  '0012-real-watches': realWatches,
 };

@@ -11,6 +11,8 @@ export interface WatchTables {
     pairingCodeHash: string;
     planStatus: PlanStatus;
     pairedAt: Time | null;
+    /** When the last family gave it up. It may still hold that wearer's reports. */
+    unpairedAt: Time | null;
     wearerName: Generated<string>;
     phoneNumber: Generated<string>;
     timeZone: Generated<string>;
@@ -33,6 +35,16 @@ export interface WatchTables {
     /** The emergency flags of the last sighting, comma-separated, and when it was made. */
     flags: Generated<string>;
     flagsAt: Time | null;
+    /** What its reports have shown of its clock, as JSON. */
+    clock: string | null;
+    /** The prefix of the last command that it answered. */
+    commandPrefix: string | null;
+    /** When it was last asked for a position, outside an emergency. */
+    positionAskedAt: Time | null;
+    /** The time of its newest position, when that was last looked for. */
+    positionSeenAt: Time | null;
+    /** Since when it has kept switching off and on. Null once it has stayed on. */
+    powerCyclingSince: Time | null;
     fallRequested: Generated<FallLevel>;
     fallConfirmed: FallLevel | null;
     fallStatus: Generated<FallStatus>;

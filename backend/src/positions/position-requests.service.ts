@@ -1,0 +1,57 @@
+import { HOUR, POSITION_REQUEST_GAP_MS, type PositionRequest } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import type { Tx } from '../database/database.js';
+import { instant } from '../database/instant.js';
+import type { Caller } from '../watches/membership.js';
+import { hasLowBattery, isReachable } from '../watches/presence.js';
+import { WatchCommands } from '../watches/watch-commands.js';
+import { updateWatch, Watches, type WatchRow } from '../watches/watches.js';
+
+const OVERDUE_AFTER_MS = HOUR;
+
+/** Asks a watch where it is, since some send nothing but heartbeats until they are asked. */
+@Injectable()
+export class PositionRequests {
+  constructor(
+    private readonly watches: Watches,
+    private readonly commands: WatchCommands,
+  ) {}
+
+  /** A request that was made a moment ago, by anyone, stands for this one too. */
+  askForMember(caller: Caller): Promise<PositionRequest> {
+    return this.watches.change(caller, async (tx, watch) => {
+      const { positionAskedAt, planStatus } = watch;
+      if (planStatus !== 'active') return { askedAt: null };
+      if (positionAskedAt !== null && tx.now - positionAskedAt < POSITION_REQUEST_GAP_MS) {
+        return { askedAt: instant(positionAskedAt) };
+      }
+      if (!(await isReachable(tx.sql, watch, tx.now))) return { askedAt: null };
+      await this.ask(tx, watch);
+      return { askedAt: instant(tx.now) };
+    });
+  }
+
+  /** For a paired watch that has just spoken. It costs a statement about once an hour. */
+  async askIfOverdue(tx: Tx, watch: WatchRow): Promise<void> {
+    const overdueBefore = tx.now - OVERDUE_AFTER_MS;
+    const marks = [watch.pairedAt, watch.positionAskedAt, watch.positionSeenAt];
+    if (marks.some(time => time !== null && time > overdueBefore)) return;
+    if (watch.planStatus !== 'active' || hasLowBattery(watch)) return;
+
+    const recent = await tx.sql
+      .selectFrom('positions')
+      .select('recordedAt')
+      .where('watchId', '=', watch.id)
+      .where('recordedAt', '>', overdueBefore)
+      .orderBy('recordedAt', 'desc')
+      .limit(1)
+      .executeTakeFirst();
+    if (recent) await updateWatch(tx, watch, { positionSeenAt: recent.recordedAt });
+    else await this.ask(tx, watch);
+  }
+
+  private async ask(tx: Tx, watch: WatchRow): Promise<void> {
+    await updateWatch(tx, watch, { positionAskedAt: tx.now });
+    this.commands.sendNow(tx, watch.imei, 'locate');
+  }
+}
