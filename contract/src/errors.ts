@@ -10,6 +10,7 @@ export const ERROR_STATUS = {
   already_paired: 409,
   duplicate: 409,
   emergency_unresolved: 409,
+  fall_detection_off: 409,
   last_owner: 409,
   list_changed: 409,
   list_full: 409,

@@ -1,4 +1,4 @@
-import type { Instant } from './time.js';
+import { MINUTE, type Instant } from './time.js';
 
 /** From least to most sensitive. */
 export const FALL_LEVELS = ['off', 'low', 'medium', 'high'] as const;
@@ -11,10 +11,13 @@ export const FALL_LEVEL_NAMES: Record<FallLevel, string> = {
   high: 'High',
 };
 
+/** What any fall can be marked as. Only the alert of a fall test can also be resolved as `test`. */
 export const FALL_OUTCOMES = ['real', 'false_alarm'] as const;
 export type FallOutcome = (typeof FALL_OUTCOMES)[number];
 
 export type FallStatus = 'pending' | 'confirmed';
+/** Whether the watch is known to be looking out for falls, on whichever level. */
+export type FallDetection = 'on' | 'off' | 'unknown';
 export type FallPendingReason = 'watch_offline' | 'awaiting_reply' | 'no_reply';
 
 export interface FallChange {
@@ -38,6 +41,25 @@ export interface FallTally {
   falseAlarms: number;
 }
 
+/** How long a test waits for its fall. */
+export const FALL_TEST_MS = 3 * MINUTE;
+/** How long the members' calls and texts wait when an alert comes from a test. */
+export const FALL_TEST_GRACE_MS = MINUTE;
+
+/** `POST watches/:id/fall-sensitivity/test` starts one, and `DELETE` stops it with no result. */
+export interface FallTest {
+  id: string;
+  /** The level that the watch was known to hold, or null if that was not known. */
+  level: FallLevel | null;
+  result: 'waiting' | 'noticed' | 'missed';
+  byName: string;
+  startedAt: Instant;
+  endsAt: Instant;
+  noticedAt: Instant | null;
+  /** The alert that its fall opened. */
+  alertId: string | null;
+}
+
 /**
  * `GET` and `PUT watches/:id/fall-sensitivity {level}`. Putting the level that is pending with
  * `no_reply` is "Try again". Putting it in any other state changes nothing.
@@ -46,14 +68,17 @@ export interface FallSensitivity {
   requested: FallLevel;
   /** The level that the watch is known to hold, or null when that is not known. */
   confirmed: FallLevel | null;
+  detection: FallDetection;
   status: FallStatus;
   pendingReason: FallPendingReason | null;
   pendingSince: Instant | null;
   confirmedAt: Instant | null;
   /** Newest first. */
   changes: FallChange[];
+  /** The newest test of each level, newest first. */
+  tests: FallTest[];
   /** Only levels with at least one fall alert. */
   last30Days: FallTally[];
-  /** One step lower, offered after repeated false alarms. */
+  /** One step lower, offered after repeated false alarms if it would have missed no real fall. */
   suggestion: { level: 'low' | 'medium'; falseAlarms: number } | null;
 }

@@ -5,6 +5,7 @@ export * from './channels.js';
 export * from './contacts.js';
 export * from './errors.js';
 export * from './fall-sensitivity.js';
+export * from './fall-wording.js';
 export * from './family.js';
 export * from './inputs.js';
 export * from './label.js';

@@ -1,5 +1,5 @@
 import type { Alert, AlertType } from './alerts.js';
-import type { FallLevel, FallStatus } from './fall-sensitivity.js';
+import type { FallDetection, FallLevel, FallStatus } from './fall-sensitivity.js';
 import type { Role } from './family.js';
 import type { Label } from './label.js';
 import type { Instant } from './time.js';
@@ -27,6 +27,7 @@ export interface Watch {
   /** The level that was asked for. The watch holds it only when `fallStatus` is confirmed. */
   fallSensitivity: FallLevel;
   fallStatus: FallStatus;
+  fallDetection: FallDetection;
   lowBatteryPct: number;
   batteryPct: number | null;
   /** It was heard in the last 15 minutes, and has not said that it is switching off. */
@@ -56,7 +57,7 @@ export type WatchChange = Partial<Wearer & HomeAddress & Pick<Watch, 'lowBattery
 export interface WatchEvent {
   id: string;
   at: Instant;
-  kind: AlertType | 'missed_alarm';
+  kind: AlertType | 'missed_alarm' | 'fall_detection';
   text: string;
   /** The alert that the line opens, if it has one. */
   alertId: string | null;

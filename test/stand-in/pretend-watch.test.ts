@@ -132,7 +132,12 @@ describe('the pretend watch', () => {
 });
 
 describe("the pretend watch's commands", () => {
-  const memory = ackShape => ({ ackShape, fall: { on: true, level: 5, scale: 6 }, phoneBook: {} });
+  const memory = ackShape => ({
+    ackShape,
+    acksLsset: true,
+    fall: { on: true, level: 5, scale: 6 },
+    phoneBook: {},
+  });
 
   test.each([
     ['word', 'LSSET,4+6', 'LSSET'],

@@ -1,27 +1,35 @@
 /**
  * How a level gets to a watch over one connection, as pure functions.
  *
- * An acknowledgement has no request id, and may be lost, late or repeated. So the two kinds of
- * command strictly alternate, and one in flight is never replaced. A watch that answers in order
- * has then sent every acknowledgement of the last switch command before it acknowledges the step
- * that followed, and the reverse: an acknowledgement of the kind in flight is for that command.
+ * Every command is made from the newest choice, and a choice goes out at once, whole. Then the two
+ * kinds of command take turns, each sent on the other's answer, until each kind that the level needs
+ * has been acknowledged in a trusted run (see `runs.ts`).
  */
-import { DAY, FALL_LEVELS, type FallLevel } from '@family-sos/contract';
-import { QUICK_WAIT_MS, SLOW_WAIT_MS } from '../watch-link/command-slot.js';
-import type { FallAck, FallStep, FallCommand } from '../watch-link/report.js';
-import { commandsFor, contradicts, SCALES, stepCommand } from './levels.js';
-import { contradictsConfirmed, doubt, type Setting } from './setting.js';
+import { DAY, type FallLevel } from '@family-sos/contract';
+import { QUICK_TRIES, QUICK_WAIT_MS, SLOW_WAIT_MS } from '../watch-link/command-slot.js';
+import type { FallAck, FallCommand, FallStep } from '../watch-link/report.js';
+import { commandOf, commandsFor, contradicts, SCALES } from './levels.js';
+import * as Runs from './runs.js';
+import {
+  beforeSending,
+  contradictsConfirmed,
+  detectionOf,
+  doubt,
+  type Setting,
+} from './setting.js';
 
 /** What is known on one connection. None of it carries over to the next. */
 export interface Conversation {
-  inFlight: FallCommand | null;
-  /** The watch may have been reset since it applied the command in flight. */
-  inFlightIsMoot: boolean;
-  lastAnswered: FallCommand['kind'] | null;
-  /** What the watch has acknowledged toward the next confirmation: at most one of each kind. */
-  applied: FallCommand[];
-  hasDescribedItself: boolean;
-  /** The commands sent in quick succession since a person last asked. */
+  runs: Runs.Runs;
+  /** The setting as the last turn left it, to tell what has changed since. */
+  seen: Setting | null;
+  /** The kinds that have yet to be acknowledged in a trusted run. */
+  unproven: Runs.Kind[];
+  /** The kind whose answer moves things on. With no tries yet, it is due at once. */
+  awaited: { kind: Runs.Kind; tries: number; dueAt: number } | null;
+  /** The watch has neither described itself nor acknowledged anything. */
+  isGreeting: boolean;
+  /** The deliveries begun in quick succession since a person last asked. */
   burst: { count: number; lastAt: number };
 }
 
@@ -30,118 +38,187 @@ export interface State {
   conversation: Conversation;
 }
 
+export interface Speech extends State {
+  /** To be sent once the setting is stored. */
+  commands: FallCommand[];
+}
+
 export const NEW_CONVERSATION: Conversation = {
-  inFlight: null,
-  inFlightIsMoot: false,
-  lastAnswered: null,
-  applied: [],
-  hasDescribedItself: false,
+  runs: Runs.NO_RUNS,
+  seen: null,
+  unproven: [],
+  awaited: null,
+  isGreeting: true,
   burst: { count: 0, lastAt: 0 },
 };
 
 /** A reset that the watch does not announce lasts no longer than this. */
 const CHECK_EVERY_MS = DAY;
 /** A watch that contradicts every confirmation must not be kept talking until it runs flat. */
-const MAX_BURST = 20;
+const MAX_BURST = 10;
 
-function startOver(conversation: Conversation): Conversation {
-  return { ...conversation, applied: [], inFlightIsMoot: true };
+const kindsOf = (level: FallLevel, scale: number): Runs.Kind[] =>
+  commandsFor(level, scale).map(command => command.kind);
+
+const checkAt = ({ status, confirmedAt }: Setting): number =>
+  status === 'confirmed' ? (confirmedAt ?? 0) + CHECK_EVERY_MS : 0;
+
+function update(state: State, change: Partial<Conversation>): State {
+  return { setting: state.setting, conversation: { ...state.conversation, ...change } };
+}
+
+/** Nothing that is under way proves anything any more. */
+function startOver(state: State): State {
+  const { requested, scale } = state.setting;
+  const runs = Runs.distrust(state.conversation.runs);
+  return update(state, { runs, unproven: kindsOf(requested, scale), awaited: null });
 }
 
 /** The watch describes itself on connecting. At any other time it may have been reset. */
 export function hearDescription({ setting, conversation }: State, fall: FallStep | null): State {
-  const isGreeting = !conversation.hasDescribedItself && conversation.lastAnswered === null;
   const scale = fall && SCALES.includes(fall.scale) ? fall.scale : setting.scale;
   const differs =
     fall && contradictsConfirmed({ kind: 'fall-step', step: fall.step, scale }, setting);
-  return {
-    setting: { ...(differs ? doubt(setting) : setting), scale },
-    conversation: {
-      ...(isGreeting ? conversation : startOver(conversation)),
-      hasDescribedItself: true,
-    },
-  };
+  // With no level to compare, a reset cannot be ruled out.
+  const isInDoubt = differs || setting.confirmed === null;
+  const state = { setting: { ...(isInDoubt ? doubt(setting) : setting), scale }, conversation };
+  return update(conversation.isGreeting ? state : startOver(state), { isGreeting: false });
 }
 
-function levelHeld(applied: FallCommand[], scale: number): FallLevel | undefined {
-  const isApplied = (command: FallCommand): boolean =>
-    applied.some(other => other.kind === command.kind && !contradicts(other, command));
-  return FALL_LEVELS.find(level => commandsFor(level, scale).every(isApplied));
-}
-
-function hearAnswer(state: State, command: FallCommand, now: number): State {
-  const { inFlightIsMoot, applied: earlier } = state.conversation;
-  const applied = inFlightIsMoot ? [] : [...earlier, command];
-  const held = levelHeld(applied, state.setting.scale);
-  const setting = {
-    ...state.setting,
-    confirmed: held ?? state.setting.confirmed,
-    unansweredOn: null,
-  };
-  const isDone = held === setting.requested;
-  return {
-    setting: isDone ? { ...setting, status: 'confirmed', confirmedAt: now } : setting,
-    conversation: {
-      ...state.conversation,
-      inFlight: null,
-      lastAnswered: command.kind,
-      // Off is complete in itself, and a fall could disprove it before the next answer.
-      applied: isDone || held === 'off' ? [] : applied,
-    },
-  };
-}
-
-/** An acknowledgement that answers nothing is ignored, unless its value disproves what is known. */
-export function hearAcknowledgement(
-  state: State,
-  said: FallAck,
-  cameAfterSending: boolean,
-  now: number,
-): State {
-  const { setting, conversation } = state;
-  const { inFlight, applied } = conversation;
-  if (cameAfterSending && inFlight?.kind === said.kind && !contradicts(said, inFlight)) {
-    return hearAnswer(state, inFlight, now);
+/** Takes in what a person, or another report, has done to the setting since the last turn. */
+export function catchUp(state: State, now: number): State {
+  const { setting } = state;
+  const { seen } = state.conversation;
+  if (!seen) {
+    // A description shows the step but not the switch, so each connection is sent that again.
+    return now < checkAt(setting) ? update(state, { unproven: ['fall-switch'] }) : startOver(state);
   }
-  return {
-    setting: contradictsConfirmed(said, setting) ? doubt(setting) : setting,
-    conversation: { ...conversation, applied: applied.filter(other => !contradicts(said, other)) },
-  };
-}
-
-/** When the next command is due, once nothing is in flight. */
-export function nextCommandAt({ setting, conversation: { burst } }: State): number {
-  const checkAt = setting.status === 'confirmed' ? (setting.confirmedAt ?? 0) + CHECK_EVERY_MS : 0;
-  return Math.max(checkAt, burst.count >= MAX_BURST ? burst.lastAt + SLOW_WAIT_MS : 0);
-}
-
-function nextCommand({ setting, conversation }: State): FallCommand {
-  const { requested, confirmed, scale } = setting;
-  if (conversation.lastAnswered !== 'fall-switch') {
-    return { kind: 'fall-switch', on: requested !== 'off' };
+  if (setting.askedAt !== seen.askedAt || setting.requested !== seen.requested) {
+    state = update(state, { awaited: null, burst: NEW_CONVERSATION.burst });
   }
-  if (requested !== 'off') return stepCommand(requested, scale);
-  // Only a spacer between two switch commands, so it keeps the step if that is known.
-  return stepCommand(confirmed === null || confirmed === 'off' ? 'medium' : confirmed, scale);
+  const isOutdated =
+    setting.requested !== seen.requested ||
+    setting.scale !== seen.scale ||
+    (setting.confirmed === null && seen.confirmed !== null);
+  return isOutdated ? startOver(state) : state;
 }
 
-/** Puts the next command in flight. The new setting must be stored before it is sent. */
-export function speak(state: State, now: number): State {
-  const { setting, conversation } = state;
-  const { applied, burst } = conversation;
-  const command = nextCommand(state);
+function prove({ setting, conversation }: State, kind: Runs.Kind, now: number): State {
+  const unproven = conversation.unproven.filter(other => other !== kind);
+  if (kind === 'fall-switch') setting = { ...setting, detection: detectionOf(setting.requested) };
+  if (unproven.length > 0) return update({ setting, conversation }, { unproven });
   return {
     setting: {
       ...setting,
-      confirmed: contradictsConfirmed(command, setting) ? null : setting.confirmed,
+      status: 'confirmed',
+      confirmed: setting.requested,
+      // A check of the switch alone does not put off the daily one.
+      confirmedAt: now < checkAt(setting) ? setting.confirmedAt : now,
       unansweredOn: null,
     },
-    conversation: {
-      ...conversation,
-      inFlight: command,
-      inFlightIsMoot: false,
-      applied: applied.filter(other => other.kind !== command.kind),
-      burst: { count: now - burst.lastAt < QUICK_WAIT_MS ? burst.count + 1 : 1, lastAt: now },
-    },
+    conversation: { ...conversation, unproven, awaited: null },
   };
+}
+
+/** An acknowledgement cannot answer a command that left after it had arrived. */
+interface Order {
+  followsFirstCommand: boolean;
+  followsLastCommand: boolean;
+}
+
+export function hearAcknowledgement(
+  state: State,
+  said: FallAck,
+  { followsFirstCommand, followsLastCommand }: Order,
+  now: number,
+): State {
+  const { setting } = state;
+  const { unproven, awaited } = state.conversation;
+  const runs = followsFirstCommand && Runs.creditAcknowledgement(state.conversation.runs, said);
+  if (runs) state = update(state, { runs, isGreeting: false });
+
+  if (contradictsConfirmed(said, setting)) return startOver({ ...state, setting: doubt(setting) });
+  if (contradicts(said, commandOf(said.kind, setting.requested, setting.scale))) {
+    const isNeeded = kindsOf(setting.requested, setting.scale).includes(said.kind);
+    if (!isNeeded || unproven.includes(said.kind)) return state;
+    return startOver({ ...state, setting: doubt(setting) });
+  }
+  if (!runs || !followsLastCommand) return state;
+
+  if (said.kind === awaited?.kind) {
+    const next = { kind: Runs.otherKind(said.kind), tries: 0, dueAt: now };
+    state = update({ ...state, setting: { ...setting, unansweredOn: null } }, { awaited: next });
+  }
+  const isProof = Runs.isTrusted(runs, runs.reached) && unproven.includes(said.kind);
+  return isProof ? prove(state, said.kind, now) : state;
+}
+
+/** When `speak` next has something to do. */
+export function nextTurnAt({ setting, conversation: { awaited, unproven, burst } }: State): number {
+  if (awaited) return awaited.dueAt;
+  const restUntil = burst.count >= MAX_BURST ? burst.lastAt + SLOW_WAIT_MS : 0;
+  return Math.max(unproven.length > 0 ? 0 : checkAt(setting), restUntil);
+}
+
+function send(state: State, kinds: Runs.Kind[], awaited: Conversation['awaited']): Speech {
+  const { setting, conversation } = state;
+  const commands = kinds.map(kind => commandOf(kind, setting.requested, setting.scale));
+  const runs = commands.reduce(Runs.addCommand, conversation.runs);
+  return {
+    setting: commands.reduce(beforeSending, setting),
+    conversation: { ...conversation, runs, awaited },
+    commands,
+  };
+}
+
+function beginDelivery(state: State, now: number): Speech {
+  const { requested, scale } = state.setting;
+  const { runs, burst, unproven: left } = state.conversation;
+  const unproven = left.length > 0 ? left : kindsOf(requested, scale);
+  const last = Runs.kindOf(runs.last);
+  const other = Runs.otherKind(last);
+  // The other kind goes first, if only as a spacer, so that a trusted run can begin.
+  const kinds = [other, last].filter(
+    kind => unproven.includes(kind) || (kind === other && !Runs.isTrusted(runs, runs.last)),
+  );
+  const count = now - burst.lastAt < QUICK_WAIT_MS ? burst.count + 1 : 1;
+  const setting = { ...state.setting, unansweredOn: null };
+  return send(update({ ...state, setting }, { unproven, burst: { count, lastAt: now } }), kinds, {
+    kind: kinds.at(-1) ?? other,
+    tries: 1,
+    dueAt: now + QUICK_WAIT_MS,
+  });
+}
+
+function markUnanswered({ setting, conversation }: State, connectionId: string): Speech {
+  return {
+    setting: { ...setting, status: 'pending', unansweredOn: connectionId },
+    conversation,
+    commands: [],
+  };
+}
+
+/** Whatever is due: a new delivery, its next round, or another try. */
+export function speak(state: State, connectionId: string, now: number): Speech {
+  const { awaited, unproven, runs } = state.conversation;
+  if (now < nextTurnAt(state)) {
+    const isResting = !awaited && state.setting.status === 'pending';
+    return isResting ? markUnanswered(state, connectionId) : { ...state, commands: [] };
+  }
+  if (!awaited) return beginDelivery(state, now);
+
+  const tries = awaited.tries + 1;
+  const dueAt = now + (tries > QUICK_TRIES ? SLOW_WAIT_MS : QUICK_WAIT_MS);
+  const next = { kind: awaited.kind, tries, dueAt };
+  if (awaited.tries === 0) return send(state, [awaited.kind], next);
+  if (awaited.tries === QUICK_TRIES) {
+    return markUnanswered(update(state, { awaited: next }), connectionId);
+  }
+  // A try repeats all that is unproven, for a watch that obeys in silence. It goes on with the
+  // last run, because each run that is never answered costs a round later.
+  const last = Runs.kindOf(runs.last);
+  const kinds = [last, Runs.otherKind(last)].filter(
+    kind => kind === awaited.kind || unproven.includes(kind),
+  );
+  return send(state, kinds, next);
 }

@@ -2,21 +2,27 @@ import { QUICK_WAIT_MS } from '../watch-link/command-slot.js';
 import { Courier, type Revise } from '../watch-link/courier.js';
 import type { FallAck, WatchReport } from '../watch-link/report.js';
 import {
+  catchUp,
   hearAcknowledgement,
   hearDescription,
   NEW_CONVERSATION,
-  nextCommandAt,
+  nextTurnAt,
   speak,
+  type Speech,
   type State,
 } from './conversation.js';
 import type { Setting } from './setting.js';
 
-/** Carries the stored fall setting to a watch over one connection. */
+/**
+ * Carries the stored fall setting to a watch over one connection. Every try is a turn that reads
+ * the setting again, so an older choice is not repeated even if the news of a newer one is late.
+ */
 export class FallCourier extends Courier<Setting, FallAck> {
   private conversation = NEW_CONVERSATION;
-  private askedAt: number | null = null;
   /** Kept until it is stored, since the watch may not say it again. */
   private description: WatchReport['settings'] = null;
+  /** How many messages had arrived when the first command left, and when the last one did. */
+  private messagesBefore = { first: Infinity, last: Infinity };
 
   hear({ settings, fallAck }: WatchReport, revise: Revise<Setting>): Promise<void> {
     this.description = settings ?? this.description;
@@ -25,51 +31,45 @@ export class FallCourier extends Courier<Setting, FallAck> {
 
   protected async takeTurn(revise: Revise<Setting>, said: FallAck | null): Promise<void> {
     const { description } = this;
-    let outcome: State | undefined;
+    let outcome: Speech | undefined;
     await revise((setting, { now, connectionId }) => {
-      outcome = { setting, conversation: this.conversation };
-      if (description) outcome = hearDescription(outcome, description.fall);
-      if (connectionId === this.session.id) outcome = this.converse(outcome, said, now);
+      let state: State = { setting, conversation: this.conversation };
+      if (description) state = hearDescription(state, description.fall);
+      const isNewest = connectionId === this.session.id;
+      outcome = isNewest ? this.converse(state, said, now) : { ...state, commands: [] };
       return outcome.setting;
     });
     if (this.description === description) this.description = null;
     if (outcome) this.carryOut(outcome);
   }
 
-  private converse(state: State, said: FallAck | null, now: number): State {
-    const { slot, session } = this;
-    const { askedAt } = state.setting;
-    const isAskedAnew = askedAt !== this.askedAt;
-    if (isAskedAnew) {
-      state = { ...state, conversation: { ...state.conversation, burst: NEW_CONVERSATION.burst } };
+  private converse(state: State, said: FallAck | null, now: number): Speech {
+    const { session, messagesBefore } = this;
+    state = catchUp(state, now);
+    if (said) {
+      const order = {
+        followsFirstCommand: session.messageInHand > messagesBefore.first,
+        followsLastCommand: session.messageInHand > messagesBefore.last,
+      };
+      state = hearAcknowledgement(state, said, order, now);
     }
-    if (said) state = hearAcknowledgement(state, said, slot.mayBeAnswered, now);
-    if (!this.started || !session.isOpen || askedAt === null) return state;
-
-    if (state.conversation.inFlight) {
-      if (!slot.unanswered || isAskedAnew) return state;
-    } else if (now >= nextCommandAt(state)) {
-      return speak(state, now);
-    } else if (state.setting.status === 'confirmed') {
-      return state;
-    }
-    return { ...state, setting: { ...state.setting, status: 'pending', unansweredOn: session.id } };
+    const maySpeak = this.started && session.isOpen && state.setting.askedAt !== null;
+    const speech = maySpeak ? speak(state, session.id, now) : { ...state, commands: [] };
+    return { ...speech, conversation: { ...speech.conversation, seen: speech.setting } };
   }
 
-  private carryOut(state: State): void {
-    const { inFlight } = state.conversation;
-    const { askedAt } = state.setting;
-    if (inFlight !== this.conversation.inFlight) {
-      if (inFlight) this.slot.send(inFlight);
-      else this.slot.release();
-    } else if (askedAt !== this.askedAt) {
-      this.slot.tryAgain();
+  private carryOut(speech: Speech): void {
+    const { session } = this;
+    this.conversation = speech.conversation;
+    for (const command of speech.commands) {
+      const last = session.messagesReceived;
+      this.messagesBefore = { first: Math.min(this.messagesBefore.first, last), last };
+      if (command.kind === 'fall-switch' && command.on) session.send('allow-fall-alarms');
+      session.send(command);
     }
-    this.conversation = state.conversation;
-    this.askedAt = askedAt;
 
-    if (inFlight || askedAt === null || !this.started) return;
-    const waitMs = nextCommandAt(state) - this.clock.now();
+    if (speech.setting.askedAt === null || !this.started) return;
+    const waitMs = nextTurnAt(speech) - this.clock.now();
     // What is overdue and was not sent waits for this connection to be the newest.
     this.wakeIn(waitMs > 0 ? waitMs : QUICK_WAIT_MS);
   }

@@ -1,10 +1,16 @@
-import { describeSpan, FALL_LEVEL_NAMES, MINUTE } from '@family-sos/contract';
+import {
+  describeHeldFallLevel,
+  describeSpan,
+  FALL_LEVEL_NAMES,
+  MINUTE,
+} from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
 import type { JobKind } from '../jobs/job-kind.js';
 import { Jobs } from '../jobs/jobs.js';
 import { Notifier, type Notice } from '../phones/notifier.js';
 import { nameOf } from '../sign-in/accounts.js';
+import { addWatchEvent } from '../watches/watch-events.js';
 import { Watches, type WatchRow } from '../watches/watches.js';
 
 const LONG_PENDING: JobKind<{ watchId: string }> = { name: 'fall-long-pending', lane: 'routine' };
@@ -16,11 +22,12 @@ function about(watch: WatchRow, topic: string): Pick<Notice, 'watchId' | 'subjec
   return { watchId: watch.id, subject: `${topic}:${watch.id}`, opens: 'fall-sensitivity' };
 }
 
-function describeHeld({ fallConfirmed }: WatchRow): string {
-  if (fallConfirmed === null) return 'What it is using is not known, and it may not detect falls.';
-  if (fallConfirmed === 'off') return 'Its fall detection is still off.';
-  return `It last confirmed ${FALL_LEVEL_NAMES[fallConfirmed]}.`;
-}
+const describeHeld = (watch: WatchRow): string =>
+  describeHeldFallLevel({
+    requested: watch.fallRequested,
+    confirmed: watch.fallConfirmed,
+    detection: watch.fallDetection,
+  });
 
 /** The pushes about a watch's fall setting. */
 @Injectable()
@@ -54,6 +61,23 @@ export class FallNotices {
       title: `${await nameOf(tx.sql, userId)} turned off ${watch.wearerName}'s fall detection`,
       body: 'Once the watch has confirmed it, a fall will not alert anyone. The SOS button still works.',
     };
+    await this.announce(tx, notice, userId);
+  }
+
+  async onChosen(tx: Tx, watch: WatchRow, userId: string): Promise<void> {
+    const level = FALL_LEVEL_NAMES[watch.fallRequested];
+    const notice = {
+      ...about(watch, 'fall-off'),
+      title: `${await nameOf(tx.sql, userId)} turned on ${watch.wearerName}'s fall detection`,
+      body: `${level} takes effect once the watch has confirmed it.`,
+    };
+    await this.announce(tx, notice, userId);
+  }
+
+  /** Tells the rest of the family, and lists it among the recent events. */
+  private async announce(tx: Tx, notice: Notice, userId: string): Promise<void> {
+    const { watchId, title: text } = notice;
+    await addWatchEvent(tx, { watchId, at: tx.now, kind: 'fall_detection', text });
     await this.notifier.tell(tx, notice, { except: userId });
   }
 

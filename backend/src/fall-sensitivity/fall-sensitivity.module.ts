@@ -5,11 +5,12 @@ import { FallCouriers } from './couriers.js';
 import { FallNotices } from './fall-notices.js';
 import { FallSensitivityController } from './fall-sensitivity.controller.js';
 import { FallSettings } from './fall-settings.js';
+import { FallTestsService } from './fall-tests.service.js';
 
 @Module({
   imports: [PhonesModule, WatchesModule],
   controllers: [FallSensitivityController],
-  providers: [FallCouriers, FallNotices, FallSettings],
-  exports: [FallCouriers, FallSettings],
+  providers: [FallCouriers, FallNotices, FallSettings, FallTestsService],
+  exports: [FallCouriers, FallSettings, FallTestsService],
 })
 export class FallSensitivityModule {}

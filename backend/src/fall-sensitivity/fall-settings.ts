@@ -7,6 +7,7 @@ import type { Revision } from '../watch-link/courier.js';
 import { wakeCourier } from '../watches/couriers.js';
 import { updateWatch, WATCH_CHANGED, type WatchRow } from '../watches/watches.js';
 import { FallNotices } from './fall-notices.js';
+import { FallTestsService } from './fall-tests.service.js';
 import { addChange, endChange } from './history.js';
 import { ASSUMED_SCALE } from './levels.js';
 import { afterFall, ask, choose, doubt, type Setting } from './setting.js';
@@ -40,7 +41,10 @@ function causeOf(before: Setting, after: Setting, author?: Author): FallChange['
 /** Stores changes to the fall setting of a locked watch, with their history and notices. */
 @Injectable()
 export class FallSettings {
-  constructor(private readonly notices: FallNotices) {}
+  constructor(
+    private readonly notices: FallNotices,
+    private readonly tests: FallTestsService,
+  ) {}
 
   async startPairing(tx: Tx, watch: WatchRow, userId: string): Promise<void> {
     await tx.sql.deleteFrom('fallChanges').where('watchId', '=', watch.id).execute();
@@ -50,10 +54,14 @@ export class FallSettings {
   }
 
   async choose(tx: Tx, watch: WatchRow, level: FallLevel, userId: string): Promise<void> {
-    const turnsOff = level === 'off' && watch.fallRequested !== 'off';
+    const before = watch.fallRequested;
     const author = { cause: 'choice', userId } as const;
     await this.revise(tx, watch, setting => choose(setting, level, tx.now), author);
-    if (turnsOff) await this.notices.offChosen(tx, watch, userId);
+    if (level !== before) {
+      await this.tests.abandon(tx, watch);
+      if (level === 'off') await this.notices.offChosen(tx, watch, userId);
+      if (before === 'off') await this.notices.onChosen(tx, watch, userId);
+    }
     wakeCourier(tx, FALL_SETTING_DUE, watch);
   }
 
@@ -84,12 +92,13 @@ export class FallSettings {
       ...stored,
       requested: watch.fallRequested,
       confirmed: watch.fallConfirmed,
+      detection: watch.fallDetection,
       status: watch.fallStatus,
     };
     const after = revision(before, { now: tx.now, connectionId });
     if (isDeepStrictEqual(before, after)) return;
 
-    const { requested, confirmed, status, ...rest } = after;
+    const { requested, confirmed, detection, status, ...rest } = after;
     const cause = causeOf(before, after, author);
     const began = cause === 'pairing' || (before.status === 'confirmed' && status === 'pending');
     const ended = before.status === 'pending' && status === 'confirmed';
@@ -106,6 +115,7 @@ export class FallSettings {
     await updateWatch(tx, watch, {
       fallRequested: requested,
       fallConfirmed: confirmed,
+      fallDetection: detection,
       fallStatus: status,
     });
 

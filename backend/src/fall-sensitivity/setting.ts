@@ -1,5 +1,5 @@
-import type { FallLevel, FallStatus } from '@family-sos/contract';
-import type { FallAck } from '../watch-link/report.js';
+import type { FallDetection, FallLevel, FallStatus } from '@family-sos/contract';
+import type { FallAck, FallCommand } from '../watch-link/report.js';
 import { commandsFor, contradicts } from './levels.js';
 
 /** What is stored about one watch, and so outlives connections and restarts. */
@@ -7,6 +7,8 @@ export interface Setting {
   requested: FallLevel;
   /** What the watch is known to hold. It is cleared before a command that could change that. */
   confirmed: FallLevel | null;
+  /** The same for the switch alone, which a change between two detecting levels leaves on. */
+  detection: FallDetection;
   status: FallStatus;
   scale: number;
   /** When a person last chose, paired or tried again. Null until the watch is paired. */
@@ -28,7 +30,19 @@ export function choose(setting: Setting, level: FallLevel, now: number): Setting
 
 /** The watch has shown that it does not hold what it was thought to. */
 export function doubt(setting: Setting): Setting {
-  return { ...setting, confirmed: null, status: 'pending' };
+  return { ...setting, confirmed: null, detection: 'unknown', status: 'pending' };
+}
+
+export const detectionOf = (level: FallLevel): FallDetection => (level === 'off' ? 'off' : 'on');
+
+/** Forgets whatever this command could make untrue. */
+export function beforeSending(setting: Setting, command: FallCommand): Setting {
+  const flips = command.kind === 'fall-switch' && setting.detection !== (command.on ? 'on' : 'off');
+  return {
+    ...setting,
+    confirmed: contradictsConfirmed(command, setting) ? null : setting.confirmed,
+    detection: flips ? 'unknown' : setting.detection,
+  };
 }
 
 export function afterFall(setting: Setting): Setting {

@@ -1,4 +1,10 @@
-import { DAY, FALL_LEVELS, type FallLevel, type FallSensitivity } from '@family-sos/contract';
+import {
+  DAY,
+  FALL_LEVELS,
+  FALL_OUTCOMES,
+  type FallLevel,
+  type FallSensitivity,
+} from '@family-sos/contract';
 import type { Sql } from '../database/engine.js';
 
 const TALLY_MS = 30 * DAY;
@@ -6,6 +12,10 @@ const SUGGESTION_MS = 7 * DAY;
 const FALSE_ALARMS_TO_SUGGEST = 3;
 /** Never off. */
 const ONE_LOWER: Partial<Record<FallLevel, 'low' | 'medium'>> = { high: 'medium', medium: 'low' };
+
+/** Whether `level` might have missed a fall that was noticed on another, or on an unknown one. */
+const mightMiss = (level: FallLevel, noticedOn: FallLevel | null): boolean =>
+  noticedOn === null || FALL_LEVELS.indexOf(noticedOn) > FALL_LEVELS.indexOf(level);
 
 /** How the levels have done lately, and whether a lower one than `requested` is worth a try. */
 export async function tallyFalls(
@@ -16,11 +26,12 @@ export async function tallyFalls(
 ): Promise<Pick<FallSensitivity, 'last30Days' | 'suggestion'>> {
   const falls = await sql
     .selectFrom('alerts')
-    .select(['fallLevel', 'fallOutcome', 'startedAt'])
+    .select(['fallLevel', 'fallOutcome', 'fallHeardAt'])
     .where('watchId', '=', watchId)
-    .where('startedAt', '>', now - TALLY_MS)
-    // A fall that an SOS joined has become an SOS, but keeps its level.
-    .where(eb => eb.or([eb('type', '=', 'fall'), eb('fallLevel', 'is not', null)]))
+    .where('fallHeardAt', '>', now - TALLY_MS)
+    // A test is no part of the figures.
+    .where(eb => eb.or([eb('fallOutcome', 'is', null), eb('fallOutcome', 'in', FALL_OUTCOMES)]))
+    .$narrowType<{ fallHeardAt: number }>()
     .execute();
 
   const last30Days = [...FALL_LEVELS.toReversed(), null]
@@ -37,11 +48,12 @@ export async function tallyFalls(
 
   const level = ONE_LOWER[requested];
   const falseAlarms = falls.filter(
-    ({ fallLevel, fallOutcome, startedAt }) =>
-      fallLevel === requested && fallOutcome === 'false_alarm' && startedAt > now - SUGGESTION_MS,
+    ({ fallLevel, fallOutcome, fallHeardAt }) =>
+      fallLevel === requested && fallOutcome === 'false_alarm' && fallHeardAt > now - SUGGESTION_MS,
   ).length;
-  return {
-    last30Days,
-    suggestion: level && falseAlarms >= FALSE_ALARMS_TO_SUGGEST ? { level, falseAlarms } : null,
-  };
+  const isWorthATry =
+    level &&
+    falseAlarms >= FALSE_ALARMS_TO_SUGGEST &&
+    !last30Days.some(tally => tally.real > 0 && mightMiss(level, tally.level));
+  return { last30Days, suggestion: isWorthATry ? { level, falseAlarms } : null };
 }

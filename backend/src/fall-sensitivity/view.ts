@@ -6,6 +6,7 @@ import { isReachable } from '../watches/presence.js';
 import type { WatchRow } from '../watches/watches.js';
 import { listChanges } from './history.js';
 import { tallyFalls } from './tally.js';
+import { listTests } from './test-results.js';
 
 async function whyPending(
   sql: Sql,
@@ -33,11 +34,13 @@ export async function viewSensitivity(
   return {
     requested: watch.fallRequested,
     confirmed: watch.fallConfirmed,
+    detection: watch.fallDetection,
     status: watch.fallStatus,
     pendingReason: await whyPending(sql, watch, now),
     pendingSince: instant(watch.pendingSince),
     confirmedAt: watch.fallStatus === 'confirmed' ? instant(watch.confirmedAt) : null,
     changes: await listChanges(sql, watchId),
+    tests: await listTests(sql, watchId, now),
     ...(await tallyFalls(sql, watchId, watch.fallRequested, now)),
   };
 }

@@ -52,6 +52,7 @@ export class WatchViews {
       planStatus: row.planStatus,
       fallSensitivity: row.fallRequested,
       fallStatus: row.fallStatus,
+      fallDetection: row.fallDetection,
       lowBatteryPct: row.lowBatteryPct,
       batteryPct: row.batteryPct,
       online: isOnline(row, now),

@@ -3,7 +3,7 @@ import type { Cancel, Clock } from '../clock/clock.js';
 import type { QueuedCommand } from './report.js';
 import type { WatchSession } from './session.js';
 
-const QUICK_TRIES = 3;
+export const QUICK_TRIES = 3;
 export const QUICK_WAIT_MS = 30 * SECOND;
 export const SLOW_WAIT_MS = 15 * MINUTE;
 

@@ -6,9 +6,12 @@ import { ModelWatch } from './model-watch.js';
 const HISTORIES = 3000;
 const SECOND = 1000;
 const FAULTLESS = { fate: 'applied', shape: 'word', acks: 1 };
+const OBEYS_IN_SILENCE = { ...FAULTLESS, acks: 0 };
 
 class History {
-  server = new ModelServer();
+  server = new ModelServer((command, wire) => this.sent.push({ command, wire }));
+  /** Since the last check. */
+  sent = [];
   lastChoice = 'medium';
   confirmations = new Set();
 
@@ -21,22 +24,55 @@ class History {
   }
 
   check() {
-    const { requested, confirmed, status, confirmedAt } = this.server.setting;
-    const { holds, announcement } = this.watch;
+    const { requested, confirmed, detection, status, confirmedAt } = this.server.setting;
+    const { holds, on, announcement, switchIsUnseen } = this.watch;
+    this.checkSent();
     if (status === 'confirmed') this.confirmations.add(`${confirmed} ${confirmedAt}`);
     if (requested !== this.lastChoice || (status === 'confirmed' && confirmed !== requested)) {
       throw new Error(`${this.lastChoice} was chosen, but ${requested}/${confirmed} is ${status}`);
     }
     // No server can know of a reset before the news arrives.
-    if (confirmed !== null && confirmed !== holds && !announcement) {
+    if (announcement || switchIsUnseen) return;
+    if (confirmed !== null && confirmed !== holds) {
       throw new Error(`${confirmed} is confirmed, but the watch holds ${holds}`);
+    }
+    if (detection !== 'unknown' && (detection === 'on') !== on) {
+      throw new Error(`Detection is said to be ${detection}, but the watch holds ${holds}`);
     }
   }
 
+  checkSent() {
+    const commands = this.sent.splice(0).map(({ command }) => command);
+    commands.forEach((command, at) => {
+      if (ModelWatch.servesAnotherLevel(command, this.lastChoice)) {
+        throw new Error(`${command} was sent after ${this.lastChoice} was chosen`);
+      }
+      if (command === 'FALLDOWN,1,0' && commands[at - 1] !== 'FON,1') {
+        throw new Error('The switch was sent without FON');
+      }
+    });
+  }
+
   async choose({ level, signalIsLate }) {
+    const { server, watch } = this;
+    const session = server.sessions.get(watch.wire);
+    const isHeard = session?.isOpen && session.id === server.connectionId;
+    const isNews = level !== this.lastChoice && level !== this.lastTurnsChoice(session);
+    const mustGoAtOnce = isNews && isHeard && !server.failNextTransaction;
     this.lastChoice = level;
-    this.server.choose(level);
-    if (!signalIsLate) await this.server.signal();
+    server.choose(level);
+    if (signalIsLate) return;
+    await this.signal();
+    const words = this.sent.map(({ command }) => command.split(',')[0]);
+    const needed = level === 'off' ? ['FALLDOWN'] : ['FALLDOWN', 'LSSET'];
+    if (mustGoAtOnce && !needed.every(word => words.includes(word))) {
+      throw new Error(`${level} was not sent at once`);
+    }
+  }
+
+  /** A choice that is taken back before the courier hears of it changes nothing on the wire. */
+  lastTurnsChoice(session) {
+    return session?.courier.conversation.seen?.requested;
   }
 
   signal() {
@@ -65,13 +101,13 @@ class History {
     this.watch.repeatAck();
   }
 
-  /** An acknowledgement out of nowhere: of a step never asked for, or of the word not in flight. */
-  async strayAck(hasValue) {
+  /** An acknowledgement out of nowhere: of a step never asked for, or with nothing under way. */
+  async strayAck(ack) {
     const { wire } = this.watch;
-    if (!wire) return;
-    const lastSent = this.server.sessions.get(wire).sent.at(-1) ?? '';
-    const otherWord = lastSent.startsWith('FALLDOWN') ? 'LSSET' : 'FALLDOWN';
-    if (lastSent) await this.server.read(wire, hasValue ? 'LSSET,1' : otherWord);
+    if (!wire?.lastAck) return;
+    const isQuiet = wire.isAnswered && wire.toWatch.length + wire.toServer.length === 0;
+    const isSettled = isQuiet && this.server.setting.status === 'confirmed';
+    if (isSettled || ack === 'LSSET,1') await this.server.read(wire, ack);
   }
 
   wait(seconds) {
@@ -105,6 +141,10 @@ class History {
     this.watch.reset(on);
   }
 
+  flipSwitch() {
+    this.watch.flipSwitch();
+  }
+
   fall() {
     this.watch.fall();
   }
@@ -113,7 +153,8 @@ class History {
     this.server.failNextTransaction = true;
   }
 
-  async stopFaults() {
+  /** From here on the watch treats every command alike. */
+  async stopFaults(handling) {
     this.server.failNextTransaction = false;
     if (!this.watch.wire) this.reconnect('config first');
     await this.signal();
@@ -121,7 +162,7 @@ class History {
       await this.wait(15 * 60);
       const { toWatch, toServer } = this.watch.wire;
       while (toWatch.length + toServer.length > 0) {
-        await this.exchange(FAULTLESS);
+        await this.exchange(handling);
         this.check();
       }
     }
@@ -143,7 +184,7 @@ const step = (weight, name, argument = fc.constant(undefined)) => ({
   arbitrary: fc.tuple(fc.constant(name), argument),
 });
 const steps = fc.oneof(
-  step(40, 'exchange', handling),
+  step(50, 'exchange', handling),
   step(14, 'read'),
   step(12, 'choose', choice),
   step(8, 'wait', fc.constantFrom(1, 30, 30, 30, 95, 900, 900, 86_400)),
@@ -151,23 +192,25 @@ const steps = fc.oneof(
   step(4, 'repeatAck'),
   step(3, 'readOldWire'),
   step(2, 'signal'),
-  step(2, 'strayAck', fc.boolean()),
+  step(2, 'strayAck', fc.constantFrom('LSSET,1', 'LSSET', 'FALLDOWN')),
   step(2, 'reconnect', greeting),
   step(1, 'disconnect'),
   step(1, 'restart', greeting),
   step(2, 'reset', fc.boolean()),
+  step(1, 'flipSwitch'),
   step(1, 'fall'),
   step(1, 'failCommit'),
 );
 
-test(`in ${HISTORIES} faulty histories, confirmed is what the watch holds, and the last choice wins`, async () => {
+test(`in ${HISTORIES} faulty histories, only the newest choice is sent, the watch ends on it, and confirmed is what it holds`, async () => {
   let confirmationsAmidFaults = 0;
   await fc.assert(
     fc.asyncProperty(
       fc.record({ scale: fc.constantFrom(6, 8), on: fc.boolean() }),
       greeting,
       fc.array(steps, { maxLength: 200, size: 'max' }),
-      async (watch, firstGreeting, script) => {
+      fc.boolean(),
+      async (watch, firstGreeting, script, isSilentFirst) => {
         const history = new History(watch);
         history.reconnect(firstGreeting);
         for (const [name, argument] of script) {
@@ -176,9 +219,13 @@ test(`in ${HISTORIES} faulty histories, confirmed is what the watch holds, and t
         }
         confirmationsAmidFaults += history.confirmations.size;
 
-        await history.stopFaults();
         const { lastChoice } = history;
-        expect(history.watch.holds).toBe(lastChoice);
+        if (isSilentFirst) {
+          await history.stopFaults(OBEYS_IN_SILENCE);
+          expect(history.watch.holds, 'a watch that obeys in silence').toBe(lastChoice);
+        }
+        await history.stopFaults(FAULTLESS);
+        expect(history.watch.holds, 'a watch that answers').toBe(lastChoice);
         expect(history.server.setting).toMatchObject({
           status: 'confirmed',
           confirmed: lastChoice,

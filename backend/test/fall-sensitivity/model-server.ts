@@ -16,6 +16,7 @@ export class ModelServer {
   setting = {
     requested: 'medium',
     confirmed: null,
+    detection: 'unknown',
     status: 'pending',
     scale: ASSUMED_SCALE,
     askedAt: this.clock.now(),
@@ -33,16 +34,21 @@ export class ModelServer {
     this.setting = revised;
   };
 
+  /** `onSend` sees each command as it leaves. */
+  constructor(onSend) {
+    this.onSend = onSend;
+  }
+
   accept(wire) {
+    const { onSend } = this;
     const session = {
       id: `session ${++this.sessionsBegun}`,
       isOpen: true,
       messagesReceived: 0,
       messageInHand: 0,
-      sent: [],
       send(command) {
         if (!this.isOpen) return false;
-        this.sent.push(commandContent(command));
+        onSend(commandContent(command), wire);
         wire.toWatch.push(commandContent(command));
         return true;
       },

@@ -12,6 +12,8 @@ class Wire {
   toWatch = [];
   toServer = [];
   lastAck = null;
+  /** The watch's last acknowledgement was of the last command that it took. */
+  isAnswered = false;
 }
 
 export class ModelWatch {
@@ -19,8 +21,19 @@ export class ModelWatch {
   /** The last frame that tells of a reset, until the server has read it. */
   announcement = null;
 
+  /** Its switch has changed in a way that nothing it says can show. */
+  switchIsUnseen = false;
+
   constructor(scale, on) {
     Object.assign(this, { scale, on, step: FACTORY_STEP[scale] });
+  }
+
+  /** Whether the command belongs to a level other than this one, on either scale. */
+  static servesAnotherLevel(command, level) {
+    const [word, value] = command.split(',');
+    if (word !== 'LSSET') return (value === '1') === (level === 'off');
+    const [step, scale] = value.split('+');
+    return (LEVEL_OF_STEP[scale][step] ?? 'off') !== level;
   }
 
   get holds() {
@@ -53,16 +66,27 @@ export class ModelWatch {
     if (on) this.announcement = this.say(FALL);
   }
 
+  /** While it is away, so that only the next connection can put it right. */
+  flipSwitch() {
+    Object.assign(this, { on: !this.on, switchIsUnseen: true, wire: null });
+  }
+
   fall() {
     if (this.on) this.say(FALL);
   }
 
   /** Takes the next command: applies it, loses it, or refuses it and says what it holds. */
   receive({ fate, shape, acks }) {
+    // Like most watches, it does not know this word.
+    if (this.wire?.toWatch[0] === 'FON,1') this.wire.toWatch.shift();
     const command = this.wire?.toWatch.shift();
-    if (!command || fate === 'lost') return;
+    if (!command) return;
+    this.wire.isAnswered = fate !== 'lost';
+    if (fate === 'lost') return;
     const [word, value] = command.split(',');
-    if (fate === 'applied' && word === 'FALLDOWN') this.on = value === '1';
+    if (fate === 'applied' && word === 'FALLDOWN') {
+      Object.assign(this, { on: value === '1', switchIsUnseen: false });
+    }
     if (fate === 'applied' && word === 'LSSET') this.step = parseInt(value, 10);
 
     const withValue = `${word},${word === 'LSSET' ? this.step : Number(this.on)}`;

@@ -17,6 +17,7 @@ export const ALERT_KINDS: Record<
   fall: { name: 'Fall', icon: 'activity', solid: 'red' },
   low_battery: { name: 'Battery low', icon: 'battery', solid: 'amber' },
   offline: { name: 'Watch offline', icon: 'wifi-off', solid: 'slate' },
+  fall_detection: { name: 'Fall detection', icon: 'sliders', solid: 'slate' },
   missed_alarm: { name: 'Missed alarm', icon: 'bell-off', solid: 'red' },
 };
 

@@ -9,6 +9,7 @@ import { useEffect, useState } from 'react';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOffline } from '../../hooks/useOffline';
 import { useChooseFallLevel } from '../../services/queries/fall-sensitivity';
+import { describeFailure } from '../../services/send-command';
 import { Button } from '../ui/Button';
 import { Group } from '../ui/Card';
 import { Chip } from '../ui/Chip';
@@ -76,7 +77,10 @@ export function FallControls({
       </Notice>
       {failed && (
         <Problem
-          message={`${FALL_LEVEL_NAMES[choice.variables]} was not saved. ${choice.error.message}`}
+          message={describeFailure(
+            choice.error,
+            `${FALL_LEVEL_NAMES[choice.variables]} was not saved.`,
+          )}
         />
       )}
       {(!owner || offline) && (

@@ -1,4 +1,6 @@
 import {
+  describeFallLevel,
+  describeHeldFallLevel,
   describeSpan,
   FALL_LEVEL_NAMES,
   SECOND,
@@ -19,8 +21,9 @@ export const LEVEL_EXPLANATIONS: Record<FallLevel, string> = {
   off: 'No fall alerts. SOS still works.',
 };
 
-export function describeLevel({ fallSensitivity, fallStatus }: Watch): string {
-  return FALL_LEVEL_NAMES[fallSensitivity] + (fallStatus === 'pending' ? ', pending' : '');
+export function describeLevel(watch: Watch): string {
+  const { fallSensitivity: requested, fallStatus: status, fallDetection: detection } = watch;
+  return describeFallLevel({ requested, status, detection });
 }
 
 export function fallChip(watch: Watch): ChipProps {
@@ -37,23 +40,18 @@ const REASONS: Record<FallPendingReason, string> = {
     'The watch did not reply after three tries. The change is sent again every 15 minutes, and whenever it reconnects.',
 };
 
-function describeHeldLevel(confirmed: FallLevel | null): string {
-  if (confirmed === null) return 'The level it uses now is not known.';
-  if (confirmed === 'off') return 'Until then, fall detection stays off.';
-  return `Until then, it still uses ${FALL_LEVEL_NAMES[confirmed]}.`;
-}
-
 export function describeStatus(
-  { requested, confirmed, status, pendingReason }: FallSensitivity,
+  sensitivity: FallSensitivity,
   watch: Watch,
 ): NoticeProps & { body: string } {
+  const { requested, status, pendingReason } = sensitivity;
   const level = FALL_LEVEL_NAMES[requested];
   if (status === 'pending') {
     return {
       tone: 'waiting',
       icon: pendingReason === 'no_reply' ? 'alert-circle' : 'clock',
       title: `${level} is pending`,
-      body: `${REASONS[pendingReason ?? 'awaiting_reply']} ${describeHeldLevel(confirmed)}`,
+      body: `${REASONS[pendingReason ?? 'awaiting_reply']} ${describeHeldFallLevel(sensitivity)}`,
     };
   }
   if (requested === 'off') {
@@ -81,7 +79,7 @@ export function describeChange({ cause, level, byName }: FallChange): string {
     choice: `${byName ?? 'An owner'} chose ${name}`,
     pairing: `${name} was requested at pairing`,
     watch_differed: `${name} was sent again: the watch had another level`,
-    check_unanswered: `${name} was sent again: the daily check got no reply`,
+    check_unanswered: `${name} was sent again: a routine check got no reply`,
   }[cause];
 }
 

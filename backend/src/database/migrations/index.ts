@@ -11,6 +11,7 @@ import * as alarmTimes from './0009-alarm-times.js';
 import * as waking from './0010-waking.js';
 import * as access from './0011-access.js';
 import * as realWatches from './0012-real-watches.js';
+import * as fallTests from './0013-fall-tests.js';
 
 /** Applied in name order. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -26,4 +27,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0010-waking': waking,
   '0011-access': access,
   '0012-real-watches': realWatches,
+  '0013-fall-tests': fallTests,
 };

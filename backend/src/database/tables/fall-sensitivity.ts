@@ -24,4 +24,14 @@ export interface FallTables {
     confirmedAt: Time | null;
     supersededAt: Time | null;
   };
+  fallTests: {
+    id: string;
+    watchId: string;
+    userId: string;
+    level: FallLevel | null;
+    startedAt: Time;
+    endsAt: Time;
+    /** The alert that its fall opened. */
+    alertId: string | null;
+  };
 }

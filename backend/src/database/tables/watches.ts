@@ -1,4 +1,4 @@
-import type { FallLevel, FallStatus, PlanStatus, Role } from '@family-sos/contract';
+import type { FallDetection, FallLevel, FallStatus, PlanStatus, Role } from '@family-sos/contract';
 import type { Generated } from 'kysely';
 import type { Time } from './time.js';
 
@@ -48,6 +48,9 @@ export interface WatchTables {
     fallRequested: Generated<FallLevel>;
     fallConfirmed: FallLevel | null;
     fallStatus: Generated<FallStatus>;
+    fallDetection: Generated<FallDetection>;
+    /** Until when a fall counts as a test. */
+    fallTestEndsAt: Time | null;
   };
   photos: { watchId: string; jpeg: Buffer };
   memberships: { watchId: string; userId: string; role: Role; joinedAt: Time };
