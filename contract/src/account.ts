@@ -24,6 +24,20 @@ export interface ProfileChange {
   phone?: string | null;
 }
 
+export const CODE_DELIVERIES = ['text', 'call'] as const;
+export type CodeDelivery = (typeof CODE_DELIVERIES)[number];
+
+/** `POST me/phone/codes`. The code goes to the number that is saved. */
+export interface PhoneCodeRequest {
+  /** A text, unless given. */
+  by?: CodeDelivery;
+}
+
+/** `POST me/phone/verification`, which answers with the user. */
+export interface PhoneVerificationRequest {
+  code: string;
+}
+
 export const PLATFORMS = ['ios', 'android'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 

@@ -18,6 +18,9 @@ const ANSWERS = {
 
 function expected(who, access) {
   if (access === 'public') return null;
+  if (access === 'any-family') {
+    return who === 'removed' ? { status: 403, code: 'not_allowed' } : ANSWERS[who]('signed-in');
+  }
   return access === 'signed' ? { status: 404, code: 'not_found' } : ANSWERS[who](access);
 }
 

@@ -23,10 +23,14 @@ export class Scene {
     return `watches/${this.watchId}/${part}`;
   }
 
-  /** Resolves any emergency, then raises a new one. */
-  async newAlert() {
+  async withoutAlerts() {
     const { openAlerts } = await this.owner.get(`watches/${this.watchId}`);
     for (const { id } of openAlerts) await this.owner.post(`alerts/${id}/resolve`);
+  }
+
+  /** Resolves any emergency, then raises a new one. */
+  async newAlert() {
+    await this.withoutAlerts();
     await this.watch.sos();
     const [{ id }] = await this.owner.get(this.at('alerts'));
     return { alertId: id };
@@ -81,6 +85,21 @@ export class Scene {
     return { email, code: await this.world.emailedCode(email, ask) };
   }
 
+  /** Saves a new number for the caller, if they are signed in, and returns it. */
+  async ownNumber(caller) {
+    const { phone } = newNumber();
+    await caller.request('PATCH', 'me', { phone });
+    return phone;
+  }
+
+  /** The code for a new number of the caller's, or any code for one who cannot get one. */
+  async numberProof(caller) {
+    const phone = await this.ownNumber(caller);
+    await caller.request('POST', 'me/phone/codes');
+    const text = (await this.world.outbox()).texts.findLast(({ to }) => to === phone)?.text;
+    return { code: text?.slice(0, 6) ?? '000000' };
+  }
+
   /** A request that `caller` can make if they have the route's access: `[method, path, body, headers]`. */
   async requestFor(route, caller, otherIds = {}) {
     const [method, pattern] = route.split(' ');
@@ -110,7 +129,8 @@ function listRoutes(list, idName) {
 
 /**
  * Every route: who may call it, and how to get ready for a request that succeeds, any number of
- * times. `signed` is a public route whose address is its secret.
+ * times. `signed` is a public route whose address is its secret. `any-family` is for a member of
+ * any family.
  */
 export const ROUTES = {
   'GET health': ['public'],
@@ -122,6 +142,17 @@ export const ROUTES = {
   'GET channels': ['signed-in'],
   'GET me': ['signed-in'],
   'PATCH me': ['signed-in', withBody(() => ({ displayName: 'Annie', phone: null }))],
+  'POST me/phone/codes': [
+    'any-family',
+    async (scene, caller) => {
+      await scene.ownNumber(caller);
+      return { body: { by: 'text' } };
+    },
+  ],
+  'POST me/phone/verification': [
+    'any-family',
+    async (scene, caller) => ({ body: await scene.numberProof(caller) }),
+  ],
   'GET devices/current': ['signed-in'],
   'PUT devices/current': [
     'signed-in',

@@ -123,6 +123,26 @@ export class World {
     return mail.text.match(/\b\d{6}\b/)[0];
   }
 
+  /** Waits for the code that `ask` causes to be texted to this number. The text counts as expected. */
+  async textedCode(number, ask) {
+    const before = (await this.outbox()).texts.length;
+    await ask();
+    const isCode = ({ text, index }) => index >= before && /^\d{6} /.test(text);
+    return (await this.contactPhones.take('texts', number, isCode)).text.slice(0, 6);
+  }
+
+  /** Saves a person's own number as their `phone`, so that `expectText(person)` finds it. */
+  async saveNumber(person, number = this.fictionalNumber()) {
+    person.phone = (await person.patch('me', { phone: number })).phone;
+  }
+
+  /** Saves it and gives the texted code. They must be in a family. */
+  async verifyNumber(person, number) {
+    await this.saveNumber(person, number);
+    const code = await this.textedCode(person.phone, () => person.post('me/phone/codes'));
+    await person.post('me/phone/verification', { code });
+  }
+
   /** Signs in on a new phone. The same name again is the same person's second phone. */
   async signIn(name, { email = `${name.toLowerCase()}@example.com`, platform = 'ios' } = {}) {
     const code = await this.emailedCode(email, () =>
@@ -169,7 +189,8 @@ export class World {
   /**
    * A paired watch with its people and contacts. The first person is the owner, and each is also
    * returned under their name in lower case. `contacts` is a count or a list of names. `watch` is
-   * the pretend watch's settings, 'raw' for a bare connection, or 'none'.
+   * the pretend watch's settings, 'raw' for a bare connection, or 'none'. `numbers` gives each
+   * person a number of their own that is 'saved' or 'verified'.
    */
   async family({
     wearerName = 'Margaret',
@@ -177,6 +198,7 @@ export class World {
     people: names = ['Anna', 'Ben'],
     contacts: wanted = 2,
     watch: kind = {},
+    numbers = 'none',
   } = {}) {
     const people = [];
     for (const [index, name] of names.entries()) {
@@ -191,6 +213,11 @@ export class World {
     for (const member of members) await this.join(watchId, owner, member);
     for (const name of Array.isArray(wanted) ? wanted : CONTACT_NAMES.slice(0, wanted)) {
       await owner.post(`watches/${watchId}/contacts`, { name, phone: this.fictionalNumber() });
+    }
+
+    for (const person of people) {
+      if (numbers === 'saved') await this.saveNumber(person);
+      if (numbers === 'verified') await this.verifyNumber(person);
     }
 
     let watch = null;

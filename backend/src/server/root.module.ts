@@ -13,6 +13,7 @@ import { JobsModule } from '../jobs/jobs.module.js';
 import { Log } from '../log/log.js';
 import { PairingModule } from '../pairing/pairing.module.js';
 import { PhoneBookModule } from '../phone-book/phone-book.module.js';
+import { PhoneVerificationModule } from '../phone-verification/phone-verification.module.js';
 import { ReportsModule } from '../reports/reports.module.js';
 import { SessionGuard } from '../sign-in/session.guard.js';
 import { SignInModule } from '../sign-in/sign-in.module.js';
@@ -43,6 +44,7 @@ export interface Surroundings {
     FamilyModule,
     PairingModule,
     PhoneBookModule,
+    PhoneVerificationModule,
     ReportsModule,
   ],
   controllers: [ChannelsController, HealthController],

@@ -59,6 +59,19 @@ export class Accounts {
     return toUser(await query.executeTakeFirstOrThrow());
   }
 
+  /** Does nothing if they have saved another number since the code was checked. */
+  async markPhoneVerified(userId: string, phone: string): Promise<User> {
+    await this.database.transaction(async tx => {
+      await tx.sql
+        .updateTable('users')
+        .set({ phoneVerifiedAt: tx.now })
+        .where(eb => eb.and({ id: userId, phone }))
+        .execute();
+      tx.signal(USER_CHANGED, userId);
+    });
+    return this.read(userId);
+  }
+
   async change(userId: string, { displayName, phone }: ProfileChange): Promise<User> {
     if (displayName !== undefined || phone !== undefined) {
       await this.database.transaction(async tx => {

@@ -1,4 +1,4 @@
-import { describeSpan, HOUR, MINUTE } from '@family-sos/contract';
+import { DAY, describeSpan, HOUR, MINUTE } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import { Clock } from '../clock/clock.js';
@@ -20,6 +20,10 @@ const LIMITS = {
   'redemptions-by-user': { tries: 10, per: HOUR },
   'redemptions-from-network': { tries: 100, per: HOUR },
   'invites-by-user': { tries: 50, per: HOUR },
+  'phone-codes-by-user': { tries: 10, per: DAY },
+  'phone-codes-to-number': { tries: 10, per: DAY },
+  'tests-by-user': { tries: 20, per: DAY },
+  'tests-to-number': { tries: 5, per: DAY },
 };
 
 /** Which limits a try counts against, and whose they are. */

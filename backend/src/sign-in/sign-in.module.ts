@@ -9,6 +9,6 @@ import { SignInController } from './sign-in.controller.js';
 @Module({
   controllers: [SignInController],
   providers: [Accounts, EmailCodes, OneTimeCodes, RateLimits, Sessions],
-  exports: [OneTimeCodes, RateLimits, Sessions],
+  exports: [Accounts, OneTimeCodes, RateLimits, Sessions],
 })
 export class SignInModule {}

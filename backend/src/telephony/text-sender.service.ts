@@ -4,6 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { Channels } from '../channels/channels.js';
 import { HANDED_OVER } from '../channels/text-progress.js';
 import { TextReceipts } from '../channels/text-receipts.js';
+import { Clock } from '../clock/clock.js';
 import type { RunningJob } from '../jobs/job-kind.js';
 import { Log } from '../log/log.js';
 import { failed, type Outcome } from './outcome.js';
@@ -27,6 +28,7 @@ export class TextSender {
   constructor(
     private readonly channels: Channels,
     private readonly receipts: TextReceipts,
+    private readonly clock: Clock,
     private readonly log: Log,
   ) {
     this.unfollowedId = receipts.follow('unfollowed', async () => {});
@@ -41,7 +43,10 @@ export class TextSender {
   }
 
   /** One try, from a job and outside any transaction. A failure is an outcome, not a rejection. */
-  async send(job: RunningJob<unknown>, outgoing: OutgoingText): Promise<Outcome> {
+  async send(
+    job: Pick<RunningJob<unknown>, 'callOut' | 'isAborted'>,
+    outgoing: OutgoingText,
+  ): Promise<Outcome> {
     const { sms } = this.channels;
     if (!sms) return failed('channel_off');
     const { to, text, id = this.unfollowedId(randomUUID()), about } = outgoing;
@@ -53,5 +58,17 @@ export class TextSender {
       this.log.warn({ err, ...about }, 'A text could not be sent');
       return failed('channel_error');
     }
+  }
+
+  /** The same within a request, for a text that is useless unless it goes while its asker waits. */
+  sendNow(outgoing: OutgoingText): Promise<Outcome> {
+    const callOut: RunningJob<unknown>['callOut'] = (limitMs, call) => {
+      const limit = new AbortController();
+      const cancelLimit = this.clock.after(limitMs, () =>
+        limit.abort(new Error('No answer in time')),
+      );
+      return call(limit.signal).finally(cancelLimit);
+    };
+    return this.send({ callOut, isAborted: false }, outgoing);
   }
 }
