@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { NotificationShade } from './src/components/notifications/NotificationShade';
 import { Toasts } from './src/components/ui/Toasts';
+import { LiveProvider } from './src/contexts/live';
 import { SessionProvider } from './src/contexts/session';
 import { Navigation } from './src/navigation';
 import { FONT_FILES } from './src/styles/fonts';
@@ -17,7 +18,10 @@ export function App() {
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: palette.ground }]}>
       <SafeAreaProvider>
-        <SessionProvider>{(fontsLoaded || fontFailure) && <Navigation />}</SessionProvider>
+        <SessionProvider>
+          {/* The server is asked for news while the fonts load. */}
+          <LiveProvider>{(fontsLoaded || fontFailure) && <Navigation />}</LiveProvider>
+        </SessionProvider>
         <Toasts />
         <NotificationShade />
       </SafeAreaProvider>

@@ -40,6 +40,8 @@ export interface Watch {
   contactCount: number;
   /** Unresolved alerts, with the emergency first if there is one. */
   openAlerts: Alert[];
+  /** The newest alarm that a lapsed plan kept from the family: for a week, or a day once renewed. */
+  missedAlarm: Pick<WatchEvent, 'at' | 'text'> | null;
 }
 
 export type Wearer = Pick<Watch, 'wearerName' | 'phoneNumber' | 'timeZone'>;

@@ -1,20 +1,49 @@
+import type { Push } from '@family-sos/contract';
 import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
 import { useOnReturn } from '../hooks/useOnReturn';
 import { LiveSocket } from '../services/live-socket';
 import { LocalPushGateway } from '../services/local-push-gateway';
 import { showNotification } from '../services/notifications';
 import type { PushGateway } from '../services/push-gateway';
+import { useKeepAtHand } from '../services/queries/keep-at-hand';
 import { catchUp, stayCurrent } from '../services/stay-current';
 import { stayRegistered } from '../services/stay-registered';
+import { Observable } from '../utils/observable';
 import { useSession } from './session';
 
-const GatewayContext = createContext<PushGateway | null>(null);
+interface Live {
+  gateway: PushGateway;
+  /** The newest push about an emergency that needs someone, since the app came to the front. */
+  urgentPush: Observable<Push | null>;
+}
+
+const LiveContext = createContext<Live | null>(null);
 
 /** Keeps a signed-in phone registered for pushes, showing them, and up to date. */
-export function LiveProvider({ token, children }: { token: string; children: ReactNode }) {
+export function LiveProvider({ children }: { children: ReactNode }) {
+  const { token } = useSession().server;
+  return token ? <Connected token={token}>{children}</Connected> : children;
+}
+
+function Connected({ token, children }: { token: string; children: ReactNode }) {
   const { server, cache } = useSession();
   const socket = useMemo(() => new LiveSocket(server, token), [server, token]);
   const gateway = useMemo(() => new LocalPushGateway(server, socket), [server, socket]);
+  const live = useMemo<Live>(
+    () => ({ gateway, urgentPush: new Observable<Push | null>(null) }),
+    [gateway],
+  );
+  useKeepAtHand();
+
+  useEffect(
+    () =>
+      socket.listen(message => {
+        if (message.type !== 'push') return;
+        const { push } = message;
+        if (push.priority === 'high' && push.alertId) live.urgentPush.set(push);
+      }),
+    [live, socket],
+  );
 
   useEffect(() => {
     const stopShowing = gateway.onAlert(showNotification);
@@ -31,15 +60,19 @@ export function LiveProvider({ token, children }: { token: string; children: Rea
 
   // A socket that slept with the app can look open and be dead.
   useOnReturn(() => {
+    live.urgentPush.set(null);
     socket.open();
     catchUp(cache, server);
   });
 
-  return <GatewayContext value={gateway}>{children}</GatewayContext>;
+  return <LiveContext value={live}>{children}</LiveContext>;
 }
 
-export function usePushGateway(): PushGateway {
-  const gateway = use(GatewayContext);
-  if (!gateway) throw new Error('usePushGateway needs a LiveProvider above it');
-  return gateway;
+function useLive(): Live {
+  const live = use(LiveContext);
+  if (!live) throw new Error('This needs a signed-in LiveProvider above it');
+  return live;
 }
+
+export const usePushGateway = () => useLive().gateway;
+export const useUrgentPush = () => useLive().urgentPush;

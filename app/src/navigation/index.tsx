@@ -7,7 +7,8 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentProps } from 'react';
 import { useColorScheme } from 'react-native';
-import { LiveProvider } from '../contexts/live';
+import { EmergencyStrips } from '../components/alert/EmergencyStrips';
+import { UrgentNews } from '../components/ui/urgent-news';
 import { useSession } from '../contexts/session';
 import { AccountScreen } from '../screens/Account';
 import { AddContactsScreen } from '../screens/AddContacts';
@@ -39,15 +40,10 @@ import type { SignedInRoutes, SignedOutRoutes } from './routes';
 const SignedOut = createNativeStackNavigator<SignedOutRoutes>();
 const SignedIn = createNativeStackNavigator<SignedInRoutes>();
 const OWN_HEADERS = { headerShown: false };
+const EMERGENCIES = <EmergencyStrips />;
 
 export function Navigation() {
-  const { token } = useSession().server;
-  if (!token) return <SignedOutStack />;
-  return (
-    <LiveProvider token={token}>
-      <SignedInStack />
-    </LiveProvider>
-  );
+  return useSession().server.token ? <SignedInStack /> : <SignedOutStack />;
 }
 
 function Container(props: ComponentProps<typeof NavigationContainer<SignedInRoutes>>) {
@@ -77,33 +73,35 @@ function SignedInStack() {
   const needsName = useMe().data?.displayName === '';
   return (
     <Container ref={navigation} onReady={() => setReady(true)}>
-      <SignedIn.Navigator screenOptions={OWN_HEADERS}>
-        {needsName ? (
-          <SignedIn.Screen name="YourName" component={YourNameScreen} />
-        ) : (
-          <>
-            <SignedIn.Screen name="WatchList" component={WatchListScreen} />
-            <SignedIn.Screen name="PairWatch" component={PairWatchScreen} />
-            <SignedIn.Screen name="AddContacts" component={AddContactsScreen} />
-            <SignedIn.Screen name="RedeemInvite" component={RedeemInviteScreen} />
-            <SignedIn.Screen name="Home" component={HomeScreen} />
-            <SignedIn.Screen name="AlertDetail" component={AlertDetailScreen} />
-            <SignedIn.Screen name="Settings" component={SettingsScreen} />
-            <SignedIn.Screen name="FallDetection" component={FallDetectionScreen} />
-            <SignedIn.Screen name="InviteRelative" component={InviteRelativeScreen} />
-            <SignedIn.Screen name="History" component={HistoryScreen} />
-            <SignedIn.Screen name="Contacts" component={ContactsScreen} />
-            <SignedIn.Screen name="ContactForm" component={ContactFormScreen} />
-            <SignedIn.Screen name="PhoneBook" component={PhoneBookScreen} />
-            <SignedIn.Screen name="PhoneBookForm" component={PhoneBookFormScreen} />
-            <SignedIn.Screen name="Family" component={FamilyScreen} />
-            <SignedIn.Screen name="Account" component={AccountScreen} />
-            <SignedIn.Screen name="YourNumber" component={YourNumberScreen} />
-            <SignedIn.Screen name="SaveNumber" component={SaveNumberScreen} />
-            <SignedIn.Screen name="WearerDetails" component={WearerDetailsScreen} />
-          </>
-        )}
-      </SignedIn.Navigator>
+      <UrgentNews value={!needsName && EMERGENCIES}>
+        <SignedIn.Navigator screenOptions={OWN_HEADERS}>
+          {needsName ? (
+            <SignedIn.Screen name="YourName" component={YourNameScreen} />
+          ) : (
+            <>
+              <SignedIn.Screen name="WatchList" component={WatchListScreen} />
+              <SignedIn.Screen name="PairWatch" component={PairWatchScreen} />
+              <SignedIn.Screen name="AddContacts" component={AddContactsScreen} />
+              <SignedIn.Screen name="RedeemInvite" component={RedeemInviteScreen} />
+              <SignedIn.Screen name="Home" component={HomeScreen} />
+              <SignedIn.Screen name="AlertDetail" component={AlertDetailScreen} />
+              <SignedIn.Screen name="Settings" component={SettingsScreen} />
+              <SignedIn.Screen name="FallDetection" component={FallDetectionScreen} />
+              <SignedIn.Screen name="InviteRelative" component={InviteRelativeScreen} />
+              <SignedIn.Screen name="History" component={HistoryScreen} />
+              <SignedIn.Screen name="Contacts" component={ContactsScreen} />
+              <SignedIn.Screen name="ContactForm" component={ContactFormScreen} />
+              <SignedIn.Screen name="PhoneBook" component={PhoneBookScreen} />
+              <SignedIn.Screen name="PhoneBookForm" component={PhoneBookFormScreen} />
+              <SignedIn.Screen name="Family" component={FamilyScreen} />
+              <SignedIn.Screen name="Account" component={AccountScreen} />
+              <SignedIn.Screen name="YourNumber" component={YourNumberScreen} />
+              <SignedIn.Screen name="SaveNumber" component={SaveNumberScreen} />
+              <SignedIn.Screen name="WearerDetails" component={WearerDetailsScreen} />
+            </>
+          )}
+        </SignedIn.Navigator>
+      </UrgentNews>
       {ready && !needsName && <AlertOpener navigation={navigation} />}
     </Container>
   );

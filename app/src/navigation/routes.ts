@@ -1,3 +1,4 @@
+import type { RouteProp } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 type ForWatch = { watchId: string };
@@ -15,7 +16,8 @@ export type SignedInRoutes = {
   AddContacts: ForWatch;
   RedeemInvite: undefined;
   Home: ForWatch;
-  AlertDetail: ForWatch & { alertId: string };
+  /** `headline` is the title of an emergency's push, to show until more is known. */
+  AlertDetail: ForWatch & { alertId: string; headline?: string };
   Settings: ForWatch;
   FallDetection: ForWatch;
   InviteRelative: ForWatch;
@@ -30,6 +32,10 @@ export type SignedInRoutes = {
   SaveNumber: ForWatch;
   WearerDetails: ForWatch;
 };
+
+export type SignedInRoute = {
+  [Name in keyof SignedInRoutes]: RouteProp<SignedInRoutes, Name>;
+}[keyof SignedInRoutes];
 
 type Routes = SignedOutRoutes & SignedInRoutes;
 

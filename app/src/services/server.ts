@@ -95,8 +95,12 @@ export class Server {
     const { status, answer } = await this.exchange(method, path, body);
     if (status < 400) return answer as T;
 
-    const { code, message, field } = (answer ?? {}) as Partial<ErrorBody>;
-    if (!code || !message || code === 'server_error') throw noVerdict('server_error', method);
+    const {
+      code,
+      message = 'The server refused that.',
+      field,
+    } = (answer ?? {}) as Partial<ErrorBody>;
+    if (!code || code === 'server_error') throw noVerdict('server_error', method);
     if (code === 'signed_out') this.sessionEnded.set(true);
     throw new RequestError(code, message, field);
   }

@@ -1,7 +1,7 @@
 import { SECOND } from '@family-sos/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import type { LiveSocket } from './live-socket';
-import { readAgain, readWatchAgain } from './queries/cache';
+import { readAfresh, readAgain, readWatchAgain } from './queries/cache';
 import { isPassing, type Server } from './server';
 
 const POLL_MS = 3 * SECOND;
@@ -9,7 +9,7 @@ const POLL_MS = 3 * SECOND;
 /** For when news may have been missed. Nothing counts as current until it has been read again. */
 export function catchUp(cache: QueryClient, server: Server): void {
   server.lostTouchAt.set(Date.now());
-  readAgain(cache);
+  readAfresh(cache);
 }
 
 /** Follows the socket's hints, and polls while it is down or a read has failed. */

@@ -80,6 +80,9 @@ export type Ink = Tone | 'text' | 'secondary' | 'brand' | 'onBrand' | 'onSolid';
 
 export const TILE_GRADIENT = `linear-gradient(135deg, ${SOLID.deepBlue}, ${SOLID.blue})`;
 
+/** Android keeps only the hue of a pin's colour, so a grey one would look like the blue of a current one. */
+export const LAST_KNOWN_PIN = { pinColor: '#CA9A04', opacity: 0.6 } as const;
+
 export const TYPE = {
   display: { fontFamily: 'InterBold', fontSize: 26, lineHeight: 32 },
   headline: { fontFamily: 'InterBold', fontSize: 20, lineHeight: 26 },

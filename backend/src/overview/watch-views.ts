@@ -1,4 +1,4 @@
-import type { Watch } from '@family-sos/contract';
+import { DAY, type Watch } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { AlertViews } from '../alerts/alert-views.js';
 import { Clock } from '../clock/clock.js';
@@ -7,6 +7,8 @@ import { instant } from '../database/instant.js';
 import { notAMember } from '../watches/membership.js';
 import { photoUrlOf } from '../watches/photo-url.js';
 import { isOnline } from '../watches/presence.js';
+
+const MISSED_ALARM_SHOWN_MS = { lapsed: 7 * DAY, active: DAY };
 
 /** A watch at a glance, gathered from the features before this one. */
 @Injectable()
@@ -20,10 +22,26 @@ export class WatchViews {
   async list(userId: string, onlyId?: string): Promise<Watch[]> {
     const rows = await this.database.sql
       .selectFrom('memberships')
-      .innerJoin('watches', 'watches.id', 'watchId')
+      .innerJoin('watches', 'watches.id', 'memberships.watchId')
+      .leftJoin('watchEvents as missed', join =>
+        join.on(({ eb, selectFrom }) =>
+          eb(
+            'missed.id',
+            '=',
+            selectFrom('watchEvents')
+              .select('watchEvents.id')
+              .whereRef('watchEvents.watchId', '=', 'watches.id')
+              .where('watchEvents.kind', '=', 'missed_alarm')
+              .orderBy('watchEvents.at', 'desc')
+              .limit(1),
+          ),
+        ),
+      )
       .selectAll('watches')
       .select(eb => [
         'role',
+        'missed.at as missedAt',
+        'missed.text as missedText',
         // A process that died has left its connections recorded, but has no row here.
         eb
           .selectFrom('workers')
@@ -36,7 +54,7 @@ export class WatchViews {
           .whereRef('contacts.watchId', '=', 'watches.id')
           .as('contactCount'),
       ])
-      .where(eb => eb.and({ userId, ...(onlyId && { watchId: onlyId }) }))
+      .where(eb => eb.and({ userId, ...(onlyId && { 'memberships.watchId': onlyId }) }))
       .orderBy('joinedAt')
       .execute();
     const alerts = await this.alerts.unresolved(rows.map(row => row.id));
@@ -61,6 +79,10 @@ export class WatchViews {
       role: row.role,
       contactCount: row.contactCount ?? 0,
       openAlerts: alerts.filter(alert => alert.watchId === row.id),
+      missedAlarm:
+        row.missedAt && row.missedText && now - row.missedAt < MISSED_ALARM_SHOWN_MS[row.planStatus]
+          ? { at: instant(row.missedAt), text: row.missedText }
+          : null,
     }));
   }
 

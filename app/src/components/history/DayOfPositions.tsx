@@ -38,6 +38,11 @@ const Heading = memo(function Heading({ name, positions, timeZone }: Props) {
             'tap one for maps',
           )}
         </Words>
+        {shown.areas.length > 0 && (
+          <Words variant="small" ink="secondary">
+            Wide circles are rough positions from the mobile network.
+          </Words>
+        )}
       </View>
     </>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { RADIUS, SIZE, SPACE, usePalette } from '../../styles/tokens';
 import { describeDistance } from '../../utils/words';
 import { Words } from '../ui/Words';
-import { frameOf, mapLabel, type MapProps } from './geometry';
+import { frameOf, mapLabel, radiusOf, type MapProps } from './geometry';
 
 const LINE = 3;
 const DOT = 19;
@@ -35,7 +35,7 @@ function between(from: Pixel, to: Pixel): ViewStyle {
 
 /** For where there is no map service: the position, circle and track to scale on a grid. */
 export function MapSketch(props: MapProps) {
-  const { position, track = [], colour } = props;
+  const { position, track = [], areas = [], colour } = props;
   const palette = usePalette();
   const [width, setWidth] = useState(0);
   const { centre, reachM } = frameOf(props);
@@ -55,6 +55,11 @@ export function MapSketch(props: MapProps) {
   ];
   const here = pixelOf(position);
   const corners = track.map(pixelOf);
+  const circle = (middle: Pixel, radiusM: number) => [
+    styles.round,
+    around(middle, 2 * radiusM * pixelsPerMetre),
+    { borderWidth: 1, borderColor: `${colour}99`, backgroundColor: `${colour}26` },
+  ];
 
   return (
     <View
@@ -77,13 +82,10 @@ export function MapSketch(props: MapProps) {
           ]}
         />
       ))}
-      <View
-        style={[
-          styles.round,
-          around(here, 2 * position.accuracyM * pixelsPerMetre),
-          { borderWidth: 1, borderColor: `${colour}99`, backgroundColor: `${colour}26` },
-        ]}
-      />
+      {areas.map(area => (
+        <View key={area.id} style={circle(pixelOf(area), radiusOf(area, reachM))} />
+      ))}
+      <View style={circle(here, position.accuracyM)} />
       <View
         style={[
           styles.round,

@@ -1,4 +1,10 @@
-import { describeCoordinates, POSITION_FRESH_MS, type Position } from '@family-sos/contract';
+import {
+  DAY,
+  describeCoordinates,
+  HISTORY_DAYS,
+  POSITION_FRESH_MS,
+  type Position,
+} from '@family-sos/contract';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { openInMaps } from '../../services/other-apps';
@@ -15,41 +21,50 @@ import { describeFix, describePlace } from './wording';
 interface Props {
   position: Position | null;
   emergency?: boolean;
+  /** It belongs to an alert that is over, and not to the present. */
+  past?: boolean;
 }
 
-/** The words say everything that the map does, since a build without a maps key shows no streets. */
-export function PositionCard({ position, emergency }: Props) {
+/**
+ * The words say everything that the map does, since a build without a maps key shows no streets.
+ * They come first, so that the map is never in sight without its age.
+ */
+export function PositionCard({ position, emergency, past }: Props) {
   const now = useNow();
   const { line, fieldOutline, bad, info } = usePalette();
-  if (!position) {
+  const age = position ? ageOf(position.recordedAt, now) : Infinity;
+  if (!position || age >= HISTORY_DAYS * DAY) {
     return (
       <Group>
         <Row
           icon="map-pin"
           solid="slate"
           title="No position"
-          detail="The watch has not reported where it is."
+          detail={
+            past
+              ? `None is kept for this alert. Positions are deleted after ${HISTORY_DAYS} days.`
+              : `None from the last ${HISTORY_DAYS} days. Older positions are deleted.`
+          }
         />
       </Group>
     );
   }
 
-  const age = ageOf(position.recordedAt, now);
   const fresh = age <= POSITION_FRESH_MS;
+  const colour = fresh ? (emergency ? bad : info) : fieldOutline;
   return (
     <Card>
-      <PositionMap position={position} colour={fresh ? (emergency ? bad : info) : fieldOutline} />
       <View accessible style={styles.text}>
         {!fresh && (
           <Words variant="smallLabel" ink="waiting">
             Last known position
           </Words>
         )}
-        <Words variant="label" selectable>
-          {describePlace(position)}
-        </Words>
         <Words variant="small" ink="secondary">
           {dotted(describeFix(position), `updated ${describeAge(age)}`)}
+        </Words>
+        <Words variant="label" selectable>
+          {describePlace(position)}
         </Words>
         {!!position.address && (
           <Words variant="small" ink="secondary" selectable>
@@ -57,6 +72,7 @@ export function PositionCard({ position, emergency }: Props) {
           </Words>
         )}
       </View>
+      <PositionMap position={position} colour={colour} lastKnown={!fresh} />
       <View style={[styles.action, { borderColor: line }]}>
         <Button
           kind="quiet"

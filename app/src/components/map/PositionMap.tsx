@@ -2,8 +2,8 @@ import { METRES_PER_DEGREE, metresPerDegreeEast, type Point } from '@family-sos/
 import Constants from 'expo-constants';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker, Polyline } from 'react-native-maps';
-import { SIZE } from '../../styles/tokens';
-import { frameOf, mapLabel, type MapProps } from './geometry';
+import { LAST_KNOWN_PIN, SIZE } from '../../styles/tokens';
+import { frameOf, mapLabel, radiusOf, type MapProps } from './geometry';
 import { MapSketch } from './MapSketch';
 
 const toCoordinate = ({ lat, lng }: Point) => ({ latitude: lat, longitude: lng });
@@ -15,7 +15,7 @@ export function PositionMap(props: MapProps) {
     return <MapSketch {...props} />;
   }
 
-  const { position, track = [], colour } = props;
+  const { position, track = [], areas = [], colour, lastKnown } = props;
   const { centre, reachM } = frameOf(props);
   const here = toCoordinate(position);
   return (
@@ -29,6 +29,15 @@ export function PositionMap(props: MapProps) {
         }}
         toolbarEnabled={false}
       >
+        {areas.map(area => (
+          <Circle
+            key={area.id}
+            center={toCoordinate(area)}
+            radius={radiusOf(area, reachM)}
+            strokeColor={colour}
+            fillColor={`${colour}26`}
+          />
+        ))}
         {track.length > 0 && (
           <Polyline
             coordinates={[...track.map(toCoordinate), here]}
@@ -42,7 +51,10 @@ export function PositionMap(props: MapProps) {
           strokeColor={colour}
           fillColor={`${colour}26`}
         />
-        <Marker coordinate={here} pinColor={colour} />
+        <Marker
+          coordinate={here}
+          {...(lastKnown ? LAST_KNOWN_PIN : { pinColor: colour, opacity: 1 })}
+        />
       </MapView>
     </View>
   );

@@ -12,7 +12,7 @@ import { Notice } from './Notice';
 /** Says so when any of these queries shows cached data that may no longer be true. */
 export function Freshness({ of }: { of: UseQueryResult[] }) {
   const cache = useQueryClient();
-  const { clockOffsetMs } = useSession().server;
+  const { clockOffsetMs, lostTouchAt } = useSession().server;
   const phoneNow = useNow() - clockOffsetMs;
   const [openedAt] = useState(phoneNow);
   const shown = of.filter(query => query.data !== undefined);
@@ -22,13 +22,17 @@ export function Freshness({ of }: { of: UseQueryResult[] }) {
   if (shown.length === 0) return null;
   if (offline) {
     return (
-      <Notice tone="waiting" icon="cloud-off" title={`Offline, last updated ${describeAge(age)}`}>
-        <Button kind="outline" label="Retry" onPress={() => readAgain(cache)} />
-      </Notice>
+      <Notice
+        tone="waiting"
+        icon="cloud-off"
+        title={`Offline, last updated ${describeAge(age)}`}
+        action={<Button kind="outline" label="Retry" onPress={() => readAgain(cache)} />}
+      />
     );
   }
+  const askedAt = Math.max(openedAt, lostTouchAt.get());
   // A quick answer needs no notice, which would only flash.
-  const slow = phoneNow - openedAt >= SECOND && shown.some(query => !query.isFetchedAfterMount);
+  const slow = phoneNow - askedAt >= SECOND && shown.some(query => query.dataUpdatedAt < askedAt);
   if (!slow || age < MINUTE) return null;
   return (
     <Notice tone="neutral" icon="refresh-cw" title={`Updating, last updated ${describeAge(age)}`} />

@@ -11,18 +11,21 @@ export interface NoticeProps {
   icon: IconName;
   title: string;
   body?: string;
+  /** One short button, beside the text where there is room. */
+  action?: ReactNode;
   /** Buttons that act on it. */
   children?: ReactNode;
 }
 
-export function Notice({ tone, icon, title, body, children }: NoticeProps) {
+export function Notice({ tone, icon, title, body, action, children }: NoticeProps) {
   const palette = usePalette();
   const cramped = useCramped();
   const ink = tone === 'alarm' ? 'onSolid' : tone;
   const backgroundColor = tone === 'alarm' ? SOLID.red : palette[`${tone}Soft`];
+  const beside = !!action && !cramped;
   return (
-    <View style={[styles.notice, { backgroundColor }]}>
-      <View accessible style={styles.text}>
+    <View style={[styles.notice, { backgroundColor }, beside && styles.row]}>
+      <View accessible style={[styles.text, beside && styles.fill]}>
         <View style={styles.titleLine}>
           {!cramped && <Icon name={icon} ink={ink} size={18} />}
           <Words variant="label" ink={ink}>
@@ -35,6 +38,7 @@ export function Notice({ tone, icon, title, body, children }: NoticeProps) {
           </Words>
         )}
       </View>
+      {action}
       {children}
     </View>
   );
@@ -42,6 +46,8 @@ export function Notice({ tone, icon, title, body, children }: NoticeProps) {
 
 const styles = StyleSheet.create({
   notice: { borderRadius: RADIUS.card, padding: SPACE.l, gap: SPACE.m },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.s },
+  fill: { flex: 1 },
   text: { gap: SPACE.xs },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
 });

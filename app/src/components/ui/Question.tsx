@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACE, usePalette } from '../../styles/tokens';
 import { Button } from './Button';
 import { Problem } from './Problem';
+import { UrgentNews } from './urgent-news';
 import { Words } from './Words';
 
 interface Props {
@@ -28,6 +29,7 @@ interface Props {
 export function Question({ title, body, cancel = 'Cancel', onCancel, children, ...yes }: Props) {
   const { ground, line, scrim } = usePalette();
   const insets = useSafeAreaInsets();
+  const news = use(UrgentNews);
   // A modal lies over every screen, so it would cover an alert that opens on top of this one.
   if (!useIsFocused()) return null;
   const dismiss = () => {
@@ -44,28 +46,31 @@ export function Question({ title, body, cancel = 'Cancel', onCancel, children, .
     >
       <View style={[styles.scrim, { backgroundColor: scrim, paddingTop: insets.top }]}>
         <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={dismiss} />
-        <ScrollView
-          style={[styles.sheet, { backgroundColor: ground, borderColor: line }]}
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.l }]}
-        >
-          <Words role="heading" variant="headline">
-            {title}
-          </Words>
-          <Words ink="secondary">{body}</Words>
-          {children}
-          <View style={styles.buttons}>
-            <Problem message={yes.problem} />
-            {yes.confirm && yes.onConfirm && (
-              <Button
-                label={yes.confirm}
-                busy={yes.busy}
-                disabled={yes.disabled}
-                onPress={yes.onConfirm}
-              />
-            )}
-            <Button kind="outline" label={cancel} disabled={yes.busy} onPress={onCancel} />
-          </View>
-        </ScrollView>
+        <View style={[styles.sheet, { backgroundColor: ground, borderColor: line }]}>
+          {news}
+          <ScrollView
+            style={styles.scroller}
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.l }]}
+          >
+            <Words role="heading" variant="headline">
+              {title}
+            </Words>
+            <Words ink="secondary">{body}</Words>
+            {children}
+            <View style={styles.buttons}>
+              <Problem message={yes.problem} />
+              {yes.confirm && yes.onConfirm && (
+                <Button
+                  label={yes.confirm}
+                  busy={yes.busy}
+                  disabled={yes.disabled}
+                  onPress={yes.onConfirm}
+                />
+              )}
+              <Button kind="outline" label={cancel} disabled={yes.busy} onPress={onCancel} />
+            </View>
+          </ScrollView>
+        </View>
       </View>
     </Modal>
   );
@@ -74,8 +79,10 @@ export function Question({ title, body, cancel = 'Cancel', onCancel, children, .
 const styles = StyleSheet.create({
   scrim: { flex: 1 },
   outside: { flexGrow: 1, minHeight: SIZE.target },
+  scroller: { flexGrow: 0 },
   sheet: {
-    flexGrow: 0,
+    flexShrink: 1,
+    overflow: 'hidden',
     borderTopWidth: 1,
     width: '100%',
     maxWidth: SIZE.page,

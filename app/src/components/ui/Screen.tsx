@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gradient } from '../../styles/gradient';
 import { RADIUS, SIZE, SOLID, SPACE, usePalette, type Solid } from '../../styles/tokens';
 import { RoundButton } from './Button';
+import { UrgentNews } from './urgent-news';
 import { Words } from './Words';
 
 interface Props {
@@ -26,8 +27,8 @@ interface Props {
   centred?: boolean;
   /** Stays at the bottom, under the thumb. */
   footer?: ReactNode;
-  /** Stays under the bar, wherever the rest is scrolled to. */
-  pinned?: ReactNode;
+  /** The content itself begins with the urgent news, which otherwise stays under the bar. */
+  leadsWithNews?: boolean;
   /** A `BottomSheet`. It takes its room from the content, which can always be scrolled into view. */
   sheet?: ReactNode;
   /** False for content that is a list and scrolls by itself. */
@@ -43,7 +44,7 @@ export function Screen({
   wash,
   centred,
   footer,
-  pinned,
+  leadsWithNews,
   sheet,
   scrolls = true,
   children,
@@ -52,6 +53,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const focused = useIsFocused();
+  const news = use(UrgentNews);
   const darkTop = useColorScheme() === 'dark' || !!banner;
   const top = banner && { backgroundColor: SOLID[banner.solid] };
   const bottom = { paddingBottom: insets.bottom + SPACE.l };
@@ -93,7 +95,7 @@ export function Screen({
           </View>
         )}
       </View>
-      {pinned && <View style={[styles.page, styles.pinned]}>{pinned}</View>}
+      {!leadsWithNews && <View style={styles.news}>{news}</View>}
       {scrolls ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -142,7 +144,7 @@ const styles = StyleSheet.create({
   noAction: { width: SIZE.target },
   banner: { paddingTop: SPACE.xs, paddingBottom: SPACE.l, gap: SPACE.xs },
   content: { paddingTop: SPACE.m, paddingBottom: SPACE.l, gap: SPACE.l },
-  pinned: { paddingVertical: SPACE.xs },
+  news: { width: '100%', maxWidth: SIZE.page, alignSelf: 'center' },
   aboveSheet: { paddingBottom: RADIUS.tile + SPACE.l },
   centred: { justifyContent: 'center' },
   footer: { borderTopWidth: 1 },

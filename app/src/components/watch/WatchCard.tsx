@@ -5,12 +5,13 @@ import { SPACE } from '../../styles/tokens';
 import { useCramped } from '../../styles/type';
 import { AlertStrips } from '../alert/AlertStrips';
 import { Card } from '../ui/Card';
-import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { Words } from '../ui/Words';
 import { LapsedPlanBanner } from './LapsedPlanBanner';
 import { LastSeen } from './LastSeen';
+import { MissedAlarmStrip } from './MissedAlarmStrip';
+import { NoContactsChip } from './NoContactsChip';
 import { WatchChips } from './WatchChips';
 import { WearerAvatar } from './WearerAvatar';
 
@@ -20,6 +21,7 @@ export function WatchCard({ watch }: { watch: Watch }) {
   return (
     <Card>
       <AlertStrips alerts={watch.openAlerts} />
+      <MissedAlarmStrip watch={watch} />
       <Tappable
         onPress={() => navigation.navigate('Home', { watchId: watch.id })}
         style={styles.body}
@@ -34,9 +36,7 @@ export function WatchCard({ watch }: { watch: Watch }) {
         </View>
         <LapsedPlanBanner brief watch={watch} />
         <WatchChips watch={watch}>
-          {watch.contactCount === 0 && (
-            <Chip icon="alert-circle" tone="waiting" text="No emergency contacts" />
-          )}
+          <NoContactsChip watch={watch} />
         </WatchChips>
       </Tappable>
     </Card>

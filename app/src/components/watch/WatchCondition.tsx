@@ -1,4 +1,4 @@
-import type { Watch } from '@family-sos/contract';
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../styles/tokens';
 import { useCramped } from '../../styles/type';
@@ -8,14 +8,15 @@ import { WatchChips } from './WatchChips';
 import { WearerAvatar } from './WearerAvatar';
 
 /** The wearer beside their watch's chips, on a screen that already gives the name. */
-export function WatchCondition({ watch, alwaysFalls }: { watch: Watch; alwaysFalls?: boolean }) {
+export function WatchCondition(props: ComponentProps<typeof WatchChips>) {
+  const { watch } = props;
   const cramped = useCramped();
   const { state } = useConnection(watch);
   return (
     <View style={styles.line}>
       {!cramped && <WearerAvatar watch={watch} />}
       <View style={styles.state}>
-        <WatchChips watch={watch} alwaysFalls={alwaysFalls} />
+        <WatchChips {...props} />
         {state !== 'online' && <LastSeen watch={watch} />}
       </View>
     </View>

@@ -9,6 +9,8 @@ import { Loaded } from '../../components/ui/Loaded';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { LapsedPlanBanner } from '../../components/watch/LapsedPlanBanner';
+import { MissedAlarmStrip } from '../../components/watch/MissedAlarmStrip';
+import { NoContactsChip } from '../../components/watch/NoContactsChip';
 import { RecentEvents } from '../../components/watch/RecentEvents';
 import { WatchActions } from '../../components/watch/WatchActions';
 import { WatchCondition } from '../../components/watch/WatchCondition';
@@ -41,6 +43,7 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
     useWindowDimensions().height / useTextScale().chosen < HEIGHT_FOR_MAP_FIRST ||
     offline ||
     !!known?.openAlerts.length ||
+    !!known?.missedAlarm ||
     known?.contactCount === 0;
   const open = (screen: 'Settings' | 'FallDetection' | 'Contacts') => () =>
     navigation.navigate(screen, { watchId });
@@ -50,39 +53,35 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
       wash
       title={known?.wearerName ?? 'Watch'}
       action={known && <RoundButton label="Settings" icon="settings" onPress={open('Settings')} />}
-      pinned={
-        emergency && (
-          <Card>
-            <AlertStrips alerts={[emergency]} />
-          </Card>
-        )
-      }
       sheet={known && <RecentEvents watchId={watchId} query={events} />}
     >
       <WithWatch watchId={watchId} alongside={[latest, events]}>
         {watch => (
           <>
-            <LapsedPlanBanner watch={watch} />
-            {others.length > 0 && (
+            {(others.length > 0 || watch.missedAlarm) && (
               <Card>
+                <MissedAlarmStrip watch={watch} />
                 <AlertStrips alerts={others} />
               </Card>
             )}
-            <WatchCondition watch={watch} alwaysFalls={watch.planStatus === 'active'} />
+            <LapsedPlanBanner watch={watch} />
+            <WatchCondition watch={watch} alwaysFalls={watch.planStatus === 'active'}>
+              <NoContactsChip watch={watch} />
+            </WatchCondition>
             {!crowded && position}
             <WatchActions watch={watch} />
+            {crowded && position}
             {watch.contactCount === 0 && (
               <Group>
                 <Row
                   icon="alert-circle"
                   solid="amber"
-                  title="No emergency contacts"
+                  title="Add an emergency contact"
                   detail={WITHOUT_CONTACTS}
                   onPress={open('Contacts')}
                 />
               </Group>
             )}
-            {crowded && position}
             <Group>
               {watch.contactCount > 0 && (
                 <Row

@@ -13,18 +13,20 @@ import { WatchCard } from '../../components/watch/WatchCard';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWatchList } from '../../services/queries/watches';
 
-function emergenciesFirst(watches: Watch[]): Watch[] {
-  return [...watches.filter(emergencyOf), ...watches.filter(watch => !emergencyOf(watch))];
-}
+const cardsOf = (watches: Watch[]) =>
+  watches.map(watch => <WatchCard key={watch.id} watch={watch} />);
 
 export function WatchListScreen({ navigation }: ScreenProps<'WatchList'>) {
   const query = useWatchList();
+  const emergencies = query.data?.flatMap(watch => emergencyOf(watch)?.id ?? []) ?? [];
   return (
-    <Screen wash>
+    // A new emergency changes the key, which brings the top of the list back into sight.
+    <Screen key={emergencies.join()} wash leadsWithNews>
       <Greeting />
+      <Freshness of={[query]} />
+      {cardsOf(query.data?.filter(emergencyOf) ?? [])}
       <BlockedAlertsBanner />
       <ReachNotice />
-      <Freshness of={[query]} />
       <Loaded query={query} what="your watches">
         {watches => (
           <>
@@ -35,9 +37,7 @@ export function WatchListScreen({ navigation }: ScreenProps<'WatchList'>) {
                 body="Pair your relative's SOS watch, or join with a code from someone who already has."
               />
             )}
-            {emergenciesFirst(watches).map(watch => (
-              <WatchCard key={watch.id} watch={watch} />
-            ))}
+            {cardsOf(watches.filter(watch => !emergencyOf(watch)))}
             <Button
               icon="plus"
               label="Pair a watch"

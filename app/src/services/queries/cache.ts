@@ -56,6 +56,11 @@ export function readAgain(cache: QueryClient, under: QueryKey = []): void {
   }
 }
 
+/** The same, for when the reads under way may have died with their connections. */
+export function readAfresh(cache: QueryClient): void {
+  void cache.invalidateQueries();
+}
+
 export function readWatchAgain(cache: QueryClient, watchId: string): void {
   readAgain(cache, keys.watchList);
   readAgain(cache, keys.watch(watchId));

@@ -19,7 +19,7 @@ function merged(shown: Position[], changed: Position[]): Position[] {
   return [...byId.values()].sort((a, b) => (a.recordedAt < b.recordedAt ? -1 : 1));
 }
 
-/** A day can be megabytes, so it is read whole once, then only its changes, and is never saved. */
+/** A day can be megabytes, so it is read whole once, and then only its changes. */
 export function useDayOfPositions(watchId: string, day: string, timeZone: string) {
   const { server } = useSession();
   return useQuery({
@@ -37,6 +37,5 @@ export function useDayOfPositions(watchId: string, day: string, timeZone: string
       };
     },
     gcTime: 0,
-    meta: { saved: false },
   });
 }

@@ -35,16 +35,23 @@ export function useWatch(watchId: string) {
 }
 
 /** Reads `watches/:id/<part>`. */
-export function useWatchPart<T>(watchId: string, part: string) {
-  const { server } = useSession();
-  return useQuery({
+function watchPartQuery<T>(server: Server, watchId: string, part: string) {
+  return queryOptions({
     queryKey: keys.watch(watchId, part),
     queryFn: () => server.request<T>('GET', `watches/${watchId}/${part}`),
   });
 }
 
+export function useWatchPart<T>(watchId: string, part: string) {
+  return useQuery(watchPartQuery<T>(useSession().server, watchId, part));
+}
+
+export function latestPositionQuery(server: Server, watchId: string) {
+  return watchPartQuery<LatestPosition>(server, watchId, 'positions/latest');
+}
+
 export function useLatestPosition(watchId: string) {
-  return useWatchPart<LatestPosition>(watchId, 'positions/latest');
+  return useQuery(latestPositionQuery(useSession().server, watchId));
 }
 
 export function useWatchEvents(watchId: string) {
