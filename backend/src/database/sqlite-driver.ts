@@ -33,7 +33,14 @@ class SqliteConnection implements DatabaseConnection {
 
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
     if (this.endTurn) return this.execute(query);
-    return waitingWhileBusy(() => this.turns.runExclusive(() => this.execute<Row>(query)));
+    return await waitingWhileBusy(async () => {
+      const endTurn = await this.turns.acquire();
+      try {
+        return this.execute<Row>(query);
+      } finally {
+        endTurn();
+      }
+    });
   }
 
   streamQuery(): never {
