@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { Responses } from '../alerts/responses.js';
 import { Database, type DatabaseOptions } from '../database/database.js';
@@ -5,7 +6,7 @@ import type { Notes } from '../database/notes.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { ChangeHints } from '../phones/change-hints.js';
 import { LiveGateway } from '../phones/live-gateway.js';
-import { WatchLink } from '../watch-link/watch-link.js';
+import { LISTEN_BACKLOG, WatchLink } from '../watch-link/watch-link.js';
 import { Registry } from '../watches/registry.js';
 import { createHttpApp, type HttpOptions } from './http-app.js';
 import { setTimeLimits, trackRequests } from './http-server.js';
@@ -59,7 +60,10 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     await jobs.start();
     const watchPort = await link.listen({ host: watchHost, port: options.watchPort, allows });
     gateway.attach(server);
-    const { port } = (await app.listen(options.port, host)).address() as AddressInfo;
+    // Phones that are reconnecting go ahead of heartbeats too, since an alarm must reach them.
+    server.on('connection', () => link.routine.noteArrival());
+    await once(server.listen({ host, port: options.port, backlog: LISTEN_BACKLOG }), 'listening');
+    const { port } = server.address() as AddressInfo;
     return {
       url: `http://${host.includes(':') ? `[${host}]` : host}:${port}`,
       port,

@@ -4,9 +4,10 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Clock } from '../clock/clock.js';
 import type { Log } from '../log/log.js';
 import { CommandPrefix } from './command-prefix.js';
-import { decode } from './decoder.js';
+import { decode, type Message } from './decoder.js';
 import { Framer, writeFrame, type Address, type Frame } from './framer.js';
 import type { InstantCommand, QueuedCommand, WatchReport } from './report.js';
+import type { RoutineQueue } from './routine-queue.js';
 import type { WatchHandler, WatchSession } from './session.js';
 import { commandContent, toReport } from './translation.js';
 import type { UnstoredAlarms } from './unstored-alarms.js';
@@ -16,8 +17,28 @@ const PAUSE_MS = 500;
 const IDENTIFY_MS = 60_000;
 
 const MAX_UNSENT_BYTES = 64 * 1024;
+/** Reading goes on behind a waiting heartbeat, since an alarm may follow it. */
+const MAX_WAITING_FRAMES = 8;
 const ENCRYPTED_OPENING = '\xFFAQSH';
 const COMMAND_INDEX = '0001';
+
+interface Received {
+  frame: Frame;
+  message: Message;
+  report: WatchReport;
+}
+
+/** What all connections share. */
+export interface ConnectionHost {
+  handler: WatchHandler;
+  unstored: UnstoredAlarms;
+  routine: RoutineQueue;
+  clock: Clock;
+  log: Log;
+  onIdentified(connection: Connection): void;
+}
+
+const isEmergency = ({ report }: Received): boolean => report.emergencies.length > 0;
 
 /** One socket: it becomes a watch's session with its first frame, and handles frames in order. */
 export class Connection implements WatchSession {
@@ -34,18 +55,15 @@ export class Connection implements WatchSession {
   private pauseTimer?: NodeJS.Timeout;
   private address: Address | null = null;
   private opening = '';
-  private waiting: Frame[] = [];
+  private readonly waiting: Received[] = [];
+  private leaveQueueNow?: () => void;
   private working: Promise<void> | null = null;
   private inputEnded = false;
   private refused = false;
 
   constructor(
     private readonly socket: Socket,
-    private readonly handler: WatchHandler,
-    private readonly unstored: UnstoredAlarms,
-    private readonly clock: Clock,
-    private readonly log: Log,
-    private readonly onIdentified: (connection: Connection) => void,
+    private readonly host: ConnectionHost,
   ) {
     this.identifyTimer = setTimeout(() => this.close(), IDENTIFY_MS);
     socket.on('data', (chunk: Buffer) => this.receive(chunk.toString('latin1')));
@@ -71,7 +89,7 @@ export class Connection implements WatchSession {
     if (!this.address || !this.isOpen) return false;
     const index = this.address.index && COMMAND_INDEX;
     const content = commandContent(command);
-    const prefix = this.prefixes.choose(this.address.prefix, content, this.clock.now());
+    const prefix = this.prefixes.choose(this.address.prefix, content, this.host.clock.now());
     this.write({ ...this.address, prefix, index }, content);
     return true;
   }
@@ -89,7 +107,7 @@ export class Connection implements WatchSession {
 
   private refuse(reason: string, wireId = this.address?.id): void {
     const from = this.socket.remoteAddress;
-    this.log.warn({ from, wireId }, `Closed a watch connection: ${reason}`);
+    this.host.log.warn({ from, wireId }, `Closed a watch connection: ${reason}`);
     this.socket.destroy();
   }
 
@@ -100,7 +118,7 @@ export class Connection implements WatchSession {
         return this.refuse('encrypted firmware, ask the supplier for the plain protocol');
       }
     }
-    if (this.working) this.socket.pause();
+    if (this.waiting.length >= MAX_WAITING_FRAMES) this.socket.pause();
     this.accept(this.framer.push(chunk));
     if (this.framer.overflowed) this.refuse('more than 64 KiB without a whole frame');
   }
@@ -112,34 +130,53 @@ export class Connection implements WatchSession {
   }
 
   private accept(frames: Frame[]): void {
-    clearTimeout(this.pauseTimer);
-    this.messagesReceived += frames.length;
-    this.waiting = this.waiting.concat(frames);
-    if (this.working) return;
-    if (frames.length > 0) this.working = this.work();
+    const received = frames.flatMap(frame => this.read(frame));
+    this.messagesReceived += received.length;
+    this.waiting.push(...received);
+    if (received.some(isEmergency)) this.leaveQueueNow?.();
+    if (this.waiting.length > 0) this.working ??= this.work();
+    if (this.working) this.expectPause();
     else this.rest();
   }
 
+  private read(frame: Frame): Received | [] {
+    try {
+      const message = decode(frame.content, frame.prefix);
+      return { frame, message, report: toReport(message) };
+    } catch (err) {
+      this.host.log.error({ err, wireId: frame.id }, 'A message from a watch could not be read');
+      return [];
+    }
+  }
+
   private async work(): Promise<void> {
-    while (this.waiting.length > 0) {
-      const frames = this.waiting;
-      this.waiting = [];
-      for (const frame of frames) {
-        await this.handle(frame);
-        // One frame a turn, so that a flood cannot keep other watches waiting.
-        if (this.messageInHand < this.messagesReceived) await nextTurn();
-      }
+    for (let next = this.waiting.shift(); next; next = this.waiting.shift()) {
+      if (isEmergency(next) || this.waiting.some(isEmergency)) await this.handle(next);
+      else await this.handleInTurn(next);
+      // One frame a turn, so that a flood cannot keep other watches waiting.
+      if (this.waiting.length > 0) await nextTurn();
     }
     this.working = null;
     this.rest();
   }
 
+  private async handleInTurn(received: Received): Promise<void> {
+    const { routine } = this.host;
+    await new Promise<void>(start => (this.leaveQueueNow = routine.join(start)));
+    await this.handle(received);
+    routine.finish();
+  }
+
   private rest(): void {
     if (this.inputEnded) return this.socket.destroySoon();
     this.socket.resume();
-    if (this.framer.holdsFrame) {
-      this.pauseTimer = setTimeout(() => this.endFrameAtPause(), PAUSE_MS);
-    }
+    this.expectPause();
+  }
+
+  private expectPause(): void {
+    clearTimeout(this.pauseTimer);
+    if (!this.framer.holdsFrame || this.inputEnded || this.socket.isPaused()) return;
+    this.pauseTimer = setTimeout(() => this.endFrameAtPause(), PAUSE_MS);
   }
 
   private endFrameAtPause(): void {
@@ -147,26 +184,23 @@ export class Connection implements WatchSession {
     if (frames.length > 0) this.accept(frames);
   }
 
-  private async handle(frame: Frame): Promise<void> {
+  private async handle({ frame, message, report }: Received): Promise<void> {
     this.messageInHand += 1;
-    let report: WatchReport | undefined;
     try {
-      const message = decode(frame.content, frame.prefix);
-      report = toReport(message);
       if (!this.address && !this.refused) await this.identify(frame);
       if (frame.id !== this.address?.id) return;
       this.prefixes.heard(message.word);
-      await this.handler.report(this, report);
-      this.unstored.stored(frame.id, report);
+      await this.host.handler.report(this, report);
+      this.host.unstored.stored(frame.id, report);
       if (message.reply) this.write(frame, message.reply);
     } catch (err) {
-      if (report) this.unstored.failed(frame.id, report);
-      this.log.error({ err, wireId: frame.id }, 'A message from a watch was left unanswered');
+      this.host.unstored.failed(frame.id, report);
+      this.host.log.error({ err, wireId: frame.id }, 'A message from a watch was left unanswered');
     }
   }
 
   private async identify({ prefix, id, index }: Frame): Promise<void> {
-    const imei = await this.handler.lookUp(id);
+    const imei = await this.host.handler.lookUp(id);
     if (imei === undefined) {
       this.refused = true;
       return this.refuse('no watch is registered with its id', id);
@@ -175,7 +209,7 @@ export class Connection implements WatchSession {
     this.identifyTimer = undefined;
     this.imei = imei;
     this.address = { prefix, id, index };
-    if (this.isOpen) this.onIdentified(this);
+    if (this.isOpen) this.host.onIdentified(this);
   }
 
   private async finish(): Promise<void> {
@@ -183,8 +217,8 @@ export class Connection implements WatchSession {
     this.endInput();
     await this.working;
     if (!this.address) return;
-    await this.handler.disconnected(this).catch((err: unknown) => {
-      this.log.error({ err, imei: this.imei }, 'A disconnection was not recorded');
+    await this.host.handler.disconnected(this).catch((err: unknown) => {
+      this.host.log.error({ err, imei: this.imei }, 'A disconnection was not recorded');
     });
   }
 }

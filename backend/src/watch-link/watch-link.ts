@@ -3,8 +3,9 @@ import { createServer, type AddressInfo, type Server, type Socket } from 'node:n
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock.js';
 import { Log } from '../log/log.js';
-import { Connection } from './connection.js';
+import { Connection, type ConnectionHost } from './connection.js';
 import type { InstantCommand } from './report.js';
+import { RoutineQueue } from './routine-queue.js';
 import type { WatchHandler } from './session.js';
 import { UnstoredAlarms } from './unstored-alarms.js';
 
@@ -15,12 +16,13 @@ interface ListenOptions {
   allows?: (address: string) => boolean;
 }
 
-/** Room for a whole fleet that reconnects at once after a restart. */
-const BACKLOG = 4096;
+/** Room for everyone who reconnects at once after a restart, as far as the system allows. */
+export const LISTEN_BACKLOG = 65_535;
 
 /** The TCP listener that watches connect to. It knows no feature. */
 @Injectable()
 export class WatchLink {
+  readonly routine = new RoutineQueue();
   private readonly connections = new Set<Connection>();
   private readonly byImei = new Map<string, Connection>();
   private handler?: WatchHandler;
@@ -38,15 +40,20 @@ export class WatchLink {
 
   /** Resolves with the port, which the system picks when asked for 0. */
   async listen({ host, port, allows }: ListenOptions): Promise<number> {
-    const { handler } = this;
+    const { handler, unstored, routine, clock, log } = this;
     if (!handler) throw new Error('The watch link has no handler yet.');
+    const onIdentified = (connection: Connection): void => {
+      this.byImei.get(connection.imei)?.close();
+      this.byImei.set(connection.imei, connection);
+    };
+    const shared = { handler, unstored, routine, clock, log, onIdentified };
 
     // Half-open, so that a watch which hangs up after its report still gets the reply.
     const server = createServer({ noDelay: true, allowHalfOpen: true }, socket => {
       if (allows && !allows(socket.remoteAddress ?? '')) socket.destroy();
-      else this.admit(socket, handler);
+      else this.admit(socket, shared);
     });
-    await once(server.listen({ host, port, backlog: BACKLOG }), 'listening');
+    await once(server.listen({ host, port, backlog: LISTEN_BACKLOG }), 'listening');
     server.on('error', err => this.log.error({ err }, 'A watch connection was not accepted'));
     this.server = server;
     this.unstored.start(handler);
@@ -74,12 +81,9 @@ export class WatchLink {
     await this.unstored.stop();
   }
 
-  private admit(socket: Socket, handler: WatchHandler): void {
-    const { unstored, clock, log } = this;
-    const connection = new Connection(socket, handler, unstored, clock, log, identified => {
-      this.byImei.get(identified.imei)?.close();
-      this.byImei.set(identified.imei, identified);
-    });
+  private admit(socket: Socket, host: ConnectionHost): void {
+    this.routine.noteArrival();
+    const connection = new Connection(socket, host);
     this.connections.add(connection);
     void connection.finished.then(() => {
       this.connections.delete(connection);

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { SystemClock } from '../../src/clock/clock.js';
 import { UnstoredAlarms } from '../../src/watch-link/unstored-alarms.js';
@@ -172,4 +173,34 @@ test('a source address that is not allowed is turned away', async () => {
   await ann.closed;
   expect(allows).toHaveBeenCalledWith('127.0.0.1');
   expect(reports).toEqual([]);
+});
+
+test('an alarm passes a crowd of waiting heartbeats, even behind a heartbeat of its own', async () => {
+  let release;
+  const stuck = new Promise(resolve => (release = resolve));
+  const begun = [];
+  link.handOver({
+    lookUp: async wireId => wireId,
+    report: async ({ imei }) => {
+      begun.push(imei);
+      if (imei !== ANN.id) await stuck;
+    },
+    disconnected: async () => {},
+  });
+  await link.close();
+  port = await link.listen({ host: '127.0.0.1', port: 0 });
+  const crowd = await Promise.all(Array.from({ length: 100 }, dial));
+  crowd.forEach(({ socket }, index) => socket.write(frame(`${1000000000 + index}`, 'LK')));
+  await until(() => expect(begun.length).toBeGreaterThanOrEqual(32));
+
+  const ann = await dial();
+  for (const content of ['LK', 'LK', SOS]) {
+    ann.socket.write(frame(ANN.id, content));
+    await nextTurn();
+  }
+
+  await until(() => expect(ann.heard).toContain(frame(ANN.id, 'AL')));
+  expect(begun.length).toBeLessThan(50);
+  release();
+  await until(() => expect(crowd.filter(({ heard }) => heard.includes('LK'))).toHaveLength(100));
 });
