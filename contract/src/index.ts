@@ -11,6 +11,7 @@ export * from './inputs.js';
 export * from './label.js';
 export * from './live.js';
 export * from './phone-book.js';
+export * from './phone-tests.js';
 export * from './positions.js';
 export * from './time.js';
 export * from './watches.js';
