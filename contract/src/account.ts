@@ -38,6 +38,9 @@ export interface PhoneVerificationRequest {
   code: string;
 }
 
+/** One more takes the place of the one that was used longest ago. */
+export const MAX_PHONES = 20;
+
 export const PLATFORMS = ['ios', 'android'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 

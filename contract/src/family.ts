@@ -33,10 +33,17 @@ export interface RoleChange {
   role: Role;
 }
 
-/** `POST watches/:id/invites`. The code is shown only here. Redeeming it answers with the watch. */
-export interface Invite {
-  code: string;
+/** A line of `GET watches/:id/invites`, which lists those that still work. */
+export interface UnusedInvite {
+  id: string;
   watchId: string;
   createdBy: string;
+  creatorName: string;
+  createdAt: Instant;
   expiresAt: Instant;
+}
+
+/** `POST watches/:id/invites`. The code is shown only here. Redeeming it answers with the watch. */
+export interface Invite extends UnusedInvite {
+  code: string;
 }

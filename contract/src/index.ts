@@ -13,5 +13,6 @@ export * from './live.js';
 export * from './phone-book.js';
 export * from './phone-tests.js';
 export * from './positions.js';
+export * from './time-zones.js';
 export * from './time.js';
 export * from './watches.js';

@@ -1,3 +1,5 @@
+import { cityOfZone } from './time-zones.js';
+
 /** An ISO 8601 instant in UTC. */
 export type Instant = string;
 
@@ -26,5 +28,5 @@ export function speakSpan(ms: number): string {
 
 /** "New York time" for America/New_York. */
 export function describeZone(timeZone: string): string {
-  return `${timeZone.replace(/.*\//, '').replaceAll('_', ' ')} time`;
+  return `${cityOfZone(timeZone)} time`;
 }

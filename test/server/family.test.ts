@@ -174,8 +174,54 @@ describe('an invite', () => {
     expect(Object.keys(await roles(anna))).toHaveLength(2);
   });
 
+  test('is void once anyone is removed, whoever made it', async () => {
+    const { anna, ben, cara, watchId, setRole, invite, remove } = await family({ watch: 'none' });
+    await setRole(anna, ben, 'owner');
+    const spares = [await invite(anna), await invite(ben)];
+    await remove(anna, ben);
+    for (const code of spares) expect(outcome(await redeem(ben, code))).toBe('wrong_code');
+    const spare = await invite(anna);
+    await remove(anna, cara);
+    expect(outcome(await redeem(cara, spare))).toBe('wrong_code');
+    expect(await anna.get(`watches/${watchId}/invites`)).toEqual([]);
+  });
+
+  test('is listed without its code until it is cancelled, used or too old', async () => {
+    const { world, anna, watchId } = await family({ watch: 'none' });
+    const path = `watches/${watchId}/invites`;
+    const [cancelled, used, old] = [
+      await anna.post(path),
+      await anna.post(path),
+      await anna.post(path),
+    ];
+    const listed = await anna.get(path);
+    expect(listed).toHaveLength(3);
+    expect(listed).toContainEqual({
+      ...old,
+      code: undefined,
+      creatorName: 'Anna',
+    });
+
+    const dev = await world.signIn('Dev');
+    await anna.delete(`${path}/${cancelled.id}`);
+    expect(outcome(await redeem(dev, cancelled.code))).toBe('wrong_code');
+    await redeem(dev, used.code);
+    expect((await anna.request('DELETE', `${path}/${used.id}`)).body).toMatchObject({
+      message: 'Dev has already joined with this invite.',
+    });
+    expect(await anna.get(path)).toMatchObject([{ id: old.id }]);
+    await world.skip({ days: 7 });
+    expect(await anna.get(path)).toEqual([]);
+  });
+
+  test('that was used works again only for the member who used it', async () => {
+    const { world, anna, ben, invite } = await family({ watch: 'none' });
+    const [dev, code] = [await world.signIn('Dev'), await invite(anna)];
+    expect([await redeem(dev, code), await redeem(dev, code)].map(outcome)).toEqual([200, 200]);
+    expect((await redeem(ben, code)).body.message).toContain("already in Margaret's family");
+  });
+
   test.each([
-    ['is removed', ({ remove, anna, ben }) => remove(anna, ben)],
     ['leaves', ({ remove, ben }) => remove(ben, ben)],
     ['steps down', ({ setRole, ben }) => setRole(ben, ben, 'member')],
     [
@@ -244,6 +290,8 @@ test('an account takes names and numbers as people type them, and says what is w
     ['phone', '+44 (0)7700 900-123', '+447700900123'],
     ['phone', '0044 7700 900124', '+447700900124'],
     ['phone', '\u202A+44 7700 900125\u202C', '+447700900125'],
+    ['phone', '+52 1 55 5555 0123', '+525555550123'],
+    ['phone', '0052-1-(55)-5555-0124', '+525555550124'],
     ['phone', ' ', null],
     ['displayName', '  Nguyễn   Thị Hoa ', 'Nguyễn Thị Hoa'],
     ['displayName', 'عائشة', 'عائشة'],

@@ -44,6 +44,27 @@ describe('pairing', () => {
     expect((await pair()).status).toBe(201);
   });
 
+  test('can be checked first, with the same answers and under the same limit', async () => {
+    const { world, anna, imei, pairingCode, pair } = await unpaired();
+    const check = (change, phone = anna) =>
+      phone.request('POST', 'watches/label-check', { imei, pairingCode, ...change });
+    for (let count = 0; count < 12; count++) expect((await check()).status).toBe(204);
+    const { body: wrong } = await pair({ pairingCode: 'AAAAAAAA' });
+    expect((await check({ imei: '123456789012345' })).body).toEqual(wrong);
+    for (let count = 2; count < 10; count++) {
+      expect((await check({ pairingCode: 'AAAAAAAA' })).body).toEqual(wrong);
+    }
+    expect([(await check()).status, (await pair()).status]).toEqual([429, 429]);
+
+    await world.skip({ hours: 1 });
+    await world.setPlan(imei, 'lapsed');
+    expect((await check()).body.code).toBe('plan_lapsed');
+    await world.setPlan(imei, 'active');
+    await pair();
+    expect((await check()).body.message).toContain('already in your list');
+    expect((await check({}, await world.signIn('Ben'))).body.message).toContain('Ask its owner');
+  });
+
   test('happens once, also when two people try at the same moment', async () => {
     const { world, pair } = await unpaired();
     const ben = await world.signIn('Ben');

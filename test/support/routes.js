@@ -64,6 +64,15 @@ export class Scene {
     return { userId: this.guest.id };
   }
 
+  /** Makes the guest an owner of each watch that `caller` owns. */
+  async shareOwnership(caller) {
+    const watches = caller.id ? await caller.get('watches') : [];
+    for (const { id } of watches.filter(({ role }) => role === 'owner')) {
+      await this.world.join(id, caller, this.guest);
+      await caller.patch(`watches/${id}/members/${this.guest.id}`, { role: 'owner' });
+    }
+  }
+
   async unpairedWatch() {
     return { ...(await this.world.registerWatch()), ...WEARER };
   }
@@ -139,6 +148,9 @@ export const ROUTES = {
   'GET text-receipts/:id': ['signed', () => ({ id: randomUUID(), query: '?status=1' })],
 
   'DELETE sign-in/sessions/current': ['signed-in'],
+  'DELETE sign-in/sessions/others': ['signed-in'],
+  'DELETE me': ['signed-in', (scene, caller) => scene.shareOwnership(caller)],
+  'GET time-zones': ['signed-in', () => ({ query: '?search=san' })],
   'GET channels': ['signed-in'],
   'GET me': ['signed-in'],
   'PATCH me': ['signed-in', withBody(() => ({ displayName: 'Annie', phone: null }))],
@@ -161,6 +173,7 @@ export const ROUTES = {
   'DELETE devices/current': ['signed-in'],
   'GET watches': ['signed-in'],
   'POST watches': ['signed-in', withBody(scene => scene.unpairedWatch())],
+  'POST watches/label-check': ['signed-in', withBody(scene => scene.world.registerWatch())],
   'POST invites/redeem': [
     'signed-in',
     withBody(async scene => {
@@ -209,7 +222,12 @@ export const ROUTES = {
     async scene => ({ ...(await scene.guestInside()), body: { role: 'owner' } }),
   ],
   'DELETE watches/:watchId/members/:userId': ['owner', scene => scene.guestInside()],
+  'GET watches/:watchId/invites': ['owner'],
   'POST watches/:watchId/invites': ['owner'],
+  'DELETE watches/:watchId/invites/:inviteId': [
+    'owner',
+    async scene => ({ inviteId: (await scene.owner.post(scene.at('invites'))).id }),
+  ],
 
   'GET watches/:watchId/events': ['member'],
   'GET watches/:watchId/alerts': ['member'],

@@ -6,6 +6,7 @@ import { createCache } from '../services/queries/cache';
 import { keys } from '../services/queries/keys';
 import { keepCacheSaved, restoreCache } from '../services/queries/saved-cache';
 import { Server } from '../services/server';
+import { SignOuts } from '../services/sign-outs';
 import { builtInServer, cacheFile, settings } from '../services/storage';
 
 /** Signing in or out replaces both parts, so nothing of one account is left for the next. */
@@ -18,7 +19,9 @@ interface Connection {
 
 interface Session extends Connection {
   begin(signedIn: SignedIn): Promise<void>;
+  /** Ends the session on this phone even if the server is gone, or nobody could change servers. */
   end(): Promise<void>;
+  signOuts: SignOuts;
   changeAddress(address: string): Promise<void>;
 }
 
@@ -40,6 +43,9 @@ async function restore(): Promise<Connection> {
 
 export function SessionProvider({ children }: { children: ReactNode }) {
   const [connection, setConnection] = useState<Connection>();
+  const [signOuts] = useState(() => new SignOuts());
+
+  useEffect(() => signOuts.keepTrying(), [signOuts]);
 
   useEffect(() => {
     void restore().then(setConnection);
@@ -80,13 +86,14 @@ export function SessionProvider({ children }: { children: ReactNode }) {
           next.cache.setQueryData(keys.me, user);
           setConnection(next);
         },
-        end: () => connection.server.signOut(),
+        signOuts,
+        end: () => connection.server.endSession(() => signOuts.add(connection.server)),
         async changeAddress(address) {
           await settings.write('server-address', address);
           setConnection(connect(address, null));
         },
       },
-    [connection],
+    [connection, signOuts],
   );
 
   if (!session) return null;

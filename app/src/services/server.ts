@@ -105,11 +105,15 @@ export class Server {
     throw new RequestError(code, message, field);
   }
 
-  /** Ends the session on this phone even if the server is gone, or nobody could change servers. */
-  async signOut(): Promise<void> {
+  /** Ends the session by the person's own wish. The socket may hear of it before `end` returns. */
+  async endSession(end: () => Promise<void>): Promise<void> {
     this.signingOut = true;
-    await this.request('DELETE', 'sign-in/sessions/current').catch(() => {});
-    this.sessionEnded.set(true);
+    try {
+      await end();
+      this.sessionEnded.set(true);
+    } finally {
+      this.signingOut = false;
+    }
   }
 
   /** A request that stalled says nothing about the present once a later one has ended. */

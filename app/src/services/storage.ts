@@ -2,7 +2,8 @@ import Constants from 'expo-constants';
 import { File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 
-export type SettingKey = 'session-token' | 'device-token' | 'server-address';
+export type SettingKey =
+  'session-token' | 'device-token' | 'server-address' | 'awaited-code' | 'unfinished-sign-outs';
 
 /** The address that the build was made with, and whether a person can enter another. */
 export const builtInServer: { address: string; changeable: boolean } = {

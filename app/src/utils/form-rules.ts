@@ -6,7 +6,7 @@ function filledIn(problem: string): InputRule {
 }
 
 export const readPhone = filledIn('Enter a phone number.');
-export const readTimeZone = filledIn('Enter a city, like London.');
+export const readTimeZone = filledIn('Choose a place from the list.');
 
 export const PHONE_HINT = 'With the country code, like +44 7700 900123.';
 

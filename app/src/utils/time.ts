@@ -1,4 +1,4 @@
-import { DAY, describeSpan, MINUTE, type Instant } from '@family-sos/contract';
+import { DAY, describeSpan, FORMER_ZONE_NAMES, MINUTE, type Instant } from '@family-sos/contract';
 
 export function describeAge(ms: number): string {
   return ms < MINUTE ? 'just now' : `${describeSpan(ms)} ago`;
@@ -24,6 +24,27 @@ export function describeMoment(instant: Instant, now: number): string {
   return `${date.toLocaleDateString(undefined, day)} ${clock}`;
 }
 
+/** With the year and the time, to tell things apart: "12 Dec 2026, 08:15". */
+export function describeDate(instant: Instant): string {
+  return new Date(instant).toLocaleString(undefined, {
+    ...{ day: 'numeric', month: 'short', year: 'numeric' },
+    ...{ hour: '2-digit', minute: '2-digit' },
+  });
+}
+
+/** A phone that has had no updates knows a renamed zone only by its former name. */
+const onAnyPhone = (timeZone: string): string => FORMER_ZONE_NAMES[timeZone] ?? timeZone;
+
+/** Such as "09:41", or undefined if the phone does not know the zone. */
+export function timeOfDayIn(zone: string, time: number): string | undefined {
+  const parts = { hour: '2-digit', minute: '2-digit', timeZone: onAnyPhone(zone) } as const;
+  try {
+    return new Date(time).toLocaleTimeString(undefined, parts);
+  } catch {
+    return undefined;
+  }
+}
+
 export function greeting(now: number): string {
   const hour = new Date(now).getHours();
   if (hour >= 5 && hour < 12) return 'Good morning';
@@ -31,7 +52,8 @@ export function greeting(now: number): string {
 }
 
 /** The date in a time zone at this time, and those before it, newest first, as YYYY-MM-DD. */
-export function lastDays(count: number, now: number, timeZone: string): string[] {
+export function lastDays(count: number, now: number, zone: string): string[] {
+  const timeZone = onAnyPhone(zone);
   const [month = 1, day = 1, year = 0] = new Date(now)
     .toLocaleDateString('en-US', { timeZone, year: 'numeric', month: 'numeric', day: 'numeric' })
     .split('/')
@@ -49,6 +71,9 @@ export function describeDay(day: string, parts: Intl.DateTimeFormatOptions): str
 /** Tells the time of day in a time zone, to the second. */
 export function clockIn(timeZone?: string): (time: number) => string {
   const parts = { hour: '2-digit', minute: '2-digit', second: '2-digit' } as const;
-  const clock = new Intl.DateTimeFormat(undefined, { ...parts, timeZone });
+  const clock = new Intl.DateTimeFormat(undefined, {
+    ...parts,
+    timeZone: timeZone && onAnyPhone(timeZone),
+  });
   return time => clock.format(time);
 }

@@ -15,8 +15,3 @@ export function initials(name: string): string {
   const letters = name.split(' ').flatMap(word => word.match(/^[\p{L}\p{N}]/u) ?? []);
   return letters.slice(0, 2).join('').toUpperCase();
 }
-
-/** "New York time" for America/New_York. */
-export function describeZone(timeZone: string): string {
-  return `${timeZone.replace(/.*\//, '').replaceAll('_', ' ')} time`;
-}

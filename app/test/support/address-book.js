@@ -1,4 +1,18 @@
+import { Platform } from 'react-native';
 import { Permission } from './permission';
+
+/** Android reads a blank number as null, and iOS as an empty string. */
+function detailsOf({ phones = [] }, index) {
+  const blank = Platform.OS === 'android' ? null : '';
+  return {
+    id: String(index),
+    phones: phones.map(({ label = 'other', number = blank }, id) => ({
+      id: String(id),
+      label,
+      number,
+    })),
+  };
+}
 
 /** The phone's contacts, behind the part of expo-contacts that the app uses. */
 export class AddressBook {
@@ -18,7 +32,7 @@ export class AddressBook {
       requestPermissionsAsync: this.permission.request,
       ContactField: { PHONES: 'phones' },
       Contact: {
-        getAllDetails: async () => this.allowed().map(({ phones = [] }) => ({ phones })),
+        getAllDetails: async () => this.allowed().map(detailsOf),
         create: async contact => void this.allowed().push(contact),
       },
     };

@@ -5,7 +5,7 @@ import type { Sql } from '../database/engine.js';
 import { Refusal } from '../http/refusal.js';
 import { checkAddition, checkEdit, findListed } from '../number-lists/checks.js';
 import type { Caller } from '../watches/membership.js';
-import { Watches } from '../watches/watches.js';
+import { Watches, type WatchRow } from '../watches/watches.js';
 
 export function listContacts(sql: Sql, watchId: string): Promise<EmergencyContact[]> {
   return sql
@@ -24,13 +24,29 @@ async function renumber(sql: Sql, contacts: EmergencyContact[]): Promise<Emergen
   return numbered;
 }
 
+/** An escalation that called the watch would reach only the person who needs the help. */
+function refuseWatchNumber(watch: WatchRow, phone: string): void {
+  if (phone !== watch.phoneNumber) return;
+  const message = "That is the watch's own number. Enter the number of someone who can help.";
+  throw new Refusal('invalid_input', message, 'phone');
+}
+
+/** The same rule, for a watch whose number is changing. */
+export async function refuseContactNumber(sql: Sql, watchId: string, phone: string): Promise<void> {
+  const contact = (await listContacts(sql, watchId)).find(other => other.phone === phone);
+  if (!contact) return;
+  const message = `That is the number of ${contact.name}, an emergency contact. Enter the watch's own.`;
+  throw new Refusal('invalid_input', message, 'phoneNumber');
+}
+
 /** A running escalation is not affected: each of its steps has its own copy of name and number. */
 @Injectable()
 export class Contacts {
   constructor(private readonly watches: Watches) {}
 
   add(caller: Caller, { name, phone }: NamedNumber): Promise<EmergencyContact> {
-    return this.change(caller, async (sql, contacts) => {
+    return this.change(caller, async (sql, contacts, watch) => {
+      refuseWatchNumber(watch, phone);
       checkAddition(contacts, { name, phone }, CONTACT_RULES);
       const { watchId } = caller;
       const contact = { id: randomUUID(), watchId, name, phone, order: contacts.length + 1 };
@@ -40,8 +56,9 @@ export class Contacts {
   }
 
   edit(caller: Caller, id: string, edit: Partial<NamedNumber>): Promise<EmergencyContact> {
-    return this.change(caller, async (sql, contacts) => {
+    return this.change(caller, async (sql, contacts, watch) => {
       const contact = findListed(contacts, id);
+      if (edit.phone) refuseWatchNumber(watch, edit.phone);
       const edited = checkEdit(contacts, contact, edit);
       await sql.updateTable('contacts').set(edited).where('id', '=', id).execute();
       return { ...contact, ...edited };
@@ -69,10 +86,10 @@ export class Contacts {
 
   private change<Result>(
     caller: Caller,
-    work: (sql: Sql, contacts: EmergencyContact[]) => Promise<Result>,
+    work: (sql: Sql, contacts: EmergencyContact[], watch: WatchRow) => Promise<Result>,
   ): Promise<Result> {
-    return this.watches.change(caller, async ({ sql }, { id }) =>
-      work(sql, await listContacts(sql, id)),
+    return this.watches.change(caller, async ({ sql }, watch) =>
+      work(sql, await listContacts(sql, watch.id), watch),
     );
   }
 }

@@ -1,4 +1,4 @@
-import type { Invite, Member, Watch } from '@family-sos/contract';
+import type { Invite, Member, UnusedInvite, Watch } from '@family-sos/contract';
 import { Body, Controller, Delete, Get, HttpCode, Param, Patch, Post } from '@nestjs/common';
 import { Allow } from '../http/access.js';
 import { Network } from '../http/network.js';
@@ -49,6 +49,19 @@ export class FamilyController {
   async invite(@CurrentCaller() caller: Caller): Promise<Invite> {
     await this.limits.spend({ 'invites-by-user': caller.userId });
     return this.invites.create(caller);
+  }
+
+  @Get('watches/:watchId/invites')
+  @Allow('owner')
+  listInvites(@CurrentCaller() { watchId }: Caller): Promise<UnusedInvite[]> {
+    return this.invites.listUnused(watchId);
+  }
+
+  @Delete('watches/:watchId/invites/:inviteId')
+  @Allow('owner')
+  @HttpCode(204)
+  cancelInvite(@CurrentCaller() caller: Caller, @Param('inviteId') id: string): Promise<void> {
+    return this.invites.cancel(caller, id);
   }
 
   @Post('invites/redeem')

@@ -1,10 +1,13 @@
-import { DAY, INVITE_DAYS, type Invite } from '@family-sos/contract';
+import { randomUUID } from 'node:crypto';
+import { DAY, INVITE_DAYS, type Invite, type UnusedInvite } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { Clock } from '../clock/clock.js';
 import { Database, type Tx } from '../database/database.js';
 import { instant } from '../database/instant.js';
+import type { Row } from '../database/tables/index.js';
 import { Refusal } from '../http/refusal.js';
 import { Notifier } from '../phones/notifier.js';
-import { nameOf } from '../sign-in/accounts.js';
+import { nameOf, shownName } from '../sign-in/accounts.js';
 import { hashSecret, newCode } from '../sign-in/secrets.js';
 import { roleOf, type Caller } from '../watches/membership.js';
 import { Watches } from '../watches/watches.js';
@@ -13,10 +16,25 @@ const unusable = (reason: string): Refusal => new Refusal('wrong_code', reason, 
 const unknownCode = (): Refusal =>
   unusable('That invite code is not valid. Check it, or ask for a new one.');
 
-export async function lapseInvites(tx: Tx, watchId: string, createdBy: string): Promise<void> {
+const INVITE_LIFE_MS = INVITE_DAYS * DAY;
+
+function toUnusedInvite(
+  { id, watchId, createdBy, expiresAt }: Omit<Row<'invites'>, 'codeHash' | 'usedBy'>,
+  creatorName: string,
+): UnusedInvite {
+  const createdAt = instant(expiresAt - INVITE_LIFE_MS);
+  return { id, watchId, createdBy, creatorName, createdAt, expiresAt: instant(expiresAt) };
+}
+
+/** Voids the unused invites of a watch, or those of one maker. */
+export async function lapseInvites(
+  tx: Tx,
+  which: { watchId: string; createdBy?: string },
+): Promise<void> {
   await tx.sql
     .deleteFrom('invites')
-    .where(eb => eb.and({ watchId, createdBy }))
+    .where(eb => eb.and(which))
+    .where('usedBy', 'is', null)
     .execute();
 }
 
@@ -26,25 +44,65 @@ export class Invites {
     private readonly database: Database,
     private readonly watches: Watches,
     private readonly notifier: Notifier,
+    private readonly clock: Clock,
   ) {}
 
   create(caller: Caller): Promise<Invite> {
     return this.watches.change(caller, async ({ sql, now }) => {
       const code = newCode();
       const invite = {
+        id: randomUUID(),
         watchId: caller.watchId,
         createdBy: caller.userId,
-        expiresAt: now + INVITE_DAYS * DAY,
+        expiresAt: now + INVITE_LIFE_MS,
       };
       await sql
         .insertInto('invites')
         .values({ ...invite, codeHash: hashSecret(code) })
         .execute();
-      return { ...invite, code, expiresAt: instant(invite.expiresAt) };
+      return { ...toUnusedInvite(invite, await nameOf(sql, caller.userId)), code };
     });
   }
 
-  /** Returns the watch's id. Someone who is in the family already leaves the invite unused. */
+  /** Those that still work, oldest first. */
+  async listUnused(watchId: string): Promise<UnusedInvite[]> {
+    const rows = await this.database.sql
+      .selectFrom('invites')
+      .innerJoin('users', 'users.id', 'createdBy')
+      .select(['invites.id', 'watchId', 'createdBy', 'expiresAt', 'displayName'])
+      .where('watchId', '=', watchId)
+      .where('usedBy', 'is', null)
+      .where('expiresAt', '>', this.clock.now())
+      .orderBy('expiresAt')
+      .execute();
+    return rows.map(row => toUnusedInvite(row, shownName(row.displayName)));
+  }
+
+  cancel(caller: Caller, id: string): Promise<void> {
+    const { watchId } = caller;
+    return this.watches.change(caller, async ({ sql }) => {
+      const invites = await sql
+        .selectFrom('invites')
+        .select(['id', 'usedBy'])
+        .where('watchId', '=', watchId)
+        .execute();
+      const invite = invites.find(other => other.id === id);
+      if (!invite) throw new Refusal('not_a_member', 'That invite is gone.');
+      if (invite.usedBy) {
+        const name = await nameOf(sql, invite.usedBy);
+        throw new Refusal('list_changed', `${name} has already joined with this invite.`);
+      }
+      await sql
+        .deleteFrom('invites')
+        .where(eb => eb.and({ watchId, id }))
+        .execute();
+    });
+  }
+
+  /**
+   * Returns the watch's id. Someone who is in the family already leaves an invite unused, and may
+   * repeat the one that they joined with, since its answer may have been lost.
+   */
   async redeem(userId: string, code: string): Promise<string> {
     const codeHash = hashSecret(code);
     const { watchId } = await this.database.sql
@@ -58,7 +116,12 @@ export class Invites {
         .selectAll()
         .where('codeHash', '=', codeHash)
         .executeTakeFirstOrThrow(unknownCode);
-      if (await roleOf(tx.sql, watchId, userId)) return true;
+      if (await roleOf(tx.sql, watchId, userId)) {
+        if (!invite.usedBy || invite.usedBy === userId) return true;
+        throw unusable(
+          `That invite has been used, and you are already in ${watch.wearerName}'s family.`,
+        );
+      }
       if (invite.usedBy) throw unusable('That invite has been used. Ask for a new one.');
       if (invite.expiresAt <= tx.now) throw unusable('That invite has expired. Ask for a new one.');
       await tx.sql

@@ -7,7 +7,7 @@ import { Refusal } from '../http/refusal.js';
 import { Notifier } from '../phones/notifier.js';
 import { USER_CHANGED } from '../sign-in/accounts.js';
 import type { Caller } from '../watches/membership.js';
-import { Watches } from '../watches/watches.js';
+import { Watches, type WatchRow } from '../watches/watches.js';
 import { lapseInvites } from './invites.js';
 import { listMembers } from './member-views.js';
 
@@ -28,7 +28,7 @@ async function giveUpOwnership(tx: Tx, family: Member[], member: Member): Promis
         : 'You are the only one in this family. Invite someone to take over, or unpair the watch.',
     );
   }
-  await lapseInvites(tx, member.watchId, member.userId);
+  await lapseInvites(tx, { watchId: member.watchId, createdBy: member.userId });
 }
 
 /** Who is in a family, and as what. The watch's lock makes each change atomic. */
@@ -63,34 +63,45 @@ export class Members {
 
   /** Anyone may leave. Only an owner may remove someone else. */
   remove(caller: Caller, userId: string): Promise<void> {
-    const { watchId } = caller;
-    const isLeaving = userId === caller.userId;
-    const needs = isLeaving ? 'member' : 'owner';
-    return this.watches.change({ ...caller, needs }, async (tx, watch) => {
-      const family = await listMembers(tx.sql, this.channels, watchId);
-      const member = findIn(family, userId);
-      await giveUpOwnership(tx, family, member);
-      await tx.sql
-        .deleteFrom('memberships')
-        .where(eb => eb.and({ watchId, userId }))
-        .execute();
-      await this.notifier.dropMember(tx, watchId, userId);
-      // The watch's own hint no longer reaches them.
-      tx.signal(USER_CHANGED, userId);
+    const needs = userId === caller.userId ? 'member' : 'owner';
+    return this.watches.change({ ...caller, needs }, (tx, watch) =>
+      this.takeOut(tx, watch, { userId, byId: caller.userId }),
+    );
+  }
 
-      const went = `${member.displayName} ${isLeaving ? 'left' : 'was removed from'}`;
-      await this.notifier.tell(
-        tx,
-        {
-          watchId,
-          subject: `member ${userId}`,
-          title: `${went} ${watch.wearerName}'s family`,
-          body: 'They no longer get the alerts or see the location.',
-          opens: 'watch',
-        },
-        { except: caller.userId },
-      );
-      await this.responses.dropMember(tx, watch, userId, `${went} the family`);
-    });
+  /** Ends a membership of a locked watch. `byId` is who ends it. */
+  async takeOut(
+    tx: Tx,
+    watch: WatchRow,
+    { userId, byId }: { userId: string; byId: string },
+  ): Promise<void> {
+    const watchId = watch.id;
+    const isLeaving = userId === byId;
+    const family = await listMembers(tx.sql, this.channels, watchId);
+    const member = findIn(family, userId);
+    await giveUpOwnership(tx, family, member);
+    await tx.sql
+      .deleteFrom('memberships')
+      .where(eb => eb.and({ watchId, userId }))
+      .execute();
+    // They may hold a spare code, from any owner.
+    if (!isLeaving) await lapseInvites(tx, { watchId });
+    await this.notifier.dropMember(tx, watchId, userId);
+    // The watch's own hint no longer reaches them.
+    tx.signal(USER_CHANGED, userId);
+
+    const went = `${member.displayName} ${isLeaving ? 'left' : 'was removed from'}`;
+    await this.notifier.tell(
+      tx,
+      {
+        watchId,
+        subject: `member ${userId}`,
+        title: `${went} ${watch.wearerName}'s family`,
+        body: 'They no longer get the alerts or see the location.',
+        opens: 'watch',
+      },
+      { except: byId },
+    );
+    await this.responses.dropMember(tx, watch, userId, `${went} the family`);
   }
 }

@@ -9,12 +9,16 @@ const LENGTH_PROBLEMS = {
   INVALID_LENGTH: 'That number has too few or too many digits.',
 };
 
+/** Mexican mobiles lost the 1 after +52 in 2019, but many address books still have it. */
+const OLD_MEXICAN_MOBILE = /^\+52\W*1(?=(?:\W*\d){10}$)/;
+
 /** Gives E.164 for any number that is possible, whether or not it is assigned. */
 export const readPhoneNumber: InputRule = typed => {
   const text = plainText(typed)
     .replace(/^tel:\s*/i, '')
     .replace(/^\(?\s*(?:\+|00)\s*/, '+')
-    .replace(/\(\s*0\s*\)/, '');
+    .replace(/\(\s*0\s*\)/, '')
+    .replace(OLD_MEXICAN_MOBILE, '+52');
   if (!/\d/.test(text)) return { problem: 'Enter a phone number.' };
   if (!text.startsWith('+')) {
     return { problem: 'Start with the country code, like +44 7700 900123.' };

@@ -4,6 +4,7 @@ import { OverviewModule } from '../overview/overview.module.js';
 import { PhonesModule } from '../phones/phones.module.js';
 import { PositionsModule } from '../positions/positions.module.js';
 import { SignInModule } from '../sign-in/sign-in.module.js';
+import { TimeZonesModule } from '../time-zones/time-zones.module.js';
 import { WatchHealthModule } from '../watch-health/watch-health.module.js';
 import { WatchesModule } from '../watches/watches.module.js';
 import { PairingController } from './pairing.controller.js';
@@ -20,6 +21,7 @@ import { WatchDetails } from './watch-details.js';
     PhonesModule,
     PositionsModule,
     SignInModule,
+    TimeZonesModule,
     WatchesModule,
     WatchHealthModule,
   ],

@@ -1,11 +1,37 @@
-import type { PairingRequest } from '@family-sos/contract';
+import type { Label, PairingRequest } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
-import { Database } from '../database/database.js';
+import { Database, type Tx } from '../database/database.js';
 import { FallSettings } from '../fall-sensitivity/fall-settings.js';
 import { Refusal } from '../http/refusal.js';
 import { hashSecret } from '../sign-in/secrets.js';
 import { WatchHealth } from '../watch-health/watch-health.js';
-import { lockWatch, updateWatch, WATCH_CHANGED } from '../watches/watches.js';
+import { roleOf } from '../watches/membership.js';
+import { lockWatch, updateWatch, WATCH_CHANGED, type WatchRow } from '../watches/watches.js';
+
+/** An unknown IMEI and a wrong code get the same refusal. */
+async function lockPairable(
+  tx: Tx,
+  userId: string,
+  { imei, pairingCode }: Label,
+): Promise<WatchRow> {
+  const watch = await lockWatch(tx, 'imei', imei);
+  if (watch?.pairingCodeHash !== hashSecret(imei, pairingCode)) {
+    const message = 'That IMEI and pairing code do not match a watch. Check both on its label.';
+    throw new Refusal('wrong_code', message, 'pairingCode');
+  }
+  if (watch.pairedAt !== null) {
+    throw new Refusal(
+      'already_paired',
+      (await roleOf(tx.sql, watch.id, userId))
+        ? `This is ${watch.wearerName}'s watch, which is already in your list.`
+        : 'This watch is already paired. Ask its owner for an invite.',
+    );
+  }
+  if (watch.planStatus !== 'active') {
+    throw new Refusal('plan_lapsed', 'This watch has no active service plan. Renew it, then pair.');
+  }
+  return watch;
+}
 
 @Injectable()
 export class Pairing {
@@ -15,26 +41,15 @@ export class Pairing {
     private readonly health: WatchHealth,
   ) {}
 
+  /** Refuses a label as pairing would, so that nobody fills in a form for nothing. */
+  async check(userId: string, label: Label): Promise<void> {
+    await this.database.transaction(tx => lockPairable(tx, userId, label));
+  }
+
   /** Makes the user the watch's first owner, and returns its id. */
   pair(userId: string, { imei, pairingCode, ...wearer }: PairingRequest): Promise<string> {
     return this.database.transaction(async tx => {
-      const watch = await lockWatch(tx, 'imei', imei);
-      if (watch?.pairingCodeHash !== hashSecret(imei, pairingCode)) {
-        const message = 'That IMEI and pairing code do not match a watch. Check both on its label.';
-        throw new Refusal('wrong_code', message, 'pairingCode');
-      }
-      if (watch.pairedAt !== null) {
-        throw new Refusal(
-          'already_paired',
-          'This watch is already paired. Ask its owner for an invite.',
-        );
-      }
-      if (watch.planStatus !== 'active') {
-        throw new Refusal(
-          'plan_lapsed',
-          'This watch has no active service plan. Renew it, then pair.',
-        );
-      }
+      const watch = await lockPairable(tx, userId, { imei, pairingCode });
       const homeAddress = wearer.homeAddress || null;
       await updateWatch(tx, watch, { ...wearer, homeAddress, pairedAt: tx.now });
       await tx.sql

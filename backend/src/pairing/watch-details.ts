@@ -1,5 +1,6 @@
 import type { WatchChange } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { refuseContactNumber } from '../contacts/contacts.js';
 import { WatchHealth } from '../watch-health/watch-health.js';
 import type { Caller } from '../watches/membership.js';
 import { updateWatch, Watches } from '../watches/watches.js';
@@ -21,6 +22,8 @@ export class WatchDetails {
         homeAddress = watch.homeAddress,
         lowBatteryPct = watch.lowBatteryPct,
       } = change;
+      if (phoneNumber !== watch.phoneNumber)
+        await refuseContactNumber(tx.sql, watch.id, phoneNumber);
       const thresholdChanges = lowBatteryPct !== watch.lowBatteryPct;
       await updateWatch(tx, watch, {
         wearerName,

@@ -1,12 +1,32 @@
 import { randomUUID } from 'node:crypto';
-import type { Device, DeviceRegistration, DeviceStatus } from '@family-sos/contract';
+import {
+  MAX_PHONES,
+  type Device,
+  type DeviceRegistration,
+  type DeviceStatus,
+} from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { Channels } from '../channels/channels.js';
-import { Database } from '../database/database.js';
+import { Database, type Tx } from '../database/database.js';
 import { instant } from '../database/instant.js';
 import { USER_CHANGED } from '../sign-in/accounts.js';
-import type { Session } from '../sign-in/sessions.js';
+import { signedOut, type Session } from '../sign-in/sessions.js';
 import { isWakeable } from './reach.js';
+
+/** Every alert stores a push for each phone, so one person's phones must not be without number. */
+async function dropSurplusPhones({ sql }: Tx, { userId, sessionId }: Session): Promise<void> {
+  const others = await sql
+    .selectFrom('devices')
+    .innerJoin('sessions', 'sessions.id', 'sessionId')
+    .select('devices.id')
+    .where('devices.userId', '=', userId)
+    .where('sessionId', '!=', sessionId)
+    .orderBy('lastUsedAt', 'desc')
+    .execute();
+  for (const { id } of others.slice(MAX_PHONES - 1)) {
+    await sql.deleteFrom('devices').where('id', '=', id).execute();
+  }
+}
 
 @Injectable()
 export class Devices {
@@ -22,9 +42,13 @@ export class Devices {
   ): Promise<Device> {
     const { sessionId, userId } = session;
     return this.database.transaction(async tx => {
-      await tx
-        .lock(tx.sql.selectFrom('sessions').select('id').where('id', '=', sessionId))
-        .execute();
+      await tx.lock(tx.sql.selectFrom('users').select('id').where('id', '=', userId)).execute();
+      await tx.sql
+        .updateTable('sessions')
+        .set({ lastUsedAt: tx.now })
+        .where('id', '=', sessionId)
+        .returning('id')
+        .executeTakeFirstOrThrow(signedOut);
       const replaced = await tx.sql
         .deleteFrom('devices')
         .where(eb => eb.or([eb('sessionId', '=', sessionId), eb('pushToken', '=', pushToken)]))
@@ -44,6 +68,7 @@ export class Devices {
         .values(device)
         .onConflict(conflict => conflict.column('pushToken').doUpdateSet(device))
         .execute();
+      await dropSurplusPhones(tx, session);
       for (const changed of new Set([userId, ...replaced.map(old => old.userId)])) {
         tx.signal(USER_CHANGED, changed);
       }

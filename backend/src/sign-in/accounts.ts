@@ -20,7 +20,7 @@ const toUser = (row: Row<'users'>): User => ({
   createdAt: instant(row.createdAt),
 });
 
-/** How a person is named to their family, also before they have given a name. */
+/** How a person is named to their family, also before they give a name or after they delete it. */
 export const shownName = (displayName: string | null): string => displayName || 'A family member';
 
 export async function nameOf(sql: Sql, userId: string): Promise<string> {
@@ -28,8 +28,8 @@ export async function nameOf(sql: Sql, userId: string): Promise<string> {
     .selectFrom('users')
     .select('displayName')
     .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  return shownName(user.displayName);
+    .executeTakeFirst();
+  return shownName(user?.displayName ?? null);
 }
 
 @Injectable()

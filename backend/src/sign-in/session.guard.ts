@@ -8,8 +8,7 @@ import type { Request, RequestHandler, Response } from 'express';
 import passport from 'passport';
 import { Strategy } from 'passport-http-bearer';
 import { accessOf } from '../http/access.js';
-import { Refusal } from '../http/refusal.js';
-import { Sessions, type Session } from './sessions.js';
+import { Sessions, signedOut, type Session } from './sessions.js';
 
 @Injectable()
 export class SessionGuard implements CanActivate {
@@ -21,7 +20,7 @@ export class SessionGuard implements CanActivate {
     const request = http.getRequest<Request>();
     // Passport would also take a token from the URL, which proxies log.
     const session = request.headers.authorization && (await this.find(request, http.getResponse()));
-    if (!session) throw new Refusal('signed_out', 'You are signed out. Sign in again.');
+    if (!session) throw signedOut();
     request.user = session;
     return true;
   }

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, HOUR } from '@family-sos/contract';
+import { DAY, HOUR, MINUTE } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import { Clock } from '../clock/clock.js';
-import { Database } from '../database/database.js';
+import { Database, type Tx } from '../database/database.js';
 import type { Topic } from '../database/signals.js';
+import { Refusal } from '../http/refusal.js';
 import { USER_CHANGED } from './accounts.js';
 import { hashSecret, newToken } from './secrets.js';
 
@@ -14,6 +15,9 @@ export interface Session {
 }
 
 export const SESSION_ENDED: Topic<string> = { name: 'session-ended' };
+
+export const signedOut = (): Refusal =>
+  new Refusal('signed_out', 'You are signed out. Sign in again.');
 
 const IDLE_LIFE_MS = 90 * DAY;
 
@@ -44,20 +48,34 @@ export class Sessions {
       .executeTakeFirst();
     if (!found) return undefined;
     const now = this.clock.now();
-    if (now - found.lastUsedAt > DAY) {
-      // Only housekeeping reads this, so full storage must not turn the request down.
+    if (now - found.lastUsedAt > MINUTE) {
+      // Only housekeeping reads this, so full or busy storage must not hold the request up.
       const touch = sql.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', found.id);
-      await touch.execute().catch(() => {});
+      touch.execute().catch(() => {});
     }
     return { sessionId: found.id, userId: found.userId };
   }
 
-  async end({ sessionId, userId }: Session): Promise<void> {
-    await this.database.transaction(async tx => {
-      await tx.sql.deleteFrom('sessions').where('id', '=', sessionId).execute();
-      tx.signal(SESSION_ENDED, sessionId);
-      tx.signal(USER_CHANGED, userId);
-    });
+  end({ sessionId, userId }: Session): Promise<void> {
+    return this.database.transaction(tx => this.endAll(tx, userId, { only: sessionId }));
+  }
+
+  endOthers({ sessionId, userId }: Session): Promise<void> {
+    return this.database.transaction(tx => this.endAll(tx, userId, { except: sessionId }));
+  }
+
+  /** Their phones' registrations go with them, and their open apps are cut off. */
+  async endAll(
+    tx: Tx,
+    userId: string,
+    { only, except }: { only?: string; except?: string } = {},
+  ): Promise<void> {
+    let sessions = tx.sql.deleteFrom('sessions').where('userId', '=', userId);
+    if (only) sessions = sessions.where('id', '=', only);
+    if (except) sessions = sessions.where('id', '!=', except);
+    const ended = await sessions.returning('id').execute();
+    for (const { id } of ended) tx.signal(SESSION_ENDED, id);
+    tx.signal(USER_CHANGED, userId);
   }
 
   /** A session with a phone never expires: that phone may wait a year for its first alert. */

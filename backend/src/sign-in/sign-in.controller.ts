@@ -42,6 +42,12 @@ export class SignInController {
     return this.sessions.end(session);
   }
 
+  @Delete('sign-in/sessions/others')
+  @HttpCode(204)
+  signOutOthers(@CurrentSession() session: Session): Promise<void> {
+    return this.sessions.endOthers(session);
+  }
+
   @Get('me')
   readProfile(@CurrentSession() { userId }: Session): Promise<User> {
     return this.accounts.read(userId);

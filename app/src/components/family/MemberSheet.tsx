@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useSendState } from '../../hooks/useSendState';
 import { useChangeMember } from '../../services/queries/family';
 import { toast } from '../../services/toast';
+import { describeDate } from '../../utils/time';
 import { Group } from '../ui/Card';
 import { Question } from '../ui/Question';
 import { Row } from '../ui/Row';
@@ -56,7 +57,7 @@ export function MemberSheet({ watch, members, me, member, step: given, onClose }
     return (
       <Question
         title={member.displayName}
-        body={`${ROLE_NAMES[member.role]}. ${reachOf(member).detail}.`}
+        body={`${ROLE_NAMES[member.role]}, joined ${describeDate(member.joinedAt)}. ${reachOf(member).detail}.`}
         onCancel={onClose}
       >
         {/* The footnote lifts the rows clear of the next button, so a double tap confirms nothing. */}

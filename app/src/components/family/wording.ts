@@ -69,7 +69,7 @@ export function stepsFor({ displayName: name, role }: Member, wearerName: string
     role: null,
     label: 'Remove from family',
     title: `Remove ${name}?`,
-    body: `They will stop getting ${wearerName}'s alerts and seeing the location at once. An alert that they are on opens again.`,
+    body: `They will stop getting ${wearerName}'s alerts and seeing the location at once. An alert that they are on opens again, and all unused invite codes stop working.`,
     done: `${name} was removed.`,
   };
   return [otherRole, removal];

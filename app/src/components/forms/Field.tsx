@@ -13,6 +13,7 @@ const KEYBOARDS = {
   phone: { inputMode: 'tel' },
   digits: { inputMode: 'numeric' },
   code: { autoCapitalize: 'characters', autoComplete: 'off' },
+  search: { autoCapitalize: 'words', selectTextOnFocus: true },
   address: { inputMode: 'url', autoCapitalize: 'none' },
 } satisfies Record<string, TextInputProps>;
 
@@ -47,7 +48,7 @@ export function useRuledInput<Values extends FieldValues>({
   return { input, focused, error: fieldState.error, problem: fieldState.error?.message };
 }
 
-interface Props<Values extends FieldValues> extends RuledInput<Values> {
+interface Labelling {
   label: string;
   keyboard: keyof typeof KEYBOARDS;
   hint?: string;
@@ -56,11 +57,15 @@ interface Props<Values extends FieldValues> extends RuledInput<Values> {
   last?: boolean;
 }
 
-export function Field<Values extends FieldValues>(props: Props<Values>) {
-  const { label, keyboard, hint, onEnter, last } = props;
+export function Field<Values extends FieldValues>(props: Labelling & RuledInput<Values>) {
+  return <LabelledInput {...props} {...useRuledInput(props)} />;
+}
+
+/** How a field looks, for one whose text is not simply its value. */
+export function LabelledInput(props: Labelling & ReturnType<typeof useRuledInput>) {
+  const { label, keyboard, hint, onEnter, last, input, focused, problem } = props;
   const palette = usePalette();
   const { style, maxFontSizeMultiplier } = useType('body');
-  const { input, focused, problem } = useRuledInput(props);
   const borderColor = problem ? palette.bad : focused ? palette.brand : palette.fieldOutline;
 
   return (

@@ -1,9 +1,9 @@
-import type { Position } from '@family-sos/contract';
+import { describeZone, type Position } from '@family-sos/contract';
 import { memo, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACE, usePalette } from '../../styles/tokens';
 import { clockIn } from '../../utils/time';
-import { counted, describeZone, dotted } from '../../utils/words';
+import { counted, dotted } from '../../utils/words';
 import { trackOf } from '../map/geometry';
 import { PositionMap } from '../map/PositionMap';
 import { Card } from '../ui/Card';

@@ -1,7 +1,7 @@
 import { CONTACT_RULES, MAX_ENTRY_NAME_LENGTH, PHONE_BOOK_RULES } from '@family-sos/contract';
 import type { ComponentProps } from 'react';
 import { useForm } from 'react-hook-form';
-import { useSubmit } from '../../hooks/useSubmit';
+import { useSubmitChanges } from '../../hooks/useSubmitChanges';
 import { useSaveListed, type Listed, type ListPart } from '../../services/queries/number-lists';
 import { PHONE_HINT, readPhone } from '../../utils/form-rules';
 import { Field } from '../forms/Field';
@@ -40,7 +40,9 @@ export function ListedForm({ watchId, part, item, button, finished, onSaved }: P
   const save = useSaveListed(watchId, part, item?.id);
   const form = useForm({ defaultValues: { name: item?.name ?? '', phone: item?.phone ?? '' } });
   const { isDirty } = form.formState;
-  const { submit, busy, problem } = useSubmit(form, typed => save.mutateAsync(typed).then(onSaved));
+  const { submit, busy, problem } = useSubmitChanges(form, (changes, typed) =>
+    save.mutateAsync({ changes, typed }).then(onSaved),
+  );
 
   return (
     <>

@@ -1,18 +1,20 @@
-import { readName, type Wearer } from '@family-sos/contract';
+import { readHomeAddress, readName, type Wearer } from '@family-sos/contract';
 import { useWatch, type Path, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../styles/tokens';
 import { useCramped } from '../../styles/type';
-import { PHONE_HINT, readPhone, readTimeZone } from '../../utils/form-rules';
+import { PHONE_HINT, readPhone } from '../../utils/form-rules';
 import type { Photo } from '../../utils/photo';
 import { PhotoButton } from '../camera/PhotoButton';
 import { Field } from '../forms/Field';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
+import { TimeZoneField } from './TimeZoneField';
 
 interface Props<Values extends Wearer> {
   form: UseFormReturn<Values>;
   withTimeZone: boolean;
+  withHomeAddress?: boolean;
   photo: Photo | null;
   onPhoto(photo: Photo | null): void;
   onEnter(): void;
@@ -20,9 +22,9 @@ interface Props<Values extends Wearer> {
 
 /** The wearer's details, as they are entered at pairing and changed later. */
 export function WearerFields<Values extends Wearer>(props: Props<Values>) {
-  const { form, withTimeZone, photo, onPhoto, onEnter } = props;
+  const { form, withTimeZone, withHomeAddress, photo, onPhoto, onEnter } = props;
   const { control, setFocus } = form;
-  const path = (name: keyof Wearer) => name as Path<Values>;
+  const path = (name: keyof Wearer | 'homeAddress') => name as Path<Values>;
   const name: string = useWatch({ control, name: path('wearerName') });
   const cramped = useCramped();
 
@@ -50,20 +52,23 @@ export function WearerFields<Values extends Wearer>(props: Props<Values>) {
         label="Watch phone number"
         hint={PHONE_HINT}
         keyboard="phone"
-        onEnter={withTimeZone ? () => setFocus(path('timeZone')) : onEnter}
-        last={!withTimeZone}
+        onEnter={withHomeAddress ? () => setFocus(path('homeAddress')) : onEnter}
+        last={!withHomeAddress}
       />
-      {withTimeZone && (
+      {withHomeAddress && (
         <Field
           control={control}
-          name={path('timeZone')}
-          rule={readTimeZone}
-          label="Time zone"
-          hint="Its main city, like London. Texts, calls and History use the wearer's time."
+          name={path('homeAddress')}
+          rule={readHomeAddress}
+          label="Home address (optional)"
+          hint="Given to emergency contacts when the watch has no fresh position."
           keyboard="name"
           onEnter={onEnter}
           last
         />
+      )}
+      {withTimeZone && (
+        <TimeZoneField control={control} name={path('timeZone')} onEnter={onEnter} />
       )}
     </>
   );

@@ -1,26 +1,23 @@
 import { readName, type User } from '@family-sos/contract';
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Field } from '../../components/forms/Field';
 import { KeepTyping } from '../../components/forms/KeepTyping';
 import { SendButton } from '../../components/forms/SendButton';
 import { BACKUP_TEXT } from '../../components/notifications/wording';
-import { Button } from '../../components/ui/Button';
 import { Group } from '../../components/ui/Card';
 import { Freshness } from '../../components/ui/Freshness';
 import { Loaded } from '../../components/ui/Loaded';
-import { Question } from '../../components/ui/Question';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { Words } from '../../components/ui/Words';
-import { usePushGateway } from '../../contexts/live';
-import { useSession } from '../../contexts/session';
-import { useSubmit } from '../../hooks/useSubmit';
+import { useSubmitChanges } from '../../hooks/useSubmitChanges';
 import { useChangeProfile, useMe } from '../../services/queries/account';
 import { useChannels } from '../../services/queries/channels';
 import { toast } from '../../services/toast';
 import { PHONE_HINT } from '../../utils/form-rules';
+import { DeleteAccountRow } from './DeleteAccountRow';
+import { OtherPhonesRow } from './OtherPhonesRow';
+import { SignOut } from './SignOut';
 
 export function AccountScreen() {
   const query = useMe();
@@ -33,11 +30,13 @@ export function AccountScreen() {
             <Profile me={me} />
             <Group heading="Signed in">
               <Row icon="mail" solid="slate" title="Email" detail={me.authSubject} />
+              <OtherPhonesRow />
+              <DeleteAccountRow />
             </Group>
           </>
         )}
       </Loaded>
-      <SignOut />
+      <SignOut phone={query.data?.phone} />
     </Screen>
   );
 }
@@ -49,7 +48,7 @@ function Profile({ me }: { me: User }) {
   const changeProfile = useChangeProfile();
   // A change made on another phone shows here, but never over what is being typed.
   const form = useForm({ values: fieldsOf(me), resetOptions: { keepDirtyValues: true } });
-  const { submit, busy, problem } = useSubmit(form, async change => {
+  const { submit, busy, problem } = useSubmitChanges(form, async change => {
     form.reset(fieldsOf(await changeProfile.mutateAsync(change)), { keepDirtyValues: false });
     toast('Saved.');
   });
@@ -81,28 +80,6 @@ function Profile({ me }: { me: User }) {
         </Words>
       )}
       <SendButton label="Save" busy={busy} problem={problem} onPress={submit} />
-    </>
-  );
-}
-
-function SignOut() {
-  const { end } = useSession();
-  const gateway = usePushGateway();
-  const [asking, setAsking] = useState(false);
-  const signOut = useMutation({ mutationFn: () => gateway.unregister().then(end, end) });
-  return (
-    <>
-      <Button kind="outline" icon="log-out" label="Sign out" onPress={() => setAsking(true)} />
-      {asking && (
-        <Question
-          title="Sign out?"
-          body="This phone will stop getting SOS and fall alerts in the app."
-          confirm="Sign out and stop alerts"
-          busy={signOut.isPending}
-          onConfirm={signOut.mutate}
-          onCancel={() => setAsking(false)}
-        />
-      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { Member, Watch } from '@family-sos/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { MemberSheet } from '../../components/family/MemberSheet';
+import { UnusedInvites } from '../../components/family/UnusedInvites';
 import { leaving, reachOf, ROLE_NAMES, type Step } from '../../components/family/wording';
 import { Button } from '../../components/ui/Button';
 import { Group } from '../../components/ui/Card';
@@ -13,6 +14,7 @@ import { WithWatchPart } from '../../components/watch/WithWatch';
 import type { ScreenProps } from '../../navigation/routes';
 import { useMe } from '../../services/queries/account';
 import { useMembers } from '../../services/queries/family';
+import { describeDate } from '../../utils/time';
 
 export function FamilyScreen({ route }: ScreenProps<'Family'>) {
   const { watchId } = route.params;
@@ -49,6 +51,7 @@ function Family({ watch, members }: { watch: Watch; members: Member[] }) {
           <Row
             key={member.userId}
             {...reachOf(member)}
+            detail={`${reachOf(member).detail}\nJoined ${describeDate(member.joinedAt)}`}
             title={member === me ? `${member.displayName} (you)` : member.displayName}
             badge={
               member.role === 'owner' ? (
@@ -61,6 +64,7 @@ function Family({ watch, members }: { watch: Watch; members: Member[] }) {
           />
         ))}
       </Group>
+      {isOwner && <UnusedInvites watchId={watch.id} />}
       {isOwner && (
         <Button
           icon="user-plus"

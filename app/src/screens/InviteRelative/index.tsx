@@ -1,42 +1,68 @@
-import { INVITE_DAYS, type Invite } from '@family-sos/contract';
+import { INVITE_DAYS, type Invite, type Watch } from '@family-sos/contract';
 import { StyleSheet } from 'react-native';
 import { SendButton } from '../../components/forms/SendButton';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Intro } from '../../components/ui/Intro';
+import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { Words } from '../../components/ui/Words';
 import { WithWatch } from '../../components/watch/WithWatch';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/routes';
 import { shareText } from '../../services/other-apps';
-import { useCreateInvite } from '../../services/queries/family';
+import { useCreateInvite, useUnusedInvites } from '../../services/queries/family';
 import { describeMoment } from '../../utils/time';
 
 export function InviteRelativeScreen({ route }: ScreenProps<'InviteRelative'>) {
-  const { watchId } = route.params;
-  const create = useCreateInvite(watchId);
   return (
     <Screen title="Invite a relative">
-      <WithWatch watchId={watchId}>
-        {({ wearerName }) => (
-          <>
-            <Intro
-              title="More people, faster help"
-              body={`Whoever uses the code gets every alert and can see where ${wearerName} is. A code works once, for ${INVITE_DAYS} days.`}
+      <WithWatch watchId={route.params.watchId}>
+        {watch =>
+          watch.role === 'owner' ? (
+            <Inviting watch={watch} />
+          ) : (
+            <Notice
+              tone="waiting"
+              icon="key"
+              title="You are no longer an owner"
+              body="Your unused invite codes have stopped working. Only an owner can invite people."
             />
-            {create.data && <InviteCode invite={create.data} wearerName={wearerName} />}
-            <SendButton
-              kind={create.data ? 'outline' : 'main'}
-              label={create.data ? 'Create another code' : 'Create invite code'}
-              busy={create.isPending}
-              problem={create.error?.message}
-              onPress={create.mutate}
-            />
-          </>
-        )}
+          )
+        }
       </WithWatch>
     </Screen>
+  );
+}
+
+function Inviting({ watch: { id: watchId, wearerName } }: { watch: Watch }) {
+  const create = useCreateInvite(watchId);
+  const unused = useUnusedInvites(watchId).data;
+  const invite = create.data;
+  const stillWorks = unused?.some(({ id }) => id === invite?.id);
+  return (
+    <>
+      <Intro
+        title="More people, faster help"
+        body={`Whoever uses the code gets every alert and can see where ${wearerName} is. A code works once, for ${INVITE_DAYS} days.`}
+      />
+      {invite && stillWorks && <InviteCode invite={invite} wearerName={wearerName} />}
+      {invite && !stillWorks && (
+        <Notice
+          tone="neutral"
+          icon="info"
+          title="That code no longer works"
+          body="It has been used or cancelled, or it has expired."
+        />
+      )}
+      <SendButton
+        kind={stillWorks ? 'outline' : 'main'}
+        label={invite ? 'Create another code' : 'Create invite code'}
+        busy={create.isPending}
+        problem={create.error?.message}
+        onPress={create.mutate}
+      />
+    </>
   );
 }
 

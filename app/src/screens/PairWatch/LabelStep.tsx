@@ -1,20 +1,35 @@
 import { readImei, readPairingCode, type Label, type PairingRequest } from '@family-sos/contract';
+import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { LabelScanner } from '../../components/camera/LabelScanner';
 import { Field } from '../../components/forms/Field';
-import { Button } from '../../components/ui/Button';
+import { SendButton } from '../../components/forms/SendButton';
 import { Intro } from '../../components/ui/Intro';
 import { announce } from '../../services/announce';
+import type { RequestError } from '../../services/server';
 
 interface Props {
   form: UseFormReturn<PairingRequest>;
-  onRead(): void;
+  /** Rejects if the server will not pair this label. */
+  onRead(label: Label): Promise<void>;
 }
 
 export function LabelStep({ form, onRead }: Props) {
+  const [busy, setBusy] = useState(false);
+  const [problem, setProblem] = useState<string>();
+
   async function next() {
+    if (busy) return;
+    setProblem(undefined);
     form.clearErrors('root');
-    if (await form.trigger(['imei', 'pairingCode'], { shouldFocus: true })) onRead();
+    if (!(await form.trigger(['imei', 'pairingCode'], { shouldFocus: true }))) return;
+    const { imei, pairingCode } = form.getValues();
+    setBusy(true);
+    await onRead({ imei, pairingCode }).catch(({ field, message }: RequestError) => {
+      if (field === 'imei' || field === 'pairingCode') form.setError(field, { message });
+      else setProblem(message);
+    });
+    setBusy(false);
   }
 
   function takeScan({ imei, pairingCode }: Label) {
@@ -52,7 +67,7 @@ export function LabelStep({ form, onRead }: Props) {
         onEnter={next}
         last
       />
-      <Button label="Continue" onPress={next} />
+      <SendButton label="Continue" busy={busy} problem={problem} onPress={next} />
     </>
   );
 }

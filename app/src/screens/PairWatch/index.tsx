@@ -1,4 +1,4 @@
-import type { PairingRequest } from '@family-sos/contract';
+import type { Label, PairingRequest } from '@family-sos/contract';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { KeepTyping } from '../../components/forms/KeepTyping';
@@ -10,13 +10,15 @@ import { WearerFields } from '../../components/wearer/WearerFields';
 import { useLeave } from '../../hooks/useLeave';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
-import { usePairWatch } from '../../services/queries/watches';
+import { useCheckLabel, usePairWatch } from '../../services/queries/pairing';
 import { useSavePhoto } from '../../services/queries/wearer';
+import { outcomeIsUnknown } from '../../services/server';
 import { toast } from '../../services/toast';
 import type { Photo } from '../../utils/photo';
 import { LabelStep } from './LabelStep';
 
 export function PairWatchScreen({ navigation }: ScreenProps<'PairWatch'>) {
+  const checkLabel = useCheckLabel();
   const pair = usePairWatch();
   const savePhoto = useSavePhoto();
   const [labelRead, setLabelRead] = useState(false);
@@ -30,15 +32,24 @@ export function PairWatchScreen({ navigation }: ScreenProps<'PairWatch'>) {
     const { id: watchId } = await pair.mutateAsync(request);
     if (!photo) return;
     // Not awaited: the watch is paired, whatever becomes of the photo.
-    savePhoto
-      .mutateAsync({ watchId, photo })
-      .catch(() => toast('The watch is paired, but the photo was not saved. Add it in Settings.'));
+    savePhoto.mutateAsync({ watchId, photo }).catch((error: unknown) => {
+      const fate = outcomeIsUnknown(error) ? 'may not have been' : 'was not';
+      toast(`The watch is paired, but the photo ${fate} saved. Add it in Settings.`);
+    });
   });
 
   const watchId = pair.data?.id;
   useLeave(watchId ? () => navigation.replace('AddContacts', { watchId }) : null);
 
-  // The server judges the label only at the end, and its refusal belongs beside the label's fields.
+  async function takeLabel(label: Label) {
+    // A try that got no answer may have paired it, and the check would then call it taken.
+    const sent = pair.variables;
+    const wasSent = sent?.imei === label.imei && sent.pairingCode === label.pairingCode;
+    if (!wasSent || !outcomeIsUnknown(pair.error)) await checkLabel(label);
+    setLabelRead(true);
+  }
+
+  // The code can change between the check and the pairing, and that refusal belongs beside it.
   if (labelRead && (errors.imei || errors.pairingCode)) setLabelRead(false);
 
   // The phone's time zone is asked about only if the server does not know it.
@@ -66,7 +77,7 @@ export function PairWatchScreen({ navigation }: ScreenProps<'PairWatch'>) {
           <Button kind="quiet" label="Change IMEI or code" onPress={() => setLabelRead(false)} />
         </>
       ) : (
-        <LabelStep form={form} onRead={() => setLabelRead(true)} />
+        <LabelStep form={form} onRead={takeLabel} />
       )}
     </Screen>
   );

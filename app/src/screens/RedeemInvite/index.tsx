@@ -1,4 +1,5 @@
 import { readInviteCode } from '@family-sos/contract';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Field } from '../../components/forms/Field';
 import { KeepTyping } from '../../components/forms/KeepTyping';
@@ -9,20 +10,25 @@ import { useLeave } from '../../hooks/useLeave';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import { useReach } from '../../services/queries/reach';
-import { useRedeemInvite } from '../../services/queries/watches';
+import { useKnownWatchList, useRedeemInvite } from '../../services/queries/watches';
 import { toast } from '../../services/toast';
 
 export function RedeemInviteScreen({ navigation }: ScreenProps<'RedeemInvite'>) {
   const redeem = useRedeemInvite();
   const { offerNumber } = useReach();
+  const [listedBefore] = useState(useKnownWatchList().data);
+  const wasIn = (watchId: string) => listedBefore?.some(({ id }) => id === watchId);
   const form = useForm({ defaultValues: { code: '' } });
   const { submit, busy, problem } = useSubmit(form, async invite => {
     const watch = await redeem.mutateAsync(invite);
-    if (!offerNumber) toast(`You joined ${watch.wearerName}'s family.`);
+    if (wasIn(watch.id)) toast(`You are already in ${watch.wearerName}'s family.`);
+    else if (!offerNumber) toast(`You joined ${watch.wearerName}'s family.`);
   });
   const watchId = redeem.data?.id;
   const goOn = (watchId: string) =>
-    offerNumber ? navigation.replace('YourNumber', { watchId }) : navigation.goBack();
+    offerNumber && !wasIn(watchId)
+      ? navigation.replace('YourNumber', { watchId })
+      : navigation.goBack();
   useLeave(watchId ? () => goOn(watchId) : null);
 
   return (

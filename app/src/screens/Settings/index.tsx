@@ -1,11 +1,11 @@
-import type { Watch } from '@family-sos/contract';
+import { describeZone, type Watch } from '@family-sos/contract';
 import { describeLevel } from '../../components/fall/wording';
 import { Group } from '../../components/ui/Card';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { WithWatch } from '../../components/watch/WithWatch';
 import type { ScreenProps } from '../../navigation/routes';
-import { counted, describeZone } from '../../utils/words';
+import { counted } from '../../utils/words';
 import { LowBatteryRow } from './LowBatteryRow';
 import { SaveNumberRow } from './SaveNumberRow';
 import { UnpairRow } from './UnpairRow';

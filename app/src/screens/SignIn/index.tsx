@@ -1,4 +1,5 @@
 import { readEmail } from '@family-sos/contract';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useForm } from 'react-hook-form';
 import { Field } from '../../components/forms/Field';
 import { AppMark } from '../../components/ui/AppMark';
@@ -10,11 +11,16 @@ import { Screen } from '../../components/ui/Screen';
 import { useSession } from '../../contexts/session';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
+import { emailAwaitingCode } from '../../services/awaited-code';
 import { useSendSignInCode } from '../../services/queries/account';
 import { builtInServer } from '../../services/storage';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
-  const { wasSignedOut } = useSession();
+  const {
+    wasSignedOut,
+    signOuts: { unfinished },
+  } = useSession();
+  const untold = useSyncExternalStore(unfinished.subscribe, unfinished.get).length > 0;
   const sendCode = useSendSignInCode();
   const form = useForm({ defaultValues: { email: '' } });
   const { submit, busy, problem } = useSubmit(form, async ({ email }) => {
@@ -22,8 +28,24 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     navigation.navigate('SignInCode', { email: email.trim() });
   });
 
+  useEffect(() => {
+    void emailAwaitingCode().then(email => {
+      if (!email) return;
+      form.setValue('email', email);
+      navigation.navigate('SignInCode', { email });
+    });
+  }, [form, navigation]);
+
   return (
     <Screen wash centred>
+      {untold && (
+        <Notice
+          tone="waiting"
+          icon="wifi-off"
+          title="Signed out on this phone only"
+          body="The server has not heard yet, so your family still sees this phone as getting alerts. Keep the app open, or open it again when the network is back."
+        />
+      )}
       {wasSignedOut && (
         <Notice
           tone="alarm"

@@ -1,4 +1,5 @@
 import { readSignInCode, SIGN_IN_CODE_LENGTH } from '@family-sos/contract';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { CodeBoxes } from '../../components/forms/CodeBoxes';
 import { Button } from '../../components/ui/Button';
@@ -7,10 +8,11 @@ import { Problem } from '../../components/ui/Problem';
 import { Screen } from '../../components/ui/Screen';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
+import { forgetAwaitedCode } from '../../services/awaited-code';
 import { useSendSignInCode, useSignIn } from '../../services/queries/account';
 import { toast } from '../../services/toast';
 
-export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
+export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'>) {
   const { email } = route.params;
   const signIn = useSignIn();
   const sendCode = useSendSignInCode();
@@ -18,6 +20,8 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
   const { submit, busy, problem } = useSubmit(form, ({ code }) =>
     signIn.mutateAsync({ email, code }),
   );
+
+  useEffect(() => navigation.addListener('beforeRemove', forgetAwaitedCode), [navigation]);
 
   function sendAnother() {
     sendCode.mutate(email, {

@@ -1,4 +1,4 @@
-import type { Watch, Wearer } from '@family-sos/contract';
+import type { Watch } from '@family-sos/contract';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { KeepTyping } from '../../components/forms/KeepTyping';
@@ -7,9 +7,10 @@ import { Screen } from '../../components/ui/Screen';
 import { WithWatch } from '../../components/watch/WithWatch';
 import { WearerFields } from '../../components/wearer/WearerFields';
 import { useLeave } from '../../hooks/useLeave';
-import { useSubmit } from '../../hooks/useSubmit';
+import { useSubmitChanges } from '../../hooks/useSubmitChanges';
 import type { ScreenProps } from '../../navigation/routes';
 import { useChangeWatch, useSavePhoto, useWearerPhoto } from '../../services/queries/wearer';
+import { describeFailure } from '../../services/send-command';
 import { toast } from '../../services/toast';
 import type { Photo } from '../../utils/photo';
 
@@ -24,19 +25,19 @@ export function WearerDetailsScreen({ navigation, route }: ScreenProps<'WearerDe
 }
 
 function WearerForm({ watch, onSaved }: { watch: Watch; onSaved(): void }) {
-  const { id: watchId, wearerName, phoneNumber, timeZone } = watch;
+  const { id: watchId, wearerName, phoneNumber, timeZone, homeAddress } = watch;
   const change = useChangeWatch(watchId);
   const savePhoto = useSavePhoto();
   const savedPhoto = useWearerPhoto(watch);
   /** Undefined until it is changed, and null when it is removed. */
   const [photo, setPhoto] = useState<Photo | null>();
   const [saved, setSaved] = useState(false);
-  const form = useForm<Wearer>({
-    defaultValues: { wearerName, phoneNumber, timeZone: timeZone.replaceAll('_', ' ') },
+  const form = useForm({
+    defaultValues: { wearerName, phoneNumber, timeZone, homeAddress: homeAddress ?? '' },
   });
   const { isDirty } = form.formState;
-  const { submit, busy, problem } = useSubmit(form, async wearer => {
-    await change.mutateAsync(wearer);
+  const { submit, busy, problem } = useSubmitChanges(form, async changes => {
+    await change.mutateAsync(changes);
     if (photo !== undefined) await savePhoto.mutateAsync({ watchId, photo });
     toast('Saved.');
     setSaved(true);
@@ -49,6 +50,7 @@ function WearerForm({ watch, onSaved }: { watch: Watch; onSaved(): void }) {
       <WearerFields
         form={form}
         withTimeZone
+        withHomeAddress
         photo={photo === undefined ? savedPhoto : photo}
         onPhoto={setPhoto}
         onEnter={submit}
@@ -56,7 +58,11 @@ function WearerForm({ watch, onSaved }: { watch: Watch; onSaved(): void }) {
       <SendButton
         label="Save"
         busy={busy}
-        problem={problem && savePhoto.isError ? `The photo was not saved. ${problem}` : problem}
+        problem={
+          problem && savePhoto.error && !change.error
+            ? describeFailure(savePhoto.error, 'The photo was not saved.')
+            : problem
+        }
         onPress={submit}
       />
     </>

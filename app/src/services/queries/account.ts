@@ -1,6 +1,8 @@
 import type { ProfileChange, SignedIn, User } from '@family-sos/contract';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
+import { forgetAwaitedCode, rememberAwaitedCode } from '../awaited-code';
+import { toast } from '../toast';
 import { showAnswer } from './cache';
 import { keys } from './keys';
 
@@ -8,6 +10,7 @@ export function useSendSignInCode() {
   const { server } = useSession();
   return useMutation({
     mutationFn: (email: string) => server.request('POST', 'sign-in/codes', { email }),
+    onSuccess: (_, email) => rememberAwaitedCode(email.trim()),
   });
 }
 
@@ -16,7 +19,10 @@ export function useSignIn() {
   return useMutation({
     mutationFn: (proof: { email: string; code: string }) =>
       server.request<SignedIn>('POST', 'sign-in/sessions', proof),
-    onSuccess: signedIn => begin(signedIn),
+    async onSuccess(signedIn) {
+      await forgetAwaitedCode();
+      await begin(signedIn);
+    },
   });
 }
 
@@ -31,5 +37,18 @@ export function useChangeProfile() {
   return useMutation({
     mutationFn: (change: ProfileChange) => server.request<User>('PATCH', 'me', change),
     onSuccess: user => showAnswer(cache, keys.me, () => user),
+  });
+}
+
+export function useSignOutOthers() {
+  const { server } = useSession();
+  return useMutation({ mutationFn: () => server.request('DELETE', 'sign-in/sessions/others') });
+}
+
+export function useDeleteAccount() {
+  const { server } = useSession();
+  return useMutation({
+    mutationFn: () => server.endSession(() => server.request('DELETE', 'me')),
+    onSuccess: () => toast('Your account is deleted.'),
   });
 }

@@ -1,4 +1,4 @@
-import type { Invite, Member, Role, RoleChange } from '@family-sos/contract';
+import type { Invite, Member, Role, RoleChange, UnusedInvite } from '@family-sos/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
 import { sendCommand, sendRemoval } from '../send-command';
@@ -12,10 +12,36 @@ export function useMembers(watchId: string) {
   return useWatchPart<Member[]>(watchId, 'members');
 }
 
+export function useUnusedInvites(watchId: string) {
+  return useWatchPart<UnusedInvite[]>(watchId, 'invites');
+}
+
 export function useCreateInvite(watchId: string) {
   const { server } = useSession();
+  const cache = useQueryClient();
   return useMutation({
     mutationFn: () => server.request<Invite>('POST', `watches/${watchId}/invites`),
+    onSuccess: ({ id, createdBy, creatorName, createdAt, expiresAt }) =>
+      showInWatch<UnusedInvite[]>(cache, watchId, ['invites'], (list = []) => [
+        ...list.filter(invite => invite.id !== id),
+        { id, watchId, createdBy, creatorName, createdAt, expiresAt },
+      ]),
+  });
+}
+
+export function useCancelInvite(watchId: string) {
+  const { server } = useSession();
+  const cache = useQueryClient();
+  const path = `watches/${watchId}/invites`;
+  return useMutation({
+    mutationFn: (id: string) =>
+      sendRemoval(server, `${path}/${id}`, async () =>
+        (await server.request<UnusedInvite[]>('GET', path)).every(invite => invite.id !== id),
+      ),
+    onSuccess: (_, id) =>
+      showInWatch<UnusedInvite[]>(cache, watchId, ['invites'], (list = []) =>
+        list.filter(invite => invite.id !== id),
+      ),
   });
 }
 

@@ -54,11 +54,13 @@ function addListed(server: Server, path: string, typed: NamedNumber, before: Lis
 export function useSaveListed(watchId: string, part: ListPart, id?: string) {
   const cache = useQueryClient();
   const [before] = useState(() => cache.getQueryData<Listed[]>(keys.watch(watchId, part)) ?? []);
-  return useListChange<NamedNumber, Listed>(
+  return useListChange<{ changes: Partial<NamedNumber>; typed: NamedNumber }, Listed>(
     watchId,
     part,
-    (server, path, typed) =>
-      id ? server.request('PATCH', `${path}/${id}`, typed) : addListed(server, path, typed, before),
+    (server, path, { changes, typed }) =>
+      id
+        ? server.request('PATCH', `${path}/${id}`, changes)
+        : addListed(server, path, typed, before),
     (list, saved) =>
       list.some(item => item.id === saved.id)
         ? list.map(item => (item.id === saved.id ? saved : item))

@@ -1,5 +1,11 @@
-import type { LatestPosition, PairingRequest, Watch, WatchEvent } from '@family-sos/contract';
-import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { LatestPosition, Watch, WatchEvent } from '@family-sos/contract';
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useSession } from '../../contexts/session';
 import { failedWith, outcomeIsUnknown, type Server } from '../server';
@@ -73,20 +79,17 @@ export function useFindWatch(watchId: string) {
   });
 }
 
-function useAddWatch<Body extends object>(path: string) {
-  const { server } = useSession();
-  const cache = useQueryClient();
-  return useMutation({
-    mutationFn: (body: Body) => server.request<Watch>('POST', path, body),
-    onSuccess: added =>
-      showInList(cache, list => [...list.filter(watch => watch.id !== added.id), added]),
-  });
-}
-
-export function usePairWatch() {
-  return useAddWatch<PairingRequest>('watches');
+/** For a watch that the person has paired or joined. */
+export function showAdded(cache: QueryClient, added: Watch): Promise<void> {
+  return showInList(cache, list => [...list.filter(watch => watch.id !== added.id), added]);
 }
 
 export function useRedeemInvite() {
-  return useAddWatch<{ code: string }>('invites/redeem');
+  const { server } = useSession();
+  const cache = useQueryClient();
+  return useMutation({
+    mutationFn: (invite: { code: string }) =>
+      server.request<Watch>('POST', 'invites/redeem', invite),
+    onSuccess: watch => showAdded(cache, watch),
+  });
 }

@@ -55,6 +55,7 @@ export interface WatchTables {
   photos: { watchId: string; jpeg: Buffer };
   memberships: { watchId: string; userId: string; role: Role; joinedAt: Time };
   invites: {
+    id: string;
     codeHash: string;
     watchId: string;
     createdBy: string;

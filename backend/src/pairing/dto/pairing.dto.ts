@@ -4,13 +4,14 @@ import {
   readImei,
   readName,
   readPairingCode,
+  type Label,
   type PairingRequest,
   type WatchChange,
 } from '@family-sos/contract';
-import { PartialType } from '@nestjs/swagger';
+import { IntersectionType, PartialType } from '@nestjs/swagger';
 import { Omittable, Typed, WholeNumber } from '../../http/input.js';
 import { readPhoneNumber } from '../../http/phone-number.js';
-import { readTimeZone } from '../../http/time-zone.js';
+import { readTimeZone } from '../../time-zones/read-time-zone.js';
 
 class WearerDto {
   @Typed(readName)
@@ -27,13 +28,15 @@ class WearerDto {
   homeAddress?: string;
 }
 
-export class PairingDto extends WearerDto implements PairingRequest {
+export class LabelDto implements Label {
   @Typed(readImei)
   imei!: string;
 
   @Typed(readPairingCode)
   pairingCode!: string;
 }
+
+export class PairingDto extends IntersectionType(LabelDto, WearerDto) implements PairingRequest {}
 
 export class WatchChangeDto
   extends PartialType(WearerDto, { skipNullProperties: false })

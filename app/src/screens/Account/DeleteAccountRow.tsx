@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { Question } from '../../components/ui/Question';
+import { Row } from '../../components/ui/Row';
+import { useSendState } from '../../hooks/useSendState';
+import { useDeleteAccount } from '../../services/queries/account';
+
+export function DeleteAccountRow() {
+  const [asking, setAsking] = useState(false);
+  const deletion = useDeleteAccount();
+  const sending = useSendState(deletion);
+
+  function close() {
+    setAsking(false);
+    deletion.reset();
+  }
+
+  return (
+    <>
+      <Row icon="trash-2" solid="slate" title="Delete my account" onPress={() => setAsking(true)} />
+      {asking && (
+        <Question
+          {...sending}
+          title="Delete your account?"
+          body="You leave every family, and all alerts, texts and calls to you stop. An alert that you are on opens again. Your email and number are erased for good, and your name stays only in what the family was already told."
+          confirm="Delete for good"
+          onConfirm={deletion.mutate}
+          onCancel={close}
+        />
+      )}
+    </>
+  );
+}
