@@ -46,10 +46,12 @@ export function alertHeadline(type: AlertType, wearerName: string): string {
   }[type];
 }
 
-/** "SOS", or "SOS after a possible fall". */
+/** "SOS", "SOS after a possible fall" or "SOS, raised 40 min before it reached us". */
 export function alertName(alert: AlertFacts): string {
-  const earlier = alert.alarms[1];
-  return ALERT_NAMES[leadingType(alert)] + (earlier ? ` after ${EARLIER[earlier.type]}` : '');
+  const [latest, earlier] = alert.alarms;
+  const lateness = latest && describeLateness(latest);
+  const after = earlier ? ` after ${EARLIER[earlier.type]}` : '';
+  return ALERT_NAMES[leadingType(alert)] + after + (lateness ? `, raised ${lateness}` : '');
 }
 
 /** "40 min before it reached us" for an alarm that the watch held, and otherwise null. */
@@ -83,22 +85,42 @@ export function describeAlarmTimes([latest, earlier]: Alarm[], wording: TimeWord
     .join(', ');
 }
 
-/** Who is dealing with an alert, or null for a battery or offline alert that nobody has taken up. */
-export function describeResponse(alert: Alert, myId?: string): string | null {
+/** The same as `describeResponse`, for the middle of a sentence. */
+function responseOf(alert: Alert, myId?: string): string | null {
+  const nameOf = (id: string, name: string | null) =>
+    id === myId ? 'you' : (name ?? 'a relative');
   if (alert.state === 'resolved') {
-    if (!alert.resolvedBy) return 'Cleared by itself';
-    return `Resolved by ${alert.resolvedBy === myId ? 'you' : (alert.resolverName ?? 'a relative')}`;
+    if (!alert.resolvedBy) return 'cleared by itself';
+    return `resolved by ${nameOf(alert.resolvedBy, alert.resolverName)}`;
   }
-  if (alert.state === 'claimed') {
-    return alert.claimedBy === myId
-      ? 'You are on it'
-      : `${alert.claimerName ?? 'A relative'} is on it`;
+  if (alert.claimedBy) {
+    const verb = alert.claimedBy === myId ? 'are' : 'is';
+    return `${nameOf(alert.claimedBy, alert.claimerName)} ${verb} on it`;
   }
   if (!isEmergency(alert.type)) return null;
-  return alert.state === 'open' ? 'Nobody has responded' : 'No family member has responded';
+  return alert.state === 'open' ? 'nobody has responded' : 'no family member has responded';
 }
 
-/** The name with its times, for a strip or a card: "SOS at 20:52, after a possible fall at 20:32". */
-export function describeAlert(alert: AlertFacts, wording: TimeWording): string {
-  return `${ALERT_NAMES[leadingType(alert)]} ${describeAlarmTimes(alert.alarms, wording)}`.trim();
+export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Who is dealing with an alert, or null for a battery or offline alert that nobody has taken up. */
+export function describeResponse(alert: Alert, myId?: string): string | null {
+  const response = responseOf(alert, myId);
+  return response && capitalised(response);
+}
+
+export const describeContactAnswer = (contactName: string): string =>
+  `${contactName} answered the call and pressed 1`;
+
+const CLEARED: Partial<Record<AlertType, string>> = {
+  low_battery: 'Battery was low',
+  offline: 'Watch was offline',
+};
+
+/** An alert's line in Recent events. `helper` is the emergency contact who pressed 1, if one has. */
+export function describeAlertEvent(alert: Alert, helper?: string): string {
+  const cleared = alert.state === 'resolved' && !alert.resolvedBy && CLEARED[alert.type];
+  if (cleared) return cleared;
+  const response = helper ? describeContactAnswer(helper) : responseOf(alert);
+  return response ? `${alertName(alert)}, ${response}` : alertName(alert);
 }

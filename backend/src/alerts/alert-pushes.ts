@@ -1,4 +1,4 @@
-import { isEmergency } from '@family-sos/contract';
+import { capitalised, isEmergency } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
 import { KeptPushes } from '../phones/kept-pushes.js';
@@ -24,7 +24,7 @@ interface AlertPush extends Audience {
 function withTime(watch: WatchRow, alert: AlertRow, now: number, words: string): string {
   if (!isEmergency(alert.type)) return words;
   const when = whenRaised(watch, alarmsOf(alert), now);
-  return `${when.charAt(0).toUpperCase()}${when.slice(1)}. ${words}`;
+  return `${capitalised(when)}. ${words}`;
 }
 
 /** How an alarm's push ends: nobody is asked to respond to an alert that someone has taken. */
