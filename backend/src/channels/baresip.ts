@@ -1,107 +1,69 @@
-import { BaresipProcess, type BaresipMessage } from './baresip-process.js';
-import type { VoiceChannel } from './channels.js';
-import { isLoopback } from './server-url.js';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND } from '@family-sos/contract';
+import { followCall } from './baresip-call.js';
+import { readBaresipLine } from './baresip-events.js';
+import type { BaresipProcess } from './baresip-process.js';
+import type { Call, CallOutcome, VoiceChannel } from './channels.js';
+import { SipRegistration } from './sip-registration.js';
+import { SipTrunk, type SipTrunkOptions } from './sip-trunk.js';
 
 export { checkVoicePrograms } from './baresip-process.js';
 
-const ACCOUNT = /^sip:[\w.+~-]+@(?<trunk>(?<host>[\w.-]+)(:\d+)?(;transport=(udp|tcp))?)$/;
-/** SIP's ways to say that the trunk works, and the person is busy, away or has declined. */
-const NOT_PICKED_UP = ['480', '486', '487', '600', '603'];
-const TIMED_OUT = '408';
-const FAREWELL = 'Thank you. You have confirmed.';
+/** A call waits this long for a registration, and is then tried without one. */
+const REGISTRATION_WAIT_MS = 2 * SECOND;
+/** Trunks refuse OPTIONS in many ways, and each shows that they are there, except "unavailable". */
+const TRUNK_IS_THERE = /^(?!503)\d{3}$/;
 
-type Outcome = Awaited<ReturnType<VoiceChannel['call']>>;
-
-export interface BaresipOptions {
-  /** `sip:CALLER@HOST`, with an optional `:PORT` and `;transport=tcp`. */
-  account: string;
-  user?: string;
-  password?: string;
-  /** The name or address of the interface that reaches the trunk. The default route's otherwise. */
-  networkInterface?: string;
+export interface BaresipOptions extends SipTrunkOptions {
+  /** Whether the trunk takes calls only from an account that is registered. */
+  register?: boolean;
+  /** The number that people see, if the account's caller is not that number with its plus. */
+  callerNumber?: string;
 }
 
-/** Follows one call from the dial to the hang-up. It settles as soon as the outcome is known. */
-function converse(
-  phone: BaresipProcess,
-  uri: string,
-  ringMs: number,
-  signal: AbortSignal,
-): Promise<Outcome> {
-  return new Promise((resolve, reject) => {
-    let stage: 'dialling' | 'ringing' | 'speaking' | 'confirmed' = 'dialling';
-    const end = (failure?: unknown): void => {
-      clearTimeout(ringing);
-      signal.removeEventListener('abort', cancel);
-      phone.stop();
-      if (failure) reject(failure as Error);
-      else resolve('no_answer');
-    };
-    const cancel = (): void => end(signal.reason);
-    const ringing = setTimeout(
-      () => end(stage === 'dialling' && new Error('The SIP trunk did not make the phone ring')),
-      ringMs,
-    );
-
-    const closed = (reason: string): void => {
-      // The words after a status are the far end's, and may quote the number.
-      const status = /^\d{3}/.exec(reason)?.[0] ?? reason;
-      const rangOut = stage === 'ringing' && status === TIMED_OUT;
-      const reached = stage === 'speaking' || rangOut || NOT_PICKED_UP.includes(status);
-      end(!reached && new Error(`The SIP trunk did not connect the call: ${status}`));
-    };
-
-    const hear = ({ type, direction, param = '', ok, token }: BaresipMessage): void => {
-      if (ok === false) return end(new Error(`baresip could not carry out "${token}"`));
-      if (direction !== 'outgoing') return undefined;
-      if (type === 'CALL_CLOSED') return closed(param);
-      if ((type === 'CALL_RINGING' || type === 'CALL_PROGRESS') && stage === 'dialling') {
-        stage = 'ringing';
-      } else if (type === 'CALL_ESTABLISHED') {
-        // No sooner: audio already flows during early media, when nobody is listening.
-        stage = 'speaking';
-        clearTimeout(ringing);
-        phone.send('ausrc', 'aufile,message.wav');
-      } else if (type === 'CALL_DTMF_START' && param === '1' && stage === 'speaking') {
-        stage = 'confirmed';
-        resolve('answered');
-        // baresip hangs up when a file ends.
-        phone.send('ausrc', 'aufile,farewell.wav');
-      }
-      return undefined;
-    };
-
-    phone.listen(hear, () => end(new Error('baresip stopped during the call')));
-    if (signal.aborted) return cancel();
-    signal.addEventListener('abort', cancel);
-    return phone.send('dial', uri);
+function askOptions(phone: BaresipProcess, uri: string, signal: AbortSignal): Promise<void> {
+  const giveUp = () => phone.fail(new Error('The SIP trunk did not answer'));
+  return new Promise<void>((resolve, reject) => {
+    phone.on('end', reject).on('line', line => {
+      const event = readBaresipLine(line);
+      if (event?.type === 'ready') phone.command('options', uri);
+      if (event?.type !== 'options_answered') return;
+      if (TRUNK_IS_THERE.test(event.status)) resolve();
+      else reject(new Error(`The SIP trunk is not available: ${event.status}`));
+    });
+    if (signal.aborted) giveUp();
+    else signal.addEventListener('abort', giveUp);
+  }).finally(() => {
+    signal.removeEventListener('abort', giveUp);
+    phone.stop();
   });
 }
 
-function credential(name: string, value: string | undefined): string {
-  if (!value) return '';
-  if (/["\\\p{Cc}]/u.test(value)) {
-    throw new Error('baresip cannot take a user or password with a double quote or a backslash');
-  }
-  return `;${name}="${value}"`;
-}
+/** A registration lasts from the first call or probe until `close`, or until this process ends. */
+export function baresipVoice(options: BaresipOptions): VoiceChannel & { close(): void } {
+  const trunk = new SipTrunk(options);
+  const registration = options.register ? new SipRegistration(trunk) : undefined;
 
-export function baresipVoice(options: BaresipOptions): VoiceChannel {
-  const { trunk, host } = ACCOUNT.exec(options.account)?.groups ?? {};
-  if (!trunk || !host) throw new Error('The account must look like sip:+441632960000@host:5060');
-  const setup = {
-    account:
-      `<${options.account}>;regint=0` +
-      credential('auth_user', options.user) +
-      credential('auth_pass', options.password),
-    networkInterface: options.networkInterface ?? (isLoopback(host) ? '127.0.0.1' : undefined),
-    farewell: FAREWELL,
-  };
+  async function call(wanted: Call, signal: AbortSignal): Promise<CallOutcome> {
+    const dialling = { uri: trunk.uriOf(wanted.to), needsSrtp: trunk.needsSrtp };
+    if (registration) {
+      const waited = sleep(REGISTRATION_WAIT_MS, null, { ref: false });
+      await Promise.race([registration.ensure().catch(() => undefined), waited]);
+    }
+    signal.throwIfAborted();
+    return followCall(await trunk.startBaresip(), wanted, dialling, signal);
+  }
+
+  async function probe(signal: AbortSignal): Promise<void> {
+    await registration?.ensure();
+    await askOptions(await trunk.startBaresip(), trunk.uri, signal);
+  }
+
+  const blameTls = (error: unknown) => trunk.blameTls(error);
   return {
-    async call({ to, speech, ringMs }, signal) {
-      if (!/^\+\d+$/.test(to)) throw new Error('The number must be a plus sign and digits');
-      const phone = await BaresipProcess.start({ ...setup, speech }, signal);
-      return converse(phone, `sip:${to}@${trunk}`, ringMs, signal);
-    },
+    callerNumber: options.callerNumber ?? /^sip:(\+\d+)@/.exec(options.account)?.[1],
+    call: (wanted, signal) => call(wanted, signal).catch(blameTls),
+    probe: signal => probe(signal).catch(blameTls),
+    close: () => registration?.close(),
   };
 }

@@ -1,5 +1,10 @@
 import type { Platform, Push } from '@family-sos/contract';
 
+interface Probed {
+  /** Rejects if the channel seems to be down. It is cheap, and sends nothing to anybody. */
+  probe?(signal: AbortSignal): Promise<void>;
+}
+
 export interface Email {
   to: string;
   subject: string;
@@ -9,7 +14,7 @@ export interface Email {
 /** The mail server works, and will not take mail for this address. */
 export class AddressRefused extends Error {}
 
-export interface MailChannel {
+export interface MailChannel extends Probed {
   send(email: Email): Promise<void>;
 }
 
@@ -22,7 +27,7 @@ export interface AddressedPush extends Push {
 export class DeadToken extends Error {}
 
 /** A way to a phone whose app is closed. An open app gets each push over its live socket too. */
-export interface PushChannel {
+export interface PushChannel extends Probed {
   send(push: AddressedPush, signal: AbortSignal): Promise<void>;
 }
 
@@ -33,7 +38,7 @@ export interface Text {
   text: string;
 }
 
-export interface SmsChannel {
+export interface SmsChannel extends Probed {
   /** `queued`: the gateway holds the text, and has not passed it on. */
   send(text: Text, signal: AbortSignal): Promise<'sent' | 'queued'>;
 }
@@ -50,19 +55,23 @@ export interface Call {
   onPressOne?: () => Promise<string>;
 }
 
+export type CallOutcome = 'answered' | 'no_answer';
+
 const NOT_RECORDED = 'Sorry, your answer could not be recorded yet.';
 
 /** What to say to someone who has pressed 1. It never rejects. */
 export const closingWordsOf = async ({ onPressOne }: Call): Promise<string | undefined> =>
   onPressOne?.().catch(() => NOT_RECORDED);
 
-export interface VoiceChannel {
+export interface VoiceChannel extends Probed {
+  /** The number that its calls come from, if it is known. */
+  readonly callerNumber?: string;
   /**
    * Settles when the call is over. Only the digit 1 is `answered`, even if `onPressOne` failed. It
    * rejects when the call failed on our side. `signal` hangs up, unless 1 has been pressed: the
    * closing words are always said, since the claim that they report is what aborts the signal.
    */
-  call(call: Call, signal: AbortSignal): Promise<'answered' | 'no_answer'>;
+  call(call: Call, signal: AbortSignal): Promise<CallOutcome>;
 }
 
 /** The ways out of the server. Null is a channel that is turned off. A failure is a rejection. */

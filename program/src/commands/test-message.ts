@@ -45,7 +45,13 @@ export const TESTS: Record<ChannelName, (settings: Settings, typed: string) => P
     const to = recipient(readPhoneNumber, typed);
     const { voice } = settings.confirm({ voice: await voiceFrom(settings) });
     say(`Calling ${to}. Answer, listen and press 1.`);
-    const call = { id: randomUUID(), to, speech: `${NOTICE} Press 1.`, ringMs: 30 * SECOND };
+    const call = {
+      id: randomUUID(),
+      to,
+      speech: `${NOTICE} Press 1.`,
+      ringMs: 30 * SECOND,
+      onPressOne: async () => 'Thank you. The test has passed.',
+    };
     if ((await voice.call(call, within(3 * MINUTE))) !== 'answered') {
       throw new Error('The call ended, and nobody pressed 1.');
     }

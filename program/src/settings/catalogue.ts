@@ -60,6 +60,22 @@ export const CALL = {
   SIP_ACCOUNT: rules.sipAccount({ desc: 'The caller and the trunk, as sip:caller@host' }),
   SIP_USER: rules.anyText({ default: undefined, desc: "The trunk's user name, if it asks" }),
   SIP_PASSWORD: rules.anyText({ default: undefined, desc: "The trunk's password, if it asks" }),
+  SIP_REGISTER: rules.yesOrNo({
+    default: false,
+    desc: 'yes, if the trunk needs registration (no)',
+  }),
+  SIP_SRTP: rules.yesOrNo({
+    default: undefined,
+    desc: 'Whether the audio must be encrypted (yes with TLS, otherwise no)',
+  }),
+  SIP_DIAL_PREFIX: rules.dialPrefix({
+    default: '+',
+    desc: "What is dialled for a number's plus sign: +, none, or digits such as 00 (+)",
+  }),
+  SIP_CALLER_NUMBER: rules.phoneNumber({
+    default: undefined,
+    desc: "The number that people see, if it is not the account's caller",
+  }),
   SIP_INTERFACE: rules.anyText({
     default: undefined,
     desc: 'The network interface or local address that calls leave by',

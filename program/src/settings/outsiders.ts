@@ -35,6 +35,10 @@ export const voiceFrom = adapter(CALL, async set => {
     account: set.SIP_ACCOUNT,
     user: set.SIP_USER,
     password: set.SIP_PASSWORD,
+    register: set.SIP_REGISTER,
+    srtp: set.SIP_SRTP,
+    dialPrefix: set.SIP_DIAL_PREFIX,
+    callerNumber: set.SIP_CALLER_NUMBER,
     networkInterface: set.SIP_INTERFACE,
   });
 });

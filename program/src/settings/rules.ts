@@ -60,6 +60,20 @@ export const sipAccount = textRule('must look like sip:caller@host', text =>
   /^sips?:[^\s@<>]+@[^\s@<>]+$/.test(text),
 );
 
+export const yesOrNo = rule('must be yes or no', text =>
+  /^(yes|true|no|false)$/i.test(text) ? /^[yt]/i.test(text) : undefined,
+);
+
+export const dialPrefix = rule('must be +, none, or digits such as 00', text => {
+  if (text.toLowerCase() === 'none') return '';
+  return /^(\+|\d+\+?)$/.test(text) ? text : undefined;
+});
+
+export const phoneNumber = rule(
+  'must be a plus sign, a country code and digits',
+  text => /^\+\d{7,15}$/.exec(text.replace(/[\s-]/g, ''))?.[0],
+);
+
 /** Some carriers block a text that has a link. */
 export const mapLink = rule('must be a web address with {lat} and {lng} in it, or none', text => {
   if (text.toLowerCase() === 'none') return { template: null };

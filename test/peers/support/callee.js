@@ -19,6 +19,7 @@ const configuration = (host, folder) => `
 sip_listen ${host}:5060
 net_interface ${host}
 module_path /usr/lib/baresip/modules
+call_max_calls 0
 audio_source ausine,400
 ausrc_srate 48000
 ausrc_channels 2
@@ -27,6 +28,7 @@ audio_alert aubridge,bell
 module g711.so
 module ausine.so
 module aubridge.so
+module srtp.so
 module sndfile.so
 snd_path ${folder}
 module_tmp account.so
@@ -36,7 +38,8 @@ ctrl_tcp_listen ${host}:4444
 `;
 
 /**
- * The phones behind a trunk: one baresip with an account for each number. It records what it
+ * The phones behind a trunk: one baresip with an account for each number. Several can be
+ * in a call at once. It records what it
  * hears. It listens on loopback, but no setting keeps its RTP and DNS sockets off other interfaces.
  */
 export class Callee {
@@ -44,10 +47,11 @@ export class Callee {
   events = [];
 
   /** `modes` gives each number's answer mode: manual, auto, or early for ringing with sound. */
-  static async start(modes) {
+  static async start(modes, { srtp = false } = {}) {
     const [host, folder] = [ownLoopback(), await scratchFolder()];
     const accounts = Object.entries(modes).map(
-      ([number, mode]) => `<sip:${number}@${host}>;regint=0;answermode=${mode}\n`,
+      ([number, mode]) =>
+        `<sip:${number}@${host}>;regint=0;answermode=${mode}${srtp ? ';mediaenc=srtp-mand' : ''}\n`,
     );
     await writeFile(join(folder, 'accounts'), accounts.join(''));
     await writeFile(join(folder, 'config'), configuration(host, folder));
@@ -95,9 +99,26 @@ export class Callee {
     }
   }
 
-  /** What the one answered call has heard so far, as 16-bit samples at 8 kHz. */
+  /** Presses 1 on each phone until its call is over, as a key can overtake the pick-up. */
+  async pressOne(...numbers) {
+    const isOver = number =>
+      this.events.findLast(
+        event => event.number === number && /ESTABLISHED|CLOSED/.test(event.type),
+      )?.type === 'CALL_CLOSED';
+    const pressing = setInterval(() => {
+      for (const number of numbers) this.act(number, 'sndcode', '1');
+    }, 200);
+    await until(() => numbers.every(isOver)).finally(() => clearInterval(pressing));
+  }
+
+  /**
+   * What the latest call to be picked up has heard so far, as 16-bit samples at 8 kHz. To listen
+   * to two calls that are picked up together, give each a callee of its own.
+   */
   recording() {
-    const name = readdirSync(this.folder).find(file => file.endsWith('dec.wav'));
+    const name = readdirSync(this.folder)
+      .sort()
+      .findLast(file => file.endsWith('dec.wav'));
     return name ? readFileSync(join(this.folder, name)).subarray(WAV_HEADER_BYTES) : Buffer.of();
   }
 }

@@ -7,15 +7,15 @@ import { startInbox } from '../../support/inbox.js';
 
 const ACCOUNT = { username: 'sos@example.com', password: 'p@ss:w/rd #1' };
 
-/** A self-signed certificate for 127.0.0.1. `file` is for whoever is to trust it. */
-export async function makeCertificate() {
+/** A self-signed certificate for an address. `file` is for whoever is to trust it. */
+export async function makeCertificate(address = '127.0.0.1') {
   const cwd = await scratchFolder();
   const request =
     'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -days 1 -subj /CN=test ' +
-    '-addext subjectAltName=IP:127.0.0.1 -keyout key -out cert';
+    `-addext subjectAltName=IP:${address} -keyout key -out cert`;
   execFileSync('openssl', request.split(' '), { cwd, stdio: 'ignore' });
-  const file = join(cwd, 'cert');
-  return { file, cert: readFileSync(file), key: readFileSync(join(cwd, 'key')) };
+  const [file, keyFile] = [join(cwd, 'cert'), join(cwd, 'key')];
+  return { file, keyFile, cert: readFileSync(file), key: readFileSync(keyFile) };
 }
 
 /** An inbox that wants a password, until the test ends. `options` are those of smtp-server. */

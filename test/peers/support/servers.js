@@ -29,11 +29,19 @@ export const hangingPort = () => listenForTest(createServer());
 /** The port of a server that drops each connection. A closed port could go to another test. */
 export const deadPort = () => listenForTest(createServer(socket => socket.resetAndDestroy()));
 
-/** A UDP port that swallows what it gets, and keeps it in `heard`. */
+/** A UDP port that swallows what it gets, and keeps it in `heard`. `sendBack` goes to the sender. */
 export async function silentUdp() {
   const heard = [];
-  const socket = createSocket('udp4').on('message', packet => heard.push(String(packet)));
+  let sender;
+  const socket = createSocket('udp4').on('message', (packet, from) => {
+    heard.push(String(packet));
+    sender = from;
+  });
   await once(socket.bind(0, '127.0.0.1'), 'listening');
   onTestFinished(() => socket.close());
-  return { port: socket.address().port, heard };
+  return {
+    port: socket.address().port,
+    heard,
+    sendBack: text => socket.send(text, sender.port, sender.address),
+  };
 }
