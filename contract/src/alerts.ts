@@ -76,8 +76,17 @@ export interface EscalationStep {
   at: Instant;
 }
 
+/**
+ * How an escalation's texts and calls stand. `none`: there are no contacts. `texted_only`: a text
+ * went out, and every call failed on our side. `unreachable`: every text failed as well. Failed
+ * texts and calls are still being tried again.
+ */
+export type ContactsOutcome =
+  | { state: 'none' | 'trying' | 'no_answer' | 'texted_only' | 'unreachable' }
+  | { state: 'answered'; contactName: string; at: Instant };
+
 export type TimelineKind =
-  'alarm' | 'push' | 'claim' | 'escalation' | 'sms' | 'call' | 'reminder' | 'resolve';
+  'alarm' | 'push' | 'claim' | 'escalation' | 'sms' | 'call' | 'email' | 'reminder' | 'resolve';
 
 export interface TimelineLine {
   id: string;
@@ -98,6 +107,10 @@ export interface AlertDetail extends Alert {
   contacts: EmergencyContact[];
   /** Oldest first. */
   steps: EscalationStep[];
+  /** Whose phones are being called now. */
+  ringing: { name: string; role: 'member' | 'contact' }[];
+  /** Null unless the alert is escalating. */
+  contactsOutcome: ContactsOutcome | null;
   /** Newest first. */
   timeline: TimelineLine[];
   /** Whether the caller may resolve it. */

@@ -25,6 +25,8 @@ export interface StandInOptions {
   previewDir?: string;
   /** The link in a text, with `{lat}` and `{lng}`. Null leaves it out. */
   mapLink?: string | null;
+  /** How many calls the trunk carries at once. */
+  callLines?: number;
   /** The pretend town's, unless given. */
   lookUps?: LookUps;
   log?: Log;
@@ -50,6 +52,7 @@ export async function startStandIn({
   watchPort = 0,
   previewDir,
   mapLink = USUAL_MAP_LINK,
+  callLines,
   lookUps = townLookUps,
   log = createLog('warn'),
 }: StandInOptions = {}): Promise<StandIn> {
@@ -70,6 +73,7 @@ export async function startStandIn({
     channels: outbox.channels,
     lookUps,
     mapLink,
+    callLines,
     log,
     prepare: async notes => {
       clock.offsetMs = (await new Notebook(notes).read('clock-offset')) ?? 0;

@@ -1,5 +1,7 @@
 import { describe, expect, test } from 'vitest';
+import { startSkipping } from '../peers/support/worlds.js';
 import { startWorld } from '../support/index.js';
+import { breakTable } from '../support/tables.js';
 
 const MINUTE = 60_000;
 const reminder = { priority: 'high', body: /Nobody in the family has responded/ };
@@ -36,7 +38,7 @@ describe('with no claim for 120 s', () => {
       expect(await call.ended()).toBe('no_answer');
     }
     const alert = await latestAlert();
-    expect(alert.state).toBe('escalating');
+    expect(alert).toMatchObject({ state: 'escalating', contactsOutcome: { state: 'no_answer' } });
     expect(summary(alert, 'sms')).toEqual(['Ruth sent', 'David sent', 'Priya sent']);
     expect(summary(alert, 'call')).toEqual([
       'Ruth no_answer',
@@ -69,7 +71,10 @@ describe('with no claim for 120 s', () => {
     expect(alert.timeline).toContainEqual(
       expect.objectContaining({ text: 'Call to Priya', detail: 'answered and pressed 1' }),
     );
-    expect(alert.state).toBe('escalating');
+    expect(alert).toMatchObject({
+      state: 'escalating',
+      contactsOutcome: { state: 'answered', contactName: 'Priya' },
+    });
     expect(await anna.pushes(reminder)).toHaveLength(2);
   });
 
@@ -96,14 +101,72 @@ describe('with no claim for 120 s', () => {
     expect(await ben.pushes(reminder)).toHaveLength(1);
   });
 
+  test('contacts added during the escalation are texted and called', async () => {
+    const { world, anna, watchId, latestAlert } = await unclaimed({ contacts: 0 });
+    const add = name =>
+      anna.post(`watches/${watchId}/contacts`, { name, phone: world.fictionalNumber() });
+    await world.skip(200);
+    expect((await latestAlert()).contactsOutcome).toEqual({ state: 'none' });
+    const ruth = await add('Ruth');
+    await world.expectText(ruth, 'Margaret pressed SOS');
+    const call = await world.expectCall(ruth);
+    const david = await add('David');
+    await world.expectText(david);
+    await world.expectQuiet();
+    await call.busy();
+    await (await world.expectCall(david)).pressOne();
+    await world.expectText(await add('Priya'));
+    await world.skip({ minutes: 10 });
+  });
+
+  test('contacts who were texted hear once that a member took over, and once that it is over', async () => {
+    const { world, anna, ben, contacts, path } = await ringing();
+    await ben.post(`${path}/claim`);
+    await world.settle();
+    await ben.post(`${path}/release`);
+    await anna.post(`${path}/claim`);
+    await world.expectQuiet();
+    await world.fault('sms', 'fail');
+    await anna.post(`${path}/resolve`);
+    await world.skip(60);
+    await world.fault('sms', 'none');
+    await world.skip(25);
+    for (const contact of contacts) {
+      expect(await world.contactPhones.newsTo(contact)).toEqual([
+        expect.stringMatching(/^Ben, of Margaret's family, has taken over\. Margaret pressed SOS/),
+        expect.stringMatching(/^The alert for Margaret is over\. Anna resolved it at \d\d:\d\d/),
+      ]);
+    }
+    expect((await anna.get(path)).timeline.map(({ text }) => text)).toEqual(
+      expect.arrayContaining([
+        'Text to Ruth that the family is on it',
+        'Text to Ruth that it is over',
+      ]),
+    );
+  });
+
+  test("a contact's 1 is kept until it can be stored, and nobody else is called", async () => {
+    const { world, anna, call } = await ringing();
+    const mend = await breakTable(world, 'pushes');
+    const pressing = call.pressOne();
+    expect(await call.closingWords()).toMatch(/not recorded yet/);
+    await mend();
+    await pressing;
+    await anna.expectPush({ body: /Ruth answered/ });
+    await world.skip({ minutes: 10 });
+  });
+
   test.each(['claim', 'resolve'])(
     'a %s hangs up the ringing call and starts no other',
     async action => {
-      const { world, anna, call, path } = await ringing();
+      const { world, anna, contacts, call, path } = await ringing();
       const alert = await anna.post(`${path}/${action}`);
       expect(await call.currentState()).toBe('cancelled');
       expect(alert.steps.filter(step => step.kind === 'call')).toMatchObject([
         { note: 'cancelled' },
+      ]);
+      expect(await world.contactPhones.newsTo(contacts[1])).toEqual([
+        expect.stringMatching(/Anna/),
       ]);
       await world.skip({ minutes: 10 });
     },
@@ -118,6 +181,7 @@ describe('with no claim for 120 s', () => {
     await world.fault('sms', 'none');
     await world.skip({ minutes: 10 });
     expect(await (await world.expectCall(contacts[0])).currentState()).toBe('cancelled');
+    expect((await world.outbox()).texts).toEqual([]);
   });
 });
 
@@ -142,25 +206,91 @@ describe('when a channel fails', () => {
     expect(summary(await latestAlert(), 'sms')).toEqual(['Ruth sent', 'David sent']);
   });
 
-  test('texts and calls that failed on our side are tried at each reminder until one answers', async () => {
-    const { world, contacts, latestAlert } = await unclaimed();
+  test('a contact who has pressed 1 still gets the text that failed', async () => {
+    const { world, contacts } = await unclaimed();
+    await world.fault('sms', 'fail');
+    await world.skip(120);
+    await (await world.expectCall(contacts[0])).pressOne();
+    await world.skip({ minutes: 8 });
+    await world.fault('sms', 'none');
+    await world.skip(25);
+    for (const { text } of await world.expectTexts(contacts)) expect(text).toContain('51.14648');
+  });
+
+  test('the chain moves on from a refused call, and comes back to it', async () => {
+    const { world, contacts, latestAlert } = await unclaimed({ contacts: 3 });
+    const [ruth, david, priya] = contacts;
+    await world.fault('voice', 'fail');
+    await world.skip(120);
+    await world.expectTexts(contacts);
+    for (const contact of contacts) await world.expectCall(contact);
+    expect((await latestAlert()).contactsOutcome).toEqual({ state: 'texted_only' });
+    await world.fault('voice', 'none');
+    await world.skip(25);
+    await (await world.expectCall(ruth)).busy();
+    await (await world.expectCall(david)).pressOne();
+    await world.skip({ minutes: 10 });
+    expect(summary(await latestAlert(), 'call')).toEqual([
+      `${ruth.name} no_answer`,
+      `${david.name} answered`,
+      `${priya.name} failed`,
+    ]);
+  });
+
+  test('one number that is always refused holds up no other, and is tried between them', async () => {
+    const dialled = [];
+    let ringOut;
+    const call = ({ to }) => {
+      dialled.push(to);
+      if (to === dialled[0]) return Promise.reject(new Error('480'));
+      return new Promise(resolve => (ringOut = () => resolve('no_answer')));
+    };
+    const world = await startSkipping(() => ({ voice: { call } }));
+    const { watch, contacts } = await world.family({ contacts: 3 });
+    const [ruth, david, priya] = contacts.map(({ phone }) => phone);
+    await watch.sos();
+    await world.skip(150);
+    ringOut();
+    await expect.poll(() => dialled).toEqual([ruth, david, ruth, priya]);
+  });
+
+  test('when every text and call fails, the family is told to call, and nothing piles up', async () => {
+    const { world, ben, latestAlert } = await unclaimed({ contacts: 1 });
     world.allowTextsAndCalls();
     await world.fault('sms', 'fail');
     await world.fault('voice', 'fail');
-    await world.skip(120 + 360);
-    expect(summary(await latestAlert(), 'call')).toEqual(
-      ['Ruth', 'David', 'Ruth', 'David'].map(name => `${name} failed`),
-    );
-    await world.fault('voice', 'none');
-    await world.skip(245);
-    const { calls } = await world.outbox();
-    expect(calls.at(-1)).toMatchObject({ to: contacts[0].phone, state: 'ringing' });
-    await world.controls.post(`calls/${calls.at(-1).id}`, { action: 'press_1' });
-    await world.skip(60);
-    await world.fault('sms', 'none');
-    await world.skip({ minutes: 11 });
-    const after = await world.outbox();
-    expect([after.texts.length, after.calls.length]).toEqual([0, calls.length]);
+    await world.skip(200);
+    const callThem = { priority: 'high', body: /could not be reached\. Call them yourself/ };
+    expect(await ben.pushes(callThem)).toHaveLength(1);
+    expect((await latestAlert()).contactsOutcome).toEqual({ state: 'unreachable' });
+
+    const { sql } = world.backend.database;
+    const rowCounts = () =>
+      Promise.all(
+        ['alertSteps', 'timelineLines', 'pushes'].map(
+          async table => (await sql.selectFrom(table).selectAll().execute()).length,
+        ),
+      );
+    await world.skip({ minutes: 65 });
+    const afterAnHour = await rowCounts();
+    await world.skip({ minutes: 20 });
+    expect(await rowCounts()).toEqual(afterAnHour);
+    expect(await ben.pushes(callThem)).toHaveLength(18);
+  });
+
+  test('each failed step is logged by its ids alone', async () => {
+    const fail = () => Promise.reject(new Error('It is down'));
+    const world = await startSkipping(() => ({ sms: { send: fail } }));
+    const { watch, latestAlert } = await world.family({ contacts: 1 });
+    await watch.sos();
+    await world.skip(125);
+    const { id: alertId, steps } = await latestAlert();
+    expect(steps.map(({ note }) => note)).toEqual(['channel_error', 'channel_off']);
+    const logged = world.logged.map(line => JSON.parse(line));
+    for (const { id: stepId } of steps) {
+      expect(logged).toContainEqual(expect.objectContaining({ level: 40, alertId, stepId }));
+    }
+    expect(world.logged.join('')).not.toMatch(/7700900|Margaret|Ruth/);
   });
 
   test('failing pushes hold nothing up, and go out when the channel is back', async () => {
@@ -182,6 +312,8 @@ describe('the text', () => {
   async function textAfter(prepare, options = {}) {
     const world = await startWorld();
     const family = await world.family({ watch: 'raw', contacts: 1, ...options });
+    const { homeAddress } = options;
+    if (homeAddress) await family.anna.patch(`watches/${family.watchId}`, { homeAddress });
     await prepare(family.watch, await world.now());
     await world.skip(120);
     const { text } = await world.expectText(family.contacts[0]);
@@ -216,6 +348,46 @@ describe('the text', () => {
     expect(text).toContain('No position is known');
     expect(text).not.toContain('http');
     expect(speech).toContain('No position is known');
+  });
+
+  test('leads with the latest alarm, and names the earlier one of the other kind', async () => {
+    const { text, speech } = await textAfter(async watch => {
+      await watch.fall();
+      await watch.sos();
+    });
+    const story =
+      /Margaret pressed SOS at \d\d:\d\d, after a possible fall at \d\d:\d\d\W+London time/;
+    for (const words of [text, speech]) expect(words).toMatch(story);
+  });
+
+  test.each([
+    ['a current position', watch => watch.sos(), false],
+    ['no position', watch => watch.sos({ fix: false }), true],
+    ['an old position', (watch, now) => watch.sos({ at: now - 10 * MINUTE }), true],
+  ])('with %s, gives the home address or not', async (_, raise, isGiven) => {
+    const { text, speech } = await textAfter(raise, { homeAddress: '3 Orchard Way, Ashford' });
+    for (const words of [text, speech]) {
+      expect(words.includes('Home address: 3 Orchard Way, Ashford.')).toBe(isGiven);
+    }
+  });
+
+  test.each([
+    ['Margaret', 153, 'Margaret'],
+    ['Margaret Featherstonehaugh-Cholmondeley of the Old Vicarage', 153, 'Margaret Featherstone'],
+    ['Маргарита Константиновна Преображенская', 67, 'Маргарита'],
+  ])('about %s says who, what and where in its first %i characters', async (name, length, who) => {
+    const { text, speech } = await textAfter(
+      async (watch, now) => {
+        await watch.fall({ at: now - 40 * MINUTE });
+        await watch.sos({ at: now - 30 * MINUTE });
+      },
+      { wearerName: name },
+    );
+    expect(text.slice(0, length)).toMatch(
+      new RegExp(`^${who}.* pressed SOS.*[Ll]ast (seen|known).*51\\.14648, 0\\.87376`),
+    );
+    for (const words of [text, speech]) expect(words).toContain(`${name} pressed SOS`);
+    expect(speech).toMatch(/^Emergency\. (Margaret|Someone) pressed SOS\. Press 1 /);
   });
 
   test('keeps a name as text', async () => {

@@ -49,7 +49,7 @@ test("unpairing leaves none of the wearer's data in any table", async () => {
     Object.keys(rows).filter(table => traces.some(t => JSON.stringify(rows[table]).includes(t)));
   expect(tablesWithTraces(await everyRow(world))).toEqual(
     expect.arrayContaining([
-      ...['alerts', 'contacts', 'escalationSteps', 'fallChanges', 'invites', 'jobs'],
+      ...['alertSteps', 'alerts', 'contacts', 'fallChanges', 'invites', 'jobs'],
       ...['phoneBookEntries', 'photos', 'positions', 'pushes', 'timelineLines', 'watches'],
     ]),
   );

@@ -2,7 +2,14 @@ import { until } from './until.js';
 
 const numberOf = contact => contact.phone ?? contact;
 
-/** The emergency contacts' phones. Each text and call must be expected, once. */
+/** Whether a text tells a contact that a member has taken over, or that the alert is over. */
+export const isNews = ({ text }) =>
+  /'s family, has taken over\. |^The alert for .* is over\. /s.test(text);
+
+/**
+ * The phones of contacts and members. Each text and call must be expected, once. The exception is
+ * the news that follows every escalation, which `newsTo` lists.
+ */
 export class ContactPhones {
   expected = { texts: new Set(), calls: new Set() };
   allowed = false;
@@ -15,7 +22,15 @@ export class ContactPhones {
     const list = (await this.world.outbox())[kind];
     return list
       .map((item, index) => ({ ...item, index }))
-      .filter(({ index }) => !this.expected[kind].has(index));
+      .filter(item => !this.expected[kind].has(item.index) && !(kind === 'texts' && isNews(item)));
+  }
+
+  async newsTo(contact) {
+    await this.world.settle();
+    const { texts } = await this.world.outbox();
+    return texts
+      .filter(text => text.to === numberOf(contact) && isNews(text))
+      .map(({ text }) => text);
   }
 
   async take(kind, contact, fits) {
@@ -50,6 +65,9 @@ export class ContactPhones {
       voicemail: act('voicemail'),
       busy: act('busy'),
       currentState,
+      /** Waits for what is said after a 1. */
+      closingWords: () =>
+        until(async () => (await this.world.outbox()).calls[call.index].closingWords, 'a reply'),
       /** Waits until it stops ringing, and returns its state. */
       ended: () =>
         until(async () => {

@@ -1,11 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  alertHeadline,
-  describeAlarmTime,
-  describeLateness,
-  MINUTE,
-  SECOND,
-} from '@family-sos/contract';
+import { alertHeadline, describeAlarmTime, describeLateness, SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
 import type { JobKind } from '../jobs/job-kind.js';
@@ -13,13 +7,7 @@ import { Jobs } from '../jobs/jobs.js';
 import { Watches, type WatchRow } from '../watches/watches.js';
 import { wearerTime } from '../watches/wearer-time.js';
 import { readAlarm, type AlarmReading, type Raised } from './alarm-reading.js';
-import {
-  ESCALATE_AGAIN,
-  refTo,
-  untilResolved,
-  untilResponse,
-  type AlertRef,
-} from './alert-jobs.js';
+import { refTo, untilResolved, type AlertRef } from './alert-jobs.js';
 import { AlertLog } from './alert-log.service.js';
 import { AlertPushes, callToAction } from './alert-pushes.js';
 import {
@@ -31,13 +19,13 @@ import {
   type AlertRow,
 } from './alert-rows.js';
 import { AlertStates, deadlinesOf, RESPONSE_WINDOW_MS } from './alert-states.js';
+import { EscalationPort } from './escalation-port.js';
 import { trackingOf } from './live-tracking.js';
 import { addLine } from './timeline.js';
 
 const PUSH_GAP_MS = 30 * SECOND;
 /** The same alarm this soon after a claim is the wearer still pressing, not something new. */
 const CLAIM_GRACE_MS = 60 * SECOND;
-const REST_BETWEEN_ROUNDS_MS = 5 * MINUTE;
 
 const HELD_PUSH: JobKind<AlertRef & { olderAlarm?: string | undefined }> = {
   name: 'held-alarm-push',
@@ -81,6 +69,7 @@ export class Alarms {
     private readonly states: AlertStates,
     private readonly pushes: AlertPushes,
     private readonly log: AlertLog,
+    private readonly escalation: EscalationPort,
     watches: Watches,
   ) {
     watches.onDue(HELD_PUSH, async (tx, watch, { alertId, olderAlarm }) => {
@@ -151,14 +140,7 @@ export class Alarms {
       await this.jobs.schedule(tx, HELD_PUSH, { ...refTo(alert), olderAlarm }, timing);
     }
 
-    if (alert.state === 'escalating' && alert.callsEndedAt !== null) {
-      await this.jobs.schedule(tx, ESCALATE_AGAIN, refTo(alert), {
-        dueAt: alert.callsEndedAt + REST_BETWEEN_ROUNDS_MS,
-        scope: untilResponse(alert.id),
-        key: alert.id,
-        keepExisting: true,
-      });
-    }
+    await this.escalation.handler.alarmJoined(tx, alert);
   }
 
   private async pushAgain(

@@ -5,11 +5,10 @@ export interface AlertRef {
   alertId: string;
 }
 
-/** Escalation handles these two. Alerts starts it by scheduling them, and stops it by a cancel. */
+/** Escalation handles these two, which an emergency schedules when it opens or opens again. */
 export const ESCALATE: JobKind<AlertRef> = { name: 'escalate', lane: 'deadlines' };
-export const ESCALATE_AGAIN: JobKind<AlertRef> = { name: 'escalate-again', lane: 'deadlines' };
 
-/** Texts the members whose phones have confirmed none of the alert's pushes made from `since` on. */
+/** Begins waking the family, with those who have confirmed no push made from `since` on. */
 export const CHECK_RECEIPTS: JobKind<AlertRef & { since: number }> = {
   name: 'check-receipts',
   lane: 'deadlines',
@@ -25,6 +24,3 @@ export const untilResponse = (alertId: string): string => `${alertId}/response`;
 
 /** Jobs that last until the alert is resolved. */
 export const untilResolved = (alertId: string): string => alertId;
-
-/** The job that sends one backup text. */
-export const untilTextStops = (textId: string): string => `${textId}/text`;

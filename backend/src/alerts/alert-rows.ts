@@ -87,12 +87,3 @@ export async function updateAlert(
   await tx.sql.updateTable('alerts').set(change).where('id', '=', alert.id).execute();
   Object.assign(alert, change);
 }
-
-export async function dropWaitingCalls(sql: Sql, alertId: string): Promise<void> {
-  await sql
-    .deleteFrom('escalationSteps')
-    .where('alertId', '=', alertId)
-    .where('kind', '=', 'call')
-    .where('startedAt', 'is', null)
-    .execute();
-}

@@ -1,18 +1,18 @@
-import type { Alert, AlertDetail, EscalationStep } from '@family-sos/contract';
+import type { Alert, AlertDetail } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock.js';
 import { listContacts } from '../contacts/contacts.js';
 import { Database } from '../database/database.js';
 import { instant } from '../database/instant.js';
-import type { Row } from '../database/tables/index.js';
 import { Log } from '../log/log.js';
 import { shownName } from '../sign-in/accounts.js';
 import { notAMember, requireRole, type Caller } from '../watches/membership.js';
 import { readWatch } from '../watches/watches.js';
 import { AlertPositions } from './alert-positions.service.js';
 import { alarmsOf, type AlertRow } from './alert-rows.js';
+import { EscalationPort } from './escalation-port.js';
 import { mayResolve } from './responses.js';
-import { MAX_LINES, readTimeline } from './timeline-view.js';
+import { readTimeline } from './timeline-view.js';
 
 export const PAGE_SIZE = 30;
 
@@ -35,27 +35,13 @@ function toAlert(row: NamedRow): Alert {
   };
 }
 
-function toStep(row: Row<'escalationSteps'>): EscalationStep {
-  const { id, alertId, contactId, contactName, contactPhone, kind, status, note } = row;
-  return {
-    id,
-    alertId,
-    contactId,
-    contactName,
-    contactPhone,
-    kind,
-    status,
-    note,
-    at: instant(row.at),
-  };
-}
-
 /** Alerts as the app reads them. */
 @Injectable()
 export class AlertViews {
   constructor(
     private readonly database: Database,
     private readonly positions: AlertPositions,
+    private readonly escalation: EscalationPort,
     private readonly clock: Clock,
     private readonly log: Log,
   ) {}
@@ -100,19 +86,12 @@ export class AlertViews {
     const alert = await this.named()
       .where('alerts.id', '=', alertId)
       .executeTakeFirstOrThrow(notAMember);
-    const [watch, role, contacts, newestSteps] = await Promise.all([
+    const [watch, role, contacts, { lines, ...escalation }] = await Promise.all([
       readWatch(sql, alert.watchId),
       requireRole(sql, caller),
       listContacts(sql, alert.watchId),
-      sql
-        .selectFrom('escalationSteps')
-        .selectAll()
-        .where('alertId', '=', alertId)
-        .orderBy('number', 'desc')
-        .limit(MAX_LINES)
-        .execute(),
+      this.escalation.handler.report(sql, alert),
     ]);
-    const steps = newestSteps.reverse();
     const now = this.clock.now();
     const position = await this.positions
       .latest(sql, watch, now, alert.resolvedAt ?? now)
@@ -127,8 +106,8 @@ export class AlertViews {
       timeZone: watch.timeZone,
       position,
       contacts,
-      steps: steps.map(toStep),
-      timeline: await readTimeline(sql, alert, steps),
+      ...escalation,
+      timeline: await readTimeline(sql, alert, lines),
       canResolve: mayResolve(alert, caller.userId, role),
     };
   }

@@ -9,6 +9,7 @@ import { AlertPushes } from './alert-pushes.js';
 import { AlertStates } from './alert-states.js';
 import { AlertViews } from './alert-views.js';
 import { AlertsController } from './alerts.controller.js';
+import { EscalationPort } from './escalation-port.js';
 import { FallOutcomes } from './fall-outcomes.service.js';
 import { LiveTracking } from './live-tracking.js';
 import { RecentEvents } from './recent-events.js';
@@ -24,11 +25,21 @@ import { Responses } from './responses.js';
     AlertPushes,
     AlertStates,
     AlertViews,
+    EscalationPort,
     FallOutcomes,
     LiveTracking,
     RecentEvents,
     Responses,
   ],
-  exports: [AlertPositions, LiveTracking, Alarms, AlertPushes, AlertStates, AlertViews, Responses],
+  exports: [
+    AlertPositions,
+    LiveTracking,
+    Alarms,
+    AlertPushes,
+    AlertStates,
+    AlertViews,
+    EscalationPort,
+    Responses,
+  ],
 })
 export class AlertsModule {}

@@ -19,6 +19,7 @@ import { AlertLog } from './alert-log.service.js';
 import { AlertPushes } from './alert-pushes.js';
 import { readAlert, updateAlert, type AlertRow } from './alert-rows.js';
 import { AlertStates } from './alert-states.js';
+import { EscalationPort } from './escalation-port.js';
 import { addLine } from './timeline.js';
 
 const CLAIM_REMINDER_MS = 15 * MINUTE;
@@ -27,6 +28,9 @@ const REMIND_CLAIMER: JobKind<AlertRef & { claimerId: string; isFirst: boolean }
   name: 'remind-claimer',
   lane: 'deadlines',
 };
+
+/** A key pressed in a call has no session. */
+type Actor = Pick<Caller, 'userId' | 'sessionId'>;
 
 export const mayResolve = (alert: AlertRow, userId: string, role: Role): boolean =>
   alert.state !== 'resolved' && (role === 'owner' || alert.claimedBy === userId);
@@ -40,6 +44,7 @@ export class Responses {
     private readonly states: AlertStates,
     private readonly pushes: AlertPushes,
     private readonly log: AlertLog,
+    private readonly escalation: EscalationPort,
   ) {
     watches.onDue(REMIND_CLAIMER, async (tx, watch, { alertId, claimerId, isFirst }) => {
       const alert = await readAlert(tx.sql, alertId);
@@ -53,20 +58,23 @@ export class Responses {
     });
   }
 
-  /** The first claim wins. Any later one changes nothing. */
   claim(caller: Caller, alertId: string): Promise<void> {
-    const { userId } = caller;
-    return this.watches.change(caller, async (tx, watch) => {
-      const alert = await readAlert(tx.sql, alertId);
-      if (alert.state === 'claimed' || alert.state === 'resolved') return;
-      await this.states.claim(tx, alert, userId);
-      const text = `${await nameOf(tx.sql, userId)} is on it`;
-      await addLine(tx, alertId, { kind: 'claim', tone: 'good', text });
-      this.log.record(tx, alert, 'An alert was claimed', { userId });
-      await this.pushes.updateWaitingAlarms(tx, watch, alert);
-      await this.tellOthers(tx, watch, alert, caller, text);
-      if (isEmergency(alert.type)) await this.remindLater(tx, alert, userId, true);
-    });
+    return this.watches.change(caller, async (tx, watch) =>
+      this.claimLocked(tx, watch, await readAlert(tx.sql, alertId), caller),
+    );
+  }
+
+  /** For a member, with the watch locked. The first claim wins, and a later one changes nothing. */
+  async claimLocked(tx: Tx, watch: WatchRow, alert: AlertRow, member: Actor): Promise<void> {
+    if (alert.state === 'claimed' || alert.state === 'resolved') return;
+    const { userId } = member;
+    await this.states.claim(tx, alert, userId);
+    const text = `${await nameOf(tx.sql, userId)} is on it`;
+    await addLine(tx, alert.id, { kind: 'claim', tone: 'good', text });
+    this.log.record(tx, alert, 'An alert was claimed', { userId });
+    await this.pushes.updateWaitingAlarms(tx, watch, alert);
+    await this.tellOthers(tx, watch, alert, member, text);
+    if (isEmergency(alert.type)) await this.remindLater(tx, alert, userId, true);
   }
 
   release(caller: Caller, alertId: string): Promise<void> {
@@ -106,7 +114,7 @@ export class Responses {
     });
   }
 
-  /** For someone who is out of the family: their claims open again, and their texts stop. */
+  /** For someone who is out of the family: their claims open again, and their calls stop. */
   async dropMember(tx: Tx, watch: WatchRow, userId: string, reason: string): Promise<void> {
     const unresolved = await tx.sql
       .selectFrom('alerts')
@@ -115,7 +123,7 @@ export class Responses {
       .where('slot', 'is not', null)
       .execute();
     for (const alert of unresolved) {
-      await this.states.stopBackupTexts(tx, alert, userId);
+      await this.escalation.handler.memberLeft(tx, alert, userId);
       if (alert.claimedBy === userId) await this.reopen(tx, watch, alert, reason);
     }
   }
@@ -134,7 +142,7 @@ export class Responses {
     tx: Tx,
     watch: WatchRow,
     alert: AlertRow,
-    { sessionId }: Caller,
+    { sessionId }: Actor,
     title: string,
   ): Promise<void> {
     const body = whatHappened(watch, alert, tx.now);

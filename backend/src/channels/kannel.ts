@@ -1,8 +1,8 @@
 import type { SmsChannel } from './channels.js';
 import { readWebUrl } from './server-url.js';
+import { GSM_ALPHABET } from './text-parts.js';
 
-/** Kannel turns any other character into a question mark, unless it is told to use UCS-2. */
-const GSM_ALPHABET = /^[\n\r -_a-~£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà€]*$/;
+/** Unless it is told to use this, Kannel turns any character outside GSM's into a question mark. */
 const UCS_2 = '2';
 const EVERY_RECEIPT = '63';
 /** A text names the time of the alarm but not the day, so it must not arrive on another. */

@@ -3,9 +3,17 @@ import { CONTACT_RULES, type EmergencyContact, type NamedNumber } from '@family-
 import { Injectable } from '@nestjs/common';
 import type { Sql } from '../database/engine.js';
 import { Refusal } from '../http/refusal.js';
+import type { JobKind } from '../jobs/job-kind.js';
+import { Jobs } from '../jobs/jobs.js';
 import { checkAddition, checkEdit, findListed } from '../number-lists/checks.js';
 import type { Caller } from '../watches/membership.js';
 import { Watches, type WatchRow } from '../watches/watches.js';
+
+/** Escalation handles it, so that a contact added during one is texted and called. */
+export const CONTACT_ADDED: JobKind<{ watchId: string; contactId: string }> = {
+  name: 'contact-added',
+  lane: 'deadlines',
+};
 
 export function listContacts(sql: Sql, watchId: string): Promise<EmergencyContact[]> {
   return sql
@@ -39,18 +47,23 @@ export async function refuseContactNumber(sql: Sql, watchId: string, phone: stri
   throw new Refusal('invalid_input', message, 'phoneNumber');
 }
 
-/** A running escalation is not affected: each of its steps has its own copy of name and number. */
+/** Edits do not affect a running escalation, whose steps have their own copies of name and number. */
 @Injectable()
 export class Contacts {
-  constructor(private readonly watches: Watches) {}
+  constructor(
+    private readonly watches: Watches,
+    private readonly jobs: Jobs,
+  ) {}
 
   add(caller: Caller, { name, phone }: NamedNumber): Promise<EmergencyContact> {
-    return this.change(caller, async (sql, contacts, watch) => {
+    return this.watches.change(caller, async (tx, watch) => {
       refuseWatchNumber(watch, phone);
-      checkAddition(contacts, { name, phone }, CONTACT_RULES);
       const { watchId } = caller;
+      const contacts = await listContacts(tx.sql, watchId);
+      checkAddition(contacts, { name, phone }, CONTACT_RULES);
       const contact = { id: randomUUID(), watchId, name, phone, order: contacts.length + 1 };
-      await sql.insertInto('contacts').values(contact).execute();
+      await tx.sql.insertInto('contacts').values(contact).execute();
+      await this.jobs.schedule(tx, CONTACT_ADDED, { watchId, contactId: contact.id });
       return contact;
     });
   }

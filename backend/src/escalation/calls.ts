@@ -1,34 +1,45 @@
-import { MINUTE, SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { AlertRef } from '../alerts/alert-jobs.js';
 import { AlertPushes } from '../alerts/alert-pushes.js';
-import { dropWaitingCalls, readAlert, updateAlert, type AlertRow } from '../alerts/alert-rows.js';
-import { Channels } from '../channels/channels.js';
+import { readAlert, updateAlert, type AlertRow } from '../alerts/alert-rows.js';
 import type { Tx } from '../database/database.js';
 import type { RunningJob } from '../jobs/job-kind.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { Jobs } from '../jobs/jobs.js';
-import { Log } from '../log/log.js';
+import { failed } from '../telephony/outcome.js';
 import { Watches, type WatchRow } from '../watches/watches.js';
 import { CALL_NEXT, keepGoing, REMIND_FAMILY, REMINDER_MS } from './escalation-jobs.js';
-import { Messages } from './messages.js';
-import { updateStep, type StepOutcome, type StepRow } from './steps.js';
-
-const RING_MS = 30 * SECOND;
-/** Ringing, the spoken message and the wait for a key, with room to spare. */
-const CALL_LIMIT_MS = 2 * MINUTE;
+import { replyToContact } from './speeches.js';
+import { StepCaller } from './step-caller.service.js';
+import { StepTracker } from './step-tracker.service.js';
+import {
+  closeSteps,
+  isRinging,
+  isUntried,
+  isWaiting,
+  listSteps,
+  stepsOfRound,
+  type StepRow,
+} from './steps.js';
 
 type CallJob = RunningJob<AlertRef>;
 
-function firstPendingCall({ sql }: Tx, alertId: string): Promise<StepRow | undefined> {
-  return sql
-    .selectFrom('escalationSteps')
-    .selectAll()
-    .where('alertId', '=', alertId)
-    .where('kind', '=', 'call')
-    .where('status', '=', 'pending')
-    .orderBy('number')
-    .executeTakeFirst();
+const isCall = ({ kind }: StepRow): boolean => kind === 'call';
+
+/**
+ * Whom to call now. After a call that rang, which shows that the trunk works, a failed call goes
+ * ahead of the rest. After one that failed, the chain moves on, so one bad number holds nobody up.
+ */
+function chooseCall(calls: StepRow[], now: number): StepRow | undefined {
+  const untried = calls.find(isUntried);
+  const [retry] = calls
+    .filter(({ retryAt }) => retryAt !== null && retryAt <= now)
+    .sort((a, b) => Number(a.retryAt) - Number(b.retryAt));
+  const last = calls
+    .filter(call => call.startedAt !== null)
+    .sort((a, b) => a.at - b.at)
+    .at(-1);
+  return last?.status === 'no_answer' ? (retry ?? untried) : (untried ?? retry);
 }
 
 /** Calls the contacts one after another. Each job places one call and schedules the next. */
@@ -37,10 +48,9 @@ export class Calls {
   constructor(
     private readonly watches: Watches,
     private readonly jobs: Jobs,
-    private readonly messages: Messages,
+    private readonly tracker: StepTracker,
+    private readonly caller: StepCaller,
     private readonly pushes: AlertPushes,
-    private readonly channels: Channels,
-    private readonly log: Log,
     runner: JobRunner,
   ) {
     runner.handle(CALL_NEXT, job => this.callNext(job));
@@ -48,57 +58,53 @@ export class Calls {
 
   private async callNext(job: CallJob): Promise<void> {
     const { watchId, alertId } = job.payload;
-    const begun = await this.watches.changeById(watchId, (tx, watch) => this.begin(tx, watch, job));
-    if (!begun) return;
-    const outcome = await this.place(job, begun.step, begun.speech);
-    await this.watches.changeById(watchId, async (tx, watch) => {
-      const alert = await readAlert(tx.sql, alertId);
-      const isHeld = await job.finish(tx);
-      if (isHeld || outcome.status === 'answered') await updateStep(tx, begun.step.id, outcome);
-      if (outcome.status === 'answered' && alert.state !== 'resolved') {
-        const body = `${begun.step.contactName} answered the call and pressed 1 to help.`;
-        await this.pushes.send(tx, watch, alert, { subject: 'news', body });
-        if (isHeld) await dropWaitingCalls(tx.sql, alertId);
-      }
-      if (isHeld) await this.moveOn(tx, alert);
+    const step = await this.watches.changeById(watchId, (tx, watch) => this.choose(tx, watch, job));
+    if (!step?.phone) return;
+    await this.caller.call(job, step, {
+      to: step.phone,
+      purpose: 'contact',
+      onAnswer: (tx, watch, alert) => this.hearAnswer(tx, watch, alert, step),
+      reply: replyToContact,
+      isStillWanted: async (tx, alert) => {
+        const round = await stepsOfRound(tx.sql, alert);
+        return step.round === alert.round && round.every(({ status }) => status !== 'answered');
+      },
+      afterwards: async tx => this.moveOn(tx, await readAlert(tx.sql, alertId)),
     });
   }
 
-  private async begin(
-    tx: Tx,
-    watch: WatchRow,
-    job: CallJob,
-  ): Promise<{ step: StepRow; speech: string } | undefined> {
+  private async choose(tx: Tx, watch: WatchRow, job: CallJob): Promise<StepRow | undefined> {
     if (!(await job.isHeld(tx))) return undefined;
     const alert = await readAlert(tx.sql, job.payload.alertId);
-    const step = await firstPendingCall(tx, alert.id);
-    if (step && step.startedAt === null) {
-      await updateStep(tx, step.id, { note: 'ringing', startedAt: tx.now, at: tx.now });
-      return { step, speech: await this.messages.speech(tx, watch, alert) };
-    }
     // A call that has begun and has no outcome belonged to a process that died.
-    if (step) await updateStep(tx, step.id, { status: 'failed', note: 'cut_short' });
-    await job.finish(tx);
-    await this.moveOn(tx, alert);
-    return undefined;
+    for (const step of await listSteps(tx.sql, alert.id, { role: 'contact', note: 'ringing' })) {
+      const stillWanted = step.round === alert.round;
+      await this.tracker.record(tx, watch, alert, step, failed('cut_short'), { stillWanted });
+    }
+    const step = chooseCall((await stepsOfRound(tx.sql, alert)).filter(isCall), tx.now);
+    if (!step) {
+      await job.finish(tx);
+      await this.moveOn(tx, alert);
+    }
+    return step;
   }
 
-  private async place(job: CallJob, step: StepRow, speech: string): Promise<StepOutcome> {
-    const { voice } = this.channels;
-    if (!voice) return { status: 'failed', note: 'channel_off' };
-    const call = { id: step.id, to: step.contactPhone, speech, ringMs: RING_MS };
-    try {
-      const status = await job.callOut(CALL_LIMIT_MS, signal => voice.call(call, signal));
-      return { status, note: null };
-    } catch (err) {
-      if (job.isAborted) return { status: 'failed', note: 'cut_short' };
-      this.log.warn({ err, alertId: step.alertId }, 'A call could not be placed');
-      return { status: 'failed', note: 'channel_error' };
-    }
+  private async hearAnswer(tx: Tx, watch: WatchRow, alert: AlertRow, step: StepRow): Promise<void> {
+    if (alert.state === 'resolved') return;
+    const body = `${step.recipientName} answered the call and pressed 1 to help.`;
+    await this.pushes.send(tx, watch, alert, { subject: 'news', body });
+    if (step.round !== alert.round) return;
+    const round = await stepsOfRound(tx.sql, alert);
+    await closeSteps(tx, round.filter(isCall).filter(isWaiting));
   }
 
   private async moveOn(tx: Tx, alert: AlertRow): Promise<void> {
-    if (await firstPendingCall(tx, alert.id)) return keepGoing(this.jobs, tx, CALL_NEXT, alert, 0);
+    const calls = (await stepsOfRound(tx.sql, alert)).filter(isCall);
+    if (calls.some(call => isUntried(call) || isRinging(call))) {
+      return keepGoing(this.jobs, tx, CALL_NEXT, alert, 0);
+    }
+    const retryAt = Math.min(...calls.flatMap(call => call.retryAt ?? []));
+    if (retryAt < Infinity) await keepGoing(this.jobs, tx, CALL_NEXT, alert, retryAt - tx.now);
     if (alert.callsEndedAt === null) await updateAlert(tx, alert, { callsEndedAt: tx.now });
     return keepGoing(this.jobs, tx, REMIND_FAMILY, alert, REMINDER_MS);
   }

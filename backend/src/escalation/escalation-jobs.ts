@@ -7,14 +7,27 @@ import type { Jobs } from '../jobs/jobs.js';
 
 export const REMINDER_MS = 5 * MINUTE;
 
-/** After these tries, the next reminder takes over. */
-export const SEND_TEXT: JobKind<AlertRef & { stepId: string }> = {
-  name: 'send-text',
-  lane: 'sms',
-  maxTries: 5,
+export type StepRef = AlertRef & { stepId: string };
+
+export const SEND_TEXT: JobKind<StepRef> = { name: 'send-text', lane: 'sms' };
+export const SEND_EMAIL: JobKind<StepRef> = { name: 'email-member', lane: 'mail' };
+export const CALL_MEMBER: JobKind<StepRef> = { name: 'call-member', lane: 'voice' };
+export const CALL_NEXT: JobKind<AlertRef> = {
+  name: 'call-next-contact',
+  lane: 'voice',
+  goesFirst: true,
 };
-export const CALL_NEXT: JobKind<AlertRef> = { name: 'call-next-contact', lane: 'voice' };
+
+export const WAKE_EVERYONE: JobKind<AlertRef & { since: number }> = {
+  name: 'wake-everyone',
+  lane: 'deadlines',
+};
+export const ESCALATE_AGAIN: JobKind<AlertRef> = { name: 'escalate-again', lane: 'deadlines' };
 export const REMIND_FAMILY: JobKind<AlertRef> = { name: 'remind-family', lane: 'deadlines' };
+
+/** One member's texts, calls and emails, which end with a response or when that member leaves. */
+export const untilMemberStops = (alertId: string, userId: string): string =>
+  `${alertId}/member/${userId}`;
 
 /** An alert has one chain of calls and one of reminders. This starts a chain unless it runs. */
 export function keepGoing(

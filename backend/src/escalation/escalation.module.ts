@@ -1,17 +1,27 @@
 import { Module } from '@nestjs/common';
 import { AlertsModule } from '../alerts/alerts.module.js';
-import { TextReceiptsModule } from '../channels/text-receipts.module.js';
-import { PositionsModule } from '../positions/positions.module.js';
+import { TelephonyModule } from '../telephony/telephony.module.js';
 import { WatchesModule } from '../watches/watches.module.js';
-import { BackupTexts } from './backup-texts.js';
 import { Calls } from './calls.js';
 import { Escalation } from './escalation.js';
+import { FamilyWaking } from './family-waking.service.js';
+import { MemberCalls } from './member-calls.service.js';
 import { Messages } from './messages.js';
-import { TextSender } from './text-sender.js';
+import { StepCaller } from './step-caller.service.js';
+import { StepTracker } from './step-tracker.service.js';
 import { Texts } from './texts.js';
 
 @Module({
-  imports: [WatchesModule, PositionsModule, AlertsModule, TextReceiptsModule],
-  providers: [BackupTexts, Calls, Escalation, Messages, Texts, TextSender],
+  imports: [WatchesModule, AlertsModule, TelephonyModule],
+  providers: [
+    Calls,
+    Escalation,
+    FamilyWaking,
+    MemberCalls,
+    Messages,
+    StepCaller,
+    StepTracker,
+    Texts,
+  ],
 })
 export class EscalationModule {}

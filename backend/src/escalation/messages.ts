@@ -1,87 +1,83 @@
-import {
-  alertHeadline,
-  describeCoordinates,
-  describeSpan,
-  DAY,
-  HOUR,
-  POSITION_FRESH_MS,
-  type Position,
-} from '@family-sos/contract';
+import { describeZone } from '@family-sos/contract';
 import { Inject, Injectable } from '@nestjs/common';
+import { headlineOf, whatHappened } from '../alerts/alarm-words.js';
+import { AlertPositions } from '../alerts/alert-positions.service.js';
 import type { AlertRow } from '../alerts/alert-rows.js';
+import { fitsFirstPart } from '../channels/text-parts.js';
 import type { Tx } from '../database/database.js';
 import { lesserOf } from '../database/lesser-work.js';
 import { Log } from '../log/log.js';
-import { Positions } from '../positions/positions.js';
+import { nameOf, shownName } from '../sign-in/accounts.js';
 import type { WatchRow } from '../watches/watches.js';
 import { wearerTime } from '../watches/wearer-time.js';
+import { speechForContact, speechForMember } from './speeches.js';
+import type { StepRow } from './steps.js';
+import { speakPlace, writePlace, type Whereabouts } from './whereabouts.js';
 
 /** A URL with `{lat}` and `{lng}` in it, or null for texts with no link. */
 export const MAP_LINK = Symbol('MAP_LINK');
 
-type SpanWording = (ms: number) => string;
+const letters = new Intl.Segmenter();
 
-/** A voice would spell the short units out letter by letter. */
-const spokenSpan: SpanWording = ms =>
-  describeSpan(ms)
-    .replace('min', 'minutes')
-    .replace('h', ms < 2 * HOUR ? 'hour' : 'hours');
-
-function whatHappened(watch: WatchRow, alert: AlertRow, now: number, span: SpanWording): string {
-  const age = now - alert.raisedAt;
-  const when = wearerTime(watch, alert.raisedAt) + (age > DAY / 2 ? `, ${span(age)} ago` : '');
-  return `${alertHeadline(alert.type, watch.wearerName)} at ${when}. No family member has responded.`;
+/**
+ * A gateway may cut a text after its first part. So if the text's `essence` does not fit in that
+ * part, a summary goes in front, with as much of the wearer's name as there is room for.
+ */
+function withSummary(
+  watch: WatchRow,
+  alert: AlertRow,
+  { text, essence, brief }: { text: string; essence: string; brief?: string },
+): string {
+  if (fitsFirstPart(essence, text)) return text;
+  const name = [...letters.segment(watch.wearerName)].map(({ segment }) => segment);
+  const summary = (): string =>
+    headlineOf({ ...watch, wearerName: name.join('').trim() }, alert) + (brief ? `, ${brief}` : '');
+  while (name.length > 1 && !fitsFirstPart(summary(), text)) name.pop();
+  return `${summary()}. ${text}`;
 }
 
-function whereLabel(position: Position, now: number, span: SpanWording): string {
-  const age = now - Date.parse(position.recordedAt);
-  return age > POSITION_FRESH_MS ? `Last known position, ${span(age)} old` : 'Position';
-}
+const whoIs = async (tx: Tx, userId: string | null): Promise<string> =>
+  userId === null ? shownName(null) : nameOf(tx.sql, userId);
 
-const NO_POSITION = 'No position is known.';
-
-/** What emergency contacts read and hear. Worded when sent, so that no location is stored twice. */
+/** What members and contacts read and hear. Worded when sent, so that no location is stored twice. */
 @Injectable()
 export class Messages {
   constructor(
-    private readonly positions: Positions,
+    private readonly positions: AlertPositions,
     private readonly log: Log,
     @Inject(MAP_LINK) private readonly mapLink: string | null,
   ) {}
 
-  async text(tx: Tx, watch: WatchRow, alert: AlertRow): Promise<string> {
-    const { now } = tx;
-    const position = await this.positionOf(tx, watch);
-    const parts = [whatHappened(watch, alert, now, describeSpan), `Watch: ${watch.phoneNumber}.`];
-    if (!position) return [...parts, NO_POSITION].join(' ');
-    const near = position.address ? `near ${position.address}, ` : '';
-    const place = `${near}${describeCoordinates(position)} (within ${position.accuracyM} m)`;
-    const link = this.mapLink
-      ?.replaceAll('{lat}', position.lat.toFixed(5))
-      .replaceAll('{lng}', position.lng.toFixed(5));
-    return [...parts, `${whereLabel(position, now, describeSpan)}: ${place}.`, link]
-      .filter(Boolean)
-      .join(' ');
+  async text(tx: Tx, watch: WatchRow, alert: AlertRow, { role, topic }: StepRow): Promise<string> {
+    const { phoneNumber, wearerName, timeZone } = watch;
+    const story = `${whatHappened(watch, alert, tx.now)}.`;
+    if (topic === 'claimed') {
+      return `${await whoIs(tx, alert.claimedBy)}, of ${wearerName}'s family, has taken over. ${story}`;
+    }
+    if (topic === 'resolved') {
+      const when = `${wearerTime(watch, alert.resolvedAt ?? tx.now)} (${describeZone(timeZone)})`;
+      return `The alert for ${wearerName} is over. ${await whoIs(tx, alert.resolvedBy)} resolved it at ${when}.`;
+    }
+    if (role === 'member' && topic === 'alarm') {
+      const text = `${story} Open Family SOS to respond, or call the watch: ${phoneNumber}`;
+      return withSummary(watch, alert, { text, essence: headlineOf(watch, alert) });
+    }
+    const where = await this.whereaboutsOf(tx, watch);
+    const { place, essence, brief, more } = writePlace(where, this.mapLink);
+    const standing = role === 'member' ? 'You are on it.' : 'No family member has responded.';
+    const text = [story, place, standing, `Watch: ${phoneNumber}.`, ...more].join(' ');
+    return withSummary(watch, alert, { text, essence: `${story} ${essence}`, brief });
   }
 
-  async speech(tx: Tx, watch: WatchRow, alert: AlertRow): Promise<string> {
-    const { now } = tx;
-    const position = await this.positionOf(tx, watch);
-    const place = position?.address
-      ? `near ${position.address}`
-      : position && describeCoordinates(position);
-    const doubt = position?.source === 'cell' ? 'roughly ' : '';
-    const where = position
-      ? `${whereLabel(position, now, spokenSpan)}: ${doubt}${place}.`
-      : NO_POSITION;
-    return `Emergency. ${whatHappened(watch, alert, now, spokenSpan)} ${where} Press 1 if you will help.`;
+  async speech(tx: Tx, watch: WatchRow, alert: AlertRow, { role }: StepRow): Promise<string> {
+    if (role === 'member') return speechForMember(watch, alert, tx.now);
+    return speechForContact(watch, alert, tx.now, speakPlace(await this.whereaboutsOf(tx, watch)));
   }
 
   /** A message goes out even if the position cannot be read. */
-  private positionOf(tx: Tx, watch: WatchRow): Promise<Position | null> {
-    return lesserOf(
-      tx,
-      this.log,
-    )(({ sql, now }) => this.positions.latest(sql, watch, now, () => true));
+  private async whereaboutsOf(tx: Tx, watch: WatchRow): Promise<Whereabouts> {
+    const lesser = lesserOf(tx, this.log);
+    const position = await lesser(({ sql, now }) => this.positions.latest(sql, watch, now));
+    return { position, homeAddress: watch.homeAddress, now: tx.now };
   }
 }

@@ -1,72 +1,156 @@
+import { SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
-import { readAlert } from '../alerts/alert-rows.js';
-import type { Text } from '../channels/channels.js';
+import { headlineOf } from '../alerts/alarm-words.js';
+import { readAlert, type AlertRow } from '../alerts/alert-rows.js';
 import { advances, isHandedOver } from '../channels/text-progress.js';
+import { AddressRefused, Channels } from '../channels/channels.js';
 import type { Tx } from '../database/database.js';
 import type { RunningJob } from '../jobs/job-kind.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { Jobs } from '../jobs/jobs.js';
-import { Watches } from '../watches/watches.js';
-import { CALL_NEXT, SEND_TEXT } from './escalation-jobs.js';
+import { Log } from '../log/log.js';
+import { failed, type Outcome } from '../telephony/outcome.js';
+import { TextSender } from '../telephony/text-sender.service.js';
+import { Watches, type WatchRow } from '../watches/watches.js';
+import { newsForContacts } from './contact-news.js';
+import { CALL_NEXT, SEND_EMAIL, SEND_TEXT, type StepRef } from './escalation-jobs.js';
+import { readMember } from './members.js';
 import { Messages } from './messages.js';
-import { readStep, stepsOfRound, updateStep, type StepOutcome } from './steps.js';
-import { TextSender, type TextIdOf } from './text-sender.js';
+import { StepTracker } from './step-tracker.service.js';
+import {
+  isUntried,
+  isWaiting,
+  listSteps,
+  planFor,
+  readStep,
+  stepsOfRound,
+  type StepRow,
+} from './steps.js';
 
-type TextJob = RunningJob<NonNullable<typeof SEND_TEXT.payload>>;
+const EMAIL_LIMIT_MS = 15 * SECOND;
 
-/** Call it with the watch locked. */
-async function advanceStep(tx: Tx, stepId: string, outcome: StepOutcome): Promise<void> {
-  const step = await readStep(tx.sql, stepId);
-  if (step && advances(step, outcome)) await updateStep(tx, stepId, outcome);
+type StepJob = RunningJob<StepRef>;
+
+interface Draft {
+  to: string;
+  subject: string;
+  text: string;
+  about: { alertId: string; stepId: string };
 }
 
-/** Sends and records each contact's text on its own. */
+/** Sends and records each text on its own, and the email that stands in for a member's text. */
 @Injectable()
 export class Texts {
-  private readonly textIdOf: TextIdOf;
-
   constructor(
     private readonly watches: Watches,
     private readonly jobs: Jobs,
+    private readonly tracker: StepTracker,
     private readonly messages: Messages,
+    private readonly channels: Channels,
+    private readonly log: Log,
     sender: TextSender,
     runner: JobRunner,
   ) {
-    this.textIdOf = sender.follow('step', advanceStep);
-    runner.handle(SEND_TEXT, job =>
-      sender.send(
-        job,
-        () => this.compose(job),
-        state => this.record(job, state),
-      ),
-    );
-  }
-
-  private compose(job: TextJob): Promise<Text | undefined> {
-    const { watchId, alertId, stepId } = job.payload;
-    return this.watches.withLocked(watchId, async (tx, watch) => {
-      if (!(await job.isHeld(tx))) return undefined;
-      const step = await readStep(tx.sql, stepId);
-      // A receipt shows that an earlier try got through after all.
-      if (!step || isHandedOver(step)) return undefined;
-      const text = await this.messages.text(tx, watch, await readAlert(tx.sql, alertId));
-      return { id: this.textIdOf(watchId, stepId), to: step.contactPhone, text };
-    });
-  }
-
-  private async record(job: TextJob, outcome: StepOutcome): Promise<void> {
-    const { watchId, alertId, stepId } = job.payload;
-    await this.watches.changeById(watchId, async tx => {
-      const willRetry = outcome.note === 'channel_error';
-      const isHeld = await (willRetry ? job.isHeld(tx) : job.finish(tx));
-      // A text that got out is recorded even if a claim has cancelled it meanwhile.
-      if (isHeld || outcome.status !== 'failed') await advanceStep(tx, stepId, outcome);
-      if (!isHeld) return;
-      const steps = await stepsOfRound(tx.sql, await readAlert(tx.sql, alertId));
-      const isUntried = steps.some(
-        ({ kind, status, note }) => kind === 'sms' && status === 'pending' && note === null,
+    const idOf = sender.followReceipts('step', (key, outcome) => {
+      const [watchId = '', stepId = ''] = key.split('/');
+      return watches.changeById(watchId, (tx, watch) =>
+        this.advance(tx, watch, stepId, outcome, { isHeld: false }),
       );
-      if (!isUntried) await this.jobs.hasten(tx, CALL_NEXT, alertId);
     });
+    runner.handle(SEND_TEXT, job => {
+      const id = idOf(`${job.payload.watchId}/${job.payload.stepId}`);
+      return this.tryOnce(job, draft => sender.send(job, { ...draft, id }));
+    });
+    runner.handle(SEND_EMAIL, job => this.tryOnce(job, draft => this.email(job, draft)));
+  }
+
+  private async tryOnce(job: StepJob, send: (draft: Draft) => Promise<Outcome>): Promise<void> {
+    const { watchId, stepId } = job.payload;
+    const draft = await this.watches.withLocked(watchId, (tx, watch) => this.draft(tx, watch, job));
+    if (!draft) return;
+    const outcome = draft.to ? await send(draft) : failed('cancelled');
+    await this.watches.changeById(watchId, async (tx, watch) => {
+      const isHeld = await job.finish(tx);
+      // A text that got out is recorded even if a claim has cancelled it meanwhile.
+      if (isHeld || isHandedOver(outcome))
+        await this.advance(tx, watch, stepId, outcome, { isHeld });
+    });
+  }
+
+  /** Each try is worded afresh. `to` is empty if the member has since taken their number away. */
+  private async draft(tx: Tx, watch: WatchRow, job: StepJob): Promise<Draft | undefined> {
+    const { alertId, stepId } = job.payload;
+    const step = await readStep(tx.sql, stepId);
+    // A receipt may have shown that an earlier try got through after all.
+    if (!step || !isWaiting(step) || !(await job.isHeld(tx))) return undefined;
+    const alert = await readAlert(tx.sql, alertId);
+    const member =
+      step.role === 'member' ? await readMember(tx.sql, watch.id, step.recipientId) : undefined;
+    return {
+      to: (step.kind === 'email' ? member?.authSubject : (step.phone ?? member?.phone)) ?? '',
+      subject: headlineOf(watch, alert),
+      text: await this.messages.text(tx, watch, alert, step),
+      about: { alertId, stepId },
+    };
+  }
+
+  private async email(job: StepJob, { to, subject, text, about }: Draft): Promise<Outcome> {
+    const { mail } = this.channels;
+    if (!mail) return failed('channel_off');
+    try {
+      await job.callOut(EMAIL_LIMIT_MS, () => mail.send({ to, subject, text }));
+      return { status: 'sent', note: null };
+    } catch (err) {
+      if (job.isAborted) return failed('cut_short');
+      if (err instanceof AddressRefused) return failed('undeliverable');
+      this.log.warn({ err, ...about }, 'An email could not be sent');
+      return failed('channel_error');
+    }
+  }
+
+  private async advance(
+    tx: Tx,
+    watch: WatchRow,
+    stepId: string,
+    outcome: Outcome,
+    { isHeld }: { isHeld: boolean },
+  ): Promise<void> {
+    const step = await readStep(tx.sql, stepId);
+    if (!step) return;
+    const alert = await readAlert(tx.sql, step.alertId);
+    if (advances(step, outcome)) {
+      const stillWanted = isHeld && isWaiting(step);
+      await this.tracker.record(tx, watch, alert, step, outcome, { stillWanted });
+    }
+    if (step.role === 'member') await this.fallBackOnEmail(tx, alert, step);
+    else if (step.topic === 'alarm') await this.afterContactText(tx, alert);
+  }
+
+  private async fallBackOnEmail(tx: Tx, alert: AlertRow, text: StepRow): Promise<void> {
+    if (text.kind !== 'sms' || text.status !== 'failed') return;
+    const { recipientId, topic } = text;
+    const isCurrent =
+      topic === 'position'
+        ? alert.state === 'claimed' && alert.claimedBy === recipientId
+        : alert.state === 'open' || alert.state === 'escalating';
+    const emails = await listSteps(tx.sql, alert.id, { recipientId, topic, kind: 'email' });
+    if (!isCurrent || emails.some(({ number }) => number > text.number)) return;
+    await this.tracker.start(tx, alert, [planFor(text, 'email', topic)]);
+  }
+
+  /** The calls begin once every text has been tried. A text that got out late is followed up. */
+  private async afterContactText(tx: Tx, alert: AlertRow): Promise<void> {
+    if (alert.state !== 'escalating') {
+      return this.tracker.start(
+        tx,
+        alert,
+        newsForContacts(alert, await listSteps(tx.sql, alert.id)),
+      );
+    }
+    const untried = (await stepsOfRound(tx.sql, alert)).filter(isUntried);
+    if (untried.length > 0 && untried.every(({ kind }) => kind === 'call')) {
+      await this.jobs.hasten(tx, CALL_NEXT, alert.id);
+    }
+    return undefined;
   }
 }

@@ -19,6 +19,7 @@ const ICONS: Record<TimelineKind, IconName> = {
   escalation: 'users',
   sms: 'message-square',
   call: 'phone-call',
+  email: 'mail',
   reminder: 'repeat',
   resolve: 'check',
 };

@@ -3,9 +3,6 @@ import type {
   AlertType,
   FallLevel,
   FallOutcome,
-  StepKind,
-  StepNote,
-  StepStatus,
   TimelineKind,
   TimelineLine,
   WatchEvent,
@@ -52,29 +49,5 @@ export interface AlertTables {
     tone: TimelineLine['tone'];
     text: string;
     detail: string | null;
-  };
-  escalationSteps: {
-    id: string;
-    alertId: string;
-    /** Counts up within the alert, in the order in which the steps are taken. */
-    number: number;
-    round: number;
-    contactId: string;
-    contactName: string;
-    contactPhone: string;
-    kind: StepKind;
-    status: StepStatus;
-    note: StepNote | null;
-    at: Time;
-    startedAt: Time | null;
-  };
-  /** Texts to members whose phones did not confirm an emergency. */
-  backupTexts: {
-    id: string;
-    alertId: string;
-    userId: string;
-    status: StepStatus;
-    note: StepNote | null;
-    at: Time;
   };
 }

@@ -1,5 +1,6 @@
 import type { Selectable } from 'kysely';
 import type { AlertTables } from './alerts.js';
+import type { EscalationTables } from './escalation.js';
 import type { FallTables } from './fall-sensitivity.js';
 import type { LocationTables } from './location.js';
 import type { PeopleTables } from './people.js';
@@ -9,6 +10,7 @@ import type { TelephonyTables } from './telephony.js';
 import type { WatchTables } from './watches.js';
 
 export type Tables = AlertTables &
+  EscalationTables &
   FallTables &
   LocationTables &
   PeopleTables &

@@ -1,0 +1,54 @@
+import { headlineOf, whatHappened } from '../alerts/alarm-words.js';
+import type { AlertRow } from '../alerts/alert-rows.js';
+import type { Tx } from '../database/database.js';
+import { nameOf } from '../sign-in/accounts.js';
+import type { WatchRow } from '../watches/watches.js';
+import type { StepRow } from './steps.js';
+
+export const ALERT_IS_OVER = 'Thank you. This alert is already over.';
+
+/** A voice may spell any other name out, sign by sign, and the key must be named within 8 s. */
+const QUICK_TO_SAY = /^[\p{Script=Latin} .'’-]{1,20}$/u;
+
+function speech(
+  watch: WatchRow,
+  alert: AlertRow,
+  now: number,
+  ask: string,
+  more: string[],
+): string {
+  const wearerName = QUICK_TO_SAY.test(watch.wearerName) ? watch.wearerName : 'Someone';
+  const lead = headlineOf({ ...watch, wearerName }, alert);
+  const story = whatHappened(watch, alert, now, { spoken: true });
+  return [`Emergency. ${lead}.`, ask, `${story}.`, ...more, ask].join(' ');
+}
+
+/** It holds no location, since anybody may pick the phone up and a voicemail keeps it. */
+export const speechForMember = (watch: WatchRow, alert: AlertRow, now: number): string =>
+  speech(watch, alert, now, 'Press 1 if you are on it.', []);
+
+export const speechForContact = (
+  watch: WatchRow,
+  alert: AlertRow,
+  now: number,
+  place: string,
+): string =>
+  speech(watch, alert, now, 'Press 1 if you will help.', [
+    'No family member has responded.',
+    place,
+  ]);
+
+export async function replyToMember(tx: Tx, alert: AlertRow, step: StepRow): Promise<string> {
+  if (alert.state === 'resolved') return ALERT_IS_OVER;
+  if (alert.claimedBy === null) return 'Your answer does not count: you have left this family.';
+  return alert.claimedBy === step.recipientId
+    ? 'Thank you. You are on it. We are sending you the position by text.'
+    : `Thank you. ${await nameOf(tx.sql, alert.claimedBy)} is already on it.`;
+}
+
+export async function replyToContact(tx: Tx, alert: AlertRow): Promise<string> {
+  if (alert.state === 'resolved') return ALERT_IS_OVER;
+  return alert.claimedBy === null
+    ? 'Thank you. You have confirmed.'
+    : `Thank you. ${await nameOf(tx.sql, alert.claimedBy)}, of the family, is on it too.`;
+}
