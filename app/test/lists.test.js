@@ -1,4 +1,4 @@
-import { newFamily, phoneOf, world } from './support';
+import { newFamily, phoneOf, until, world } from './support';
 
 const NAME = "Contact's name";
 const PHONE = "Contact's phone number";
@@ -150,7 +150,7 @@ describe('the phone book', () => {
     await phone.fill({ Name: 'Ruthie' });
     await phone.tap('Save');
     await phone.sees('Ruthie', /^Pending$/);
-    await world.skip(95);
+    await world.skip(115);
     await phone.sees('1 change failed', /^Failed$/);
     await watch.set({ acks: 'prompt' });
     await phone.tap('Try again');
@@ -164,13 +164,20 @@ describe('the phone book', () => {
     expect((await watch.state()).phoneBook).toEqual({});
   });
 
-  test("warns of blocked calls until the member's own number is listed", async () => {
-    const { anna } = await newFamily();
+  test('warns of blocked calls, adds the missing callers in one tap, and sends them again', async () => {
+    const { anna, watch } = await newFamily();
     await anna.patch('me', { phone: '+447700900777' });
     const phone = await open(anna, 'Phone book');
-    await phone.sees('Your number is not in the book', 'Some watches block callers');
+    await phone.sees('Your number is not in the book', 'Also missing: Ruth, David.');
     await addEntry(phone, 'Anna', '0044 7700 900777');
-    await phone.sees(/^Synced$/);
+    await phone.sees(/^Synced$/, 'Emergency contacts are not in the book');
+    await phone.tap('Add the contacts');
+    await phone.sees('3 of 20 entries', 'Ruth', 'David');
+    await phone.stopsSeeing('Pending');
+
+    const writes = async () => (await watch.commands()).filter(it => /^PHBX/.test(it)).length;
+    await phone.tap('Send again');
+    await until(async () => (await writes()) === 6, 'each entry to be written twice');
     expect(phone.text).not.toContain('Some watches block callers');
   });
 });

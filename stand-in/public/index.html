@@ -71,6 +71,24 @@
                   <option value="ignore">Never, and ignores</option>
                 </select>
               </label>
+              <label>
+                Its clock
+                <select data-setting="clock">
+                  <option value="right">Right</option>
+                  <option value="90_s_fast">90 s fast</option>
+                  <option value="2_h_fast">2 h fast</option>
+                  <option value="5_h_slow">5 h slow</option>
+                  <option value="reset">Reset to 2020</option>
+                  <option value="stuck">Stands still</option>
+                </select>
+              </label>
+              <label>
+                Sends
+                <select data-setting="positions">
+                  <option value="regularly">Positions every 5 min</option>
+                  <option value="when_asked">Heartbeats only</option>
+                </select>
+              </label>
             </div>
             <details>
               <summary>Battery, firmware and commands heard</summary>
@@ -138,6 +156,28 @@
                     <option value="10000">10 s</option>
                     <option value="45000">45 s</option>
                     <option value="120000">2 min</option>
+                  </select>
+                </label>
+                <label>
+                  Takes commands with
+                  <select data-setting="commandPrefix">
+                    <option value="both">Either prefix</option>
+                    <option value="3G">3G only</option>
+                    <option value="SG">SG only</option>
+                  </select>
+                </label>
+                <label>
+                  Erases an entry by
+                  <select data-setting="knowsDphbx">
+                    <option value="true">DPHBX</option>
+                    <option value="false">A blank PHBX only</option>
+                  </select>
+                </label>
+                <label>
+                  After an alarm
+                  <select data-setting="hangsUpAfterAlarm">
+                    <option value="false">Stays connected</option>
+                    <option value="true">Hangs up for 20 s</option>
                   </select>
                 </label>
                 <button id="reset">Reset the watch</button>

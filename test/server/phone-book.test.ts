@@ -115,6 +115,76 @@ describe('on the pretend watch', () => {
     await lists('Ann synced');
   });
 
+  test('firmware that ignores DPHBX takes every entry, and erases by a blank write', async () => {
+    const { watch, add, remove, lists } = await pretendFamily({ knowsDphbx: false });
+    const [ann, bob] = [await add(ANN), await add(BOB), await add(CY)];
+    await lists('Ann synced', 'Bob synced', 'Cy synced');
+    await remove(ann);
+    await remove(bob);
+    await lists('Cy synced');
+    expect(await bookOn(watch)).toEqual({ 3: CY });
+    expect(await watch.commands()).toContain('PHBX,1,,,');
+  });
+
+  test('a rename whose acknowledgements are lost never takes the caller out of the book', async () => {
+    const { world, watch, add, edit, retry, lists } = await pretendFamily();
+    const ann = await add(ANN);
+    await lists('Ann synced');
+    await watch.set({ acks: 'drop' });
+    for (const name of ['Annie', 'Nan']) {
+      await edit(ann, { name });
+      await world.skip(120);
+      expect(await bookOn(watch)).toEqual({ 1: { ...ANN, name } });
+      await lists(`${name} failed`);
+    }
+    await watch.set({ acks: 'prompt' });
+    await retry();
+    await lists('Nan synced');
+    expect((await watch.commands()).filter(text => /^(DPHBX|PHBX,1,,)/.test(text))).toEqual([]);
+  });
+
+  test('the book is sent again after a reset and on request, but not on a mere reconnection', async () => {
+    const { watch, add, retry, lists, showsConfirmed } = await pretendFamily();
+    const writes = async () => (await watch.commands()).filter(text => text === WRITE_ANN).length;
+    await add(ANN);
+    await add(BOB);
+    await lists('Ann synced', 'Bob synced');
+    await showsConfirmed('medium');
+    await watch.disconnect();
+    await watch.connect();
+    expect(await writes()).toBe(1);
+
+    await watch.reset();
+    await expect.poll(() => bookOn(watch)).toEqual({ 1: ANN, 2: BOB });
+    await lists('Ann synced', 'Bob synced');
+    await retry();
+    await lists('Ann synced', 'Bob synced');
+    expect(await writes()).toBe(3);
+  });
+
+  test('one request adds the member and the emergency contacts, once, while there is room', async () => {
+    const world = await startWorld();
+    const contacts = ['Ruth', 'Dr Bartholomew Oke 👨‍⚕️ Surgery', 'Priya'];
+    const { ben, watch, watchId, add, remove, lines, ...family } = await bookFamily(world, {
+      contacts,
+    });
+    const path = `watches/${watchId}/phone-book/callers`;
+    await ben.patch('me', { phone: ANN.phone });
+    await add({ name: 'Next door', phone: family.contacts[0].phone });
+    const fillers = [];
+    while (fillers.length < 17) fillers.push(await add({ ...BOB, phone: world.fictionalNumber() }));
+
+    const added = (await ben.post(path)).slice(18).map(({ name }) => name);
+    expect(added).toEqual(['Ben', 'Dr Bartholomew Oke']);
+    expect((await ben.request('POST', path)).body.code).toBe('list_full');
+    await remove(fillers[0]);
+    await Promise.all([ben.post(path), ben.post(path)]);
+    await expect.poll(async () => (await lines()).filter(it => /synced/.test(it))).toHaveLength(20);
+    const held = Object.values(await bookOn(watch)).map(({ phone }) => phone);
+    const callers = [ANN, ...family.contacts].map(({ phone }) => phone);
+    expect(held).toEqual(expect.arrayContaining(callers));
+  });
+
   test('an entry for a watch that has fallen silent is pending, and sent when it speaks', async () => {
     const { world, watch, add, lines, lists } = await pretendFamily();
     await watch.goSilent();
@@ -166,7 +236,7 @@ describe('on the wire', () => {
     await watch.expect(WRITE_ANN);
     await edit(ann, { name: 'A' });
     await watch.say('PHBX');
-    await watch.answer('DPHBX,1');
+    await watch.answer('VERNO');
     expect(await lines()).toEqual(['A pending']);
     await watch.expect('PHBX,1,0041,+12025550143,');
     await remove(ann);
@@ -198,9 +268,12 @@ describe('on the wire', () => {
     await add(BOB);
     await watch.expect(WRITE_ANN);
     await world.skip(95);
-    await watch.say('PHBX');
-    await watch.answer('DPHBX,2');
+    // This answer could be to either write, so Bob's goes once more.
     await watch.answer(WRITE_BOB);
+    expect(await lines()).toEqual(['Ann failed', 'Bob pending']);
+    await watch.answer('VERNO');
+    await watch.answer(WRITE_BOB);
+    await world.skip(115);
     expect(await lines()).toEqual(['Ann failed', 'Bob synced']);
   });
 

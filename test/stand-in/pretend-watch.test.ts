@@ -153,7 +153,7 @@ describe("the pretend watch's commands", () => {
   });
 
   test('keep a phone book', () => {
-    const watch = memory('value');
+    const watch = { ...memory('value'), knowsDphbx: true };
     expect(obey(watch, 'PHBX,2,0041006E006E,+12025550143,')).toBe('PHBX,1');
     expect(watch.phoneBook).toEqual({ 2: { name: 'Ann', phone: '+12025550143' } });
     expect(obey(watch, 'DPHBX,2')).toBe('DPHBX');
@@ -162,6 +162,9 @@ describe("the pretend watch's commands", () => {
 
   test('are not heard when their id or length is wrong', () => {
     const wire = '[3G*11*0004*FIND][3G*22*0004*FIND][3G*11*0005*FIND][3G*11*0002*C';
-    expect(decodeFrames('11', wire)).toEqual({ contents: ['FIND'], rest: '[3G*11*0002*C' });
+    expect(decodeFrames('11', wire)).toEqual({
+      frames: [{ prefix: '3G', content: 'FIND' }],
+      rest: '[3G*11*0002*C',
+    });
   });
 });

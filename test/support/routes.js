@@ -121,6 +121,7 @@ export class Scene {
 
 const withBody = make => async scene => ({ body: await make(scene) });
 const withNewAlert = scene => scene.newAlert();
+const withRoomForCaller = async scene => void (await scene.roomIn('phone-book'));
 const withPhoto = scene => scene.withPhoto();
 
 function listRoutes(list, idName) {
@@ -214,6 +215,7 @@ export const ROUTES = {
     }),
   ],
   ...listRoutes('phone-book', 'entryId'),
+  'POST watches/:watchId/phone-book/callers': ['member', withRoomForCaller],
   'POST watches/:watchId/phone-book/retry': ['member'],
 
   'GET watches/:watchId/members': ['member'],

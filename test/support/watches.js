@@ -21,7 +21,7 @@ export class PretendWatch {
     return (await this.state()).commands.map(({ text }) => text);
   }
 
-  /** Any of connection, acks, ackShape, ackDelayMs, batteryPct, fix, lat, lng and scale. */
+  /** Takes any of the pretend watch's settings. */
   set(change) {
     return this.controls.put(this.path, change);
   }

@@ -21,6 +21,12 @@ export class PhoneBookController {
     return this.book.add(caller, entry);
   }
 
+  @Post('callers')
+  @HttpCode(200)
+  addCallers(@CurrentCaller() caller: Caller): Promise<PhoneBookEntry[]> {
+    return this.book.addCallers(caller);
+  }
+
   @Post('retry')
   @HttpCode(204)
   retry(@CurrentCaller() caller: Caller): Promise<void> {

@@ -1,15 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { PHONE_BOOK_RULES, type NamedNumber, type PhoneBookEntry } from '@family-sos/contract';
+import {
+  describeFull,
+  PHONE_BOOK_RULES,
+  type NamedNumber,
+  type PhoneBookEntry,
+} from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock.js';
 import { Database, type Tx } from '../database/database.js';
+import { Refusal } from '../http/refusal.js';
 import { checkAddition, checkEdit, findListed } from '../number-lists/checks.js';
-import { wakeCourier } from '../watches/couriers.js';
 import type { Caller } from '../watches/membership.js';
 import { readWatch, Watches, type WatchRow } from '../watches/watches.js';
-import { retryFailed } from './conversation.js';
+import { listCallers } from './callers.js';
 import { listEntries, viewEntry, type PlacedEntry } from './entries.js';
-import { emptySlot, fillSlot, PHONE_BOOK_DUE, reviseSlots } from './slots.js';
+import { emptySlot, fillSlot, resendPhoneBook } from './slots.js';
 
 const SLOT_NUMBERS = Array.from({ length: PHONE_BOOK_RULES.capacity }, (_, index) => index + 1);
 
@@ -50,6 +55,23 @@ async function forget({ sql }: Tx, watchId: string, slot: number): Promise<void>
     .execute();
 }
 
+async function addEntry(
+  tx: Tx,
+  watch: WatchRow,
+  entries: PlacedEntry[],
+  { name, phone }: NamedNumber,
+): Promise<PhoneBookEntry> {
+  const slot = chooseSlot(entries, phone);
+  const entry = { id: randomUUID(), watchId: watch.id, name, phone, slot };
+  await forget(tx, watch.id, slot);
+  await tx.sql
+    .insertInto('phoneBookEntries')
+    .values({ ...entry, deleting: 0 })
+    .execute();
+  await fillSlot(tx, watch, slot);
+  return viewEntry({ ...entry, syncState: 'pending', deleting: false });
+}
+
 @Injectable()
 export class PhoneBook {
   constructor(
@@ -67,15 +89,25 @@ export class PhoneBook {
   add(caller: Caller, { name, phone }: NamedNumber): Promise<PhoneBookEntry> {
     return this.change(caller, async (tx, watch, entries) => {
       checkAddition(entries.filter(isKept), { name, phone }, PHONE_BOOK_RULES);
-      const entry = { id: randomUUID(), watchId: watch.id, name, phone };
-      const slot = chooseSlot(entries, phone);
-      await forget(tx, watch.id, slot);
-      await tx.sql
-        .insertInto('phoneBookEntries')
-        .values({ ...entry, slot, deleting: 0 })
-        .execute();
-      await fillSlot(tx, watch, slot);
-      return { ...entry, syncState: 'pending', deleting: false };
+      return addEntry(tx, watch, entries, { name, phone });
+    });
+  }
+
+  /** Adds those of this member and the emergency contacts who are missing, while there is room. */
+  addCallers(caller: Caller): Promise<PhoneBookEntry[]> {
+    return this.change(caller, async (tx, watch, before) => {
+      let entries = before;
+      for (const person of await listCallers(tx.sql, caller)) {
+        const kept = entries.filter(isKept);
+        if (kept.some(({ phone }) => phone === person.phone)) continue;
+        if (kept.length >= PHONE_BOOK_RULES.capacity) {
+          if (entries === before) throw new Refusal('list_full', describeFull(PHONE_BOOK_RULES));
+          break;
+        }
+        await addEntry(tx, watch, entries, person);
+        entries = await listEntries(tx.sql, watch, tx.now);
+      }
+      return entries.map(viewEntry);
     });
   }
 
@@ -106,11 +138,11 @@ export class PhoneBook {
     });
   }
 
+  /** Sends the whole book again, since a watch can lose entries that it has acknowledged. */
   retry(caller: Caller): Promise<void> {
     return this.change(caller, async (tx, watch, entries) => {
       await moveFailedDown(tx, watch, entries);
-      await reviseSlots(tx, watch, retryFailed);
-      wakeCourier(tx, PHONE_BOOK_DUE, watch);
+      await resendPhoneBook(tx, watch);
     });
   }
 

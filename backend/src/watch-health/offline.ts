@@ -1,11 +1,12 @@
-import { describeSpan, MINUTE } from '@family-sos/contract';
+import { describeSpan, HOUR, MINUTE } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { findUnresolved } from '../alerts/alert-rows.js';
 import type { Tx } from '../database/database.js';
 import type { JobKind } from '../jobs/job-kind.js';
 import { Jobs } from '../jobs/jobs.js';
 import { isOnline, OFFLINE_AFTER_MS } from '../watches/presence.js';
 import { WatchCommands } from '../watches/watch-commands.js';
-import { Watches, type WatchRow } from '../watches/watches.js';
+import { updateWatch, Watches, type WatchRow } from '../watches/watches.js';
 import { Downtime } from './downtime.js';
 import { HealthAlerts, isArmed } from './health-alerts.js';
 
@@ -18,15 +19,37 @@ const CHECK_SILENCE: JobKind<{ watchId: string; heldMs: number }> = {
   lane: 'routine',
 };
 
+/** A power-off after this many offline alerts within an hour is taken as power cycling. */
+const ALERTS_BEFORE_CYCLING = 2;
+/** The alert of a watch that is power cycling stays open until it has been on for this long. */
+const STEADY_MS = 5 * MINUTE;
+
+const CHECK_STEADY: JobKind<{ watchId: string }> = { name: 'check-steady', lane: 'routine' };
+
 const ADVICE = 'SOS and fall alerts cannot reach you until it is back.';
 
 const isBack = (watch: WatchRow, now: number): boolean =>
-  watch.offlineAlertedAt !== null && isOnline(watch, now);
+  watch.offlineAlertedAt !== null && watch.powerCyclingSince === null && isOnline(watch, now);
 
 const hasPoweredOff = (watch: WatchRow): boolean =>
   isArmed(watch, 'offline') && watch.poweredOffAt !== null;
 
-/** One alert for each silence or power-off, which lasts until the watch is heard again. */
+async function isPowerCycling({ sql, now }: Tx, watchId: string): Promise<boolean> {
+  const recent = await sql
+    .selectFrom('alerts')
+    .select('id')
+    .where('watchId', '=', watchId)
+    .where('type', '=', 'offline')
+    .where('startedAt', '>', now - HOUR)
+    .limit(ALERTS_BEFORE_CYCLING)
+    .execute();
+  return recent.length === ALERTS_BEFORE_CYCLING;
+}
+
+/**
+ * One alert for each silence or power-off, which lasts until the watch is heard again. A watch that
+ * keeps switching off and on has one alert for all of that.
+ */
 @Injectable()
 export class Offline {
   constructor(
@@ -37,6 +60,7 @@ export class Offline {
     watches: Watches,
   ) {
     watches.onDue(CHECK_SILENCE, (tx, watch, { heldMs }) => this.checkSilence(tx, watch, heldMs));
+    watches.onDue(CHECK_STEADY, (tx, watch) => this.checkSteady(tx, watch));
   }
 
   needsReview(watch: WatchRow, now: number): boolean {
@@ -50,8 +74,18 @@ export class Offline {
         news: `${watch.wearerName}'s watch is online`,
       });
     } else if (hasPoweredOff(watch)) {
-      const cause = 'The watch was switched off';
-      await this.alerts.open(tx, watch, 'offline', { cause, advice: ADVICE });
+      await this.alertPowerOff(tx, watch);
+    }
+  }
+
+  /** For a watch that is power cycling, and has just switched off or on again. */
+  async cycled(tx: Tx, watch: WatchRow): Promise<void> {
+    if (watch.poweredOffAt === null) {
+      const timing = { dueAt: tx.now + STEADY_MS, key: watch.id };
+      await this.jobs.schedule(tx, CHECK_STEADY, { watchId: watch.id }, timing);
+    } else if (!(await findUnresolved(tx, watch.id, 'offline'))) {
+      // Whoever resolved the alert saw the watch on, and must hear that it is off.
+      await updateWatch(tx, watch, { offlineAlertedAt: null });
     }
   }
 
@@ -59,6 +93,19 @@ export class Offline {
   follow(tx: Tx, watchIds: string[]): Promise<void> {
     const checks = watchIds.map(watchId => ({ watchId, heldMs: 0 }));
     return this.jobs.scheduleEach(tx, CHECK_SILENCE, checks);
+  }
+
+  private async alertPowerOff(tx: Tx, watch: WatchRow): Promise<void> {
+    const isCycling = await isPowerCycling(tx, watch.id);
+    await updateWatch(tx, watch, { powerCyclingSince: isCycling ? tx.now : null });
+    const cause = isCycling ? 'The watch keeps switching off and on' : 'The watch was switched off';
+    await this.alerts.open(tx, watch, 'offline', { cause, advice: ADVICE });
+  }
+
+  private async checkSteady(tx: Tx, watch: WatchRow): Promise<void> {
+    if (watch.poweredOffAt !== null) return;
+    await updateWatch(tx, watch, { powerCyclingSince: null });
+    await this.review(tx, watch);
   }
 
   private async checkSilence(tx: Tx, watch: WatchRow, heldMs: number): Promise<void> {

@@ -44,6 +44,8 @@ export class WatchHealth {
     before: WatchRow,
     report: WatchReport,
   ): Promise<void> {
+    const hasSwitched = (before.poweredOffAt === null) !== (watch.poweredOffAt === null);
+    if (hasSwitched && watch.powerCyclingSince !== null) await this.offline.cycled(tx, watch);
     const returned = before.awaitedSince === null;
     const measured = report.batteryPct !== null && !report.sighting?.buffered;
     const isNews =

@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@family-sos/contract';
 import type { Cancel, Clock } from '../clock/clock.js';
-import type { QueuedCommand } from './report.js';
+import type { BookCommand } from './report.js';
 import type { WatchSession } from './session.js';
 
 export const QUICK_TRIES = 3;
@@ -8,16 +8,16 @@ export const QUICK_WAIT_MS = 30 * SECOND;
 export const SLOW_WAIT_MS = 15 * MINUTE;
 
 /**
- * One feature's command in flight on a connection. It is repeated unchanged until it is released:
+ * The phone book's command in flight on a connection. It is repeated unchanged until it is released:
  * three tries 30 s apart, then one every 15 min. What to send, and which acknowledgement to believe,
- * is for the feature to say.
+ * is for its courier to say.
  */
 export class CommandSlot {
   /** The quick tries are spent. */
   unanswered = false;
   timesSent = 0;
 
-  private command: QueuedCommand | null = null;
+  private command: BookCommand | null = null;
   private messagesBeforeSending = 0;
   private cancelTimer?: Cancel;
 
@@ -27,11 +27,11 @@ export class CommandSlot {
     private readonly onUnanswered: () => unknown,
   ) {}
 
-  send(command: QueuedCommand): void {
+  send(command: BookCommand): void {
     this.release();
     this.command = command;
     this.messagesBeforeSending = this.session.messagesReceived;
-    this.startTries();
+    this.tryQuickly(QUICK_TRIES);
   }
 
   /** Whether the message in hand can be the answer. One that was here when the command left cannot. */
@@ -39,21 +39,11 @@ export class CommandSlot {
     return this.command !== null && this.session.messageInHand > this.messagesBeforeSending;
   }
 
-  tryAgain(): void {
-    if (this.unanswered) this.startTries();
-  }
-
   release(): void {
     this.cancelTimer?.();
     this.command = null;
     this.timesSent = 0;
     this.unanswered = false;
-  }
-
-  private startTries(): void {
-    this.cancelTimer?.();
-    this.unanswered = false;
-    this.tryQuickly(QUICK_TRIES);
   }
 
   private tryQuickly(triesLeft: number): unknown {
@@ -69,6 +59,8 @@ export class CommandSlot {
 
   private transmit(waitMs: number, then: () => unknown): void {
     if (this.command && this.session.send(this.command)) {
+      // Its answer shows at once whether the watch has passed over an erasure that it does not know.
+      if (this.command.kind === 'book-erase') this.session.send({ kind: 'book-spacer' });
       this.timesSent += 1;
       this.cancelTimer = this.clock.after(waitMs, then);
     }

@@ -1,6 +1,6 @@
 import type { Cancel, Clock } from '../clock/clock.js';
 import type { Log } from '../log/log.js';
-import { CommandSlot, QUICK_WAIT_MS } from './command-slot.js';
+import { QUICK_WAIT_MS } from './command-slot.js';
 import type { WatchSession } from './session.js';
 
 interface Circumstances {
@@ -20,7 +20,6 @@ export type Revise<Stored> = (revision: Revision<Stored>) => Promise<void>;
  * feature has a courier of its own, so that none waits for another's answer.
  */
 export abstract class Courier<Stored, Ack> {
-  protected readonly slot: CommandSlot;
   protected started = false;
   private turns: Promise<unknown> = Promise.resolve();
   private cancelWake?: Cancel;
@@ -30,9 +29,7 @@ export abstract class Courier<Stored, Ack> {
     private readonly revise: Revise<Stored>,
     protected readonly clock: Clock,
     private readonly log: Log,
-  ) {
-    this.slot = new CommandSlot(session, clock, () => this.wake());
-  }
+  ) {}
 
   /** Reads what is stored again and sends what is due. Nothing is sent before the first call. */
   async wake(): Promise<void> {
@@ -51,7 +48,6 @@ export abstract class Courier<Stored, Ack> {
   /** For a session that has closed. */
   async stop(): Promise<void> {
     await this.settled();
-    this.slot.release();
     this.cancelWake?.();
   }
 

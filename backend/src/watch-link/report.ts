@@ -45,9 +45,11 @@ export type FallCommand = { kind: 'fall-switch'; on: boolean } | ({ kind: 'fall-
 export type FallAck =
   { kind: 'fall-switch'; on?: boolean } | ({ kind: 'fall-step' } & Partial<FallStep>);
 
-/** A change to one slot of the phone book. Slots count from 1. */
+/** A change to one slot of the phone book, counted from 1, or a spacer, which only gets an answer. */
 export type BookCommand =
-  ({ kind: 'book-write'; slot: number } & NamedNumber) | { kind: 'book-erase'; slot: number };
+  | ({ kind: 'book-write'; slot: number } & NamedNumber)
+  | { kind: 'book-erase'; slot: number }
+  | { kind: 'book-spacer' };
 
 export interface BookAck {
   kind: BookCommand['kind'];

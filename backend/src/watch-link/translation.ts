@@ -37,6 +37,8 @@ export function commandContent(command: InstantCommand | QueuedCommand): string 
       return `PHBX,${command.slot},${encodeName(command.name)},${command.phone},`;
     case 'book-erase':
       return `DPHBX,${command.slot}`;
+    case 'book-spacer':
+      return INSTANT_WORDS.probe;
   }
 }
 
@@ -68,6 +70,7 @@ function readFallAck({ word, args: [value = ''] }: Message): FallAck | null {
 
 /** A lone 0 is failure and a lone 1 success. Any other number is the slot of an echoed command. */
 function readBookAck({ word, args: [value = '', name] }: Message): BookAck | null {
+  if (word === INSTANT_WORDS.probe) return { kind: 'book-spacer', refused: false };
   if (word !== 'PHBX' && word !== 'DPHBX') return null;
   const kind = word === 'PHBX' ? 'book-write' : 'book-erase';
   if (value === '0') return { kind, refused: true };

@@ -43,7 +43,7 @@ export class Presence {
   /** Records a report in one statement. */
   async heard(tx: Tx, watch: WatchRow, session: WatchSession, report: WatchReport): Promise<Heard> {
     const { sighting, emergencies } = report;
-    const { clock, ...dated } = dateReport(watch, report, tx.now);
+    const { clock, ...dated } = dateReport(watch, session.id, report, tx.now);
     const sightedAt = sighting?.buffered ? dated.sentAt : tx.now;
     session.commandPrefix ??= watch.commandPrefix;
     const remembered = Math.abs(sightedAt - (watch.flagsAt ?? 0)) < FLAG_MEMORY_MS;

@@ -18,8 +18,14 @@ const OLDEST_MS = HISTORY_DAYS * DAY;
 interface WatchClock {
   /** The steady offset, or 0 for a clock that is right or not yet known to be wrong. */
   offsetMs: number;
-  /** The date of the last live report, and the time that it was given. */
-  last: { date: number; time: number } | null;
+  /** The date of the last live report. */
+  last: {
+    date: number;
+    /** What it was taken to mean. */
+    time: number;
+    /** The connection that it came on. Null once it has been seen to stand still. */
+    sessionId: string | null;
+  } | null;
   /** The live report that the next ones are compared with. */
   trial: { offsetMs: number; arrivedAt: number; wasAlarm: boolean } | null;
 }
@@ -76,27 +82,43 @@ function dateLive({ offsetMs }: WatchClock, date: number, isAlarm: boolean, now:
   return firstPossible([date + offsetMs, date], now, 0) ?? now;
 }
 
+interface Arrived {
+  sighting: Sighting;
+  isAlarm: boolean;
+  sessionId: string;
+  now: number;
+}
+
 /** The time of a sighting, whether it also dates the report, and what it has shown of the clock. */
-function readDate(known: WatchClock, sighting: Sighting, isAlarm: boolean, now: number) {
+function readDate(known: WatchClock, { sighting, isAlarm, sessionId, now }: Arrived) {
   const { recordedAt: date, buffered } = sighting;
   const { last, trial } = known;
   if (date === null) return { time: buffered ? null : now, datesReport: true, clock: known };
   if (buffered) return { time: dateBuffered(known, date, now), datesReport: true, clock: known };
   if (date === last?.date) {
-    return { time: firstPossible([last.time], now, 0), datesReport: false, clock: known };
+    // The same date on a later connection may be an alarm that was raised as the link went down.
+    const wasHeld = isAlarm && last.sessionId !== null && last.sessionId !== sessionId;
+    const isStuck = !isAlarm && !isClose(last.time, now);
+    const clock = isStuck ? { ...known, last: { ...last, sessionId: null } } : known;
+    return { time: firstPossible([last.time], now, 0), datesReport: wasHeld, clock };
   }
   const clock = learn(known, now - date, isAlarm, now);
   const time = dateLive(clock, date, isAlarm, now);
   // A report that is no further behind than the position before it has not been held up.
   const isAsUsual = trial?.wasAlarm === false && isClose(now - date, trial.offsetMs);
-  return { time, datesReport: !isAsUsual, clock: { ...clock, last: { date, time } } };
+  return { time, datesReport: !isAsUsual, clock: { ...clock, last: { date, time, sessionId } } };
 }
 
-export function dateReport(watch: WatchRow, report: WatchReport, now: number): Dating {
+export function dateReport(
+  watch: WatchRow,
+  sessionId: string,
+  report: WatchReport,
+  now: number,
+): Dating {
   const { sighting, isAlarm } = report;
   if (!sighting) return { sighting, sentAt: now, clock: watch.clock };
   const known = watch.clock === null ? UNKNOWN_CLOCK : (JSON.parse(watch.clock) as WatchClock);
-  const { time, datesReport, clock } = readDate(known, sighting, isAlarm, now);
+  const { time, datesReport, clock } = readDate(known, { sighting, isAlarm, sessionId, now });
 
   const wornSince = watch.unpairedAt === null ? 0 : (watch.pairedAt ?? now);
   const isKept = time !== null && time >= wornSince - (wornSince % SECOND);

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { BookCourier } from '../../src/phone-book/courier.js';
@@ -8,6 +7,7 @@ import { ManualClock } from '../manual-clock.js';
 
 const HISTORIES = 2000;
 const FAULTLESS = { fate: 'applied', acks: 1 };
+const NEVER_ACKNOWLEDGED = { fate: 'applied', acks: 0 };
 
 /** The real courier and wire format, between slots in memory and a watch that answers in order. */
 class History {
@@ -16,9 +16,16 @@ class History {
   /** The number that the watch holds in each slot. */
   book = {};
   failsNextCommit = false;
+  /** Slots that were emptied by a command sent while the family wanted somebody in them. */
+  leftOut = [];
+
+  /** `unknownWords` are those that its firmware neither obeys nor answers. */
+  constructor(unknownWords) {
+    this.unknownWords = unknownWords;
+  }
 
   revise = async revision => {
-    const revised = revision(this.slots, { connectionId: this.session.id });
+    const revised = revision(this.slots, { now: this.clock.now(), connectionId: this.session.id });
     if (this.failsNextCommit) {
       this.failsNextCommit = false;
       throw new Error('The commit failed');
@@ -29,12 +36,17 @@ class History {
   async connect() {
     await this.courier?.stop();
     Object.assign(this, { toWatch: [], toServer: [] });
+    const commandsSeen = new Set();
     this.session = {
       id: 'newest',
       isOpen: true,
       messagesReceived: 0,
       messageInHand: 0,
-      send: command => this.toWatch.push(commandContent(command)) > 0,
+      send: command => {
+        if (!commandsSeen.has(command)) this.checkSparesCallers(command);
+        commandsSeen.add(command);
+        return this.toWatch.push(commandContent(command)) > 0;
+      },
     };
     this.courier = new BookCourier(this.session, this.revise, this.clock, { error() {} });
     await this.courier.startAfresh();
@@ -49,8 +61,8 @@ class History {
   /** Takes the next command. Its acknowledgements, if any, are bare and come together. */
   command({ fate, acks }) {
     const [word, slot, , phone] = this.toWatch.shift()?.split(',') ?? [];
-    if (!word || fate === 'lost') return;
-    if (fate === 'applied') this.book[slot] = phone || undefined;
+    if (!word || fate === 'lost' || this.unknownWords.includes(word)) return;
+    if (fate === 'applied' && slot) this.book[slot] = phone || undefined;
     if (acks > 0) this.toServer.push(Array(acks).fill(fate === 'refused' ? `${word},0` : word));
   }
 
@@ -75,26 +87,45 @@ class History {
     return this.courier.startAfresh();
   }
 
+  /** The watch loses its book, and the server notices as it connects. */
+  reset() {
+    this.book = {};
+    this.slots = this.slots.map(slot => ({ ...slot, status: 'due' }));
+    return this.connect();
+  }
+
   failCommit() {
     this.failsNextCommit = true;
   }
 
+  checkSparesCallers({ slot, phone }) {
+    const { wanted, written } = this.slots[slot - 1] ?? {};
+    if (wanted && written && !phone) this.leftOut.push(slot);
+  }
+
   check() {
+    if (this.leftOut.length > 0) throw new Error(`Slot ${this.leftOut[0]} lost its caller`);
     for (const { number, wanted, status } of this.slots) {
-      if (status === 'synced' && !isDeepStrictEqual(this.book[number], wanted?.phone)) {
+      if (status === 'synced' && this.book[number] !== wanted?.phone) {
         throw new Error(`Slot ${number} is synced, but the watch holds ${this.book[number]}`);
       }
     }
   }
 
-  /** The faults end, and someone taps "Try again" while anything has failed. */
+  /** Ten minutes in which the watch treats every command alike. */
+  async carryOn(handling) {
+    for (let round = 0; round < 20; round++) {
+      while (this.toWatch.length + this.toServer.length > 0) await this.answer(handling);
+      await this.wait({ seconds: 30 });
+    }
+  }
+
+  /** The faults end, and someone taps "Try again" once. */
   async recover() {
     this.failsNextCommit = false;
-    for (let round = 0; round < 3; round++) {
-      await this.wait({ seconds: 95 });
-      await this.retry();
-      while (this.toWatch.length + this.toServer.length > 0) await this.answer(FAULTLESS);
-    }
+    await this.carryOn(FAULTLESS);
+    await this.retry();
+    await this.carryOn(FAULTLESS);
   }
 }
 
@@ -106,30 +137,81 @@ const handling = {
   fate: fc.constantFrom('applied', 'applied', 'applied', 'lost', 'refused'),
   acks: fc.constantFrom(1, 1, 1, 0, 2),
 };
-const steps = fc.array(
+const change = step('change', 5, {
+  index: fc.nat(2),
+  phone: fc.constantFrom(null, '+1', '+2', '+3'),
+});
+const wait = step('wait', 4, { seconds: fc.constantFrom(30, 95, 1000) });
+const LENGTH = { minLength: 10, maxLength: 60, size: 'max' };
+const faultySteps = fc.array(
   fc.oneof(
-    step('change', 5, { index: fc.nat(2), phone: fc.constantFrom(null, '+1', '+2', '+3') }),
+    change,
+    wait,
     step('answer', 8, handling),
     step('command', 4, handling),
     step('read', 3),
-    step('wait', 4, { seconds: fc.constantFrom(30, 95, 1000) }),
     step('retry', 1),
     step('connect', 1),
+    step('reset', 1),
     step('failCommit', 1),
   ),
-  { minLength: 10, maxLength: 60, size: 'max' },
+  LENGTH,
+);
+const stepsWith = fixed => {
+  const answer = step('answer', 8, {
+    fate: fc.constant(fixed.fate),
+    acks: fc.constant(fixed.acks),
+  });
+  return fc.array(fc.oneof(change, wait, answer), LENGTH);
+};
+
+async function play(planned, unknownWords) {
+  const history = new History(unknownWords);
+  await history.connect();
+  for (const next of planned) {
+    await history[next.name](next);
+    history.check();
+  }
+  return history;
+}
+
+const statusesOf = ({ slots }) => slots.map(({ status }) => status);
+const ALL_SYNCED = ['synced', 'synced', 'synced'];
+const holds = (...parts) => fc.assert(fc.asyncProperty(...parts), { seed: 1, numRuns: HISTORIES });
+
+test.each([[[]], [['DPHBX']]])(
+  'on firmware without %j, no faults sync a slot wrongly or drop a caller, and each history recovers',
+  async unknownWords => {
+    await holds(faultySteps, async planned => {
+      const history = await play(planned, unknownWords);
+      await history.recover();
+      expect(statusesOf(history)).toEqual(ALL_SYNCED);
+    });
+  },
+  60_000,
 );
 
-test('no history of lost, late and repeated acknowledgements syncs a slot wrongly, and each recovers', async () => {
-  const holds = fc.asyncProperty(steps, async planned => {
-    const history = new History();
-    await history.connect();
-    for (const next of planned) {
-      await history[next.name](next);
-      history.check();
+test('firmware that answers nothing but writes gets every change, and none wrongly', async () => {
+  const prompt = fc.array(fc.tuple(change.arbitrary, fc.boolean()), { maxLength: 8 });
+  await holds(prompt, async changes => {
+    const history = await play([], ['DPHBX', 'VERNO']);
+    for (const [next, isAnswered] of changes) {
+      await history.change(next);
+      if (isAnswered) await history.answer({ fate: 'applied', acks: 2 });
     }
-    await history.recover();
-    expect(history.slots.map(({ status }) => status)).toEqual(['synced', 'synced', 'synced']);
+    for (let round = 0; round < 20; round++) {
+      while (history.toWatch.length > 0) await history.answer(FAULTLESS);
+      await history.wait({ seconds: 20 });
+    }
+    expect(statusesOf(history)).toEqual(ALL_SYNCED);
   });
-  await fc.assert(holds, { seed: 1, numRuns: HISTORIES });
+}, 60_000);
+
+test('a watch that obeys and never acknowledges still ends up with the newest book', async () => {
+  await holds(stepsWith(NEVER_ACKNOWLEDGED), async planned => {
+    const history = await play(planned, []);
+    await history.carryOn(NEVER_ACKNOWLEDGED);
+    const held = history.slots.map(({ number }) => history.book[number]);
+    expect(held).toEqual(history.slots.map(({ wanted }) => wanted?.phone));
+  });
 }, 60_000);

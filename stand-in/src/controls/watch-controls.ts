@@ -2,7 +2,15 @@ import { Router, type Request, type RequestHandler } from 'express';
 import { Refusal } from '@family-sos/backend';
 import { DAY, PLAN_STATUSES } from '@family-sos/contract';
 import { FALL_FORCES, SCALES } from '../pretend-watch/fall-sensor.js';
-import { ACK_MODES, ACK_SHAPES, CONNECTIONS, HEARS } from '../pretend-watch/memory.js';
+import {
+  ACK_MODES,
+  ACK_SHAPES,
+  CLOCKS,
+  COMMAND_PREFIXES,
+  CONNECTIONS,
+  HEARS,
+  POSITION_MODES,
+} from '../pretend-watch/memory.js';
 import type { PretendWatch } from '../pretend-watch/pretend-watch.js';
 import type { Stage } from '../stage.js';
 import { imei, numberFrom, oneOf, optional, readBody, wholeNumberTo } from './fields.js';
@@ -20,6 +28,14 @@ const WATCH_CHANGE = {
   lat: optional(numberFrom(-90, 90)),
   lng: optional(numberFrom(-180, 180)),
   bookSlots: optional(wholeNumberTo(100)),
+  knowsDphbx: optional(oneOf([true, false])),
+  clock: optional(oneOf(CLOCKS)),
+  positions: optional(oneOf(POSITION_MODES)),
+  commandPrefix: optional(oneOf(COMMAND_PREFIXES)),
+  batterySecond: optional(oneOf([true, false])),
+  plainWords: optional(oneOf([true, false])),
+  warnsOfBattery: optional(oneOf([true, false])),
+  hangsUpAfterAlarm: optional(oneOf([true, false])),
   scale: optional(oneOf(SCALES)),
 };
 

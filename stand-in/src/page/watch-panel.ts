@@ -36,6 +36,8 @@ function chips(watch: WatchView): HTMLElement[] {
     connectionChip(watch),
     chip(`Battery ${watch.batteryPct}%`),
     on ? chip(`Fall level ${level} of ${scale}`) : chip('Fall detection off', 'waiting'),
+    ...(watch.clock === 'right' ? [] : [chip('Wrong clock', 'waiting')]),
+    ...(watch.positions === 'regularly' ? [] : [chip('Heartbeats only, until asked', 'waiting')]),
     ...(watch.ringing ? [chip('Ringing', 'waiting')] : []),
     ...(watch.unansweredAlarms.length > 0 ? [chip('Alarm not yet delivered', 'bad')] : []),
   ];
@@ -82,7 +84,9 @@ export function showWatch({ watches, family }: Overview): void {
 export function wireWatch(): void {
   onUse(byId('sos'), async () => alarmOutcome('SOS', await act('sos')));
   onUse(byId('walk'), () => act('walk').then(() => 'The wearer walked 40 m.'));
-  onUse(byId('reset'), () => act('reset').then(() => 'The watch restarted on its factory level.'));
+  onUse(byId('reset'), () =>
+    act('reset').then(() => 'The watch restarted on its factory level, with an empty phone book.'),
+  );
   for (const button of all('[data-fall]')) {
     const force = button.dataset.fall;
     onUse(button, async () => {

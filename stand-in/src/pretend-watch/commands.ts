@@ -37,6 +37,7 @@ export function obey(memory: WatchMemory, command: string): string | null {
   const [word = '', ...fields] = command.split(',');
   if (word === 'VERNO') return `VERNO,${FIRMWARE}`;
   if (word === 'PHBX' && Number(fields[0]) > memory.bookSlots) return 'PHBX,0';
+  if (word === 'DPHBX' && !memory.knowsDphbx) return null;
   const carryOut = COMMANDS.get(word);
   if (!carryOut || (word === 'FON' && !memory.needsFon)) return null;
   const value = carryOut(memory, fields);

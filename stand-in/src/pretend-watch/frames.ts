@@ -2,9 +2,14 @@
 import { cellAt, routersAt } from '../outsiders/town.js';
 import type { WatchSettings } from './memory.js';
 
-export const STATUS = { none: 0, sos: 0x0001_0000, fall: 0x0020_0000 } as const;
+export const STATUS = {
+  none: 0,
+  sos: 0x0001_0000,
+  fall: 0x0020_0000,
+  lowBattery: 0x0000_0009,
+} as const;
 
-const HEADER = /^\[3G\*(\d+)\*([0-9a-f]{4})\*/i;
+const HEADER = /^\[(3G|SG)\*(\d+)\*([0-9a-f]{4})\*/i;
 
 export function wireId(imei: string): string {
   return imei.slice(4, 14);
@@ -14,20 +19,29 @@ function hex(value: number, digits: number): string {
   return value.toString(16).toUpperCase().padStart(digits, '0');
 }
 
-export function encodeFrame(id: string, content: string): string {
-  return `[3G*${id}*${hex(content.length, 4)}*${content}]`;
+export function encodeFrame(prefix: string, id: string, content: string): string {
+  return `[${prefix}*${id}*${hex(content.length, 4)}*${content}]`;
+}
+
+export interface HeardFrame {
+  prefix: string;
+  content: string;
 }
 
 /** Takes the whole frames off the front of `held`. One with a wrong id or length is dropped. */
-export function decodeFrames(id: string, held: string): { contents: string[]; rest: string } {
-  const frames = held.split(']');
-  const rest = frames.pop() ?? '';
-  const contents = frames.flatMap(frame => {
-    const [header = '', frameId, length = ''] = HEADER.exec(frame) ?? [];
+export function decodeFrames(id: string, held: string): { frames: HeardFrame[]; rest: string } {
+  const pieces = held.split(']');
+  const rest = pieces.pop() ?? '';
+  const frames = pieces.flatMap(frame => {
+    const [header = '', prefix = '', frameId, length = ''] = HEADER.exec(frame) ?? [];
     const content = frame.slice(header.length);
-    return frameId === id && content.length === parseInt(length, 16) ? [content] : [];
+    return frameId === id && content.length === parseInt(length, 16) ? [{ prefix, content }] : [];
   });
-  return { contents, rest };
+  return { frames, rest };
+}
+
+export function heartbeatContent({ batteryPct, batterySecond }: WatchSettings): string {
+  return batterySecond ? `LK,0,${batteryPct},0` : `LK,1200,0,${batteryPct}`;
 }
 
 type Senses = Pick<WatchSettings, 'fix' | 'hears' | 'lat' | 'lng' | 'batteryPct'>;

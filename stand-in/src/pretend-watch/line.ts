@@ -1,6 +1,7 @@
 import { connect, type Socket } from 'node:net';
 import { withinPatience } from '../clock/patience.js';
-import { decodeFrames, encodeFrame } from './frames.js';
+import { decodeFrames, encodeFrame, heartbeatContent, wireId, type HeardFrame } from './frames.js';
+import type { WatchMemory } from './memory.js';
 
 export interface ServerAddress {
   host: string;
@@ -8,7 +9,7 @@ export interface ServerAddress {
 }
 
 interface LineEvents {
-  heard(content: string): void;
+  heard(frame: HeardFrame): void;
   closed(): void;
 }
 
@@ -24,7 +25,7 @@ export class Line {
 
   constructor(
     address: ServerAddress,
-    private readonly id: string,
+    private readonly memory: WatchMemory,
     private readonly events: LineEvents,
   ) {
     this.socket = connect({ ...address, noDelay: true }).setEncoding('latin1');
@@ -46,12 +47,13 @@ export class Line {
 
   send(content: string): void {
     if (!this.socket.writable) return;
-    this.socket.write(encodeFrame(this.id, content), 'latin1');
+    const { imei, batterySecond } = this.memory;
+    this.socket.write(encodeFrame(batterySecond ? 'SG' : '3G', wireId(imei), content), 'latin1');
     this.hasNews = true;
   }
 
-  heartbeat(batteryPct: number): void {
-    this.send(`LK,1200,0,${batteryPct}`);
+  heartbeat(): void {
+    this.send(heartbeatContent(this.memory));
     this.hasNews = false;
     if (this.socket.writable) this.lastReply = new Promise(done => this.awaitingReply.push(done));
   }
@@ -60,8 +62,8 @@ export class Line {
    * Waits until the server has dealt with all that was sent, and returns whether there was any.
    * The server takes frames in order, so the reply to a heartbeat vouches for all before it.
    */
-  async flush(batteryPct: number): Promise<boolean> {
-    if (this.hasNews) this.heartbeat(batteryPct);
+  async flush(): Promise<boolean> {
+    if (this.hasNews) this.heartbeat();
     const reply = this.lastReply;
     if (!reply) return false;
     await withinPatience(reply);
@@ -81,11 +83,11 @@ export class Line {
   }
 
   private read(data: string): void {
-    const { contents, rest } = decodeFrames(this.id, this.held + data);
+    const { frames, rest } = decodeFrames(wireId(this.memory.imei), this.held + data);
     this.held = rest;
-    for (const content of contents) {
-      if (content === 'LK') this.awaitingReply.shift()?.();
-      else this.events.heard(content);
+    for (const frame of frames) {
+      if (frame.content === 'LK') this.awaitingReply.shift()?.();
+      else this.events.heard(frame);
     }
   }
 }

@@ -9,6 +9,13 @@ export const ACK_SHAPES = ['word', 'value', 'echo'] as const;
 /** Besides satellites. `wifi` is routers and a mast, `cell` the mast alone. */
 export const HEARS = ['wifi', 'cell', 'nothing'] as const;
 
+/** `reset` has started again from the first day of 2020, and `stuck` stands still. */
+export const CLOCKS = ['right', '90_s_fast', '2_h_fast', '5_h_slow', 'reset', 'stuck'] as const;
+/** `when_asked` sends nothing but heartbeats, except after `CR`. */
+export const POSITION_MODES = ['regularly', 'when_asked'] as const;
+/** The prefixes that it takes commands with. */
+export const COMMAND_PREFIXES = ['both', '3G', 'SG'] as const;
+
 export interface WatchSettings {
   connection: (typeof CONNECTIONS)[number];
   acks: (typeof ACK_MODES)[number];
@@ -26,6 +33,19 @@ export interface WatchSettings {
   lng: number;
   /** It refuses a phone book entry in a higher slot. */
   bookSlots: number;
+  /** False for firmware that ignores `DPHBX`, and erases only by a blank `PHBX`. */
+  knowsDphbx: boolean;
+  clock: (typeof CLOCKS)[number];
+  positions: (typeof POSITION_MODES)[number];
+  commandPrefix: (typeof COMMAND_PREFIXES)[number];
+  /** It speaks with the prefix `SG`, and puts the battery second in a heartbeat. */
+  batterySecond: boolean;
+  /** Its positions and alarms are a plain `UD` and `AL`, which do not name the kind of network. */
+  plainWords: boolean;
+  /** It sends an alarm of its own, with the status `00000009`, as its battery falls to 15%. */
+  warnsOfBattery: boolean;
+  /** It hangs up once an alarm is answered, and calls again 20 s later. */
+  hangsUpAfterAlarm: boolean;
 }
 
 export interface WatchChange extends Partial<WatchSettings> {
@@ -35,6 +55,8 @@ export interface WatchChange extends Partial<WatchSettings> {
 /** All that a pretend watch still knows after a restart. */
 export interface WatchMemory extends WatchSettings {
   imei: string;
+  /** When `clock` was last changed. */
+  clockSetAt?: number;
   fall: FallSensor;
   /** Whether it has had `FON,1` since its last reset. */
   hadFon?: boolean;
@@ -56,4 +78,12 @@ export const USUAL_SETTINGS: WatchSettings = {
   lat: 51.14648,
   lng: 0.87376,
   bookSlots: 30,
+  knowsDphbx: true,
+  clock: 'right',
+  positions: 'regularly',
+  commandPrefix: 'both',
+  batterySecond: false,
+  plainWords: false,
+  warnsOfBattery: false,
+  hangsUpAfterAlarm: false,
 };

@@ -1,8 +1,9 @@
 import { Refusal, type Cancel, type Clock } from '@family-sos/backend';
 import { MINUTE, SECOND, type Instant } from '@family-sos/contract';
 import { configContent, obey } from './commands.js';
+import { dateOnWatch } from './dates.js';
 import { FALL_FORCES, factorySensor, notices, type FallForce } from './fall-sensor.js';
-import { STATUS, positionBody, wireId } from './frames.js';
+import { STATUS, positionBody, type HeardFrame } from './frames.js';
 import { Line, type ServerAddress } from './line.js';
 import type { WatchChange, WatchMemory } from './memory.js';
 
@@ -12,6 +13,8 @@ const LIVE_FOR_MS = 3 * MINUTE;
 const RING_FOR_MS = MINUTE;
 const REPEAT_ALARM_MS = 30 * SECOND;
 const REDIAL_MS = 5 * SECOND;
+const REDIAL_AFTER_ALARM_MS = 20 * SECOND;
+const OWN_WARNING_PCT = 15;
 const COMMANDS_KEPT = 500;
 /** About 40 m to the north-east. */
 const STRIDE = { lat: 0.00025, lng: 0.0004 };
@@ -69,14 +72,17 @@ export class PretendWatch {
     const before = { ...memory };
     if (settings.connection === 'off') this.say('POWEROFF');
     Object.assign(memory, settings);
+    if (memory.clock !== before.clock) memory.clockSetAt = this.around.clock.now();
     if (scale && scale !== memory.fall.scale) {
       memory.fall = factorySensor(scale);
       await this.hangUp();
     }
     if (memory.connection === 'off' || memory.connection === 'disconnected') await this.hangUp();
     await this.around.save();
-    const reported = ['connection', 'batteryPct', 'fix', 'hears', 'lat', 'lng'] as const;
+    const reported = ['connection', 'batteryPct', 'fix', 'hears', 'lat', 'lng', 'clock'] as const;
     if (!this.line || reported.some(key => memory[key] !== before[key])) this.resume();
+    const ranLow = before.batteryPct > OWN_WARNING_PCT && memory.batteryPct <= OWN_WARNING_PCT;
+    if (ranLow && memory.warnsOfBattery) await this.raise(STATUS.lowBattery);
   }
 
   walk(): Promise<void> {
@@ -87,10 +93,11 @@ export class PretendWatch {
     });
   }
 
-  /** Goes back to the factory's fall setting and restarts, so that its next CONFIG shows it. */
+  /** Goes back to the factory's fall setting and an empty phone book, and restarts. */
   async reset(): Promise<void> {
     this.memory.fall = factorySensor(this.memory.fall.scale);
     this.memory.hadFon = false;
+    this.memory.phoneBook = {};
     await this.hangUp();
     await this.change({});
   }
@@ -112,7 +119,7 @@ export class PretendWatch {
   async catchUp(): Promise<boolean> {
     await this.work;
     if (this.memory.connection !== 'connected' || !this.line) return false;
-    return this.line.flush(this.memory.batteryPct);
+    return this.line.flush();
   }
 
   async stop(): Promise<void> {
@@ -126,10 +133,10 @@ export class PretendWatch {
   }
 
   private dial(): void {
-    const line: Line = new Line(this.around.server, wireId(this.memory.imei), {
-      heard: content => {
+    const line: Line = new Line(this.around.server, this.memory, {
+      heard: frame => {
         if (line !== this.line || this.memory.connection !== 'connected') return;
-        this.work = this.work.then(() => this.hear(content, line));
+        this.work = this.work.then(() => this.hear(frame, line));
       },
       closed: () => {
         if (line !== this.line) return;
@@ -149,6 +156,7 @@ export class PretendWatch {
     for (const cancel of this.timers.values()) cancel();
     const { line } = this;
     this.line = null;
+    this.liveUntil = 0;
     return line;
   }
 
@@ -156,9 +164,14 @@ export class PretendWatch {
     if (this.memory.connection === 'connected') this.line?.send(content);
   }
 
+  private sighting(word: 'UD' | 'AL', status: number): string {
+    const { memory } = this;
+    const body = positionBody(dateOnWatch(memory, this.around.clock.now()), memory, status);
+    return `${word}${memory.plainWords ? '' : '_LTE'},${body}`;
+  }
+
   private async raise(status: number): Promise<void> {
-    const body = positionBody(this.around.clock.now(), this.memory, status);
-    this.memory.unansweredAlarms.push(`AL_LTE,${body}`);
+    this.memory.unansweredAlarms.push(this.sighting('AL', status));
     await this.around.save();
     if (this.memory.unansweredAlarms.length === 1) this.sendAlarms();
   }
@@ -173,26 +186,32 @@ export class PretendWatch {
 
   private report(): void {
     if (!this.line || this.memory.connection !== 'connected') return;
-    const now = this.around.clock.now();
-    this.say(`UD_LTE,${positionBody(now, this.memory, STATUS.none)}`);
-    this.line.heartbeat(this.memory.batteryPct);
-    const everyMs = now < this.liveUntil ? LIVE_REPORT_EVERY_MS : REPORT_EVERY_MS;
+    const isLive = this.around.clock.now() < this.liveUntil;
+    if (isLive || this.memory.positions === 'regularly') this.say(this.sighting('UD', STATUS.none));
+    this.line.heartbeat();
+    const everyMs = isLive ? LIVE_REPORT_EVERY_MS : REPORT_EVERY_MS;
     this.schedule('report', everyMs, () => this.report());
   }
 
-  private async hear(content: string, line: Line): Promise<void> {
-    if (content === 'CONFIG,1') return;
-    if (content === 'AL') {
-      this.timers.get('alarm')?.();
-      this.memory.unansweredAlarms.shift();
-      this.sendAlarms();
-      await this.around.save();
-      return;
+  private async alarmAnswered(): Promise<void> {
+    this.timers.get('alarm')?.();
+    this.memory.unansweredAlarms.shift();
+    if (this.memory.hangsUpAfterAlarm) {
+      await this.hangUp();
+      this.schedule('redial', REDIAL_AFTER_ALARM_MS, () => this.resume());
     }
+    this.sendAlarms();
+    await this.around.save();
+  }
+
+  private async hear({ prefix, content }: HeardFrame, line: Line): Promise<void> {
+    if (content === 'CONFIG,1') return;
+    if (content === 'AL') return this.alarmAnswered();
     const now = this.around.clock.now();
     this.commands.push({ text: content, at: new Date(now).toISOString() });
     if (this.commands.length > COMMANDS_KEPT) this.commands.shift();
-    if (this.memory.acks === 'ignore') return;
+    const { acks, commandPrefix } = this.memory;
+    if (acks === 'ignore' || (commandPrefix !== 'both' && commandPrefix !== prefix)) return;
 
     const ack = obey(this.memory, content);
     if (ack === null) return;
@@ -200,7 +219,7 @@ export class PretendWatch {
     await this.around.save();
     this.acknowledge(ack, line);
     if (content === 'FIND') this.ringsUntil = now + RING_FOR_MS;
-    if (content === 'CR') {
+    if (content === 'CR' && line === this.line) {
       this.liveUntil = now + LIVE_FOR_MS;
       this.report();
     }

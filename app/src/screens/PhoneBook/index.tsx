@@ -2,8 +2,10 @@ import { PHONE_BOOK_RULES } from '@family-sos/contract';
 import { AddButton } from '../../components/lists/AddButton';
 import { BookEntries } from '../../components/lists/BookEntries';
 import { BookNotices } from '../../components/lists/BookNotices';
+import { BookResend } from '../../components/lists/BookResend';
 import { Intro } from '../../components/ui/Intro';
 import { Screen } from '../../components/ui/Screen';
+import { Words } from '../../components/ui/Words';
 import { WithWatchPart } from '../../components/watch/WithWatch';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePhoneBook } from '../../services/queries/phone-book';
@@ -40,6 +42,14 @@ export function PhoneBookScreen({ navigation, route }: ScreenProps<'PhoneBook'>)
                 entries={entries}
                 onOpen={open}
               />
+            )}
+            {count > 0 && entries.every(entry => entry.syncState !== 'failed') && (
+              <>
+                <Words variant="small" ink="secondary">
+                  If entries are missing from the watch, as after a reset, send them all again.
+                </Words>
+                <BookResend watchId={watchId} label="Send again" />
+              </>
             )}
           </>
         )}

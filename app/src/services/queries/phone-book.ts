@@ -19,14 +19,21 @@ export function useDeleteEntry(watchId: string) {
   );
 }
 
-export function useRetryPhoneBook(watchId: string) {
+export function useResendPhoneBook(watchId: string) {
   return useListChange<void, void, PhoneBookEntry>(
     watchId,
     'phone-book',
     (server, path) => server.request('POST', `${path}/retry`),
-    list =>
-      list.map(entry =>
-        entry.syncState === 'failed' ? { ...entry, syncState: 'pending' } : entry,
-      ),
+    list => list.map(entry => ({ ...entry, syncState: 'pending' })),
+  );
+}
+
+/** Adds the member's own number and the emergency contacts. */
+export function useAddCallers(watchId: string) {
+  return useListChange<void, PhoneBookEntry[]>(
+    watchId,
+    'phone-book',
+    (server, path) => server.request('POST', `${path}/callers`),
+    (_, entries) => entries,
   );
 }
