@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { createLog, SystemClock } from '@family-sos/backend';
 import { Database } from '../../backend/src/database/database.js';
+import { lesserOf } from '../../backend/src/database/lesser-work.js';
 import { ReceiptsService } from '../../backend/src/phones/receipts.service.js';
 import { freshDatabase, onPostgres } from '../support/index.js';
 
@@ -16,6 +17,8 @@ async function openDatabase() {
   };
   return { database, stored };
 }
+
+const ALARM = { alarmOf: 'a watch' };
 
 const addNotes = ({ sql }, notes) => sql.insertInto('notes').values(notes).returning('key');
 
@@ -77,7 +80,7 @@ test.runIf(onPostgres)('routine work that is stuck leaves a connection for an al
   const stuck = new Promise(resolve => (release = resolve));
   const routine = Array.from({ length: 100 }, () => database.transaction(() => stuck));
 
-  await database.transaction(tx => tx.run(addNotes, { key: 'sos', value: '' }), 'alarm');
+  await database.transaction(tx => tx.run(addNotes, { key: 'sos', value: '' }), ALARM);
   const meanwhile = await stored();
   release('done');
 
@@ -108,7 +111,10 @@ test.skipIf(onPostgres)('an alarm goes ahead of routine work that is waiting', a
 
   await Promise.all(
     ['routine', 'routine', 'alarm'].map(urgency =>
-      database.transaction(async () => void order.push(urgency), urgency),
+      database.transaction(
+        async () => void order.push(urgency),
+        urgency === 'alarm' ? ALARM : urgency,
+      ),
     ),
   );
 
@@ -120,7 +126,7 @@ test('alarms that never stop do not shut out other work', async () => {
   let isServed = false;
   const flood = async () => {
     for (let sent = 0; sent < 1000 && !isServed; sent++) {
-      await database.transaction(async () => {}, 'alarm');
+      await database.transaction(async () => {}, ALARM);
     }
     return isServed;
   };
@@ -139,7 +145,7 @@ test.runIf(onPostgres)(
     // Six seconds of work for the pool, which gives up on a caller after five.
     const alarms = Promise.allSettled(
       Array.from({ length: 1000 }, () =>
-        database.transaction(() => sleep(120), 'alarm').then(() => served++),
+        database.transaction(() => sleep(120), ALARM).then(() => served++),
       ),
     );
 
@@ -151,6 +157,63 @@ test.runIf(onPostgres)(
     expect(served).toBe(1000);
   },
 );
+
+test('in a flood of alarms, one that fails costs the others nothing, and each is signalled once', async () => {
+  const { database, stored } = await openDatabase();
+  const topic = { name: 'noted' };
+  const signalled = [];
+  database.signals.on(topic, key => signalled.push(key));
+  const keys = Array.from({ length: 150 }, (_, index) => `watch ${index}`);
+  const [refused, lesserFails] = [keys[30], keys[70]];
+
+  const outcomes = await Promise.allSettled(
+    keys.map(key =>
+      database.transaction(
+        async tx => {
+          tx.signal(topic, key);
+          await addNotes(tx, { key, value: '' }).execute();
+          const lesser = lesserOf(tx, createLog('silent'));
+          if (key === lesserFails)
+            await lesser(part => addNotes(part, { key, value: '' }).execute());
+          if (key === refused) throw new Error('Refused');
+          return key;
+        },
+        { alarmOf: key },
+      ),
+    ),
+  );
+
+  const kept = keys.filter(key => key !== refused);
+  expect(outcomes.flatMap(({ value }) => value ?? [])).toEqual(kept);
+  expect(signalled.sort()).toEqual(kept.toSorted());
+  expect(Object.keys(await stored()).sort()).toEqual([...kept, 'mode'].sort());
+});
+
+test('in a flood, two alarms of one watch still take turns at its lock', async () => {
+  const { database, stored } = await openDatabase();
+  const keys = ['a', 'b', 'c'];
+  await addNotes(
+    database,
+    keys.map(key => ({ key, value: '0' })),
+  ).execute();
+  const count = key => async tx => {
+    const note = tx.sql.selectFrom('notes').select('value').where('key', '=', key);
+    const { value } = await tx.lock(note).executeTakeFirstOrThrow();
+    await tx.sql
+      .updateTable('notes')
+      .set({ value: `${+value + 1}` })
+      .where('key', '=', key)
+      .execute();
+  };
+
+  await Promise.all(
+    Array.from({ length: 60 }, (_, index) => keys[index % 3]).map(key =>
+      database.transaction(count(key), { alarmOf: key }),
+    ),
+  );
+
+  expect(await stored()).toMatchObject({ a: '20', b: '20', c: '20' });
+});
 
 test('other work does not wait for a flood of push receipts', async () => {
   const { database } = await openDatabase();

@@ -1,9 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
-import type { Sql, Urgency } from './engine.js';
+import { ALONE, type Sql, type Urgency, type Work } from './engine.js';
 
 /** A group takes no more work after this long, so that an alarm never waits long for its turn. */
-const GROUP_MS: Record<Urgency, number> = { alarm: 20, routine: 5 };
+const GROUP_MS = { alarm: 20, routine: 5 };
 /** A flood of alarms must not shut out claims and everything else. */
 const ALARM_GROUPS_IN_A_ROW = 4;
 
@@ -12,7 +12,7 @@ const UNDO = CompiledQuery.raw('rollback to turn');
 const KEEP = CompiledQuery.raw('release turn');
 
 interface Turn {
-  work: (transaction: Sql) => Promise<unknown>;
+  work: Work<unknown>;
   resolve(outcome: unknown): void;
   reject(error: unknown): void;
 }
@@ -22,7 +22,7 @@ interface Turn {
  * itself. Each still succeeds or fails alone, and none settles before the shared commit.
  */
 export class CommitGroups {
-  private readonly waiting: Record<Urgency, Turn[]> = { alarm: [], routine: [] };
+  private readonly waiting: Record<keyof typeof GROUP_MS, Turn[]> = { alarm: [], routine: [] };
   private isWorking = false;
 
   /** `tidyUp` follows a routine commit, once those who waited for it have had their answers. */
@@ -31,9 +31,9 @@ export class CommitGroups {
     private readonly tidyUp: () => void,
   ) {}
 
-  run<Result>(work: (transaction: Sql) => Promise<Result>, urgency: Urgency): Promise<Result> {
+  run<Result>(work: Work<Result>, urgency: Urgency): Promise<Result> {
     return new Promise((resolve, reject) => {
-      this.waiting[urgency].push({ work, resolve, reject });
+      this.waiting[urgency === 'routine' ? 'routine' : 'alarm'].push({ work, resolve, reject });
       if (!this.isWorking) void this.workThrough();
     });
   }
@@ -60,12 +60,13 @@ export class CommitGroups {
     const taken = queue.splice(0, 1);
     try {
       const outcomes = await this.sql.transaction().execute(async transaction => {
-        if (first && queue.length === 0) return [Promise.resolve(await first.work(transaction))];
+        if (first && queue.length === 0)
+          return [Promise.resolve(await first.work(transaction, ALONE))];
         const deadline = performance.now() + limitMs;
         const settled: Promise<unknown>[] = [];
         for (const { work } of taken) {
           await transaction.executeQuery(SAVE);
-          const outcome = Promise.resolve(transaction).then(work);
+          const outcome = work(transaction, ALONE);
           await outcome.catch(() => transaction.executeQuery(UNDO));
           await transaction.executeQuery(KEEP);
           settled.push(outcome);

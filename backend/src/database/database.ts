@@ -17,6 +17,8 @@ export interface Tx {
   readonly sql: Sql;
   /** The one time of everything that the transaction does. */
   readonly now: number;
+  /** Whether other alarms are running in it too. If one fails, each is run again alone. */
+  readonly isShared: boolean;
   readonly lock: Locker;
   readonly lockFree: Locker;
   /** For the path of a report, where building queries would take longer than running them. */
@@ -95,13 +97,14 @@ export class Database {
     work: (tx: Tx) => Promise<Result>,
     urgency: Urgency = 'routine',
   ): Promise<Result> {
-    const signals: Signal[] = [];
-    const tasks: (() => void)[] = [];
     const { lock, lockFree } = this.engine;
-    const result = await this.transactor.run(async sql => {
+    const done = await this.transactor.run(async (sql, { isShared }) => {
+      const signals: Signal[] = [];
+      const tasks: (() => void)[] = [];
       const outcome = await work({
         sql,
         now: this.clock.now(),
+        isShared,
         lock,
         lockFree,
         run: (template, values) => this.run(template, values, sql),
@@ -111,11 +114,11 @@ export class Database {
       if (signals.length > 0) {
         await this.engine.broadcast(sql, () => signals.map(signal => this.signals.encode(signal)));
       }
-      return outcome;
+      return { outcome, signals, tasks };
     }, urgency);
-    for (const signal of signals) this.signals.deliver(signal);
-    for (const task of tasks) setImmediate(task);
-    return result;
+    for (const signal of done.signals) this.signals.deliver(signal);
+    for (const task of done.tasks) setImmediate(task);
+    return done.outcome;
   }
 
   async close(): Promise<void> {

@@ -7,11 +7,16 @@ export type Locker = <Table extends keyof Tables, Output>(
   query: SelectQueryBuilder<Tables, Table, Output>,
 ) => SelectQueryBuilder<Tables, Table, Output>;
 
-/** An alarm goes ahead of routine work that is waiting for the database. */
-export type Urgency = 'alarm' | 'routine';
+/** An alarm, which names its watch, goes ahead of routine work that is waiting for the database. */
+export type Urgency = { alarmOf: string } | 'routine';
+
+/** `isShared`: other alarms are running in this transaction at the same time. */
+export type Work<Result> = (transaction: Sql, how: { isShared: boolean }) => Promise<Result>;
+
+export const ALONE = { isShared: false };
 
 export interface Transactor {
-  run<Result>(work: (transaction: Sql) => Promise<Result>, urgency: Urgency): Promise<Result>;
+  run<Result>(work: Work<Result>, urgency: Urgency): Promise<Result>;
 }
 
 export interface Receiver {

@@ -1,6 +1,8 @@
 import { SECOND } from '@family-sos/contract';
 import { Semaphore, withTimeout } from 'async-mutex';
-import type { Sql, Transactor } from './engine.js';
+import type pg from 'pg';
+import { ALONE, type Sql, type Transactor, type Work } from './engine.js';
+import { AlarmGroups } from './postgres-groups.js';
 
 export const CONNECTIONS = 20;
 export const WAIT_LIMIT_MS = 5 * SECOND;
@@ -16,16 +18,23 @@ const ALARMS_IN_LINE = 8 * ROUTINE_IN_LINE;
  * The pool serves in order of arrival and gives up on a long wait. So transactions take turns in a
  * short line before it, and a backlog of one kind waits outside that line, where the other can pass.
  */
-export function takingTurns(database: Sql): Transactor {
+export function takingTurns(database: Sql, pool: pg.Pool): Transactor {
   const line = withTimeout(new Semaphore(TRANSACTIONS_AT_ONCE), WAIT_LIMIT_MS);
   const places = {
     alarm: new Semaphore(ALARMS_IN_LINE),
     routine: withTimeout(new Semaphore(ROUTINE_IN_LINE), WAIT_LIMIT_MS),
   };
+  const inTurn = <Result>(kind: keyof typeof places, transact: () => Promise<Result>) =>
+    places[kind].runExclusive(() => line.runExclusive(transact));
+  const alone = <Result>(kind: keyof typeof places, work: Work<Result>) =>
+    inTurn(kind, () => database.transaction().execute(sql => work(sql, ALONE)));
+  const alarms = new AlarmGroups(
+    pool,
+    work => alone('alarm', work),
+    transact => inTurn('alarm', transact),
+  );
   return {
-    run(work, urgency) {
-      const transact = () => database.transaction().execute(work);
-      return places[urgency].runExclusive(() => line.runExclusive(transact));
-    },
+    run: (work, urgency) =>
+      urgency === 'routine' ? alone('routine', work) : alarms.run(urgency.alarmOf, work),
   };
 }

@@ -20,7 +20,7 @@ export function postgresEngine(url: string, log: Log): Engine {
     keepAlive: true,
     types,
   };
-  const pool = new pg.Pool({ ...connection, max: CONNECTIONS, min: 2 });
+  const pool = new pg.Pool({ ...connection, max: CONNECTIONS, min: 2, pipeline: true });
   // The query in flight rejects and reports the fault. Unheard, these events end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
@@ -31,7 +31,7 @@ export function postgresEngine(url: string, log: Log): Engine {
     shared: true,
     lock: query => query.forNoKeyUpdate(),
     lockFree: query => query.forUpdate().skipLocked(),
-    queueFor: takingTurns,
+    queueFor: database => takingTurns(database, pool),
     async broadcast(transaction, messages) {
       await sql`select pg_notify(${SIGNAL_CHANNEL}, unnest(${messages()}::text[]))`.execute(
         transaction,

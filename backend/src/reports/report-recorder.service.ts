@@ -3,7 +3,7 @@ import { Alarms } from '../alerts/alarms.js';
 import { AlertPositions } from '../alerts/alert-positions.service.js';
 import { LiveTracking } from '../alerts/live-tracking.js';
 import { Database, type Tx } from '../database/database.js';
-import { transactWithLesser, type Lesser } from '../database/lesser-work.js';
+import { lesserOf, type Lesser } from '../database/lesser-work.js';
 import type { Topic } from '../database/signals.js';
 import { FallSettings } from '../fall-sensitivity/fall-settings.js';
 import { Log } from '../log/log.js';
@@ -46,7 +46,8 @@ export class ReportRecorder {
   record(session: WatchSession, report: WatchReport, also?: WatchWork): Promise<Arrival> {
     const { imei } = session;
     const isAlarm = report.isAlarm && report.emergencies.length > 0;
-    const work = async (tx: Tx, lesser: Lesser): Promise<Arrival> => {
+    const work = async (tx: Tx): Promise<Arrival> => {
+      const lesser = lesserOf(tx, this.log);
       const watch = await lockWatch(tx, 'imei', imei);
       if (!watch) throw new Error('The watch is no longer registered');
       const before = { ...watch };
@@ -62,8 +63,8 @@ export class ReportRecorder {
       if (!isAlarm) await lesser(part => this.tracking.watchReturned(part, watch));
       return tookOver ? 'connected' : 'returned';
     };
-    const urgency = report.emergencies.length > 0 ? 'alarm' : 'routine';
-    return transactWithLesser(this.database, this.log, work, urgency);
+    const urgency = report.emergencies.length > 0 ? { alarmOf: imei } : 'routine';
+    return this.database.transaction(work, urgency);
   }
 
   recordDisconnection({ id, imei }: WatchSession): Promise<void> {
