@@ -101,7 +101,9 @@ export class AlarmGroups {
     this.gathered = new Map();
     clearTimeout(this.gathering);
     this.gathering = undefined;
-    const stored = this.groups.runExclusive(() => this.inTurn(() => storeTogether(this.pool, group)));
+    const stored = this.groups.runExclusive(() =>
+      this.inTurn(() => storeTogether(this.pool, group)),
+    );
     group.forEach(({ work, settle }, index) =>
       settle(
         stored.then(
