@@ -58,6 +58,7 @@ export class FallNotices {
   async offChosen(tx: Tx, watch: WatchRow, userId: string): Promise<void> {
     const notice = {
       ...about(watch, 'fall-off'),
+      warning: 'fall_off' as const,
       title: `${await nameOf(tx.sql, userId)} turned off ${watch.wearerName}'s fall detection`,
       body: 'Once the watch has confirmed it, a fall will not alert anyone. The SOS button still works.',
     };
@@ -90,6 +91,7 @@ export class FallNotices {
     const level = FALL_LEVEL_NAMES[watch.fallRequested];
     const notice = {
       ...about(watch, 'fall-pending'),
+      warning: 'fall_pending' as const,
       title: `Fall sensitivity is still pending after ${describeSpan(LONG_PENDING_MS)}`,
       body: `${watch.wearerName}'s watch has not confirmed ${level}. ${describeHeld(watch)}`,
     };

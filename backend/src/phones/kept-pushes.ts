@@ -80,7 +80,7 @@ export class KeptPushes {
     await this.database.sql
       .deleteFrom('pushes')
       .where('expiresAt', '<=', this.clock.now())
-      .where('priority', '=', 'normal')
+      .where(eb => eb('priority', '=', 'normal').or('alertId', 'is', null))
       .execute();
   }
 }

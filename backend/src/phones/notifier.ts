@@ -6,8 +6,11 @@ import type { Tx } from '../database/database.js';
 import type { Query } from '../database/query.js';
 import type { Topic } from '../database/signals.js';
 import type { Row } from '../database/tables/index.js';
+import type { WarningKind } from '../database/tables/people.js';
+import { Jobs } from '../jobs/jobs.js';
 import { KeptPushes, toPush } from './kept-pushes.js';
 import { OutsidePushes } from './outside-pushes.js';
+import { followUpOf } from './warning-follow-up.js';
 
 export interface Notice {
   watchId: string;
@@ -19,6 +22,10 @@ export interface Notice {
   /** Normal, unless given. */
   priority?: PushPriority;
   alert?: { id: string; type: AlertType };
+  /** It says that the wearer is unprotected, so whoever does not confirm it is texted or emailed. */
+  warning?: WarningKind | undefined;
+  /** How long it is kept for a closed app. A week, unless given. */
+  lifeMs?: number;
 }
 
 /** The whole family, unless narrowed. */
@@ -69,6 +76,7 @@ export class Notifier {
     private readonly kept: KeptPushes,
     private readonly outside: OutsidePushes,
     private readonly channels: Channels,
+    private readonly jobs: Jobs,
   ) {}
 
   async tell(tx: Tx, notice: Notice, audience: Audience = {}): Promise<void> {
@@ -84,7 +92,7 @@ export class Notifier {
       alertId: alert?.id ?? null,
       alertType: alert?.type ?? null,
       createdAt: tx.now,
-      expiresAt: tx.now + PUSH_LIFE_MS,
+      expiresAt: tx.now + (notice.lifeMs ?? PUSH_LIFE_MS),
       relayQueuedAt: this.channels.push ? tx.now : null,
     };
     const phones = await tx.run(STORE_FOR_EACH_PHONE, { push: stored, audience });
@@ -95,6 +103,8 @@ export class Notifier {
       tx.signal(PUSHED, { push, sessionIds: sessionIds.slice(from, from + SESSIONS_PER_SIGNAL) });
     }
     await this.outside.schedule(tx, stored, phones);
+    if (notice.warning)
+      await this.jobs.scheduleAll(tx, [followUpOf(notice.warning, stored, audience)]);
   }
 
   /** For someone who is out of the family: no push about this watch goes to them any more. */

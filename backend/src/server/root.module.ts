@@ -13,11 +13,13 @@ import { JobsModule } from '../jobs/jobs.module.js';
 import { Log } from '../log/log.js';
 import { PairingModule } from '../pairing/pairing.module.js';
 import { PhoneBookModule } from '../phone-book/phone-book.module.js';
+import { PhoneTestsModule } from '../phone-tests/phone-tests.module.js';
 import { PhoneVerificationModule } from '../phone-verification/phone-verification.module.js';
 import { ReportsModule } from '../reports/reports.module.js';
 import { SessionGuard } from '../sign-in/session.guard.js';
 import { SignInModule } from '../sign-in/sign-in.module.js';
 import { CALL_LINES, USUAL_CALL_LINES } from '../telephony/phone-lines.service.js';
+import { WarningsModule } from '../warnings/warnings.module.js';
 import { MembershipGuard } from '../watches/membership.guard.js';
 import { ChannelsController } from './channels.controller.js';
 import { HealthController } from './health.controller.js';
@@ -44,8 +46,10 @@ export interface Surroundings {
     FamilyModule,
     PairingModule,
     PhoneBookModule,
+    PhoneTestsModule,
     PhoneVerificationModule,
     ReportsModule,
+    WarningsModule,
   ],
   controllers: [ChannelsController, HealthController],
   providers: [

@@ -18,7 +18,8 @@ export class PlanChanges {
       if (watch.pairedAt === null) return;
       const [standing, body] = WORDING[planStatus];
       const title = `${watch.wearerName}'s watch plan ${standing}`;
-      await notifier.tell(tx, { watchId, subject: 'plan', title, body, opens: 'watch' });
+      const warning = planStatus === 'lapsed' ? 'plan_lapsed' : undefined;
+      await notifier.tell(tx, { watchId, subject: 'plan', title, body, opens: 'watch', warning });
       if (planStatus === 'active') await health.planRenewed(tx, watch);
     });
   }

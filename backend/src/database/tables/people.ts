@@ -1,5 +1,14 @@
-import type { AlertType, Platform, Push, PushPriority } from '@family-sos/contract';
+import type {
+  AlertType,
+  PhoneTestStatus,
+  Platform,
+  Push,
+  PushPriority,
+} from '@family-sos/contract';
 import type { Time } from './time.js';
+
+export type WarningKind =
+  'low_battery' | 'offline' | 'plan_lapsed' | 'missed_alarm' | 'fall_off' | 'fall_pending';
 
 export interface PeopleTables {
   rateLimits: { key: string; used: number; resetAt: Time };
@@ -56,4 +65,18 @@ export interface PeopleTables {
     /** When the relay first failed to take it, unless it has taken it since. */
     relayFailedAt: Time | null;
   };
+  /** The newest test of a member's own phone, or of a contact's. */
+  phoneTests: {
+    /** The id in `userId` or in `contactId`, whichever is set. */
+    id: string;
+    userId: string | null;
+    contactId: string | null;
+    /** Of the number that was tested. The row says nothing about any other number. */
+    phoneHash: string;
+    status: PhoneTestStatus;
+    startedAt: Time;
+    passedAt: Time | null;
+  };
+  /** When a member was last texted or emailed each kind of warning about a watch. */
+  sentWarnings: { watchId: string; userId: string; kind: WarningKind; sentAt: Time };
 }

@@ -1,0 +1,99 @@
+import type { ContactTest } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import { Channels } from '../channels/channels.js';
+import { Clock } from '../clock/clock.js';
+import { listContacts } from '../contacts/contacts.js';
+import { Database } from '../database/database.js';
+import { Refusal } from '../http/refusal.js';
+import type { JobKind, RunningJob } from '../jobs/job-kind.js';
+import { JobRunner } from '../jobs/job-runner.js';
+import { Jobs } from '../jobs/jobs.js';
+import { findListed } from '../number-lists/checks.js';
+import { nameOf } from '../sign-in/accounts.js';
+import { RateLimits } from '../sign-in/rate-limits.js';
+import { TextSender } from '../telephony/text-sender.service.js';
+import type { Caller } from '../watches/membership.js';
+import { Watches } from '../watches/watches.js';
+import { requireNoEmergency } from './no-emergency.js';
+import { beginTest, readTest, scopeOf } from './phone-test-rows.js';
+import { TestCalls, type TestCall } from './test-calls.service.js';
+
+type TestText = TestCall & { text: string };
+
+const SEND_TEST_TEXT: JobKind<TestText> = {
+  name: 'send-test-text',
+  lane: 'routine-messages',
+  maxTries: 3,
+};
+
+function wordsOf(asker: string, wearer: string, willCall: boolean) {
+  const why = `${asker} has you as an emergency contact for ${wearer}`;
+  const next = willCall ? ' A test call follows: please answer it and press 1.' : '';
+  return {
+    text: `Test from Family SOS, nobody needs help. ${why}.${next}`,
+    speech: `This is a test of Family SOS. Press 1 if you can hear it. Nobody needs help. ${why}.`,
+  };
+}
+
+/** Tests an emergency contact's phone with a text and then a call, as an escalation would use it. */
+@Injectable()
+export class ContactTests {
+  constructor(
+    private readonly database: Database,
+    private readonly watches: Watches,
+    private readonly limits: RateLimits,
+    private readonly channels: Channels,
+    private readonly texts: TextSender,
+    private readonly testCalls: TestCalls,
+    private readonly jobs: Jobs,
+    private readonly clock: Clock,
+    runner: JobRunner,
+  ) {
+    runner.handle(SEND_TEST_TEXT, job => this.sendText(job));
+  }
+
+  /** Leaves out the contacts whose number has not been tested. */
+  async list(watchId: string): Promise<ContactTest[]> {
+    const { sql } = this.database;
+    const tests: ContactTest[] = [];
+    for (const contact of await listContacts(sql, watchId)) {
+      const test = await readTest(sql, contact, this.clock.now());
+      if (test) tests.push({ contactId: contact.id, ...test });
+    }
+    return tests;
+  }
+
+  start(caller: Caller, contactId: string): Promise<ContactTest> {
+    const { watchId, userId: askerId } = caller;
+    const { sms, voice } = this.channels;
+    return this.watches.change(caller, async (tx, watch) => {
+      const contact = findListed(await listContacts(tx.sql, watchId), contactId);
+      if (!sms && !voice) {
+        throw new Refusal('unavailable', 'Texts and calls are turned off on this server.');
+      }
+      await requireNoEmergency(tx, watchId);
+      const { phone } = contact;
+      await this.limits.spendIn(tx, { 'tests-by-user': askerId, 'tests-to-number': phone });
+      const words = wordsOf(await nameOf(tx.sql, askerId), watch.wearerName, voice !== null);
+      const test = { testeeId: contactId, startedAt: tx.now, watchId, askerId, phone, ...words };
+      const scope = scopeOf(contactId);
+      await this.jobs.cancel(tx, scope);
+      await this.jobs.schedule(tx, SEND_TEST_TEXT, test, { scope });
+      return { contactId, ...(await beginTest(tx, 'contactId', contact)) };
+    });
+  }
+
+  private async sendText(job: RunningJob<TestText>): Promise<void> {
+    const { text, ...call } = job.payload;
+    if (!(await this.testCalls.mayGoOn(call))) return;
+    const about = { watchId: call.watchId, testeeId: call.testeeId };
+    const { status, note } = await this.texts.send(job, { to: call.phone, text, about });
+    await this.database.transaction(async tx => {
+      if (!(await job.finish(tx))) return;
+      const hasFailed = status === 'failed' && note !== 'channel_off';
+      if (hasFailed) await this.testCalls.end(tx, call, 'failed');
+      else if (this.channels.voice) await this.testCalls.schedule(tx, call);
+      else await this.testCalls.end(tx, call, 'not_called');
+    });
+  }
+}
