@@ -70,19 +70,26 @@ test('an owner invites from Family, with the share sheet', async () => {
 test('Family shows who has no phone able to get alerts', async () => {
   const { anna, ben, cara, dev } = await newFamily({ people: ['Anna', 'Ben', 'Cara', 'Dev'] });
   const phone = await atFamily(anna);
-  await showsRow(phone, 'Ben', 'Member', 'Gets alerts\n');
+  await showsRow(phone, 'Ben', 'Member', 'Is woken by the app');
 
   const bens = await phoneOf(ben, { notifications: { answer: 'denied' } });
   await cara.put('devices/current', { pushToken: `local-${cara.id}`, platform: 'ios' });
   await dev.patch('me', { phone: '+447700900804' });
   await dev.delete('sign-in/sessions/current');
-  await showsRow(phone, 'Ben', 'Member', 'No phone can get alerts\n');
-  await showsRow(phone, 'Cara', 'Member', 'Gets alerts only while the app is open');
-  await showsRow(phone, 'Dev', 'Member', 'No phone can get alerts. Texts only');
+  await showsRow(
+    phone,
+    'Ben',
+    'Member',
+    'Would not be woken. No phone can get alerts, only emails',
+  );
+  await showsRow(phone, 'Cara', 'Member', 'Would not be woken. A closed app means only an email');
+  await showsRow(phone, 'Dev', 'Member', 'Would not be woken. No phone can get alerts, only texts');
+  await world.verifyNumber(cara);
+  await showsRow(phone, 'Cara', 'Member', 'Is woken by a call');
 
   bens.notifications.settings.status = 'granted';
   bens.open();
-  await showsRow(phone, 'Ben', 'Member', 'Gets alerts\n');
+  await showsRow(phone, 'Ben', 'Member', 'Is woken by the app');
 });
 
 test('offline, nobody can be removed, and the sheet says why', async () => {

@@ -4,4 +4,6 @@ export interface ChannelStatus {
   push: boolean;
   sms: boolean;
   voice: boolean;
+  /** The number that calls come from, if the server knows it. */
+  callerNumber: string | null;
 }

@@ -53,6 +53,8 @@ test('a newcomer signs in, pairs a watch with a photo, adds a contact, saves the
   expect(await readFile(await card.path(), 'utf8')).toContain(
     "FN:Margaret's watch\r\nTEL;TYPE=CELL:+447700900123",
   );
+  await anna.sees('Get a call in an emergency');
+  await anna.tap('Not now');
   await anna.sees('Online');
   await anna.sees('84%');
 

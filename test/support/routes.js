@@ -166,6 +166,8 @@ export const ROUTES = {
     'any-family',
     async (scene, caller) => ({ body: await scene.numberProof(caller) }),
   ],
+  'GET me/test-alert': ['signed-in'],
+  'POST me/test-alert': ['any-family', scene => scene.withoutAlerts()],
   'GET devices/current': ['signed-in'],
   'PUT devices/current': [
     'signed-in',
@@ -213,6 +215,14 @@ export const ROUTES = {
       const contacts = await scene.owner.get(scene.at('contacts'));
       return { ids: contacts.map(({ id }) => id).reverse() };
     }),
+  ],
+  'GET watches/:watchId/contact-tests': ['member'],
+  'POST watches/:watchId/contacts/:contactId/test': [
+    'member',
+    async scene => {
+      await scene.withoutAlerts();
+      return { contactId: await scene.newIn('contacts') };
+    },
   ],
   ...listRoutes('phone-book', 'entryId'),
   'POST watches/:watchId/phone-book/callers': ['member', withRoomForCaller],

@@ -33,6 +33,7 @@ import { WatchListScreen } from '../screens/WatchList';
 import { WearerDetailsScreen } from '../screens/WearerDetails';
 import { YourNameScreen } from '../screens/YourName';
 import { YourNumberScreen } from '../screens/YourNumber';
+import { YourPhoneScreen } from '../screens/YourPhone';
 import { useMe } from '../services/queries/account';
 import { AlertOpener } from './AlertOpener';
 import type { SignedInRoutes, SignedOutRoutes } from './routes';
@@ -96,6 +97,7 @@ function SignedInStack() {
               <SignedIn.Screen name="Family" component={FamilyScreen} />
               <SignedIn.Screen name="Account" component={AccountScreen} />
               <SignedIn.Screen name="YourNumber" component={YourNumberScreen} />
+              <SignedIn.Screen name="YourPhone" component={YourPhoneScreen} />
               <SignedIn.Screen name="SaveNumber" component={SaveNumberScreen} />
               <SignedIn.Screen name="WearerDetails" component={WearerDetailsScreen} />
             </>

@@ -28,7 +28,8 @@ export type SignedInRoutes = {
   PhoneBookForm: ForWatch & { entryId?: string };
   Family: ForWatch;
   Account: undefined;
-  YourNumber: ForWatch;
+  YourNumber: undefined;
+  YourPhone: undefined;
   SaveNumber: ForWatch;
   WearerDetails: ForWatch;
 };

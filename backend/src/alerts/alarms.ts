@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { alertHeadline, describeAlarmTime, describeLateness, SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
@@ -21,6 +20,7 @@ import {
 import { AlertStates, deadlinesOf, RESPONSE_WINDOW_MS } from './alert-states.js';
 import { EscalationPort } from './escalation-port.js';
 import { trackingOf } from './live-tracking.js';
+import { MissedAlarms } from './missed-alarms.service.js';
 import { addLine } from './timeline.js';
 
 const PUSH_GAP_MS = 30 * SECOND;
@@ -70,6 +70,7 @@ export class Alarms {
     private readonly pushes: AlertPushes,
     private readonly log: AlertLog,
     private readonly escalation: EscalationPort,
+    private readonly missed: MissedAlarms,
     watches: Watches,
   ) {
     watches.onDue(HELD_PUSH, async (tx, watch, { alertId, olderAlarm }) => {
@@ -82,7 +83,7 @@ export class Alarms {
     const alert = await findUnresolved(tx, watch.id, 'emergency');
     if (alert) await this.join(tx, watch, alert, alarm);
     else if (watch.planStatus === 'active') await this.open(tx, watch, alarm);
-    else await this.listAsMissed(tx, watch, alarm);
+    else await this.missed.record(tx, watch, alarm);
   }
 
   private async open(tx: Tx, watch: WatchRow, alarm: AlarmReading): Promise<void> {
@@ -152,18 +153,5 @@ export class Alarms {
     await updateAlert(tx, alert, { lastAlarmPushAt: tx.now });
     const body = `${olderAlarm ?? 'Another alarm.'} ${await callToAction(tx, alert)}`;
     await this.pushes.send(tx, watch, alert, { subject: 'alarm', body });
-  }
-
-  private async listAsMissed(
-    tx: Tx,
-    watch: WatchRow,
-    { type, raisedAt }: AlarmReading,
-  ): Promise<void> {
-    const text = `${alertHeadline(type, watch.wearerName)}. Nobody was alerted: the plan had lapsed`;
-    this.log.recordMissedAlarm(tx, watch.id, type);
-    await tx.sql
-      .insertInto('watchEvents')
-      .values({ id: randomUUID(), watchId: watch.id, at: raisedAt, kind: 'missed_alarm', text })
-      .execute();
   }
 }

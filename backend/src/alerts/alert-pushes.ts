@@ -44,9 +44,10 @@ export class AlertPushes {
     const { subject, title = headlineOf(watch, alert), body: words, ...audience } = push;
     const body = push.title ? words : withTime(watch, alert, tx.now, words);
     const priority = subject !== 'news' && isEmergency(alert.type) ? 'high' : 'normal';
+    const warning = subject === 'alarm' && !isEmergency(alert.type) ? alert.type : undefined;
     return this.notifier.tell(
       tx,
-      { watchId: watch.id, alert, subject, priority, title, body, opens: 'alert' },
+      { watchId: watch.id, alert, subject, priority, title, body, opens: 'alert', warning },
       audience,
     );
   }

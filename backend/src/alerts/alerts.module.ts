@@ -12,6 +12,7 @@ import { AlertsController } from './alerts.controller.js';
 import { EscalationPort } from './escalation-port.js';
 import { FallOutcomes } from './fall-outcomes.service.js';
 import { LiveTracking } from './live-tracking.js';
+import { MissedAlarms } from './missed-alarms.service.js';
 import { RecentEvents } from './recent-events.js';
 import { Responses } from './responses.js';
 
@@ -28,6 +29,7 @@ import { Responses } from './responses.js';
     EscalationPort,
     FallOutcomes,
     LiveTracking,
+    MissedAlarms,
     RecentEvents,
     Responses,
   ],

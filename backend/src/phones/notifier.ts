@@ -103,8 +103,9 @@ export class Notifier {
       tx.signal(PUSHED, { push, sessionIds: sessionIds.slice(from, from + SESSIONS_PER_SIGNAL) });
     }
     await this.outside.schedule(tx, stored, phones);
-    if (notice.warning)
+    if (notice.warning) {
       await this.jobs.scheduleAll(tx, [followUpOf(notice.warning, stored, audience)]);
+    }
   }
 
   /** For someone who is out of the family: no push about this watch goes to them any more. */

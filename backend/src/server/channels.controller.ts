@@ -11,6 +11,11 @@ export class ChannelsController {
   @Allow('signed-in')
   read(): ChannelStatus {
     const { push, sms, voice } = this.channels;
-    return { push: push !== null, sms: sms !== null, voice: voice !== null };
+    return {
+      push: push !== null,
+      sms: sms !== null,
+      voice: voice !== null,
+      callerNumber: voice?.callerNumber ?? null,
+    };
   }
 }

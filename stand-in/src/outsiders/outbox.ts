@@ -11,6 +11,9 @@ import type { Instant } from '@family-sos/contract';
 import type { SkippingClock } from '../clock/skipping-clock.js';
 import type { Faults } from './faults.js';
 
+/** From the range that Ofcom keeps for fiction. */
+const CALLER_NUMBER = '+442079460999';
+
 export const CALL_ACTIONS = ['press_1', 'voicemail', 'busy'] as const;
 export type CallAction = (typeof CALL_ACTIONS)[number];
 export type CallState = 'ringing' | 'answered' | 'no_answer' | 'failed' | 'cancelled';
@@ -58,7 +61,7 @@ export class Outbox {
         return 'sent';
       },
     },
-    voice: { call: (call, signal) => this.ring(call, signal) },
+    voice: { callerNumber: CALLER_NUMBER, call: (call, signal) => this.ring(call, signal) },
   };
 
   constructor(

@@ -1,24 +1,42 @@
-import type { Member, Role } from '@family-sos/contract';
+import { wouldWake, type Member, type ReachedBy, type Role } from '@family-sos/contract';
 import type { Solid } from '../../styles/tokens';
 import type { IconName } from '../ui/Icon';
 
 export const ROLE_NAMES: Record<Role, string> = { owner: 'Owner', member: 'Member' };
 
+const REACH: Record<ReachedBy, { icon: IconName; solid: Solid; detail: string }> = {
+  call: { icon: 'phone-incoming', solid: 'green', detail: 'Is woken by a call' },
+  relay: { icon: 'bell', solid: 'green', detail: 'Is woken by the app, with no call' },
+  text: {
+    icon: 'bell-off',
+    solid: 'amber',
+    detail: 'Would not be woken. A closed app means only a text',
+  },
+  email: {
+    icon: 'bell-off',
+    solid: 'amber',
+    detail: 'Would not be woken. A closed app means only an email',
+  },
+  nothing: {
+    icon: 'bell-off',
+    solid: 'amber',
+    detail: 'Would not be woken. A closed app gets nothing',
+  },
+};
+
+const WITHOUT_APP: Partial<Record<ReachedBy, string>> = {
+  call: 'Is woken by a call. No phone can show app alerts',
+  text: 'Would not be woken. No phone can get alerts, only texts',
+  email: 'Would not be woken. No phone can get alerts, only emails',
+  nothing: 'Would not be woken. No phone can get alerts',
+};
+
 /** How an emergency reaches a member. */
-export function reachOf(member: Member): { icon: IconName; solid: Solid; detail: string } {
-  const { deviceCount, wakeable, textable } = member;
-  if (wakeable) {
-    const detail = textable ? 'Gets alerts, with a text as backup' : 'Gets alerts';
-    return { icon: 'bell', solid: 'green', detail };
-  }
-  if (textable) {
-    return deviceCount > 0
-      ? { icon: 'message-square', solid: 'blue', detail: 'Gets a text when the app is closed' }
-      : { icon: 'message-square', solid: 'amber', detail: 'No phone can get alerts. Texts only' };
-  }
-  return deviceCount > 0
-    ? { icon: 'bell', solid: 'amber', detail: 'Gets alerts only while the app is open' }
-    : { icon: 'bell-off', solid: 'red', detail: 'No phone can get alerts' };
+export function reachOf({ reachedBy, deviceCount }: Member): (typeof REACH)[ReachedBy] {
+  const reach = REACH[reachedBy];
+  const detail = deviceCount === 0 && WITHOUT_APP[reachedBy];
+  if (!detail) return reach;
+  return { ...reach, detail, solid: wouldWake(reachedBy) ? reach.solid : 'red' };
 }
 
 export interface Step {

@@ -1,9 +1,11 @@
 import type { EmergencyContact } from '@family-sos/contract';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useOffline } from '../../hooks/useOffline';
 import { announce } from '../../services/announce';
 import { useReorderContacts } from '../../services/queries/contacts';
 import { describeFailure } from '../../services/send-command';
+import { ContactTestLine } from '../reach/ContactTestLine';
 import { Group } from '../ui/Card';
 import { Problem } from '../ui/Problem';
 import { Question } from '../ui/Question';
@@ -36,17 +38,22 @@ export function OrderedContacts({ watchId, contacts, onOpen }: Props) {
     reorder.mutate({ ids }, { onSuccess });
   }
 
-  const rows = shown.map(({ id, name, phone }, index) => ({
-    id,
-    handleLabel: `Move ${name}`,
+  const rows = shown.map((contact, index) => ({
+    id: contact.id,
+    handleLabel: `Move ${contact.name}`,
     content: (
-      <Row
-        icon="user"
-        title={`${index + 1}. ${name}`}
-        detail={phone}
-        openEnded={shown.length > 1}
-        onPress={() => onOpen(id)}
-      />
+      <View style={styles.contact}>
+        <View style={styles.line}>
+          <Row
+            icon="user"
+            title={`${index + 1}. ${contact.name}`}
+            detail={contact.phone}
+            openEnded
+            onPress={() => onOpen(contact.id)}
+          />
+        </View>
+        <ContactTestLine contact={contact} />
+      </View>
     ),
   }));
   const hint = shown.length > 1 ? 'Drag or tap a handle to change the order.' : undefined;
@@ -90,3 +97,5 @@ export function OrderedContacts({ watchId, contacts, onOpen }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ contact: { flex: 1 }, line: { flexDirection: 'row' } });

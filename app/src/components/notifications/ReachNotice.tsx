@@ -1,34 +1,41 @@
+import { wouldWake } from '@family-sos/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useReach } from '../../services/queries/reach';
+import { useChannels } from '../../services/queries/channels';
+import { useNumberStep, useOwnMembership } from '../../services/queries/reach';
 import { useWatchList } from '../../services/queries/watches';
 import { emergencyOf } from '../alert/wording';
+import { NOT_WOKEN, NUMBER_STEPS, OWN_REACH } from '../reach/wording';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { ONLY_WHILE_OPEN } from './wording';
 
-/** Stays for as long as a closed app would miss an emergency. It makes way for one that is on. */
+/** Stays until an emergency would ring this person's phone. It makes way for one that is on. */
 export function ReachNotice() {
-  const navigation = useNavigation();
-  const { onlyWhileOpen, offerNumber } = useReach();
   const watches = useWatchList().data ?? [];
+  if (!watches[0] || watches.some(emergencyOf)) return null;
+  return <OwnReach watchId={watches[0].id} />;
+}
 
-  if (!onlyWhileOpen || watches.length === 0 || watches.some(emergencyOf)) return null;
+function OwnReach({ watchId }: { watchId: string }) {
+  const navigation = useNavigation();
+  const step = useNumberStep();
+  const canCall = useChannels().data?.voice;
+  const reachedBy = useOwnMembership(watchId)?.reachedBy;
+  if (!reachedBy || reachedBy === 'call' || (reachedBy === 'relay' && !step)) return null;
+
+  const isWoken = wouldWake(reachedBy);
+  const lack = canCall === false ? ' This server cannot call you.' : '';
   return (
     <Notice
-      tone="waiting"
-      icon="bell"
-      title={ONLY_WHILE_OPEN}
-      body={
-        offerNumber
-          ? 'Add your number to get a text when the app misses an SOS or a fall.'
-          : 'This server cannot wake a closed app on this phone, or text you.'
-      }
+      tone={isWoken ? 'info' : 'waiting'}
+      icon={isWoken ? 'phone-incoming' : 'bell-off'}
+      title={isWoken ? 'Only the app would wake you' : NOT_WOKEN}
+      body={OWN_REACH[reachedBy] + lack}
     >
-      {offerNumber && (
+      {step && (
         <Button
           kind="outline"
-          label="Add your number"
-          onPress={() => navigation.navigate('Account')}
+          label={NUMBER_STEPS[step]}
+          onPress={() => navigation.navigate('YourNumber')}
         />
       )}
     </Notice>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../styles/tokens';
 import { useCramped } from '../../styles/type';
 import { AlertStrips } from '../alert/AlertStrips';
+import { UnwokenChip } from '../reach/UnwokenChip';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
@@ -37,6 +38,7 @@ export function WatchCard({ watch }: { watch: Watch }) {
         <LapsedPlanBanner brief watch={watch} />
         <WatchChips watch={watch}>
           <NoContactsChip watch={watch} />
+          <UnwokenChip watchId={watch.id} />
         </WatchChips>
       </Tappable>
     </Card>

@@ -11,10 +11,10 @@ const SUCCESS = {
   downloaded: 'Downloaded a contact card. On a phone, this saves to your contacts.',
 };
 
-/** Saves the watch's number to the phone's contacts. It needs no server. */
-export function useSaveNumber(watch: Watch, onSaved?: () => void) {
+/** Saves a number to the phone's contacts. It needs no server. */
+export function useSaveNumber(name: string, number: string, onSaved?: () => void) {
   const { mutate, data, isPending, isError } = useMutation({
-    mutationFn: () => saveContact(contactNameOf(watch), watch.phoneNumber),
+    mutationFn: () => saveContact(name, number),
     onSuccess(outcome) {
       if (outcome === 'denied') return;
       toast(SUCCESS[outcome]);

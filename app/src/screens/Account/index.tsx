@@ -3,7 +3,8 @@ import { useForm } from 'react-hook-form';
 import { Field } from '../../components/forms/Field';
 import { KeepTyping } from '../../components/forms/KeepTyping';
 import { SendButton } from '../../components/forms/SendButton';
-import { BACKUP_TEXT } from '../../components/notifications/wording';
+import { YourPhoneRow } from '../../components/reach/YourPhoneRow';
+import { describeNumberUse } from '../../components/reach/wording';
 import { Group } from '../../components/ui/Card';
 import { Freshness } from '../../components/ui/Freshness';
 import { Loaded } from '../../components/ui/Loaded';
@@ -28,6 +29,7 @@ export function AccountScreen() {
         {me => (
           <>
             <Profile me={me} />
+            <YourPhoneRow />
             <Group heading="Signed in">
               <Row icon="mail" solid="slate" title="Email" detail={me.authSubject} />
               <OtherPhonesRow />
@@ -44,7 +46,7 @@ export function AccountScreen() {
 const fieldsOf = ({ displayName, phone }: User) => ({ displayName, phone: phone ?? '' });
 
 function Profile({ me }: { me: User }) {
-  const canText = useChannels().data?.sms;
+  const channels = useChannels().data;
   const changeProfile = useChangeProfile();
   // A change made on another phone shows here, but never over what is being typed.
   const form = useForm({ values: fieldsOf(me), resetOptions: { keepDirtyValues: true } });
@@ -74,9 +76,9 @@ function Profile({ me }: { me: User }) {
         onEnter={submit}
         last
       />
-      {canText !== undefined && (
+      {channels && (
         <Words variant="small" ink="secondary">
-          {canText ? `With a number saved, ${BACKUP_TEXT}` : 'This server cannot send texts.'}
+          {describeNumberUse(channels)}
         </Words>
       )}
       <SendButton label="Save" busy={busy} problem={problem} onPress={submit} />

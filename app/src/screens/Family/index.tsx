@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { MemberSheet } from '../../components/family/MemberSheet';
 import { UnusedInvites } from '../../components/family/UnusedInvites';
 import { leaving, reachOf, ROLE_NAMES, type Step } from '../../components/family/wording';
+import { YourPhoneRow } from '../../components/reach/YourPhoneRow';
 import { Button } from '../../components/ui/Button';
 import { Group } from '../../components/ui/Card';
 import { Chip } from '../../components/ui/Chip';
@@ -72,6 +73,7 @@ function Family({ watch, members }: { watch: Watch; members: Member[] }) {
           onPress={() => navigation.navigate('InviteRelative', { watchId: watch.id })}
         />
       )}
+      <YourPhoneRow />
       {me && (
         <Button
           kind="outline"

@@ -9,26 +9,24 @@ import { Screen } from '../../components/ui/Screen';
 import { useLeave } from '../../hooks/useLeave';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
-import { useReach } from '../../services/queries/reach';
+import { useNumberStep } from '../../services/queries/reach';
 import { useKnownWatchList, useRedeemInvite } from '../../services/queries/watches';
 import { toast } from '../../services/toast';
 
 export function RedeemInviteScreen({ navigation }: ScreenProps<'RedeemInvite'>) {
   const redeem = useRedeemInvite();
-  const { offerNumber } = useReach();
+  const numberStep = useNumberStep();
   const [listedBefore] = useState(useKnownWatchList().data);
   const wasIn = (watchId: string) => listedBefore?.some(({ id }) => id === watchId);
   const form = useForm({ defaultValues: { code: '' } });
   const { submit, busy, problem } = useSubmit(form, async invite => {
     const watch = await redeem.mutateAsync(invite);
     if (wasIn(watch.id)) toast(`You are already in ${watch.wearerName}'s family.`);
-    else if (!offerNumber) toast(`You joined ${watch.wearerName}'s family.`);
+    else toast(`You joined ${watch.wearerName}'s family.`);
   });
   const watchId = redeem.data?.id;
   const goOn = (watchId: string) =>
-    offerNumber && !wasIn(watchId)
-      ? navigation.replace('YourNumber', { watchId })
-      : navigation.goBack();
+    numberStep && !wasIn(watchId) ? navigation.replace('YourNumber') : navigation.goBack();
   useLeave(watchId ? () => goOn(watchId) : null);
 
   return (

@@ -10,23 +10,32 @@ import { WithWatch } from '../../components/watch/WithWatch';
 import { contactNameOf, useSaveNumber } from '../../components/wearer/useSaveNumber';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ScreenProps } from '../../navigation/routes';
+import { useNumberStep } from '../../services/queries/reach';
 
 const LATER = 'You can save it later in Settings';
 
 export function SaveNumberScreen({ navigation, route }: ScreenProps<'SaveNumber'>) {
+  const numberStep = useNumberStep();
+  function goOn() {
+    if (!navigation.isFocused()) return;
+    if (numberStep) navigation.replace('YourNumber');
+    else navigation.popToTop();
+  }
   return (
     <Screen title="Watch number">
       <WithWatch watchId={route.params.watchId}>
-        {watch => (
-          <Offer watch={watch} onDone={() => navigation.isFocused() && navigation.popToTop()} />
-        )}
+        {watch => <Offer watch={watch} onDone={goOn} />}
       </WithWatch>
     </Screen>
   );
 }
 
 function Offer({ watch, onDone }: { watch: Watch; onDone(): void }) {
-  const { save, busy, denied, problem } = useSaveNumber(watch, onDone);
+  const { save, busy, denied, problem } = useSaveNumber(
+    contactNameOf(watch),
+    watch.phoneNumber,
+    onDone,
+  );
   useAnnouncement(denied ? LATER : '');
   return (
     <>

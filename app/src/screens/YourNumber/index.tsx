@@ -1,54 +1,49 @@
-import { useForm } from 'react-hook-form';
-import { Field } from '../../components/forms/Field';
-import { KeepTyping } from '../../components/forms/KeepTyping';
-import { SendButton } from '../../components/forms/SendButton';
-import { BACKUP_TEXT, ONLY_WHILE_OPEN } from '../../components/notifications/wording';
-import { Button } from '../../components/ui/Button';
-import { Intro } from '../../components/ui/Intro';
+import type { CodeDelivery } from '@family-sos/contract';
+import { useState } from 'react';
+import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
-import { WithWatch } from '../../components/watch/WithWatch';
 import { useLeave } from '../../hooks/useLeave';
-import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
-import { useChangeProfile } from '../../services/queries/account';
-import { toast } from '../../services/toast';
-import { PHONE_HINT, readPhone } from '../../utils/form-rules';
+import { useMe } from '../../services/queries/account';
+import { useChannels } from '../../services/queries/channels';
+import { CodeStep } from './CodeStep';
+import { NumberStep } from './NumberStep';
 
-export function YourNumberScreen({ navigation, route }: ScreenProps<'YourNumber'>) {
-  const changeProfile = useChangeProfile();
-  const form = useForm({ defaultValues: { phone: '' } });
-  const { submit, busy, problem } = useSubmit(form, async change => {
-    await changeProfile.mutateAsync(change);
-    toast('Your number is saved.');
-  });
-  const saved = changeProfile.isSuccess;
-  useLeave(saved ? navigation.goBack : null);
+/** Asks for the person's number, and then for the code that was sent to it. */
+export function YourNumberScreen({ navigation }: ScreenProps<'YourNumber'>) {
+  const me = useMe();
+  const channels = useChannels();
+  const [sentBy, setSentBy] = useState<CodeDelivery>();
+  const isVerified = sentBy && me.data?.phoneVerified;
+  // Goes back if that screen led here, and takes this one's place if it did not.
+  useLeave(isVerified ? () => navigation.popTo('YourPhone') : null);
 
   return (
     <Screen title="Your number">
-      <KeepTyping when={form.formState.isDirty && !saved} />
-      <WithWatch watchId={route.params.watchId}>
-        {({ wearerName }) => (
-          <>
-            <Intro
-              title={ONLY_WHILE_OPEN}
-              body={`You are in ${wearerName}'s family now, but a closed app would miss a call for help. Add your number, and ${BACKUP_TEXT}`}
-            />
-            <Field
-              control={form.control}
-              name="phone"
-              rule={readPhone}
-              label="Your mobile number"
-              hint={PHONE_HINT}
-              keyboard="phone"
-              onEnter={submit}
-              last
-            />
-            <SendButton label="Save number" busy={busy} problem={problem} onPress={submit} />
-            <Button kind="quiet" label="Not now" onPress={navigation.goBack} />
-          </>
+      <Loaded query={me} what="your account">
+        {user => (
+          <Loaded query={channels} what="what this server can send">
+            {status =>
+              sentBy && user.phone ? (
+                <CodeStep
+                  phone={user.phone}
+                  channels={status}
+                  sentBy={sentBy}
+                  onSent={setSentBy}
+                  onChangeNumber={() => setSentBy(undefined)}
+                />
+              ) : (
+                <NumberStep
+                  me={user}
+                  channels={status}
+                  onSent={setSentBy}
+                  onLeave={navigation.goBack}
+                />
+              )
+            }
+          </Loaded>
         )}
-      </WithWatch>
+      </Loaded>
     </Screen>
   );
 }

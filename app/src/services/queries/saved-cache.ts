@@ -23,7 +23,7 @@ interface SavedCache {
 }
 
 /** Only these answers are saved to the phone. These stay, so that the watch can always be called. */
-const SAVED_KEYS = [keys.me, [...keys.me, 'device'], keys.channels, keys.watchList];
+const SAVED_KEYS = [keys.me, keys.channels, keys.watchList];
 /** These parts of a watch stay for as long as the server keeps positions. */
 const SAVED_PARTS: unknown[] = [
   'positions/latest',
