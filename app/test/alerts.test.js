@@ -82,6 +82,35 @@ describe('claiming', () => {
     expect(phone.text).not.toContain('not recorded');
   });
 
+  test('a claim, hand back and resolve whose answers are lost carry on as successes', async () => {
+    const { phone, latestAlert } = await seesSos('ben');
+    await world.fault('command', 'lose_answer');
+    await world.fault('claim', 'lose_answer');
+    await phone.tap("I'm on it");
+    await phone.waitFor(() => phone.felt.includes('success'), 'the claim to succeed');
+    await phone.tap('Hand back', 'Hand it back', "I'm on it", 'Resolve', 'Resolve alert');
+    await phone.sees('Resolved by you');
+    expect(phone.announced.join()).not.toMatch(/not recorded|was not|may have been/);
+    expect((await latestAlert()).resolverName).toBe('Ben');
+  });
+
+  test('a claim with no answer and no way to check says that it may have been recorded', async () => {
+    const { phone, latestAlert } = await seesSos('ben');
+    const tap = await phone.reachFor("I'm on it");
+    phone.signal.stall();
+    tap();
+    await until(async () => (await latestAlert()).claimedBy);
+    phone.goOffline();
+    await phone.sees('Your claim may have been recorded');
+    expect(phone.text).not.toContain('not recorded');
+    expect(phone.felt).toEqual(['heavy', 'warning']);
+
+    phone.signal.flow();
+    phone.goOnline();
+    await phone.sees('You are on it');
+    await phone.stopsSeeing('may have been recorded');
+  });
+
   test('handing back asks first, then alerts everyone again with a fresh countdown', async () => {
     const { annas, bens, latestAlert } = await bothSeeSos();
     await bens.tap("I'm on it", 'Hand back', 'Cancel');
@@ -190,6 +219,17 @@ describe('escalation', () => {
     await world.skip({ minutes: 2 });
   });
 
+  test('when no text or call gets out, it says to call the contacts, and lists them first', async () => {
+    const { phone } = await seesSos('ben');
+    world.allowTextsAndCalls();
+    await world.fault('sms', 'fail');
+    await world.fault('voice', 'fail');
+    await world.skip(135);
+    await phone.sees('could not be reached. Call them yourself.');
+    expect(phone.text).not.toMatch(/being texted|has answered/);
+    expect(phone.text).toMatch(/Call them yourself[^]*\nRuth\n[^]*Open in maps/);
+  });
+
   test('with no emergency contacts, it promises no calls', async () => {
     const { phone } = await seesSos('anna', { contacts: 0 });
     await phone.sees('There are no emergency contacts to call.', 'None have been added');
@@ -202,6 +242,38 @@ describe('Alert detail', () => {
     await phone.sees(SOS, 'No ambulance has been called.');
     await phone.tap('Call watch', 'Call David');
     expect(phone.opened).toEqual([`tel:${phoneNumber}`, `tel:${contacts[1].phone}`]);
+  });
+
+  test('leads with the latest alarm, and a fall that an SOS joined can be marked and corrected', async () => {
+    const { anna, ben, watch, latestAlert } = await newFamily();
+    await watch.fall();
+    await ben.post(`alerts/${(await latestAlert()).id}/claim`);
+    await world.skip({ minutes: 20 });
+    await watch.sos();
+    const phone = await phoneOf(anna);
+    await phone.sees(SOS, '· just now', /^After a possible fall at \d/);
+
+    await phone.tap('Resolve', 'False alarm', 'Resolve alert');
+    await phone.sees('Fall sensitivity was Medium · a false alarm');
+    await phone.tap('Real fall');
+    await phone.sees('Fall sensitivity was Medium · a real fall', 'Anna marked it as a real fall');
+  });
+
+  test('gives the age of a held SOS, and says by "Call watch" that the watch is offline', async () => {
+    const { ben, watch, latestAlert } = await newFamily();
+    await watch.set({ connection: 'disconnected' });
+    await world.skip(5);
+    await watch.sos();
+    await world.skip({ minutes: 40 });
+    await watch.set({ connection: 'connected' });
+    await until(() => latestAlert('sos'));
+    const phone = await phoneOf(ben);
+    await phone.sees(SOS, '· 40 min ago', "40 min before it reached us, by the watch's clock");
+    expect(phone.text).not.toContain('may not get through');
+
+    await watch.set({ connection: 'disconnected' });
+    await phone.sees('Watch: Offline · Last seen just now. A call may not get through.');
+    expect(phone.control('Call watch')).toBeEnabled();
   });
 
   test('the map follows the watch', async () => {

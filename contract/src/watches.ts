@@ -59,7 +59,7 @@ export type WatchChange = Partial<Wearer & HomeAddress & Pick<Watch, 'lowBattery
 export interface WatchEvent {
   id: string;
   at: Instant;
-  kind: AlertType | 'missed_alarm' | 'fall_detection';
+  kind: AlertType | 'missed_alarm' | 'downtime' | 'fall_detection';
   text: string;
   /** The alert that the line opens, if it has one. */
   alertId: string | null;

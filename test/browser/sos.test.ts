@@ -70,3 +70,27 @@ test('an offline phone shows the cached alert after a restart, and queues no cla
   expect(await ben.button("I'm on it").isEnabled()).toBe(true);
   expect((await family.latestAlert()).state).toBe('open');
 });
+
+test('a second tap on a small phone meets nothing that acts', async () => {
+  const { world, open } = await startPreview({ viewport: { width: 375, height: 667 } });
+  const family = await world.family();
+  await family.watch.sos();
+  const ben = await open(family.ben);
+  await ben.sees('Nobody has responded');
+  const middleOf = async name => {
+    const { x, y, width, height } = await ben.button(name).boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  };
+  const actsAt = point =>
+    ben.page.evaluate(
+      ({ x, y }) => !!document.elementFromPoint(x, y).closest('[role=button]:not([disabled])'),
+      point,
+    );
+
+  const [claim, call] = [await middleOf("I'm on it"), await middleOf('Call watch')];
+  expect(await actsAt(claim)).toBe(true);
+  await ben.tap("I'm on it");
+  await ben.button('Hand back').waitFor();
+  expect(await actsAt(claim)).toBe(false);
+  expect((await middleOf('Call watch')).y).toBe(call.y);
+});

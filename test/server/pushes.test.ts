@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { WebSocket } from 'ws';
+import { startSkipping } from '../peers/support/worlds.js';
 import { startWorld, until } from '../support/index.js';
 
 const deliveries = alert =>
@@ -76,6 +77,74 @@ test('the timeline says for each member whether a phone confirmed', async () => 
     'Alert to Anna': 'delivered to the phone',
     'Alert to Ben': 'sent, not confirmed',
     'Alert to Cara': 'no phone set up for alerts',
+  });
+});
+
+test('with no relay, the timeline tells sent from not sent, for every press and reminder', async () => {
+  const world = await startSkipping(() => ({}));
+  const { anna, ben, watch, latestAlert } = await world.family({ contacts: 0 });
+  const linesOf = async text => (await latestAlert()).timeline.filter(line => text.test(line.text));
+  const detailsOf = async text => (await linesOf(text)).map(line => line.detail);
+  const NOT_SENT = 'not sent: the app was closed or offline';
+
+  const annas = await anna.openLive();
+  await watch.sos();
+  await annas.expectPush({ priority: 'high' });
+  const first = { 'Alert to Anna': 'sent, not confirmed', 'Alert to Ben': NOT_SENT };
+  expect(deliveries(await latestAlert())).toEqual(first);
+  await annas.close();
+  const pushes = world.backend.database.sql.selectFrom('pushes').select('id');
+  await until(() => pushes.where('socketSentAt', 'is not', null).executeTakeFirst());
+  expect(deliveries(await latestAlert())).toEqual(first);
+
+  await world.skip(430);
+  await watch.sos();
+  expect(await detailsOf(/Alert to Anna/)).toEqual([NOT_SENT, 'sent, not confirmed']);
+  expect(await linesOf(/remind/i)).toMatchObject([
+    { text: "Reminder to the family's apps", detail: NOT_SENT },
+  ]);
+
+  await world.skip(130);
+  const openedAt = await world.now();
+  await (await ben.openLive()).expectPush({ body: /Another alarm/ });
+  await ben.post(`alerts/${(await latestAlert()).id}/receipt`);
+  const [late] = await linesOf(/Alert to Ben/);
+  expect(late.detail).toMatch(/^delivered to the phone, \d min later$/);
+  expect(Date.parse(late.at)).toBeGreaterThanOrEqual(openedAt);
+  expect(await linesOf(/remind/i)).toMatchObject([
+    { text: 'Family reminded', detail: 'delivered to Ben, 2 min later' },
+  ]);
+});
+
+describe('after a claim', () => {
+  test('no push asks anyone to respond, however late it comes', async () => {
+    const { world, anna, ben, watch, latestAlert } = await family();
+    await watch.sos();
+    await watch.sos();
+    const path = `alerts/${(await latestAlert()).id}`;
+    await anna.post(`${path}/claim`);
+    const opened = await ben.openLive();
+    expect((await opened.expectPush({ priority: 'high' })).body).toMatch(/\)\. Anna is on it\.$/);
+
+    await world.skip(30);
+    for (const phone of [anna, ben]) {
+      await phone.expectPush({ priority: 'high', body: /Another alarm\. Anna is on it\.$/ });
+    }
+
+    await anna.post(`${path}/release`);
+    await (await ben.openLive()).expectPush({ body: /Tap to respond\.$/ });
+  });
+
+  test("the claimer's other phone is told, as it is of her resolve", async () => {
+    const { world, anna, watch, latestAlert } = await family();
+    const tablet = await world.signIn('Anna');
+    await watch.sos();
+    const path = `alerts/${(await latestAlert()).id}`;
+    await anna.post(`${path}/claim`);
+    await tablet.expectPush({ title: 'Anna is on it' });
+    await anna.post(`${path}/resolve`);
+    await tablet.expectPush({ title: 'Resolved by Anna' });
+    expect(await anna.pushes({ alertType: 'sos', priority: 'normal' })).toEqual([]);
   });
 });
 

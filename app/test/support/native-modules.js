@@ -51,7 +51,7 @@ export function nativeModules(phone) {
     'expo-file-system': fileSystem(phone.files),
     'expo-haptics': {
       ImpactFeedbackStyle: { Heavy: 'heavy' },
-      NotificationFeedbackType: { Success: 'success', Error: 'error' },
+      NotificationFeedbackType: { Success: 'success', Warning: 'warning', Error: 'error' },
       impactAsync: async style => phone.felt.push(style),
       notificationAsync: async type => phone.felt.push(type),
     },

@@ -5,6 +5,7 @@ import { listContacts } from '../contacts/contacts.js';
 import { Database } from '../database/database.js';
 import { instant } from '../database/instant.js';
 import { Log } from '../log/log.js';
+import { SocketSends } from '../phones/socket-sends.service.js';
 import { shownName } from '../sign-in/accounts.js';
 import { notAMember, requireRole, type Caller } from '../watches/membership.js';
 import { readWatch } from '../watches/watches.js';
@@ -44,6 +45,7 @@ export class AlertViews {
     private readonly escalation: EscalationPort,
     private readonly clock: Clock,
     private readonly log: Log,
+    private readonly sends: SocketSends,
   ) {}
 
   /** Newest first, beginning after the alert `before`. */
@@ -107,7 +109,7 @@ export class AlertViews {
       position,
       contacts,
       ...escalation,
-      timeline: await readTimeline(sql, alert, lines),
+      timeline: await readTimeline(sql, this.sends, alert, lines),
       canResolve: mayResolve(alert, caller.userId, role),
     };
   }

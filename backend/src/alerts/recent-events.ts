@@ -1,28 +1,29 @@
-import { isEmergency, type Alert, type AlertType, type WatchEvent } from '@family-sos/contract';
+import {
+  describeAlertEvent,
+  describeZone,
+  leadingType,
+  type Alert,
+  type WatchEvent,
+} from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.js';
 import { instant } from '../database/instant.js';
+import type { Row } from '../database/tables/index.js';
+import { downtimesSince } from '../jobs/downtimes.js';
+import { readWatch, type WatchRow } from '../watches/watches.js';
+import { wearerTime } from '../watches/wearer-time.js';
+import { readAlert } from './alert-rows.js';
 import { AlertViews, PAGE_SIZE } from './alert-views.js';
+import { EscalationPort } from './escalation-port.js';
 
-const NAMES: Record<AlertType, string> = {
-  sos: 'SOS',
-  fall: 'Fall',
-  low_battery: 'Battery low',
-  offline: 'Watch offline',
-};
-
-const CLEARED: Partial<Record<AlertType, string>> = {
-  low_battery: 'Battery was low',
-  offline: 'Watch was offline',
-};
-
-function describe({ type, state, claimerName, resolverName }: Alert): string {
-  const name = NAMES[type];
-  if (state === 'resolved') {
-    return resolverName ? `${name}, resolved by ${resolverName}` : (CLEARED[type] ?? name);
-  }
-  if (claimerName) return `${name}, ${claimerName} is on it`;
-  return isEmergency(type) ? `${name}, nobody has responded` : name;
+function downtimeEvent(watch: WatchRow, { id, startedAt, endedAt }: Row<'downtimes'>): WatchEvent {
+  const { timeZone } = watch;
+  const days = new Intl.DateTimeFormat('en-GB', { timeZone, day: 'numeric', month: 'short' });
+  const isOneDay = days.format(startedAt) === days.format(endedAt);
+  const moment = (at: number) => wearerTime(watch, at) + (isOneDay ? '' : ` on ${days.format(at)}`);
+  const span = `from ${moment(startedAt)} to ${moment(endedAt)} (${describeZone(timeZone)})`;
+  const text = `Alerts did not work ${span}: the server was down`;
+  return { id, at: instant(endedAt), kind: 'downtime', text, alertId: null };
 }
 
 /** A watch's newest alerts and other happenings, as one list. */
@@ -31,27 +32,46 @@ export class RecentEvents {
   constructor(
     private readonly database: Database,
     private readonly alerts: AlertViews,
+    private readonly escalation: EscalationPort,
   ) {}
 
   async of(watchId: string): Promise<WatchEvent[]> {
-    const others = await this.database.sql
+    const { sql } = this.database;
+    const watch = await readWatch(sql, watchId);
+    const others = await sql
       .selectFrom('watchEvents')
       .select(['id', 'at', 'kind', 'text'])
       .where('watchId', '=', watchId)
       .orderBy('at', 'desc')
       .limit(PAGE_SIZE)
       .execute();
+    const downtimes = await downtimesSince(sql, watch.pairedAt ?? 0, PAGE_SIZE);
+    const alerts = await this.alerts.page(watchId);
     return [
       ...others.map(event => ({ ...event, at: instant(event.at), alertId: null })),
-      ...(await this.alerts.page(watchId)).map(alert => ({
-        id: alert.id,
-        at: alert.startedAt,
-        kind: alert.type,
-        text: describe(alert),
-        alertId: alert.id,
-      })),
+      ...downtimes.map(downtime => downtimeEvent(watch, downtime)),
+      ...(await Promise.all(alerts.map(alert => this.alertEvent(alert)))),
     ]
       .sort((a, b) => b.at.localeCompare(a.at))
       .slice(0, PAGE_SIZE);
+  }
+
+  /** It stands at the time of its latest alarm. */
+  private async alertEvent(alert: Alert): Promise<WatchEvent> {
+    const helper = alert.state === 'escalating' ? await this.whoPressedOne(alert.id) : undefined;
+    return {
+      id: alert.id,
+      at: alert.alarms[0]?.raisedAt ?? alert.startedAt,
+      kind: leadingType(alert),
+      text: describeAlertEvent(alert, helper),
+      alertId: alert.id,
+    };
+  }
+
+  private async whoPressedOne(alertId: string): Promise<string | undefined> {
+    const { sql } = this.database;
+    const alert = await readAlert(sql, alertId);
+    const { contactsOutcome } = await this.escalation.handler.report(sql, alert);
+    return contactsOutcome?.state === 'answered' ? contactsOutcome.contactName : undefined;
   }
 }

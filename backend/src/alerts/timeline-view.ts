@@ -1,6 +1,7 @@
 import type { TimelineLine } from '@family-sos/contract';
 import type { Sql } from '../database/engine.js';
 import { instant } from '../database/instant.js';
+import type { SocketSends } from '../phones/socket-sends.service.js';
 import type { AlertRow } from './alert-rows.js';
 import { withDeliveries, type TimedLine } from './delivery-lines.js';
 
@@ -10,6 +11,7 @@ export const MAX_LINES = 200;
 /** Newest first. `stepLines` are those of its texts, calls and emails. */
 export async function readTimeline(
   sql: Sql,
+  sends: SocketSends,
   alert: AlertRow,
   stepLines: TimedLine[],
 ): Promise<TimelineLine[]> {
@@ -24,6 +26,7 @@ export async function readTimeline(
     ...stepLines,
     ...(await withDeliveries(
       sql,
+      sends,
       alert,
       stored.map(({ number, ...line }) => ({ id: `line-${number}`, ...line })),
     )),

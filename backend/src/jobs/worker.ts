@@ -5,6 +5,7 @@ import { Clock } from '../clock/clock.js';
 import { Database, type Tx } from '../database/database.js';
 import { storeReachedTime } from '../database/reached-time.js';
 import { Log } from '../log/log.js';
+import { recordDowntime } from './downtimes.js';
 
 export const HEARTBEAT_MS = 2 * SECOND;
 const PRESUMED_DEAD_MS = 8 * SECOND;
@@ -43,6 +44,7 @@ export class Worker {
   async beat(): Promise<void> {
     const stored = this.database.transaction(async tx => {
       const { sql } = tx;
+      await recordDowntime(tx, this.clock.real);
       await storeReachedTime(sql, this.clock.real);
       const seenAt = this.clock.real.now();
       await sql
@@ -72,6 +74,7 @@ export class Worker {
 
   async retire(): Promise<void> {
     await this.database.transaction(async tx => {
+      await recordDowntime(tx, this.clock.real);
       await storeReachedTime(tx.sql, this.clock.real);
       await tx.sql.deleteFrom('workers').where('id', '=', this.id).execute();
       await this.freeOrphans(tx);

@@ -1,5 +1,11 @@
 import type { Server } from 'node:http';
-import { LIVE_BEAT_MS, LIVE_SIGNED_OUT, SECOND, type LiveRequest } from '@family-sos/contract';
+import {
+  LIVE_BEAT_MS,
+  LIVE_SIGNED_OUT,
+  SECOND,
+  type LiveRequest,
+  type Push,
+} from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { isUUID } from 'class-validator';
 import { WebSocketServer, type WebSocket } from 'ws';
@@ -10,6 +16,7 @@ import { KeptPushes } from './kept-pushes.js';
 import { PUSHED } from './notifier.js';
 import { OpenApps, sendTo, type OpenApp } from './open-apps.js';
 import { ReceiptsService } from './receipts.service.js';
+import { SocketSends } from './socket-sends.service.js';
 
 const HELLO_LIMIT_MS = 10 * SECOND;
 const MAX_MESSAGE_BYTES = 1024;
@@ -42,14 +49,15 @@ export class LiveGateway {
     private readonly sessions: Sessions,
     private readonly kept: KeptPushes,
     private readonly receipts: ReceiptsService,
+    private readonly sends: SocketSends,
     private readonly apps: OpenApps,
     private readonly log: Log,
   ) {
     const { signals } = database;
     signals.on(PUSHED, ({ push, sessionIds }) => {
-      sendTo(
+      this.deliver(
         sessionIds.flatMap(id => apps.of(id)),
-        { type: 'push', push },
+        push,
       );
     });
     signals.on(SESSION_ENDED, sessionId => {
@@ -110,7 +118,13 @@ export class LiveGateway {
   private async catchUp(app: OpenApp): Promise<void> {
     const pushes = await this.kept.waitingFor(app.sessionId);
     sendTo([app], { type: 'ready' });
-    for (const push of pushes) sendTo([app], { type: 'push', push });
+    for (const push of pushes) this.deliver([app], push);
+  }
+
+  private deliver(apps: OpenApp[], push: Push): void {
+    sendTo(apps, { type: 'push', push });
+    if (push.priority !== 'high') return;
+    for (const { sessionId } of apps) this.sends.add({ id: push.id, sessionId });
   }
 
   /** The app reconnects and catches up, so hanging up is the one recovery needed. */

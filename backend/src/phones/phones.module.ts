@@ -9,6 +9,7 @@ import { Notifier } from './notifier.js';
 import { OpenApps } from './open-apps.js';
 import { OutsidePushes } from './outside-pushes.js';
 import { ReceiptsService } from './receipts.service.js';
+import { SocketSends } from './socket-sends.service.js';
 
 @Module({
   imports: [SignInModule],
@@ -22,7 +23,8 @@ import { ReceiptsService } from './receipts.service.js';
     OpenApps,
     OutsidePushes,
     ReceiptsService,
+    SocketSends,
   ],
-  exports: [KeptPushes, Notifier, ReceiptsService],
+  exports: [KeptPushes, Notifier, ReceiptsService, SocketSends],
 })
 export class PhonesModule {}

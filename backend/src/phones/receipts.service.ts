@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Database, type Tx } from '../database/database.js';
 import type { Row } from '../database/tables/index.js';
 import { WATCH_CHANGED } from '../watches/watches.js';
+import { SocketSends } from './socket-sends.service.js';
 
 const RECEIPTS_PER_BATCH = 100;
 
@@ -51,7 +52,10 @@ export class ReceiptsService {
   private readonly waiting: Waiting[] = [];
   private isStoring = false;
 
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly sends: SocketSends,
+  ) {}
 
   async confirmPush(push: PushKey): Promise<void> {
     const isConfirmed = await new Promise<boolean>(settle => {
@@ -59,6 +63,7 @@ export class ReceiptsService {
       if (!this.isStoring) void this.storeWaiting();
     });
     if (!isConfirmed) await this.confirmAll(push);
+    this.sends.forget(push);
   }
 
   /** Confirms each of a phone's pushes that matches. */

@@ -16,8 +16,8 @@ const BREAK_MS = MINUTE;
 @Injectable()
 export class Downtime {
   private endedAt: number;
-  private readonly startedAt = Date.now();
-  private lastSoundAt = Date.now();
+  private readonly startedAt: number;
+  private lastSoundAt = performance.now();
   private workerIds: string[] = [];
 
   constructor(
@@ -26,6 +26,7 @@ export class Downtime {
     private readonly clock: Clock,
   ) {
     this.endedAt = clock.now();
+    this.startedAt = clock.real.now();
   }
 
   async lastEndedAt(sql: Sql): Promise<number> {
@@ -37,9 +38,9 @@ export class Downtime {
       .execute();
     const ids = workers.map(({ id }) => id);
     const lostOne = this.workerIds.some(id => !ids.includes(id));
-    if (lostOne || Date.now() - this.lastSoundAt > BREAK_MS) this.endedAt = this.clock.now();
+    if (lostOne || performance.now() - this.lastSoundAt > BREAK_MS) this.endedAt = this.clock.now();
     this.workerIds = ids;
-    if (this.worker.isBeating) this.lastSoundAt = Date.now();
+    if (this.worker.isBeating) this.lastSoundAt = performance.now();
     return this.endedAt;
   }
 

@@ -35,7 +35,7 @@ export async function startSkipping(adapters) {
   const stop = () => backend.close().then(() => clock.stop());
   const world = Object.assign(new ServedWorld(), {
     ...{ inbox, channels, logged },
-    launch: () => ({ url: backend.url, watchPort: backend.watchPort, stop }),
+    launch: () => ({ url: backend.url, watchPort: backend.watchPort, stop, backend }),
     now: () => clock.now(),
     skip: seconds => clock.skip(seconds * 1000, backend.jobs),
     registerWatch: () => backend.registry.register(),

@@ -1,9 +1,15 @@
 import {
   alertHeadline,
+  capitalised,
+  describeEarlierAlarm,
+  describeLateness,
   FALL_LEVEL_NAMES,
+  FALL_OUTCOME_WORDS,
+  hadFall,
   isEmergency,
+  leadingType,
   MINUTE,
-  type AlertDetail,
+  type Alert,
 } from '@family-sos/contract';
 import { useNow } from '../../hooks/useNow';
 import { ageOf, describeAge, describeMoment } from '../../utils/time';
@@ -11,29 +17,45 @@ import { dotted } from '../../utils/words';
 import { Words } from '../ui/Words';
 import { HEALTH_WORDS } from './wording';
 
-const OUTCOMES = { real: 'a real fall', false_alarm: 'a false alarm' };
+type NamedAlert = Alert & { wearerName: string };
 
-function headlineOf({ type, state, resolvedBy, wearerName }: AlertDetail): string {
+function headlineOf(alert: NamedAlert): string {
+  const { type, state, resolvedBy, wearerName } = alert;
   const cleared = state === 'resolved' && !resolvedBy;
   return cleared && !isEmergency(type)
     ? `${wearerName}'s ${HEALTH_WORDS[type].past}`
-    : alertHeadline(type, wearerName);
+    : alertHeadline(leadingType(alert), wearerName);
 }
 
-export function AlertHeading({ alert }: { alert: AlertDetail }) {
-  const now = useNow();
-  const heardLate = ageOf(alert.raisedAt, Date.parse(alert.startedAt)) >= MINUTE;
-  const repeated = alert.lastAlarmAt > alert.startedAt;
-  const lines = [
-    dotted(describeMoment(alert.raisedAt, now), describeAge(ageOf(alert.raisedAt, now))),
-    heardLate && `Reached the family at ${describeMoment(alert.startedAt, now)}`,
-    repeated && `Latest alarm ${describeAge(ageOf(alert.lastAlarmAt, now))}`,
-    alert.type === 'fall' &&
-      dotted(
-        `Fall sensitivity was ${alert.fallLevel ? FALL_LEVEL_NAMES[alert.fallLevel] : 'not known'}`,
-        alert.fallOutcome && OUTCOMES[alert.fallOutcome],
-      ),
+const timeOfDay = (at: number) =>
+  new Date(at).toLocaleTimeString(undefined, { hour: '2-digit', minute: '2-digit' });
+
+/** The latest alarm's time and age, then what came before it. */
+function describeTimes({ alarms, raisedAt: firstAt }: Alert, now: number) {
+  const [latest, earlier] = alarms;
+  const raisedAt = latest?.raisedAt ?? firstAt;
+  const lateness = latest && describeLateness(latest);
+  const beganEarlier = ageOf(firstAt, Date.parse(raisedAt)) >= MINUTE;
+  return [
+    dotted(describeMoment(raisedAt, now), describeAge(ageOf(raisedAt, now))),
+    lateness && `Raised ${lateness}, by the watch's clock`,
+    earlier && capitalised(describeEarlierAlarm(earlier, { time: timeOfDay, now })),
+    beganEarlier && earlier?.raisedAt !== firstAt && `First alarm: ${describeMoment(firstAt, now)}`,
   ];
+}
+
+function describeFall({ fallLevel, fallOutcome }: Alert): string {
+  return dotted(
+    `Fall sensitivity was ${fallLevel ? FALL_LEVEL_NAMES[fallLevel] : 'not known'}`,
+    fallOutcome && FALL_OUTCOME_WORDS[fallOutcome],
+  );
+}
+
+export function AlertHeading({ alert }: { alert: NamedAlert }) {
+  const now = useNow();
+  // While an SOS needs someone, the room above the fold goes to who is responding.
+  const showsFall = hadFall(alert) && (alert.type === 'fall' || alert.state === 'resolved');
+  const lines = [...describeTimes(alert, now), showsFall && describeFall(alert)];
   return (
     <>
       <Words role="heading" variant="display" ink="onSolid">

@@ -1,5 +1,5 @@
 import {
-  FALL_OUTCOMES,
+  hadFall,
   isEmergency,
   type AlertDetail,
   type FallOutcome,
@@ -7,15 +7,9 @@ import {
 } from '@family-sos/contract';
 import { useState } from 'react';
 import { useOffline } from '../../hooks/useOffline';
-import { Group } from '../ui/Card';
 import { Question } from '../ui/Question';
-import { ChoiceRow } from '../ui/Row';
+import { FallOutcomeChoice } from './FallOutcomeChoice';
 import { HEALTH_WORDS } from './wording';
-
-const OUTCOME_NAMES: Record<FallOutcome, string> = {
-  real: 'Real fall',
-  false_alarm: 'False alarm',
-};
 
 interface Props {
   alert: AlertDetail;
@@ -40,21 +34,12 @@ export function ResolveQuestion({ alert, onResolve, onCancel }: Props) {
       onConfirm={() => onResolve({ lastAlarmAt, fallOutcome })}
       onCancel={onCancel}
     >
-      {alert.type === 'fall' && (
-        <Group
-          role="radiogroup"
-          heading="What was it? (optional)"
-          footnote="This helps the family choose a fall sensitivity."
-        >
-          {FALL_OUTCOMES.map(outcome => (
-            <ChoiceRow
-              key={outcome}
-              title={OUTCOME_NAMES[outcome]}
-              chosen={outcome === fallOutcome}
-              onPress={() => setFallOutcome(outcome === fallOutcome ? undefined : outcome)}
-            />
-          ))}
-        </Group>
+      {hadFall(alert) && (
+        <FallOutcomeChoice
+          heading={`What was ${alert.type === 'fall' ? 'it' : 'the fall'}? (optional)`}
+          chosen={fallOutcome}
+          onChoose={outcome => setFallOutcome(outcome === fallOutcome ? undefined : outcome)}
+        />
       )}
     </Question>
   );

@@ -9,16 +9,14 @@ import {
 import type { Solid } from '../../styles/tokens';
 import type { IconName } from '../ui/Icon';
 
-export const ALERT_KINDS: Record<
-  WatchEvent['kind'],
-  { name: string; icon: IconName; solid: Solid }
-> = {
-  sos: { name: 'SOS', icon: 'alert-triangle', solid: 'red' },
-  fall: { name: 'Fall', icon: 'activity', solid: 'red' },
-  low_battery: { name: 'Battery low', icon: 'battery', solid: 'amber' },
-  offline: { name: 'Watch offline', icon: 'wifi-off', solid: 'slate' },
-  fall_detection: { name: 'Fall detection', icon: 'sliders', solid: 'slate' },
-  missed_alarm: { name: 'Missed alarm', icon: 'bell-off', solid: 'red' },
+export const ALERT_KINDS: Record<WatchEvent['kind'], { icon: IconName; solid: Solid }> = {
+  sos: { icon: 'alert-triangle', solid: 'red' },
+  fall: { icon: 'activity', solid: 'red' },
+  low_battery: { icon: 'battery', solid: 'amber' },
+  offline: { icon: 'wifi-off', solid: 'slate' },
+  fall_detection: { icon: 'sliders', solid: 'slate' },
+  downtime: { icon: 'cloud-off', solid: 'amber' },
+  missed_alarm: { icon: 'bell-off', solid: 'red' },
 };
 
 /** For an alert about the watch itself: its headline once over, what to do, and what follows a resolve. */
@@ -44,21 +42,6 @@ export const HEALTH_WORDS: Record<
 
 export function emergencyOf(watch: Watch): Alert | undefined {
   return watch.openAlerts.find(alert => isEmergency(alert.type));
-}
-
-/** Who is dealing with an alert, or null for a battery or offline alert that nobody has taken up. */
-export function describeResponse(alert: Alert, myId: string | undefined): string | null {
-  if (alert.state === 'resolved') {
-    if (!alert.resolvedBy) return 'Cleared by itself';
-    return `Resolved by ${alert.resolvedBy === myId ? 'you' : (alert.resolverName ?? 'a relative')}`;
-  }
-  if (alert.state === 'claimed') {
-    return alert.claimedBy === myId
-      ? 'You are on it'
-      : `${alert.claimerName ?? 'A relative'} is on it`;
-  }
-  if (!isEmergency(alert.type)) return null;
-  return alert.state === 'open' ? 'Nobody has responded' : 'No family member has responded';
 }
 
 /** Red is kept for an emergency that still needs someone. */

@@ -1,11 +1,21 @@
-import { isEmergency, type AlertDetail, type Watch } from '@family-sos/contract';
+import {
+  ALERT_NAMES,
+  hadFall,
+  isEmergency,
+  leadingType,
+  type AlertDetail,
+  type Watch,
+} from '@family-sos/contract';
 import { useEffect, type ReactNode } from 'react';
 import { AlertContacts } from '../../components/alert/AlertContacts';
 import { AlertHeading } from '../../components/alert/AlertHeading';
 import { AlertStatus } from '../../components/alert/AlertStatus';
+import { mustCallContacts } from '../../components/alert/describe-calls';
+import { MarkFall } from '../../components/alert/FallOutcomeChoice';
 import { Timeline } from '../../components/alert/Timeline';
 import { useAlertControls } from '../../components/alert/useAlertControls';
-import { ALERT_KINDS, solidOf } from '../../components/alert/wording';
+import { WatchOfflineNote } from '../../components/alert/WatchOfflineNote';
+import { solidOf } from '../../components/alert/wording';
 import { PositionCard } from '../../components/map/PositionCard';
 import { Button } from '../../components/ui/Button';
 import { Freshness } from '../../components/ui/Freshness';
@@ -74,16 +84,20 @@ function Alert({ alert, watch, freshness }: AlertProps) {
   const paused = !urgent && watch?.planStatus === 'lapsed';
   // Until someone takes it, the news is the escalation. After that, it is whom to call.
   const claimed = alert.state === 'claimed';
+  const callsFailed = mustCallContacts(alert);
+  // An alert about the watch itself shows its condition in full.
+  const offlineNote = watch && isEmergency(alert.type) && <WatchOfflineNote watch={watch} />;
   const contacts = urgent && <AlertContacts contacts={alert.contacts} />;
 
   return (
     <Screen
-      title={ALERT_KINDS[alert.type].name}
+      title={ALERT_NAMES[leadingType(alert)]}
       banner={{ solid: solidOf(alert), content: <AlertHeading alert={alert} /> }}
       footer={
         (!cramped || controls.claim || controls.problem) && (
           <>
             <Problem pinned message={controls.problem} />
+            {!cramped && offlineNote}
             {controls.claim}
             {!cramped && controls.others}
           </>
@@ -91,17 +105,24 @@ function Alert({ alert, watch, freshness }: AlertProps) {
       }
     >
       {freshness}
-      <AlertStatus alert={alert} />
+      <AlertStatus alert={alert}>{controls.handBack}</AlertStatus>
+      {callsFailed && contacts}
+      {cramped && offlineNote}
       {cramped && controls.others}
       {watch && !urgent && alert.state !== 'resolved' && <WatchCondition watch={watch} />}
       {paused ? (
         <LapsedPlanBanner watch={watch} />
       ) : (
-        <PositionCard position={alert.position} emergency={urgent} />
+        <PositionCard
+          position={alert.position}
+          emergency={urgent}
+          past={alert.state === 'resolved'}
+        />
       )}
       {claimed && contacts}
+      {alert.state === 'resolved' && hadFall(alert) && <MarkFall alert={alert} />}
       <Timeline alert={alert} />
-      {!claimed && contacts}
+      {!claimed && !callsFailed && contacts}
       {controls.question}
     </Screen>
   );

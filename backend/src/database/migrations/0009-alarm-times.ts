@@ -1,4 +1,5 @@
 import { sql, type Kysely } from 'kysely';
+import { key, required } from './columns.js';
 
 const HEADLINE_ENDS = { sos: '% pressed SOS', fall: '% may have fallen' };
 
@@ -23,4 +24,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await db.schema.alterTable('pushes').addColumn('relayQueuedAt', 'bigint').execute();
   // Whether anything carried the earlier pushes is not known, so they stay "sent, not confirmed".
   await sql`update pushes set "relayQueuedAt" = "createdAt"`.execute(db);
+
+  await db.schema
+    .createTable('downtimes')
+    .addColumn('id', 'text', key)
+    .addColumn('startedAt', 'bigint', required)
+    .addColumn('endedAt', 'bigint', required)
+    .execute();
 }

@@ -2,6 +2,8 @@ import type { Time } from './time.js';
 
 export interface ServerTables {
   notes: { key: string; value: string };
+  /** The long stretches in which no process could store an alarm. */
+  downtimes: { id: string; startedAt: Time; endedAt: Time };
   workers: { id: string; seenAt: Time };
   jobs: {
     id: string;
