@@ -117,8 +117,40 @@ test("Home shows an indoor position's circle, source, address and age", async ()
   await phone.tap(/Margaret/);
   await phone.sees(/^Near .*, Sampleford/, 'Wifi · within 50 m · updated just now');
   expect(phone.front.UNSAFE_getByType('MapCircle').props.radius).toBe(50);
+  const pin = () => phone.front.UNSAFE_getByType('MapMarker').props;
+  const current = pin();
 
   await watch.goSilent();
   await world.skip({ minutes: 6 });
   await phone.sees('Last known position', 'updated 6 min ago');
+  expect(Math.abs(pin().hue - current.hue)).toBeGreaterThan(90);
+  expect(pin().opacity).toBeLessThan(current.opacity);
+
+  await world.skip({ minutes: 7 * 24 * 60 });
+  await phone.sees('No position', 'Older positions are deleted');
+});
+
+test('a day spent far away on mast positions is drawn as wide circles, with no line to them', async () => {
+  const { ben, watch } = await newFamily({
+    timeZone: await zoneAtNoon(),
+    watch: { lat: 51.15, lng: 0.88 },
+  });
+  for (const lat of [51.73, 51.73, 51.77]) {
+    await world.skip(60);
+    await watch.set({ lat, fix: false, hears: 'cell' });
+    await world.settle();
+  }
+  const phone = await phoneOf(ben);
+  await phone.tap('Margaret', 'History');
+  await phone.sees('Wide circles are rough positions');
+
+  const map = phone.front.getByLabelText(TRACK);
+  const far = map.findAllByType('MapCircle').filter(({ props }) => props.center.latitude > 51.7);
+  expect(far).toHaveLength(2);
+  for (const { props } of far) expect(props.radius).toBeGreaterThanOrEqual(1600);
+  const { latitude, latitudeDelta } = map.findByType('MapView').props.region;
+  expect(latitude + latitudeDelta / 2).toBeGreaterThan(51.77);
+  expect(latitude - latitudeDelta / 2).toBeLessThan(51.15);
+  const corners = map.findAllByType('MapPolyline').flatMap(({ props }) => props.coordinates);
+  expect(corners.filter(corner => corner.latitude > 51.2)).toEqual([]);
 });

@@ -121,15 +121,17 @@ test('a watch with no emergency contacts is flagged on its card and on Home unti
 });
 
 test('a lapsed plan has a banner on the card and on Home, hides the position and leaves the contacts editable', async () => {
-  const { ben, imei, watch } = await newFamily();
+  const { ben, imei, watch, phoneNumber } = await newFamily();
   const phone = await phoneOf(ben);
   await phone.tap(/Last seen/);
   await phone.sees(/^GPS/);
   await world.setPlan(imei, 'lapsed');
   await phone.sees('Plan lapsed', 'Alerts and location are paused');
-  expect(phone.text).not.toMatch(/^GPS|has not reported/m);
+  expect(phone.text).not.toMatch(/^GPS|No position/m);
   await watch.sos();
   await phone.sees('Nobody was alerted: the plan had lapsed');
+  await phone.tap(/Tap to call the watch/);
+  expect(phone.opened).toEqual([`tel:${phoneNumber}`]);
 
   await phone.tap('Emergency contacts', /1\. Ruth/);
   await phone.fill({ "Contact's name": 'Ruth next door' });
@@ -139,7 +141,11 @@ test('a lapsed plan has a banner on the card and on Home, hides the position and
   await phone.sees('Find my watch');
   await phone.tap('Back');
   await phone.sees('Pair a watch', 'Plan lapsed', 'Alerts and location are paused');
+  await phone.sees('Margaret pressed SOS. Nobody was alerted');
 
   await world.setPlan(imei, 'active');
   await phone.stopsSeeing('Plan lapsed');
+  await phone.sees('Nobody was alerted');
+  await world.skip({ minutes: 24 * 60 });
+  await phone.stopsSeeing('Nobody was alerted');
 });

@@ -46,6 +46,11 @@ export class Phone {
     else this.app = launch(nativeModules(this));
   }
 
+  /** Leaves the app running behind another, until `open`. */
+  putAway() {
+    this.appStateListeners.forEach(listener => listener('background'));
+  }
+
   kill() {
     this.app?.screen.unmount();
     this.app = null;
