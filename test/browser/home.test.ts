@@ -72,6 +72,28 @@ test.each([
   );
 });
 
+test.each([
+  { width: 375, height: 667 },
+  { width: 390, height: 844 },
+])("at %j, the position's age is in sight beside a warning and a notice", async viewport => {
+  const { world, open } = await startPreview({ viewport });
+  const { anna, watch } = await world.family({ contacts: 0 });
+  await watch.disconnect();
+  await world.skip({ minutes: 16 });
+  const phone = await open(anna);
+  await phone.tap(/Last seen/);
+  await phone.sees('Last known position');
+  await world.fault('api', 'fail');
+  await phone.tap('Find my watch');
+  await phone.button('Retry').waitFor();
+
+  const sheet = await phone.button('Recent events').boundingBox();
+  for (const text of ['Watch offline', 'Last known position', /^updated 1\d min ago$/]) {
+    const { y, height } = await phone.text(text).boundingBox();
+    expect(y + height).toBeLessThan(sheet.y);
+  }
+});
+
 test('an emergency push can be tapped while a sheet is open, and the sheet makes way', async () => {
   const { world, open } = await startPreview();
   const { anna, watch, latestAlert } = await world.family();

@@ -51,17 +51,23 @@ export function PositionCard({ position, emergency, past }: Props) {
   }
 
   const fresh = age <= POSITION_FRESH_MS;
+  const updated = `updated ${describeAge(age)}`;
   const colour = fresh ? (emergency ? bad : info) : fieldOutline;
   return (
     <Card>
       <View accessible style={styles.text}>
         {!fresh && (
-          <Words variant="smallLabel" ink="waiting">
-            Last known position
-          </Words>
+          <View style={styles.age}>
+            <Words variant="smallLabel" ink="waiting">
+              Last known position
+            </Words>
+            <Words variant="small" ink="waiting">
+              {updated}
+            </Words>
+          </View>
         )}
         <Words variant="small" ink="secondary">
-          {dotted(describeFix(position), `updated ${describeAge(age)}`)}
+          {dotted(describeFix(position), fresh && updated)}
         </Words>
         <Words variant="label" selectable>
           {describePlace(position)}
@@ -87,5 +93,6 @@ export function PositionCard({ position, emergency, past }: Props) {
 
 const styles = StyleSheet.create({
   text: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m, gap: 2 },
+  age: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s },
   action: { borderTopWidth: 1 },
 });

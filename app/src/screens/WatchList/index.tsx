@@ -13,22 +13,26 @@ import { WatchCard } from '../../components/watch/WatchCard';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWatchList } from '../../services/queries/watches';
 
+const hasOnlyMissedAlarm = (watch: Watch) => !emergencyOf(watch) && !!watch.missedAlarm;
+const isCalm = (watch: Watch) => !emergencyOf(watch) && !watch.missedAlarm;
+
 const cardsOf = (watches: Watch[]) =>
   watches.map(watch => <WatchCard key={watch.id} watch={watch} />);
 
 export function WatchListScreen({ navigation }: ScreenProps<'WatchList'>) {
   const query = useWatchList();
-  const emergencies = query.data?.flatMap(watch => emergencyOf(watch)?.id ?? []) ?? [];
+  const watches = query.data ?? [];
+  const emergencies = watches.flatMap(watch => emergencyOf(watch)?.id ?? []);
   return (
     // A new emergency changes the key, which brings the top of the list back into sight.
     <Screen key={emergencies.join()} wash leadsWithNews>
       <Greeting />
       <Freshness of={[query]} />
-      {cardsOf(query.data?.filter(emergencyOf) ?? [])}
+      {cardsOf([...watches.filter(emergencyOf), ...watches.filter(hasOnlyMissedAlarm)])}
       <BlockedAlertsBanner />
       <ReachNotice />
       <Loaded query={query} what="your watches">
-        {watches => (
+        {() => (
           <>
             {watches.length === 0 && (
               <Intro
@@ -37,7 +41,7 @@ export function WatchListScreen({ navigation }: ScreenProps<'WatchList'>) {
                 body="Pair your relative's SOS watch, or join with a code from someone who already has."
               />
             )}
-            {cardsOf(watches.filter(watch => !emergencyOf(watch)))}
+            {cardsOf(watches.filter(isCalm))}
             <Button
               icon="plus"
               label="Pair a watch"
