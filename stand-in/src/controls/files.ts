@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import express, { Router } from 'express';
 
@@ -22,9 +23,15 @@ export function pageFiles(): Router {
 
 /** The app's web export, which only the stand-in's page may put in a frame. */
 export function previewFiles(previewDir: string): Router {
-  return Router().use(
-    express.static(previewDir, {
-      setHeaders: response => response.set('content-security-policy', "frame-ancestors 'self'"),
-    }),
-  );
+  // Their names hold a hash of their content, so opening the app again need not ask for them.
+  const unchanging = (name: string) =>
+    express.static(join(previewDir, name), { immutable: true, maxAge: '1y' });
+  return Router()
+    .use('/_expo', unchanging('_expo'))
+    .use('/assets', unchanging('assets'))
+    .use(
+      express.static(previewDir, {
+        setHeaders: response => response.set('content-security-policy', "frame-ancestors 'self'"),
+      }),
+    );
 }

@@ -6,13 +6,15 @@ export type IconName = keyof typeof glyphs;
 
 export function Icon({ name, ink, size = 20 }: { name: IconName; ink: Ink; size?: number }) {
   const color = usePalette()[ink];
+  // A newer server may send a kind of line that has no icon here, which must not cost the screen.
+  const glyph = glyphs[name] ?? glyphs.circle;
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
       style={[styles.glyph, { color, fontSize: size, lineHeight: size }]}
     >
-      {String.fromCodePoint(glyphs[name])}
+      {String.fromCodePoint(glyph)}
     </Text>
   );
 }

@@ -3,6 +3,7 @@ import { AlertStrips } from '../../components/alert/AlertStrips';
 import { emergencyOf } from '../../components/alert/wording';
 import { WITHOUT_CONTACTS } from '../../components/lists/wording';
 import { PositionCard } from '../../components/map/PositionCard';
+import { PositionRequestNote } from '../../components/map/PositionRequestNote';
 import { RoundButton } from '../../components/ui/Button';
 import { Card, Group } from '../../components/ui/Card';
 import { Loaded } from '../../components/ui/Loaded';
@@ -33,9 +34,14 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
   const others = known?.openAlerts.filter(alert => alert !== emergency) ?? [];
   // An emergency that is running keeps its positions.
   const paused = known?.planStatus === 'lapsed' && !emergency;
-  const position = !paused && (
+  const position = known && !paused && (
     <Loaded query={latest} what="the position">
-      {({ position }) => <PositionCard position={position} emergency={!!emergency} />}
+      {({ position }) => (
+        <>
+          <PositionCard position={position} emergency={!!emergency} />
+          <PositionRequestNote watch={known} position={position} />
+        </>
+      )}
     </Loaded>
   );
   // The map goes below the buttons whenever it would push "Call watch" or a warning out of sight.
