@@ -1,4 +1,6 @@
 import { isEmergency, SECOND } from '@family-sos/contract';
+import { isNews } from '../test/support/contact-phones.js';
+import { MemberPhones } from './member-phones.js';
 import { Violation } from './scene.js';
 
 const RESPONSE_WINDOW_MS = 120 * SECOND;
@@ -6,7 +8,7 @@ const HANG_UP_LIMIT_MS = SECOND;
 /** A call that nobody hangs up rings on well past the limit. */
 export const LONG_RING_MS = 4 * SECOND;
 const PUSH_PATIENCE_MS = 60 * SECOND;
-/** A call that a kill cut short waits for the next reminder, and may be cut short again. */
+/** A call that a kill cut short is placed again, and may be cut short again. */
 const ESCALATION_PATIENCE_MS = 180 * SECOND;
 
 const isAlarmPush = push => push.priority === 'high' && push.body.endsWith('Tap to respond.');
@@ -23,6 +25,7 @@ export class Emergency {
 
   constructor({ scene, watch, watchId, phones, contacts }, dice) {
     Object.assign(this, { scene, watch, watchId, phones, contacts, dice, owner: phones[0] });
+    this.members = new MemberPhones(this);
     this.escalatesAt = scene.fleet.now() + RESPONSE_WINDOW_MS;
   }
 
@@ -31,11 +34,29 @@ export class Emergency {
   }
 
   hearText(text) {
+    if (!this.contacts.includes(text.to)) return this.members.hearText(text);
+    if (isNews(text)) return undefined;
     // One that comes too soon for this alert is a straggler from the last.
     if (this.scene.fleet.now() >= this.escalatesAt) this.texts.push(text);
+    return undefined;
+  }
+
+  get allCalls() {
+    return [...this.calls, ...this.members.calls];
+  }
+
+  /** The limit allows for a hang-up that is still on its way. */
+  checkOneCallAtATime({ to }) {
+    const other = this.allCalls.find(call => call.to === to && call.state === 'ringing');
+    if (!other) return;
+    setTimeout(() => {
+      if (other.state === 'ringing') this.scene.fail(this.violation('two calls at once', to));
+    }, HANG_UP_LIMIT_MS);
   }
 
   hearCall(call) {
+    this.checkOneCallAtATime(call);
+    if (!this.contacts.includes(call.to)) return this.members.hearCall(call);
     if (this.scene.fleet.now() < this.escalatesAt) {
       const detail = `${call.to} was called, and no alert had gone 120 s unclaimed`;
       return this.scene.fail(this.violation('call after a claim', detail));
@@ -79,7 +100,7 @@ export class Emergency {
     return this.escalatesTo('a whole call to every contact', () => this.contacts.every(rangOut));
   }
 
-  /** Several members tap at once, each on any server. */
+  /** Several members tap at once, each on any server. Some may have just pressed 1. */
   async claim() {
     const rivals = this.phones.slice(this.dice.between(0, 1));
     const wasRinging = () => this.calls.some(call => call.state === 'ringing');
@@ -93,21 +114,22 @@ export class Emergency {
     );
     this.scene.count('claims', answers.length);
     const named = new Set(answers.map(answer => answer.claimedBy));
-    this.claimer = rivals.find(phone => named.has(phone.id));
+    this.claimer = [...rivals, ...this.members.pressers].find(phone => named.has(phone.id));
     if (named.size > 1 || !this.claimer) {
       const names = answers.map(answer => answer.claimerName);
       throw this.violation('second claimer', `the answers name ${names.join(', ')}`);
     }
+    await this.members.claimerHasThePosition();
   }
 
   async callsHaveStopped() {
     await this.scene.pause(HANG_UP_LIMIT_MS * 1.5);
-    await this.scene.within(Infinity, () => this.calls.every(call => call.state !== 'ringing'));
+    await this.scene.within(Infinity, () => this.allCalls.every(call => call.state !== 'ringing'));
     this.checkHangUps();
   }
 
   checkHangUps() {
-    for (const { to, endedAt = performance.now() } of this.calls) {
+    for (const { to, endedAt = performance.now() } of this.allCalls) {
       const lateMs = Math.round(endedAt - this.claimAnsweredAt);
       this.scene.slowestHangUpMs = Math.max(this.scene.slowestHangUpMs, lateMs);
       if (lateMs > HANG_UP_LIMIT_MS) {
@@ -139,12 +161,14 @@ export class Emergency {
     scene.count('texts', texts.length);
     scene.count('duplicate texts', repeatsIn(texts.map(({ to }) => to)));
     scene.count('calls', calls.length);
+    scene.count('calls to members', this.members.calls.length);
     scene.count('duplicate calls', repeatsIn(calls.map(({ to }) => to)));
   }
 
   /** For the end of the run, after every crash. */
   async isStillAsItWas() {
     this.checkHangUps();
+    this.members.checkReplies();
     const alert = await this.owner.request('GET', `alerts/${this.alertId}`);
     const pushes = this.phones.flatMap(phone => phone.relayed.about(this.alertId));
     const told = [...alert.timeline.map(line => line.text), ...pushes.map(push => push.title)];

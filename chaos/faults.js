@@ -6,6 +6,7 @@ const MOMENTS = [
   'alarm answered',
   'claim sent',
   'claim answered',
+  'key sent',
   'pushes',
   'texts',
   'calls',

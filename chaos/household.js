@@ -9,7 +9,12 @@ export class Household {
 
   static async gather(scene, number, dice) {
     const people = ['Anna', 'Ben', 'Cara'].map(name => `${name}${number}`);
-    const family = await scene.fleet.family({ people, contacts: 3, watch: 'none' });
+    const family = await scene.fleet.family({
+      people,
+      contacts: 3,
+      watch: 'none',
+      numbers: 'verified',
+    });
     return new Household(scene, family, number, dice);
   }
 

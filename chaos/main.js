@@ -17,6 +17,7 @@ const size = (families, alarms, kills) => ({
     SIGKILLs: kills,
     'claims during a call': alarms / 10,
     'escalations to every contact': alarms / 20,
+    'claims by the key 1': alarms / 20,
   },
 });
 
@@ -27,11 +28,14 @@ const FIGURES = [
   'alarms repeated by the watch',
   'claims',
   'claims during a call',
+  'presses of 1 by members',
+  'claims by the key 1',
   'escalations to every contact',
   'escalations that a contact answered',
   'pushes',
   'texts',
   'calls',
+  'calls to members',
   'duplicate alarms',
   'duplicate pushes',
   'duplicate texts',

@@ -24,8 +24,8 @@ class Inbox {
 
 /** A member's phone. It tries each request until a server answers it, as its owner would. */
 export class Phone {
-  constructor(scene, { id, name, token, pushToken }, dice) {
-    Object.assign(this, { scene, id, name, token, pushToken, dice });
+  constructor(scene, { id, name, token, pushToken, phone: number }, dice) {
+    Object.assign(this, { scene, id, name, token, pushToken, number, dice });
     this.relayed = new Inbox(scene, 'the push relay');
     this.inboxes = [this.relayed];
   }

@@ -15,7 +15,9 @@ function connectOutsiders(scene, households) {
   const { outsiders } = scene.fleet;
   const phones = households.flatMap(household => household.phones);
   const emergencyOf = ({ to }) =>
-    households.find(({ contacts }) => contacts.includes(to)).emergency;
+    households.find(
+      ({ contacts, phones }) => contacts.includes(to) || phones.some(({ number }) => number === to),
+    ).emergency;
   outsiders.on('pushes', push => {
     phones.find(phone => phone.pushToken === push.pushToken).relayed.add(push);
   });

@@ -66,16 +66,43 @@ async function aContactAnswers(emergency) {
   emergency.scene.count('escalations that a contact answered');
 }
 
+/** Waits until every member's phone rings, whether or not their app confirmed the push. */
+async function everyMemberRings(emergency) {
+  const { members, phones } = emergency;
+  members.ringMs = null;
+  await anyAlarm(emergency);
+  await emergency.escalatesTo(
+    'a call to every member',
+    () => members.ringing.length >= phones.length,
+  );
+  return members.ringing;
+}
+
+/** The taps that follow come too late, unless the server died with the key. */
+async function claimedByKey(emergency) {
+  const { members, dice } = emergency;
+  members.pressOne([dice.pick(await everyMemberRings(emergency))]);
+  await members.hearReplies();
+}
+
+/** Two members press 1, and the taps race them. */
+async function keysRaceTaps(emergency) {
+  emergency.members.pressOne((await everyMemberRings(emergency)).slice(0, 2));
+  await emergency.scene.pause(emergency.dice.between(0, 10));
+}
+
 /** Families take these in turn, each from its own starting place, so a short run has them all. */
 export const STORIES = [
   claimedAtOnce,
   nobodyAnswers,
   claimedDuringACall,
+  claimedByKey,
   fallThenSos,
   claimedBetweenCalls,
   nobodyAnswers,
   pressedTwice,
   claimedDuringACall,
+  keysRaceTaps,
   claimedAtTheDeadline,
   aContactAnswers,
 ];

@@ -69,7 +69,10 @@ export class MemberCalls {
     const member = await readMember(tx.sql, watch.id, step.recipientId);
     const to = member && numberToCall(this.channels, member);
     if (!to) return void (await closeSteps(tx, [step]));
-    const hasRung = calls.some(call => isRinging(call) || call.status === 'no_answer');
+    // A call that an earlier claim hung up does not count.
+    const hasRung = calls.some(
+      call => isRinging(call) || (call.status === 'no_answer' && call.note === null),
+    );
     return { step, to, isFirst: !hasRung };
   }
 
