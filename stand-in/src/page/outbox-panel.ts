@@ -17,9 +17,9 @@ const CALL_BUTTONS: [CallAction, string][] = [
   ['busy', 'Busy'],
 ];
 
-function callRow({ id, state, speech, at }: PlacedCall, name: string): Row {
+function callRow({ id, state, speech, closingWords, at }: PlacedCall, name: string): Row {
   const call = { title: `Call to ${name}`, at, badge: chip(...CALL_STATES[state]) };
-  if (state !== 'ringing') return call;
+  if (state !== 'ringing') return closingWords ? { ...call, text: `“${closingWords}”` } : call;
   const actions = CALL_BUTTONS.map(([action, label]) =>
     onUse(element('button', { className: action === 'press_1' ? 'main' : '' }, label), () =>
       control('POST', `calls/${id}`, { action }),
