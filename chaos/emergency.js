@@ -11,7 +11,9 @@ const PUSH_PATIENCE_MS = 60 * SECOND;
 /** A call that a kill cut short is placed again, and may be cut short again. */
 const ESCALATION_PATIENCE_MS = 180 * SECOND;
 
-const isAlarmPush = push => push.priority === 'high' && push.body.endsWith('Tap to respond.');
+/** An alarm that reaches a phone after the claim names the claimer. */
+const isAlarmPush = push =>
+  push.priority === 'high' && /(Tap to respond|is on it)\.$/.test(push.body);
 const repeatsIn = list => list.length - new Set(list).size;
 
 /** One alert as its family and contacts live it, with the checks on what they saw. */

@@ -95,6 +95,25 @@ describe.each(['down', 'hanging', 'off'])('with one channel %s', how => {
   });
 });
 
+test.each(['503 Service Unavailable', '480 Temporarily Unavailable', '603 Decline'])(
+  'a call that the trunk refuses with %s rings within 30 s of its recovery',
+  async status => {
+    const { world, family, callee } = await setUp();
+    const working = world.channels.voice;
+    const trunk = await startScriptedTrunk(receive('INVITE'), reply(status), receive('ACK'));
+    world.channels.voice = baresipVoice(trunk);
+    await family.watch.sos();
+    await world.skip(125);
+    await expect
+      .poll(() => linesOf(family, 'call'), { timeout: 15_000 })
+      .toEqual([`Call to Ruth: ${NOT_OUT}`]);
+    world.channels.voice = working;
+    await world.skip(20);
+    await callee.when('CALL_INCOMING', RUTH);
+    expect(await linesOf(family, 'call')).toEqual(['Call to Ruth: ringing']);
+  },
+);
+
 test.each([
   ['rings', 'manual', 'CALL_INCOMING'],
   ['is speaking', 'auto', 'CALL_ESTABLISHED'],

@@ -94,12 +94,12 @@ describe("Kannel's receipts", () => {
     expect(world.logged.join('')).not.toMatch(/kannel-secret|7700900|Margaret|text-receipts/);
   });
 
-  test("show a member's backup text as delivered", async () => {
+  test("show a member's text as delivered", async () => {
     const { carrier, texts } = await escalate(await startKannel(), 0, ({ anna }) =>
       anna.patch('me', { phone: to }),
     );
     (await carrier.textTo(to)).report('DELIVRD');
-    await expect.poll(texts).toEqual(['Backup text to Anna: delivered']);
+    await expect.poll(texts).toEqual(['Text to Anna: delivered']);
   });
 
   test('a text is queued while the carrier link is down, and sent once it is back', async () => {

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { Caller } from '../support/http.js';
 import { freshDatabase, onPostgres, ROOT, startWorld } from '../support/index.js';
@@ -10,22 +11,62 @@ const FIXTURES = join(ROOT, 'test/fixtures');
 const ENGINE = onPostgres ? 'postgres' : 'sqlite';
 const RELEASES = readdirSync(FIXTURES, { withFileTypes: true }).filter(item => item.isDirectory());
 
+/** Starts a server on a saved database. `moreSql(facts)` adds to it first, in its own format. */
+async function reopen(release, moreSql = () => '') {
+  const unpack = name => gunzipSync(readFileSync(join(FIXTURES, release, name)));
+  const facts = JSON.parse(unpack(`${ENGINE}.json.gz`));
+  const databaseUrl = await freshDatabase({ durable: true });
+  if (onPostgres) {
+    await runSql(databaseUrl, unpack('postgres.gz').toString());
+    await runSql(databaseUrl, moreSql(facts));
+  } else {
+    writeFileSync(databaseUrl, unpack('sqlite.gz'));
+    new Sqlite(databaseUrl).exec(moreSql(facts)).close();
+  }
+  // Back then, its positions and its invite had not expired.
+  vi.useFakeTimers({ toFake: ['Date'], now: facts.savedAt, shouldAdvanceTime: true });
+  onTestFinished(() => vi.useRealTimers());
+
+  const world = await startWorld({ databaseUrl });
+  const owner = new Caller(() => `${world.url}/api`, { authorization: `Bearer ${facts.token}` });
+  return { ...facts, world, owner };
+}
+
+test("format 7's backup texts and failed steps go out, each once", async () => {
+  const [ANNA, RUTH] = ['+447700900801', '+447700900802'];
+  let alertId;
+  const { world, owner } = await reopen('format-7', ({ answers, watchId }) => {
+    const open = answers[`watches/${watchId}/alerts`].find(({ state }) => state === 'open');
+    const at = Date.parse(open.startedAt);
+    alertId = open.id;
+    const userId = answers.me.id;
+    const payload = JSON.stringify({ watchId, alertId, since: at, textId: 'text' });
+    const failedStep = (kind, number) =>
+      `('step${number}', '${alertId}', ${number}, 1, 'ruth', 'Ruth', '${RUTH}', '${kind}',
+        'failed', 'channel_error', ${at}, ${kind === 'call' ? at : null})`;
+    return `
+      update users set phone = '${ANNA}' where id = '${userId}';
+      update alerts set state = 'escalating', "escalatesAt" = null, round = 1, "callsEndedAt" = ${at}
+        where id = '${alertId}';
+      delete from jobs where scope = '${alertId}/response';
+      insert into "escalationSteps" values ${['sms', 'call', 'sms', 'call'].map(failedStep)};
+      insert into "backupTexts"
+        values ('text', '${alertId}', '${userId}', 'failed', 'channel_error', ${at});
+      insert into jobs (id, kind, lane, scope, payload, "dueAt", tries)
+        values ('job', 'send-backup-text', 'sms', 'text/text', '${payload}', ${at}, 3);`;
+  });
+  await world.expectTexts([ANNA, RUTH], 'Małgorzata 王 pressed SOS');
+  await (await world.expectCall(RUTH)).busy();
+  await world.skip({ minutes: 6 });
+  expect((await owner.get(`alerts/${alertId}`)).timeline).toContainEqual(
+    expect.objectContaining({ text: 'Text to Anna', detail: 'sent' }),
+  );
+});
+
 test.for(RELEASES.map(({ name }) => name))(
   'a database saved in %s opens whole, and its unfinished work goes on',
   async release => {
-    const unpack = name => gunzipSync(readFileSync(join(FIXTURES, release, name)));
-    const { savedAt, token, imei, watchId, invite, answers } = JSON.parse(
-      unpack(`${ENGINE}.json.gz`),
-    );
-    const databaseUrl = await freshDatabase({ durable: true });
-    if (onPostgres) await runSql(databaseUrl, unpack('postgres.gz').toString());
-    else writeFileSync(databaseUrl, unpack('sqlite.gz'));
-    // Back then, its positions and its invite had not expired.
-    vi.useFakeTimers({ toFake: ['Date'], now: savedAt, shouldAdvanceTime: true });
-    onTestFinished(() => vi.useRealTimers());
-
-    const world = await startWorld({ databaseUrl });
-    const owner = new Caller(() => `${world.url}/api`, { authorization: `Bearer ${token}` });
+    const { world, owner, imei, watchId, invite, answers } = await reopen(release);
 
     for (const [path, answer] of Object.entries(answers)) {
       expect({ [path]: await owner.get(path) }).toMatchObject({ [path]: answer });
