@@ -7,8 +7,20 @@ import type { StepRow } from './steps.js';
 
 export const ALERT_IS_OVER = 'Thank you. This alert is already over.';
 
-/** A voice may spell any other name out, sign by sign, and the key must be named within 8 s. */
-const QUICK_TO_SAY = /^[\p{Script=Latin} .'’-]{1,20}$/u;
+const FEW_LATIN_WORDS = /^(?=.{1,16}$)(?:[a-zß-öø-ÿąćčęěğłńňőřśşšůűźżž]+\.?[ '’-]?){1,3}$/iu;
+const CONSONANT = '[b-df-hj-np-tv-xzßçðñþćčğłńňřśşšźżž]';
+const UNPRONOUNCEABLE = new RegExp(`${CONSONANT}{4}|(^|\\P{L})${CONSONANT}{3}($|\\P{L})`, 'iu');
+const CAPITALS = /\p{Lu}{3}/u;
+
+/** A voice spells other names out, sign by sign, and the call must ask for the key within 8 s. */
+const isQuickToSay = (name: string): boolean =>
+  FEW_LATIN_WORDS.test(name) && !UNPRONOUNCEABLE.test(name) && !CAPITALS.test(name);
+
+/** What every call says before it asks for the key. */
+function openingOf(watch: WatchRow, alert: AlertRow): string {
+  const wearerName = isQuickToSay(watch.wearerName) ? watch.wearerName : 'Someone';
+  return `Emergency. ${headlineOf({ ...watch, wearerName }, alert)}.`;
+}
 
 function speech(
   watch: WatchRow,
@@ -17,10 +29,8 @@ function speech(
   ask: string,
   more: string[],
 ): string {
-  const wearerName = QUICK_TO_SAY.test(watch.wearerName) ? watch.wearerName : 'Someone';
-  const lead = headlineOf({ ...watch, wearerName }, alert);
   const story = whatHappened(watch, alert, now, { spoken: true });
-  return [`Emergency. ${lead}.`, ask, `${story}.`, ...more, ask].join(' ');
+  return [openingOf(watch, alert), ask, `${story}.`, ...more, ask].join(' ');
 }
 
 /** It holds no location, since anybody may pick the phone up and a voicemail keeps it. */

@@ -49,3 +49,5 @@ export async function listenFor(callee, words) {
   }
   return callee.recording();
 }
+
+export const secondsToSay = words => spoken(words).length / FRAMES_A_SECOND;
