@@ -53,6 +53,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './src/assets/images/icon.png' },
   plugins: [
+    // Built with Xcode 27, an app that has no scene manifest stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-notifications',
       {

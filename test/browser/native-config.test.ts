@@ -47,6 +47,9 @@ test('a plain build asks for what it needs and nothing else', () => {
     'NSContactsUsageDescription',
     'NSLocalNetworkUsageDescription',
   ]);
+  expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+  });
   expect(infoPlist.NSCameraUsageDescription).toMatch(/code on the watch.*photo/);
   expect(infoPlist.NSContactsUsageDescription).toMatch(/watch’s number/);
   expect(permissions.sort()).toEqual([
