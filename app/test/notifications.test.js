@@ -133,6 +133,14 @@ test('denying notifications shows the red banner until they are allowed, and an 
   const phone = await phoneOf(ben, { notifications: { answer: 'denied' } });
   await phone.sees('Alerts cannot reach you');
   expect(colourBehind(phone.front.getByText('Alerts cannot reach you'))).toBe(SOLID.red);
+  phone.kill();
+  phone.open();
+  await phone.sees('Alerts cannot reach you');
+  expect(phone.notifications.prompts).toBe(1);
+  if (Platform.OS === 'android') {
+    await phone.tap('Turn on notifications');
+    await phone.waitFor(() => phone.notifications.prompts === 2, "Android's second prompt");
+  }
   await phone.tap('Turn on notifications');
   await phone.waitFor(() => phone.opened.includes('app-settings:'), "the system's settings");
 

@@ -3,11 +3,12 @@ import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
 import { useOnReturn } from '../hooks/useOnReturn';
 import { LiveSocket } from '../services/live-socket';
 import { LocalPushGateway } from '../services/local-push-gateway';
-import { showNotification } from '../services/notifications';
+import { clearShade, showNotification } from '../services/notifications';
 import type { PushGateway } from '../services/push-gateway';
 import { useKeepAtHand } from '../services/queries/keep-at-hand';
 import { catchUp, stayCurrent } from '../services/stay-current';
 import { stayRegistered } from '../services/stay-registered';
+import { keepShadeToListedWatches } from '../services/tidy-shade';
 import { Observable } from '../utils/observable';
 import { useSession } from './session';
 
@@ -22,6 +23,14 @@ const LiveContext = createContext<Live | null>(null);
 /** Keeps a signed-in phone registered for pushes, showing them, and up to date. */
 export function LiveProvider({ children }: { children: ReactNode }) {
   const { token } = useSession().server;
+
+  // A relay may still push to a phone that signed out offline, so it is cleared at sign-in too.
+  useEffect(() => {
+    if (token) return;
+    void clearShade();
+    return () => void clearShade();
+  }, [token]);
+
   return token ? <Connected token={token}>{children}</Connected> : children;
 }
 
@@ -57,6 +66,8 @@ function Connected({ token, children }: { token: string; children: ReactNode }) 
   }, [cache, gateway, server, socket]);
 
   useEffect(() => stayRegistered(gateway), [gateway]);
+
+  useEffect(() => keepShadeToListedWatches(cache), [cache]);
 
   // A socket that slept with the app can look open and be dead.
   useOnReturn(() => {

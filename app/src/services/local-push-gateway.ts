@@ -1,7 +1,15 @@
-import type { DeviceRegistration, Platform, Push, ReceiptRequest } from '@family-sos/contract';
+import {
+  SECOND,
+  type DeviceRegistration,
+  type Platform,
+  type Push,
+  type ReceiptRequest,
+} from '@family-sos/contract';
 import type { LiveSocket } from './live-socket';
 import type { PushGateway, PushHandler } from './push-gateway';
-import type { Server } from './server';
+import { isPassing, type Server } from './server';
+
+const RECEIPT_RETRY_MS = 2 * SECOND;
 
 /**
  * Takes pushes from the live socket, so they arrive only while the app runs. The server keeps each
@@ -9,6 +17,8 @@ import type { Server } from './server';
  */
 export class LocalPushGateway implements PushGateway {
   private readonly shown = new Map<string, Promise<void>>();
+  private readonly retries = new Set<ReturnType<typeof setTimeout>>();
+  private isListening = false;
 
   constructor(
     private readonly server: Server,
@@ -21,11 +31,17 @@ export class LocalPushGateway implements PushGateway {
   }
 
   onAlert(handler: PushHandler): () => void {
-    return this.socket.listen(message => {
+    this.isListening = true;
+    const stopListening = this.socket.listen(message => {
       if (message.type !== 'push') return;
       // A push that fails here stays with the server, which is the retry.
       this.deliver(message.push, handler).catch(() => {});
     });
+    return () => {
+      stopListening();
+      this.isListening = false;
+      this.retries.forEach(clearTimeout);
+    };
   }
 
   unregister(): Promise<void> {
@@ -36,10 +52,20 @@ export class LocalPushGateway implements PushGateway {
     const showing = this.shown.get(push.id)?.catch(() => handler(push)) ?? handler(push);
     this.shown.set(push.id, showing);
     await showing;
-    if (push.priority === 'high' && push.alertId) {
-      const receipt: ReceiptRequest = { pushId: push.id };
-      await this.server.request('POST', `alerts/${push.alertId}/receipt`, receipt);
-    }
     this.socket.send({ type: 'received', pushId: push.id });
+    if (push.priority === 'high' && push.alertId) await this.confirm(push.alertId, push.id);
+  }
+
+  /** The socket may be dead without showing it, and the family reads who was reached. */
+  private async confirm(alertId: string, pushId: string): Promise<void> {
+    const receipt: ReceiptRequest = { pushId };
+    await this.server.request('POST', `alerts/${alertId}/receipt`, receipt).catch(error => {
+      if (!isPassing(error) || !this.isListening) return;
+      const retry = setTimeout(() => {
+        this.retries.delete(retry);
+        void this.confirm(alertId, pushId);
+      }, RECEIPT_RETRY_MS);
+      this.retries.add(retry);
+    });
   }
 }

@@ -1,14 +1,9 @@
 import type { Push } from '@family-sos/contract';
 import * as Notifications from 'expo-notifications';
-import { AppState, Linking } from 'react-native';
+import { AppState } from 'react-native';
 import { Observable } from '../utils/observable';
-import type { NotificationAccess } from './notification-access';
+import { ALARM_SOUND, CHANNEL_IDS, readNotificationSettings } from './notification-settings';
 import { toast } from './toast';
-
-// Android freezes a channel's sound when it is created. To change the sound, change the id.
-const URGENT_CHANNEL = 'urgent-v1';
-const UPDATES_CHANNEL = 'updates-v1';
-const ALARM_SOUND = 'alarm.wav';
 
 /** The pushes that this run has shown or seen tapped. One can come by the socket and by a relay. */
 const seen = new Set<string>();
@@ -36,10 +31,16 @@ Notifications.setNotificationHandler({
   },
 });
 
+/** Leaves out what the system adds by itself, such as the summary of a group. */
+async function readShade(): Promise<Notifications.Notification[]> {
+  const shade = await Notifications.getPresentedNotificationsAsync().catch(() => []);
+  return shade.filter(shown => pushIn(shown)?.id);
+}
+
 /** Whether the system has shown this push already, perhaps while the app was closed. */
 async function wasShown({ id }: Push): Promise<boolean> {
   const tapped = Notifications.getLastNotificationResponse()?.notification;
-  const inShade = await Notifications.getPresentedNotificationsAsync().catch(() => []);
+  const inShade = await readShade();
   return seen.has(id) || [tapped, ...inShade].some(shown => shown && idOf(shown) === id);
 }
 
@@ -51,50 +52,6 @@ export function onSystemToken(handler: (token: string) => void): () => void {
   return () => subscription.remove();
 }
 
-/** Returns the urgent channel as the person has left it in Android's settings, or null on iOS. */
-async function ensureChannels() {
-  await Notifications.setNotificationChannelAsync(UPDATES_CHANNEL, {
-    name: 'Battery, connection and family updates',
-    importance: Notifications.AndroidImportance.DEFAULT,
-  });
-  return Notifications.setNotificationChannelAsync(URGENT_CHANNEL, {
-    name: 'SOS and fall alerts',
-    importance: Notifications.AndroidImportance.MAX,
-    sound: ALARM_SOUND,
-    audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
-    bypassDnd: true,
-    enableVibrate: true,
-    vibrationPattern: [0, 600, 200, 600, 200, 600],
-    lockscreenVisibility: Notifications.AndroidNotificationVisibility.PUBLIC,
-  });
-}
-
-async function askPermission() {
-  await Notifications.requestPermissionsAsync({
-    ios: { allowAlert: true, allowSound: true, allowCriticalAlerts: true },
-  });
-}
-
-/** Reads the system's settings, first asking for permission if that has never been done. */
-export async function checkNotificationAccess(): Promise<NotificationAccess> {
-  // Android shows its permission prompt only once a channel exists.
-  const channel = await ensureChannels();
-  if ((await Notifications.getPermissionsAsync()).status === 'undetermined') await askPermission();
-  const { granted, ios } = await Notifications.getPermissionsAsync();
-
-  if (!granted || channel?.importance === Notifications.AndroidImportance.NONE) return 'denied';
-  const silent = channel
-    ? channel.importance < Notifications.AndroidImportance.DEFAULT || channel.sound === null
-    : ios?.allowsSound === false && !ios.allowsCriticalAlerts;
-  return silent ? 'muted' : 'allowed';
-}
-
-/** Asks again where the system still permits that, and otherwise opens its settings. */
-export async function repairNotificationAccess(): Promise<void> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  await (!granted && canAskAgain ? askPermission() : Linking.openSettings());
-}
-
 function urgency({
   ios,
 }: Notifications.NotificationPermissionsStatus): Notifications.NotificationContentInput {
@@ -104,35 +61,52 @@ function urgency({
     : { interruptionLevel: 'timeSensitive', sound: ALARM_SOUND, priority: 'max' };
 }
 
+/** Rejects if the person cannot have seen it, so that it stays unconfirmed. */
 export async function showNotification(push: Push): Promise<void> {
   const urgent = push.priority === 'high';
-  const permission = await Notifications.getPermissionsAsync();
-  if (!permission.granted) {
-    // The system will show nothing. A push that nobody can see must stay unconfirmed.
-    if (AppState.currentState === 'background') throw new Error('Notifications are off');
+  const allowed = await readNotificationSettings(push.priority);
+  if (!allowed.isShown) {
+    if (AppState.currentState !== 'active') throw new Error('Notifications are off');
     toast(push.title);
     if (urgent) blocked.set(push);
   }
-  if (await wasShown(push)) return;
-  await ensureChannels();
-  await Notifications.scheduleNotificationAsync({
-    identifier: push.id,
-    content: {
-      title: push.title,
-      body: push.body,
-      data: { ...push },
-      ...(urgent ? urgency(permission) : { sound: true }),
-    },
-    trigger: { channelId: urgent ? URGENT_CHANNEL : UPDATES_CHANNEL },
-  });
+  if (!(await wasShown(push))) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: push.id,
+      content: {
+        title: push.title,
+        body: push.body,
+        data: { ...push },
+        ...(urgent ? urgency(allowed) : { sound: true }),
+      },
+      trigger: { channelId: CHANNEL_IDS[push.priority] },
+    });
+  }
+  // Newer news of an alert replaces the older, which may still say "Tap to respond".
+  if (push.alertId === null) return;
+  await dismissPushes(old => old.alertId === push.alertId && old.createdAt < push.createdAt);
 }
 
-export async function dismissNotifications(alertId: string): Promise<void> {
-  for (const shown of await Notifications.getPresentedNotificationsAsync()) {
-    if (pushIn(shown)?.alertId !== alertId) continue;
+export async function pushesInShade(): Promise<Push[]> {
+  return (await readShade()).map(pushIn);
+}
+
+export async function dismissPushes(matches: (push: Push) => boolean): Promise<void> {
+  for (const shown of await readShade()) {
+    if (!matches(pushIn(shown))) continue;
     seen.add(idOf(shown));
     await Notifications.dismissNotificationAsync(shown.request.identifier);
   }
+}
+
+export function dismissNotifications(alertId: string): Promise<void> {
+  return dismissPushes(push => push.alertId === alertId);
+}
+
+/** Leaves nothing of one account for the next, not even a tap that has yet to open something. */
+export function clearShade(): Promise<void> {
+  Notifications.clearLastNotificationResponse();
+  return Notifications.dismissAllNotificationsAsync();
 }
 
 /** Reports each tap once, starting with the tap that launched the app, if one did. */

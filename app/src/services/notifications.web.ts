@@ -1,13 +1,16 @@
 import type * as Phone from './notifications';
 import { previewShade } from './preview-shade';
 
-// The preview draws notifications in its own page, which needs no permission.
-export const checkNotificationAccess: typeof Phone.checkNotificationAccess = async () => 'allowed';
-export const repairNotificationAccess: typeof Phone.repairNotificationAccess = async () => {};
-
 export const onSystemToken: typeof Phone.onSystemToken = () => () => {};
 
 export const showNotification: typeof Phone.showNotification = async push => previewShade.add(push);
+
+export const pushesInShade: typeof Phone.pushesInShade = async () => previewShade.pushes.get();
+
+export const dismissPushes: typeof Phone.dismissPushes = async matches =>
+  previewShade.remove(matches);
+
+export const clearShade: typeof Phone.clearShade = async () => previewShade.remove(() => true);
 
 export const dismissNotifications: typeof Phone.dismissNotifications = async alertId =>
   previewShade.remove(push => push.alertId === alertId);

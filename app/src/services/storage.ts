@@ -3,7 +3,12 @@ import { File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 
 export type SettingKey =
-  'session-token' | 'device-token' | 'server-address' | 'awaited-code' | 'unfinished-sign-outs';
+  | 'asked-for-notifications'
+  | 'session-token'
+  | 'device-token'
+  | 'server-address'
+  | 'awaited-code'
+  | 'unfinished-sign-outs';
 
 /** The address that the build was made with, and whether a person can enter another. */
 export const builtInServer: { address: string; changeable: boolean } = {

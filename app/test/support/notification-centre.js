@@ -8,8 +8,17 @@ export class NotificationCentre {
   /**
    * The phone's settings for the app. `answer` is what the person says to the prompt. `token` is
    * the system's push token: none unless given, or 'never' for a system that does not answer.
+   * `channelsOff` and `doNotDisturbAccess` are Android's.
    */
-  settings = { status: 'undetermined', answer: 'granted', sound: true, criticalAlerts: false };
+  settings = {
+    status: 'undetermined',
+    answer: 'granted',
+    sound: true,
+    criticalAlerts: false,
+    channelsOff: [],
+    doNotDisturbAccess: true,
+  };
+  prompts = 0;
   channels = new Map();
   /** What is in the shade now, and all that was ever shown. Oldest first. */
   shade = [];
@@ -22,13 +31,20 @@ export class NotificationCentre {
     Object.assign(this.settings, settings);
   }
 
+  /** iOS asks once. Android asks again after a first refusal. */
+  get canPrompt() {
+    const { status } = this.settings;
+    return status === 'undetermined' || (!isIos && status === 'denied' && this.prompts === 1);
+  }
+
   permission() {
     const { status, sound, criticalAlerts } = this.settings;
     const granted = status === 'granted';
     return {
-      status,
+      // Android 13 has notifications off until they are granted, which the library calls denied.
+      status: isIos || granted ? status : 'denied',
       granted,
-      canAskAgain: status === 'undetermined',
+      canAskAgain: this.canPrompt,
       ...(isIos && {
         ios: { allowsSound: granted && sound, allowsCriticalAlerts: granted && criticalAlerts },
       }),
@@ -40,8 +56,10 @@ export class NotificationCentre {
     if (isIos) return null;
     if (!this.channels.has(id)) this.channels.set(id, { id, sound: 'default', ...wanted });
     const channel = this.channels.get(id);
-    if (this.settings.sound) return channel;
-    return { ...channel, importance: channelEnums.AndroidImportance.LOW };
+    const { sound, channelsOff, doNotDisturbAccess } = this.settings;
+    const { LOW, NONE } = channelEnums.AndroidImportance;
+    const importance = channelsOff.includes(id) ? NONE : sound ? channel.importance : LOW;
+    return { ...channel, importance, bypassDnd: Boolean(channel.bypassDnd && doNotDisturbAccess) };
   }
 
   show(request) {
@@ -71,7 +89,8 @@ export class NotificationCentre {
   async offer(request, { onScreen = true } = {}) {
     const behaviour = onScreen && (await this.handler?.handleNotification({ request }));
     const allowed = !onScreen || behaviour?.shouldShowBanner;
-    if (allowed && this.permission().granted) this.show(request);
+    const isOff = this.settings.channelsOff.includes(request.trigger?.channelId);
+    if (allowed && !isOff && this.permission().granted) this.show(request);
   }
 
   /** A push that a relay has handed to the system, under an identifier of the system's own. */
@@ -102,7 +121,8 @@ export class NotificationCentre {
       requestPermissionsAsync: async ({ ios }) => {
         const { settings } = this;
         // Android shows no prompt until the app has a channel.
-        if (settings.status === 'undetermined' && (isIos || this.channels.size > 0)) {
+        if (this.canPrompt && (isIos || this.channels.size > 0)) {
+          this.prompts++;
           settings.status = settings.answer;
           settings.criticalAlerts &&= ios.allowCriticalAlerts;
         }
@@ -114,6 +134,7 @@ export class NotificationCentre {
       },
       getPresentedNotificationsAsync: async () => this.shade.map(({ request }) => ({ request })),
       dismissNotificationAsync: async identifier => this.dismiss(identifier),
+      dismissAllNotificationsAsync: async () => void (this.shade = []),
       getLastNotificationResponse: () => this.lastTap,
       clearLastNotificationResponse: () => (this.lastTap = null),
       addNotificationResponseReceivedListener: listener => {
