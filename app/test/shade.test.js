@@ -34,8 +34,8 @@ test('the end of a session clears the shade, and a later tap opens nothing for t
 
   await ben.delete('sign-in/sessions/current');
   await emptyShade(phone);
-  await phone.notifications.receiveRelayed({ ...data, id: 'late' }, { onScreen: false });
   phone.kill();
+  await phone.notifications.receiveRelayed({ ...data, id: 'late' }, { onScreen: false });
   await phone.tapNotification(SOS);
 
   await phone.waitFor(() => phone.notifications.lastTap === null, 'the tap to be forgotten');
