@@ -30,7 +30,10 @@ function reactNative(phone) {
         return { remove: () => phone.appStateListeners.delete(listener) };
       },
     },
-    Linking: { openSettings: async () => phone.opened.push('app-settings:') },
+    Linking: {
+      openSettings: async () => phone.opened.push('app-settings:'),
+      sendIntent: async action => phone.opened.push(action),
+    },
     Share: { share: async ({ message }) => phone.shared.push(message) },
     // Read now, since reading them while the app loads would load them afresh each time.
     Platform: ReactNative.Platform,
