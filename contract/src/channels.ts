@@ -1,9 +1,20 @@
+export const CHANNEL_KINDS = ['mail', 'sms', 'voice', 'push'] as const;
+/** `push` is the operator's relay. */
+export type ChannelKind = (typeof CHANNEL_KINDS)[number];
+
+export type ChannelState = 'working' | 'failing' | 'off';
+
+/** `GET health/channels`. With a 503 it also has the fields of an error. */
+export type ChannelStates = Record<ChannelKind, ChannelState>;
+
 /** `GET channels`: which ways out this server has. */
 export interface ChannelStatus {
   /** Whether pushes also go to a relay, which can wake a closed app. */
   push: boolean;
   sms: boolean;
   voice: boolean;
-  /** The number that calls come from, if the server knows it. */
+  /** Those that it has, and that are not getting anything out at present. */
+  failing: ChannelKind[];
+  /** The number that calls come from, if it is known. */
   callerNumber: string | null;
 }

@@ -106,12 +106,16 @@ export function commandLine(): Command {
     settings,
   );
   program
+    .command('status')
+    .description('list the channels, and the watches that need attention; exit with 1 if any does')
+    .action(async () => (await import('./commands/status.js')).status(settings()));
+  program
     .command('test')
     .description('send a real test email, text or call')
     .addArgument(new Argument('<channel>', 'the channel to try').choices(CHANNEL_NAMES))
     .argument('<to...>', 'an email address, or a phone number with its country code')
     .action(async (channel: ChannelName, to: string[]) =>
-      (await import('./commands/test-message.js')).TESTS[channel](settings(), to.join(' ')),
+      (await import('./commands/test-message.js')).testChannel(settings(), channel, to.join(' ')),
     );
   program
     .command('backup')

@@ -29,6 +29,14 @@ describe('mail through SMTP', () => {
     );
   });
 
+  test('the probe logs in, and sends nothing', async () => {
+    const { url, emails, logins } = await startMailServer();
+    await smtpMail({ url, from }).probe();
+    expect([logins.length, emails]).toEqual([1, []]);
+    const wrong = smtpMail({ url: url.replace('@127', 'x@127'), from });
+    await expect(wrong.probe()).rejects.toThrow('refused the user name or password');
+  });
+
   test('an address with a comma never reaches a second person', async () => {
     const recipients = [];
     const { url } = await startMailServer({

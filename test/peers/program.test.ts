@@ -18,10 +18,22 @@ describe('family-sos test text', () => {
     return program.run('test', 'text', '+44 7700 900001');
   }
 
-  test('sends a text', async () => {
+  test('sends several parts, names the last word, and waits for the delivery', async () => {
     const kannel = await startKannel();
-    expect((await run(kannel)).code).toBe(0);
-    expect((await kannel.carrier.textTo(to)).text).toContain('There is no emergency');
+    const running = run(kannel);
+    const { text, parts, report } = await kannel.carrier.textTo(to);
+    report('DELIVRD');
+    const { code, stdout } = await running;
+    expect([code, parts, text]).toEqual([0, 3, expect.stringContaining('There is no emergency')]);
+    expect(stdout).toContain(`last word is "${text.split(' ').at(-1)}"`);
+    expect(stdout).toContain('was delivered');
+  });
+
+  test('fails when the carrier refuses the text', async () => {
+    const kannel = await startKannel();
+    kannel.carrier.barred.add(to);
+    const { code, output } = await run(kannel);
+    expect([code, output]).toEqual([1, expect.stringContaining('carrier refused')]);
   });
 
   test('fails when the text is only queued', async () => {

@@ -40,6 +40,33 @@ describe('texts through Kannel', () => {
     }
   });
 
+  test('count as sent when Kannel replies at once', async () => {
+    const { url } = await startKannel({ immediate: true });
+    expect(await send(url, 'Margaret pressed SOS. '.repeat(15))).toBe('sent');
+  });
+
+  test('a contact who replies is told that nobody reads it', async () => {
+    const { url, carrier } = await startKannel();
+    await send(url, 'Margaret pressed SOS.');
+    (await carrier.textTo(to)).reply('On my way');
+    await expect.poll(() => carrier.texts[1]?.text).toMatch(/^Nobody reads replies/);
+  });
+
+  test('the probe sees a wrong password and a lost carrier, and sends nothing', async () => {
+    const { url, statusUrl, carrier } = await startKannel({ isLinkUp: false });
+    const probe = options =>
+      kannelSms({ url, from, receiptsUrl: '', ...options })
+        .probe(new AbortController().signal)
+        .catch(error => error.message);
+    expect(await probe()).toBeUndefined();
+    expect(await probe({ url: `${url}-not` })).toContain('wrong user or password');
+    expect(await probe({ statusUrl: `${statusUrl}-not` })).toContain('did not show its status');
+    expect(await probe({ statusUrl })).toContain('link to the carrier is down');
+    carrier.isUp = true;
+    await expect.poll(() => probe({ statusUrl })).toBeUndefined();
+    expect(carrier.texts).toEqual([]);
+  });
+
   test('a failure names its cause, and no password, number or text', async () => {
     const { url } = await startKannel();
     const dead = Object.assign(new URL(url), { port: await deadPort() }).href;
@@ -106,8 +133,11 @@ describe("Kannel's receipts", () => {
     const { family, carrier, texts } = await escalate(await startKannel({ isLinkUp: false }), 1);
     await expect.poll(texts).toEqual(['Text to Ruth: queued, not sent yet']);
     expect((await family.latestAlert()).steps[0].status).toBe('pending');
+    const failing = async () => (await family.anna.get('channels')).failing;
+    await expect.poll(failing).toEqual(['sms']);
     carrier.isUp = true;
     await expect.poll(texts).toEqual(['Text to Ruth: sent']);
+    await expect.poll(failing).toEqual([]);
     expect(carrier.texts).toHaveLength(1);
   });
 });

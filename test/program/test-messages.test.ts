@@ -20,7 +20,11 @@ test('a test email needs only the email settings, and a refusal is a failure', a
 
 test('a test text goes to the number as it was typed, and fails if it is only queued', async () => {
   const answers = ['0: Accepted for delivery', '3: Queued for later delivery'];
-  const { url, requests } = await startStub(({ response }) => response.end(answers.shift()));
+  const { url, requests } = await startStub(({ url, response }) => {
+    response.end(answers.shift());
+    const receiptUrl = new URLSearchParams(url).get('dlr-url');
+    if (answers.length > 0) void fetch(receiptUrl.replace('%d', '1'));
+  });
   const program = new Program({ KANNEL_URL: url, TEXT_FROM: 'FamilySOS', RECEIPTS_URL: url });
   const text = () => program.run('test', 'text', '+44', '(0)7700', '900-123');
   expect((await text()).code).toBe(0);

@@ -1,4 +1,6 @@
-import type { Platform, Push } from '@family-sos/contract';
+import { SECOND, type Platform, type Push } from '@family-sos/contract';
+
+export const PROBE_LIMIT_MS = 10 * SECOND;
 
 interface Probed {
   /** Rejects if the channel seems to be down. It is cheap, and sends nothing to anybody. */
@@ -37,6 +39,8 @@ export interface Text {
   to: string;
   text: string;
 }
+
+export const CARRIER_LINK_DOWN = "Kannel's link to the carrier is down";
 
 export interface SmsChannel extends Probed {
   /** `queued`: the gateway holds the text, and has not passed it on. */

@@ -5,5 +5,5 @@ export * from './kannel.js';
 export * from './look-ups.js';
 export * from './nominatim.js';
 export * from './push-relay.js';
-export { isLoopback } from './server-url.js';
+export { connectTo, isLoopback } from './server-url.js';
 export * from './smtp.js';

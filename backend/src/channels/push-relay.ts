@@ -1,7 +1,7 @@
 import { createHash, createHmac } from 'node:crypto';
 import { isLocalToken, SECOND } from '@family-sos/contract';
 import { DeadToken, type AddressedPush, type PushChannel } from './channels.js';
-import { readWebUrl } from './server-url.js';
+import { connectTo, readWebUrl } from './server-url.js';
 
 const GONE = 410;
 
@@ -20,7 +20,7 @@ function toMessage({ pushToken, platform, ...push }: AddressedPush) {
   };
 }
 
-/** POSTs each push to the operator's relay, signed. docs/closed-apps.md has the format. */
+/** POSTs each push to the operator's relay, signed. docs/push-relay.md has the format. */
 export function pushRelay({ url, secret }: { url: string; secret: string }): PushChannel {
   const relay = readWebUrl(url, 'https://host/path');
   return {
@@ -45,6 +45,10 @@ export function pushRelay({ url, secret }: { url: string; secret: string }): Pus
       await response.body?.cancel();
       if (response.status === GONE) throw new DeadToken();
       if (!response.ok) throw new Error(`The push relay answered ${response.status}`);
+    },
+    async probe(signal) {
+      // The relay's format has no request that sends nothing, so this only connects.
+      (await connectTo(relay, 'The push relay', signal)).destroySoon();
     },
   };
 }

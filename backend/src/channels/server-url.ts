@@ -1,4 +1,5 @@
-import { BlockList, isIP } from 'node:net';
+import { once } from 'node:events';
+import { BlockList, connect, isIP, type Socket } from 'node:net';
 
 const LOOPBACK = new BlockList();
 LOOPBACK.addSubnet('127.0.0.0', 8);
@@ -18,6 +19,17 @@ export function readWebUrl(text: string, example: string): URL {
   throw new Error(
     `The address must look like ${example}, with no user or password before the host`,
   );
+}
+
+/** A bare connection to a web address. `name` begins the error. */
+export async function connectTo(url: URL, name: string, signal: AbortSignal): Promise<Socket> {
+  const port = Number(url.port) || (url.protocol === 'https:' ? 443 : 80);
+  const socket = connect(port, url.hostname.replace(/[[\]]/g, '')).on('error', () => undefined);
+  await once(socket, 'connect', { signal }).catch((error: NodeJS.ErrnoException) => {
+    socket.destroy();
+    throw new Error(`${name} could not be reached: ${error.code}`);
+  });
+  return socket.resume();
 }
 
 export function isLoopback(host: string): boolean {

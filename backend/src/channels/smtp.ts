@@ -25,6 +25,15 @@ function explain({ code, command, responseCode, message }: SmtpError): Error {
     : new Error(`The mail server answered ${responseCode}`);
 }
 
+async function inTime(work: Promise<unknown>): Promise<void> {
+  const tooSlow = sleep(SEND_LIMIT_MS, null, { ref: false }).then(() => {
+    throw new Error('No answer in time');
+  });
+  await Promise.race([work, tooSlow]).catch((error: SmtpError) => {
+    throw explain(error);
+  });
+}
+
 /** `url` is `smtp://` for STARTTLS or `smtps://`. Only a server on loopback may go without TLS. */
 export function smtpMail({ url, from }: { url: string; from: string }): MailChannel {
   const server = readServerUrl(url, ['smtp:', 'smtps:'], 'smtp://user:password@host:587');
@@ -46,14 +55,8 @@ export function smtpMail({ url, from }: { url: string; from: string }): MailChan
     socketTimeout: SEND_LIMIT_MS,
   });
   return {
-    async send({ to, subject, text }) {
-      const sending = transport.sendMail({ from, to: { name: '', address: to }, subject, text });
-      const tooSlow = sleep(SEND_LIMIT_MS, null, { ref: false }).then(() => {
-        throw new Error('No answer in time');
-      });
-      await Promise.race([sending, tooSlow]).catch((error: SmtpError) => {
-        throw explain(error);
-      });
-    },
+    send: ({ to, subject, text }) =>
+      inTime(transport.sendMail({ from, to: { name: '', address: to }, subject, text })),
+    probe: () => inTime(transport.verify()),
   };
 }

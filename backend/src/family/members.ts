@@ -1,7 +1,7 @@
 import type { Member, Role } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { Responses } from '../alerts/responses.js';
-import { Channels } from '../channels/channels.js';
+import { WorkingChannels } from '../channels/working-channels.js';
 import { Database, type Tx } from '../database/database.js';
 import { Refusal } from '../http/refusal.js';
 import { Notifier } from '../phones/notifier.js';
@@ -39,7 +39,7 @@ export class Members {
     private readonly watches: Watches,
     private readonly responses: Responses,
     private readonly notifier: Notifier,
-    private readonly channels: Channels,
+    private readonly channels: WorkingChannels,
   ) {}
 
   list(watchId: string): Promise<Member[]> {

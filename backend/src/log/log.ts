@@ -20,6 +20,12 @@ const MAX_MESSAGE_LENGTH = 500;
 const hidePrivate = (message: string): string =>
   message.length > MAX_MESSAGE_LENGTH ? '[hidden]' : message.replace(PRIVATE, '[hidden]');
 
+/** Why something failed, in a few words that hold nobody's data. */
+export function describeFailure(error: unknown): string {
+  if (!(error instanceof Error)) return 'Unknown';
+  return 'code' in error ? String(error.code) : hidePrivate(error.message);
+}
+
 /** The fields of pg's, nodemailer's and the system's errors that never hold anyone's data. */
 const HARMLESS = ['code', 'syscall', 'responseCode', 'table', 'column', 'constraint', 'routine'];
 

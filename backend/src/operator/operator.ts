@@ -1,5 +1,11 @@
-import type { Label } from '@family-sos/contract';
-import { SystemClock } from '../clock/clock.js';
+import { SECOND, type ChannelKind, type Label } from '@family-sos/contract';
+import {
+  failingChannels,
+  readChannelStates,
+  storeFinding,
+  type ChannelStateRow,
+} from '../channels/channel-states.js';
+import { SystemClock, type Clock } from '../clock/clock.js';
 import { Database } from '../database/database.js';
 import { requireExisting } from '../database/existing.js';
 import { Refusal } from '../http/refusal.js';
@@ -8,6 +14,16 @@ import { createLog } from '../log/log.js';
 import { hashSecret, newCode } from '../sign-in/secrets.js';
 import { Registry } from '../watches/registry.js';
 import { updateWatch, type WatchRow } from '../watches/watches.js';
+import { findTroubledWatches, type TroubledWatch } from './attention.js';
+
+/** Several of a server's heartbeats. */
+const SERVING_WITHIN_MS = 10 * SECOND;
+
+export interface ServerStatus {
+  isServing: boolean;
+  channels: ChannelStateRow[];
+  watches: TroubledWatch[];
+}
 
 export type RegisteredWatch = Pick<WatchRow, 'imei' | 'planStatus' | 'pairedAt' | 'lastSeenAt'>;
 
@@ -15,7 +31,10 @@ export type RegisteredWatch = Pick<WatchRow, 'imei' | 'planStatus' | 'pairedAt' 
 export class Operator {
   readonly registry: Registry;
 
-  constructor(private readonly database: Database) {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock = new SystemClock(),
+  ) {
     this.registry = new Registry(database, new Jobs());
   }
 
@@ -28,7 +47,7 @@ export class Operator {
     const log = createLog('silent');
     const options = { databaseUrl, mode: 'production', clock: new SystemClock(), log } as const;
     const database = await Database.open(options, 'operator');
-    await work(new Operator(database)).finally(() => database.close());
+    await work(new Operator(database, options.clock)).finally(() => database.close());
   }
 
   async isRegistered(imei: string): Promise<boolean> {
@@ -46,6 +65,29 @@ export class Operator {
       .select(['imei', 'planStatus', 'pairedAt', 'lastSeenAt'])
       .orderBy('imei')
       .execute();
+  }
+
+  async status(): Promise<ServerStatus> {
+    const { sql } = this.database;
+    const now = this.clock.now();
+    const serving = sql
+      .selectFrom('workers')
+      .select('id')
+      .where('seenAt', '>', now - SERVING_WITHIN_MS);
+    const channels = await readChannelStates(sql);
+    const working = channels.filter(({ state }) => state === 'working').map(row => row.channel);
+    return {
+      isServing: (await serving.executeTakeFirst()) !== undefined,
+      channels,
+      watches: await findTroubledWatches(sql, working, now),
+    };
+  }
+
+  /** A test that got out is a real attempt, and so ends a failure. */
+  async notePassedTest(channel: ChannelKind): Promise<void> {
+    if (!(await failingChannels(this.database.sql)).includes(channel)) return;
+    const found = { state: 'working', foundBy: 'attempts', reason: null } as const;
+    await this.database.transaction(tx => storeFinding(tx, channel, found));
   }
 
   replacePairingCode(imei: string): Promise<Label> {

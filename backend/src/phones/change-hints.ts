@@ -1,4 +1,5 @@
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
+import { CHANNEL_CHANGED } from '../channels/channel-states.js';
 import { Database } from '../database/database.js';
 import type { Query } from '../database/query.js';
 import { Log } from '../log/log.js';
@@ -25,6 +26,7 @@ export class ChangeHints implements OnModuleDestroy {
     private readonly log: Log,
   ) {
     database.signals.on(WATCH_CHANGED, watchId => this.note(watchId));
+    database.signals.on(CHANNEL_CHANGED, () => this.refreshAll());
     database.signals.on(USER_CHANGED, userId => this.noteFamiliesOf(userId));
   }
 

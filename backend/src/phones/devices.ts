@@ -6,7 +6,7 @@ import {
   type DeviceStatus,
 } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
-import { Channels } from '../channels/channels.js';
+import { WorkingChannels } from '../channels/working-channels.js';
 import { Database, type Tx } from '../database/database.js';
 import { instant } from '../database/instant.js';
 import { USER_CHANGED } from '../sign-in/accounts.js';
@@ -32,7 +32,7 @@ async function dropSurplusPhones({ sql }: Tx, { userId, sessionId }: Session): P
 export class Devices {
   constructor(
     private readonly database: Database,
-    private readonly channels: Channels,
+    private readonly channels: WorkingChannels,
   ) {}
 
   /** A session has one device, and a push token belongs to the session that last registered it. */

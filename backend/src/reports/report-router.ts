@@ -25,6 +25,10 @@ export class ReportRouter implements WatchHandler {
     return this.registry.identify(wireId);
   }
 
+  refused(wireId: string, from: string): Promise<void> {
+    return this.registry.noteRefusal(wireId, from);
+  }
+
   async report(session: WatchSession, report: WatchReport): Promise<void> {
     const record = async (also?: WatchWork): Promise<void> => {
       const arrival = await this.recorder.record(session, report, also);

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { Responses } from '../alerts/responses.js';
+import { ChannelHealth } from '../channels/channel-health.service.js';
 import { Database, type DatabaseOptions } from '../database/database.js';
 import type { Notes } from '../database/notes.js';
 import { JobRunner } from '../jobs/job-runner.js';
@@ -33,6 +34,7 @@ export interface Backend {
   responses: Responses;
   jobs: JobRunner;
   live: ChangeHints;
+  channelHealth: ChannelHealth;
   close(): Promise<void>;
 }
 
@@ -73,6 +75,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
       registry: app.get(Registry),
       responses: app.get(Responses),
       jobs,
+      channelHealth: app.get(ChannelHealth),
       live: app.get(ChangeHints),
       close,
     };

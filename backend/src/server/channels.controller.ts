@@ -1,20 +1,25 @@
 import type { ChannelStatus } from '@family-sos/contract';
 import { Controller, Get } from '@nestjs/common';
+import { ChannelHealth } from '../channels/channel-health.service.js';
 import { Channels } from '../channels/channels.js';
 import { Allow } from '../http/access.js';
 
 @Controller('channels')
 export class ChannelsController {
-  constructor(private readonly channels: Channels) {}
+  constructor(
+    private readonly channels: Channels,
+    private readonly health: ChannelHealth,
+  ) {}
 
   @Get()
   @Allow('signed-in')
-  read(): ChannelStatus {
+  async read(): Promise<ChannelStatus> {
     const { push, sms, voice } = this.channels;
     return {
       push: push !== null,
       sms: sms !== null,
       voice: voice !== null,
+      failing: await this.health.readFailing(),
       callerNumber: voice?.callerNumber ?? null,
     };
   }

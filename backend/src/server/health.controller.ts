@@ -1,6 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { SECOND } from '@family-sos/contract';
-import { Controller, Get } from '@nestjs/common';
+import {
+  SECOND,
+  type ChannelKind,
+  type ChannelState,
+  type ChannelStates,
+  type ErrorBody,
+} from '@family-sos/contract';
+import { Controller, Get, Res } from '@nestjs/common';
+import type { Response } from 'express';
+import { ChannelHealth } from '../channels/channel-health.service.js';
+import { Channels } from '../channels/channels.js';
 import { Allow } from '../http/access.js';
 import { Refusal } from '../http/refusal.js';
 import { JobRunner } from '../jobs/job-runner.js';
@@ -13,6 +22,8 @@ export class HealthController {
   constructor(
     private readonly jobs: JobRunner,
     private readonly unstored: UnstoredAlarms,
+    private readonly channels: Channels,
+    private readonly channelHealth: ChannelHealth,
   ) {}
 
   @Get()
@@ -25,5 +36,23 @@ export class HealthController {
     // Nearly full storage can take a heartbeat and still refuse an alarm.
     if (isKeepingUp && this.unstored.isEmpty) return { status: 'ok' };
     throw new Refusal('unavailable', 'The database is down or full, or emergency work is overdue.');
+  }
+
+  /** Apart from `check`, so that no load balancer drops a working API because a trunk is down. */
+  @Get('channels')
+  @Allow('public')
+  async checkChannels(
+    @Res({ passthrough: true }) response: Response,
+  ): Promise<ChannelStates & Partial<ErrorBody>> {
+    const failing = await this.channelHealth.readFailing();
+    const of = (kind: ChannelKind): ChannelState => {
+      if (!this.channels[kind]) return 'off';
+      return failing.includes(kind) ? 'failing' : 'working';
+    };
+    const states = { mail: of('mail'), sms: of('sms'), voice: of('voice'), push: of('push') };
+    if (!Object.values(states).includes('failing')) return states;
+    const { status, body } = new Refusal('unavailable', 'A channel is failing.');
+    response.status(status);
+    return { ...body, ...states };
   }
 }

@@ -1,8 +1,11 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
+import { ADAPTERS, ChannelHealth } from '../channels/channel-health.service.js';
 import { Channels } from '../channels/channels.js';
 import { LookUps } from '../channels/look-ups.js';
+import { MonitoredChannels } from '../channels/monitored-channels.js';
+import { WorkingChannels } from '../channels/working-channels.js';
 import { Clock } from '../clock/clock.js';
 import { ContactsModule } from '../contacts/contacts.module.js';
 import { Database } from '../database/database.js';
@@ -65,7 +68,10 @@ export class RootModule {
     const providers = [
       { provide: Database, useValue: database },
       { provide: Clock, useValue: clock },
-      { provide: Channels, useValue: channels },
+      { provide: ADAPTERS, useValue: channels },
+      { provide: Channels, useClass: MonitoredChannels },
+      ChannelHealth,
+      WorkingChannels,
       { provide: LookUps, useValue: lookUps },
       { provide: Log, useValue: log },
       { provide: MAP_LINK, useValue: mapLink },

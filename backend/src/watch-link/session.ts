@@ -22,6 +22,8 @@ export interface WatchHandler {
   lookUp(wireId: string): Promise<string | undefined>;
   /** The watch is answered once this resolves. After a rejection it is not, and so it repeats. */
   report(session: WatchSession, report: WatchReport): Promise<void>;
+  /** A connection that gave this id was turned away for its source address. */
+  refused?(wireId: string, from: string): Promise<void>;
   /** Follows the last report. */
   disconnected(session: WatchSession): Promise<void>;
 }

@@ -4,6 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock.js';
 import { Log } from '../log/log.js';
 import { Connection, type ConnectionHost } from './connection.js';
+import { RefusedConnections } from './refused-connections.js';
 import type { InstantCommand } from './report.js';
 import { RoutineQueue } from './routine-queue.js';
 import type { WatchHandler } from './session.js';
@@ -25,6 +26,7 @@ export class WatchLink {
   readonly routine = new RoutineQueue();
   private readonly connections = new Set<Connection>();
   private readonly byImei = new Map<string, Connection>();
+  private readonly refused: RefusedConnections;
   private handler?: WatchHandler;
   private server?: Server;
 
@@ -32,7 +34,9 @@ export class WatchLink {
     private readonly log: Log,
     private readonly unstored: UnstoredAlarms,
     private readonly clock: Clock,
-  ) {}
+  ) {
+    this.refused = new RefusedConnections(log);
+  }
 
   handOver(handler: WatchHandler): void {
     this.handler = handler;
@@ -50,7 +54,7 @@ export class WatchLink {
 
     // Half-open, so that a watch which hangs up after its report still gets the reply.
     const server = createServer({ noDelay: true, allowHalfOpen: true }, socket => {
-      if (allows && !allows(socket.remoteAddress ?? '')) socket.destroy();
+      if (allows && !allows(socket.remoteAddress ?? '')) this.refused.turnAway(socket, handler);
       else this.admit(socket, shared);
     });
     await once(server.listen({ host, port, backlog: LISTEN_BACKLOG }), 'listening');
@@ -75,6 +79,7 @@ export class WatchLink {
   async close(): Promise<void> {
     this.server?.close();
     this.server = undefined;
+    this.refused.close();
     const connections = [...this.connections];
     for (const connection of connections) connection.close();
     await Promise.all(connections.map(connection => connection.finished));

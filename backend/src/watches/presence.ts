@@ -55,6 +55,7 @@ export class Presence {
       batteryPct: sighting?.buffered ? watch.batteryPct : (report.batteryPct ?? watch.batteryPct),
       clock,
       commandPrefix: session.commandPrefix,
+      ...(watch.pairedAt === null && emergencies.length > 0 && { unpairedAlarmAt: tx.now }),
       ...(session.isOpen && { connectionId: session.id, connectionWorkerId: this.worker.id }),
       ...((sighting || report.isAlarm) && { flags: emergencies.join(','), flagsAt: sightedAt }),
     });

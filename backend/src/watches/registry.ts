@@ -61,6 +61,15 @@ export class Registry {
     return watch?.imei;
   }
 
+  /** For the operator's list of watches that need attention. */
+  async noteRefusal(wireId: string, refusedFrom: string): Promise<void> {
+    const imei = await this.identify(wireId);
+    if (imei === undefined) return;
+    await this.change(imei, (tx, watch) =>
+      updateWatch(tx, watch, { refusedAt: tx.now, refusedFrom }),
+    );
+  }
+
   async setPlan(typedImei: string, planStatus: PlanStatus): Promise<void> {
     const imei = cleanImei(typedImei);
     await this.change(imei, async (tx, watch) => {

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { readPhoneNumber } from '@family-sos/backend';
 import { MINUTE, readEmail, SECOND, type InputRule } from '@family-sos/contract';
-import { UsageError } from '../failure.js';
-import type { ChannelName } from '../settings/catalogue.js';
-import { mailFrom, smsFrom, voiceFrom } from '../settings/outsiders.js';
+import { explain, UsageError } from '../failure.js';
+import { DATABASE, TEXT, type ChannelName } from '../settings/catalogue.js';
+import { kannelOptions, mailFrom, smsFrom, voiceFrom } from '../settings/outsiders.js';
 import type { Settings } from '../settings/settings.js';
 import { say, stopSignal } from '../terminal.js';
+import { operate } from './operate.js';
+import { testText } from './test-text.js';
 
 const NOTICE = 'This is a test from Family SOS Alert. There is no emergency.';
 
@@ -23,7 +25,7 @@ function recipient(rule: InputRule, typed: string): string {
 }
 
 /** Each sends through the adapter that the server uses, and throws unless that went well. */
-export const TESTS: Record<ChannelName, (settings: Settings, typed: string) => Promise<void>> = {
+const TESTS: Record<ChannelName, (settings: Settings, typed: string) => Promise<void>> = {
   async email(settings, typed) {
     const to = recipient(readEmail, typed);
     const { mail } = settings.confirm({ mail: await mailFrom(settings) });
@@ -33,12 +35,8 @@ export const TESTS: Record<ChannelName, (settings: Settings, typed: string) => P
 
   async text(settings, typed) {
     const to = recipient(readPhoneNumber, typed);
-    const { sms } = settings.confirm({ sms: await smsFrom(settings) });
-    const outcome = await sms.send({ id: randomUUID(), to, text: NOTICE }, within(15 * SECOND));
-    if (outcome === 'queued') {
-      throw new Error('Kannel only queued the text: its link to the carrier is down.');
-    }
-    say(`Kannel accepted a text for ${to}. Check that it arrives.`);
+    settings.confirm({ sms: await smsFrom(settings) });
+    await testText(kannelOptions(settings.require(TEXT)), { to, notice: NOTICE }, within);
   },
 
   async call(settings, typed) {
@@ -58,3 +56,13 @@ export const TESTS: Record<ChannelName, (settings: Settings, typed: string) => P
     say('The call was answered, and 1 was pressed.');
   },
 };
+
+const KINDS = { email: 'mail', text: 'sms', call: 'voice' } as const;
+
+export async function testChannel(settings: Settings, name: ChannelName, typed: string) {
+  await TESTS[name](settings, typed);
+  if (!settings.hasAnyOf(DATABASE)) return;
+  await operate(settings, operator => operator.notePassedTest(KINDS[name])).catch(
+    (error: unknown) => say(`The server was not told that this works: ${explain(error)}`),
+  );
+}

@@ -1,14 +1,9 @@
-import { Operator, type RegisteredWatch } from '@family-sos/backend/operator';
+import type { RegisteredWatch } from '@family-sos/backend/operator';
 import type { PlanStatus } from '@family-sos/contract';
-import { blameDatabase } from '../failure.js';
-import { DATABASE } from '../settings/catalogue.js';
 import type { Settings } from '../settings/settings.js';
 import { say } from '../terminal.js';
 import { issueLabel } from './label-file.js';
-
-function operate(settings: Settings, work: (operator: Operator) => Promise<void>): Promise<void> {
-  return Operator.visit(settings.require(DATABASE).DATABASE_URL, work).catch(blameDatabase);
-}
+import { operate } from './operate.js';
 
 const usualLabel = (imei: string): string => `watch-${imei}.png`;
 

@@ -48,6 +48,10 @@ export const EMAIL = {
 
 export const TEXT = {
   KANNEL_URL: rules.webUrl({ desc: "Kannel's sendsms address, with its username and password" }),
+  KANNEL_STATUS_URL: rules.webUrl({
+    default: undefined,
+    desc: "Kannel's status.txt, which shows a lost carrier before a text does",
+  }),
   TEXT_FROM: rules.anyText({ desc: 'The number or name that texts come from' }),
   RECEIPTS_URL: rules.webUrl({ desc: "This server's address as Kannel reaches it" }),
 };

@@ -25,9 +25,14 @@ export const mailFrom = adapter(EMAIL, set =>
   backend.smtpMail({ url: set.SMTP_URL, from: set.EMAIL_FROM }),
 );
 
-export const smsFrom = adapter(TEXT, set =>
-  backend.kannelSms({ url: set.KANNEL_URL, from: set.TEXT_FROM, receiptsUrl: set.RECEIPTS_URL }),
-);
+export const kannelOptions = (set: CleanedEnv<typeof TEXT>): backend.KannelOptions => ({
+  url: set.KANNEL_URL,
+  statusUrl: set.KANNEL_STATUS_URL,
+  from: set.TEXT_FROM,
+  receiptsUrl: set.RECEIPTS_URL,
+});
+
+export const smsFrom = adapter(TEXT, set => backend.kannelSms(kannelOptions(set)));
 
 export const voiceFrom = adapter(CALL, async set => {
   await backend.checkVoicePrograms();

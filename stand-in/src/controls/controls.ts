@@ -54,7 +54,7 @@ export function controls(stage: Stage, hasPreview: boolean): Router {
       await timekeeper.skip(Math.round(body.advanceSeconds * SECOND));
       response.json(readClock(stage));
     })
-    .post('/faults', (request, response) => {
+    .post('/faults', async (request, response) => {
       faults.set(
         readBody(request.body, {
           target: oneOf(FAULT_TARGETS),
@@ -62,6 +62,7 @@ export function controls(stage: Stage, hasPreview: boolean): Router {
           delayMs: optional(wholeNumberTo(DAY)),
         }),
       );
+      await stage.backend.channelHealth.probeAll();
       response.json(faults.list());
     })
     .post('/sample-family', async (_request, response) => {

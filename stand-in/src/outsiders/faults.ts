@@ -1,4 +1,4 @@
-import { Refusal } from '@family-sos/backend';
+import { PROBE_LIMIT_MS, Refusal } from '@family-sos/backend';
 import type { SkippingClock } from '../clock/skipping-clock.js';
 
 export const FAULT_TARGETS = ['api', 'command', 'push', 'sms', 'voice', 'mail', 'claim'] as const;
@@ -47,6 +47,14 @@ export class Faults {
 
   losesAnswers(target: FaultTarget): boolean {
     return this.active.get(target)?.mode === 'lose_answer';
+  }
+
+  /** Answers at once what a real probe would find: a long delay is a channel that is down. */
+  async probe(target: FaultTarget): Promise<void> {
+    const { mode, delayMs = USUAL_DELAY_MS } = this.active.get(target) ?? {};
+    if (mode === 'fail' || (mode === 'delay' && delayMs > PROBE_LIMIT_MS)) {
+      throw new Error('A fault is switched on');
+    }
   }
 
   /** Resolves when `target` may go ahead, and rejects if it is to fail or `signal` aborts first. */

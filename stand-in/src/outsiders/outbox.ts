@@ -43,25 +43,32 @@ export class Outbox {
 
   readonly channels: Channels = {
     mail: {
+      probe: () => this.faults.probe('mail'),
       send: async email => {
         await this.faults.pass('mail');
         this.sent.emails.push({ ...email, at: this.now() });
       },
     },
     push: {
+      probe: () => this.faults.probe('push'),
       send: async (push, signal) => {
         await this.faults.pass('push', signal);
         this.sent.pushes.push({ ...push, at: this.now() });
       },
     },
     sms: {
+      probe: () => this.faults.probe('sms'),
       send: async ({ to, text }, signal) => {
         await this.faults.pass('sms', signal);
         this.sent.texts.push({ to, text, at: this.now() });
         return 'sent';
       },
     },
-    voice: { callerNumber: CALLER_NUMBER, call: (call, signal) => this.ring(call, signal) },
+    voice: {
+      callerNumber: CALLER_NUMBER,
+      probe: () => this.faults.probe('voice'),
+      call: (call, signal) => this.ring(call, signal),
+    },
   };
 
   constructor(

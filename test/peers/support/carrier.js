@@ -6,7 +6,7 @@ const RECEIPT = 4;
 
 /** The mobile network behind Kannel: an SMPP server that joins the parts of a text as a phone does. */
 export class Carrier {
-  /** Whole texts, oldest first: `{to, from, text, parts, dataCoding, report}`. */
+  /** Whole texts, oldest first: `{to, from, text, parts, dataCoding, report, reply}`. */
   texts = [];
   /** Numbers that it refuses. */
   barred = new Set();
@@ -54,7 +54,13 @@ export class Carrier {
           `stat:${state} err:000 text:`,
       });
     const text = parts.map(part => part.text).join('');
-    this.texts.push({ to, from, text, parts: count, dataCoding: pdu.data_coding, report });
+    const reply = words =>
+      session.deliver_sm({
+        source_addr: pdu.destination_addr,
+        destination_addr: pdu.source_addr,
+        short_message: words,
+      });
+    this.texts.push({ to, from, text, parts: count, dataCoding: pdu.data_coding, report, reply });
   }
 
   textTo(contact) {

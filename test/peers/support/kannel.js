@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
@@ -9,7 +10,10 @@ import { listenForTest, runForTest } from './servers.js';
 
 export const KANNEL_PASSWORD = 'kannel-secret';
 
-const configuration = ({ admin, boxes, sendsms, carrier, queue, receipts }) => `
+const manual = readFileSync(new URL('../../../docs/channels.md', import.meta.url), 'utf8');
+const [documentedReplies] = /^group = sms-service\n[^`]*/m.exec(manual);
+
+const configuration = ({ admin, boxes, sendsms, carrier, queue, receipts, immediate }) => `
 group = core
 admin-port = ${admin}
 admin-interface = 127.0.0.1
@@ -41,6 +45,9 @@ sendsms-port = ${sendsms}
 sendsms-interface = 127.0.0.1
 http-request-retry = 30
 http-queue-delay = 10
+immediate-sendsms-reply = ${immediate}
+
+${documentedReplies}
 
 group = sendsms-user
 username = sos
@@ -61,15 +68,19 @@ export async function discardReceipts() {
 }
 
 /** Debian's Kannel, linked to a carrier. Returns its `sendsms` address and that carrier. */
-export async function startKannel({ isLinkUp = true } = {}) {
+export async function startKannel({ isLinkUp = true, immediate = false } = {}) {
   const carrier = Object.assign(new Carrier(), { isUp: isLinkUp });
   await carrier.listen();
   const [admin, boxes, sendsms] = await Promise.all([freePort(), freePort(), freePort()]);
   const file = join(await scratchFolder(), 'kannel.conf');
   const spools = { queue: await scratchFolder(), receipts: await scratchFolder() };
-  await writeFile(file, configuration({ admin, boxes, sendsms, carrier: carrier.port, ...spools }));
+  await writeFile(
+    file,
+    configuration({ admin, boxes, sendsms, carrier: carrier.port, immediate, ...spools }),
+  );
 
-  const status = () => read(`http://127.0.0.1:${admin}/status.txt?password=admin`);
+  const statusUrl = `http://127.0.0.1:${admin}/status.txt?password=admin`;
+  const status = () => read(statusUrl);
   const bearerbox = runForTest(['bearerbox', '-v', '1', file]);
   const link = isLinkUp ? /SMPP:.*\(online/ : /Status: running/;
   await until(async () => link.test(await status()), bearerbox.output);
@@ -77,5 +88,5 @@ export async function startKannel({ isLinkUp = true } = {}) {
   await until(async () => (await status()).includes('smsbox:'), smsbox.output);
 
   const url = `http://127.0.0.1:${sendsms}/cgi-bin/sendsms?username=sos&password=${KANNEL_PASSWORD}`;
-  return { url, carrier };
+  return { url, statusUrl, carrier };
 }

@@ -1,6 +1,7 @@
 import type { Watch } from '@family-sos/contract';
 import { emergencyOf } from '../../components/alert/wording';
 import { BlockedAlertsBanner } from '../../components/notifications/BlockedAlertsBanner';
+import { FailingChannelsNotice } from '../../components/notifications/FailingChannelsNotice';
 import { ReachNotice } from '../../components/notifications/ReachNotice';
 import { AppMark } from '../../components/ui/AppMark';
 import { Button } from '../../components/ui/Button';
@@ -30,6 +31,7 @@ export function WatchListScreen({ navigation }: ScreenProps<'WatchList'>) {
       <Freshness of={[query]} />
       {cardsOf([...watches.filter(emergencyOf), ...watches.filter(hasOnlyMissedAlarm)])}
       <BlockedAlertsBanner />
+      <FailingChannelsNotice />
       <ReachNotice />
       <Loaded query={query} what="your watches">
         {() => (

@@ -12,6 +12,7 @@ import * as waking from './0010-waking.js';
 import * as access from './0011-access.js';
 import * as realWatches from './0012-real-watches.js';
 import * as fallTests from './0013-fall-tests.js';
+import * as channelStates from './0014-channel-states.js';
 
 /** Applied in name order. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -28,4 +29,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0011-access': access,
   '0012-real-watches': realWatches,
   '0013-fall-tests': fallTests,
+  '0014-channel-states': channelStates,
 };

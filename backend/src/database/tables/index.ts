@@ -1,5 +1,6 @@
 import type { Selectable } from 'kysely';
 import type { AlertTables } from './alerts.js';
+import type { ChannelTables } from './channels.js';
 import type { EscalationTables } from './escalation.js';
 import type { FallTables } from './fall-sensitivity.js';
 import type { LocationTables } from './location.js';
@@ -10,6 +11,7 @@ import type { TelephonyTables } from './telephony.js';
 import type { WatchTables } from './watches.js';
 
 export type Tables = AlertTables &
+  ChannelTables &
   EscalationTables &
   FallTables &
   LocationTables &

@@ -28,6 +28,11 @@ export interface WatchTables {
     /** These two outlast a resolve, so that one silence or one discharge alerts once. */
     offlineAlertedAt: Time | null;
     lowBatteryAlertedAt: Time | null;
+    /** For the operator: when it was last turned away for its source address, and that address. */
+    refusedAt: Time | null;
+    refusedFrom: string | null;
+    /** For the operator: the last SOS or fall that had no family to go to. */
+    unpairedAlarmAt: Time | null;
     rungAt: Time | null;
     /** The open connection, and the process that holds it. */
     connectionId: string | null;
