@@ -81,10 +81,14 @@ test('a command that may have landed unacknowledged leaves the level not known',
 test('a new pairing is pending with no known level, and its owner is told after 15 min and again when it is confirmed', async () => {
   const { anna, imei } = await newFamily({ watch: 'none' });
   const phone = await phoneOf(anna);
-  await phone.sees('Falls: Medium, pending');
+  await phone.sees('Falls: May be off, Medium pending');
   await world.skip({ minutes: 15, seconds: 5 });
   await phone.tapNotification('still pending after 15 min');
-  await phone.sees('Medium is pending', 'is not known.', 'Medium was requested at pairing');
+  await phone.sees(
+    'Medium is pending',
+    'fall detection may be off.',
+    'Medium was requested at pairing',
+  );
 
   await world.pretendWatch(imei);
   await phone.sees('Medium is confirmed');
@@ -122,7 +126,15 @@ test('Off asks first, tells the family, and shows on Home', async () => {
 
   await watch.disconnect();
   await phone.tap('Low');
-  await phone.sees('Low is pending', 'Until then, fall detection stays off.');
+  await phone.sees('Low is pending', 'Until it confirms, fall detection is still off.');
+  await ben.expectPush({ title: "Anna turned on Margaret's fall detection" });
+  await phone.tap('Back');
+  await phone.sees(/^Still off, Low pending$/);
+  await phone.tap('Back');
+  await phone.sees('Falls: Still off, Low pending', "Anna turned on Margaret's fall detection");
+  await phone.tap('Back');
+  await phone.sees('Falls: Still off, Low pending', 'Pair a watch');
+  await phone.tap('Margaret', 'Settings', 'Fall detection');
   await phone.tap('Off', 'Turn off');
   await phone.sees(/^(Off is pending|Fall detection is off)$/);
   await watch.connect();
@@ -166,10 +178,10 @@ test('falls are tallied by level, and three false alarms suggest one step lower 
   const family = await ownerLooks();
   const { phone } = family;
   await phone.sees(/^No fall alerts$/);
-  for (const outcome of ['real', undefined, 'false_alarm', 'false_alarm']) {
+  for (const outcome of [undefined, 'false_alarm', 'false_alarm']) {
     await fallAndResolve(family, outcome);
   }
-  await phone.sees('4 fall alerts on Medium', '1 real · 2 false alarms · 1 not marked');
+  await phone.sees('3 fall alerts on Medium', '2 false alarms · 1 not marked');
   expect(phone.text).not.toContain('may suit better');
 
   await fallAndResolve(family, 'false_alarm');
@@ -178,8 +190,63 @@ test('falls are tallied by level, and three false alarms suggest one step lower 
   await phone.sees('Low is confirmed');
 
   for (let count = 0; count < 3; count++) await fallAndResolve(family, 'false_alarm');
-  await phone.sees('3 fall alerts on Low', /^3 false alarms$/, '5 fall alerts on Medium');
+  await phone.sees('3 fall alerts on Low', /^3 false alarms$/, '4 fall alerts on Medium');
   expect(phone.text).not.toContain('may suit better');
+
+  await phone.tap('Medium');
+  await phone.sees('Medium is confirmed', 'Low may suit better');
+  await fallAndResolve(family, 'real');
+  await phone.sees('1 real · 3 false alarms · 1 not marked');
+  expect(phone.text).not.toContain('may suit better');
+});
+
+test('an owner runs a fall test that is noticed on High and missed on Low, and a member follows it', async () => {
+  const { phone, watch, ben } = await ownerLooks();
+  const bens = await openFallDetection(ben);
+  await bens.sees('Not tested yet');
+  expect(bens.control('Test fall detection')).toBeNull();
+
+  await phone.tap('High');
+  await phone.sees('High is confirmed');
+  await phone.tap('Test fall detection');
+  await phone.sees('Drop the watch, never a person', 'Take the watch off Margaret');
+  await phone.tap('Start the test');
+  await phone.sees(/Waiting for a test fall, [23]:\d\d left/);
+  await bens.sees('Anna is testing.');
+
+  await watch.fall('soft');
+  await bens.tapNotification(FALL);
+  await bens.sees('Anna is testing fall detection', "I'm on it");
+  expect(bens.control('That was the test')).toBeNull();
+  await phone.tapNotification(FALL);
+  await phone.tap('That was the test');
+  await phone.sees('Resolved by you');
+  await phone.tap('Back');
+  await phone.sees(/^High noticed a test fall on \d+ \w+$/, /^No fall alerts$/);
+
+  await phone.tap('Low');
+  await phone.sees('Low is confirmed', 'This level is not tested yet');
+  await phone.tap('Test fall detection', 'Start the test');
+  await phone.sees('Stop the test');
+  await watch.fall('soft');
+  await world.skip(185);
+  await phone.sees(/^No test fall arrived on .*, on Low$/, 'choose a higher level', 'High noticed');
+});
+
+test('a fall test whose answer was lost is shown running, and can be stopped', async () => {
+  const { phone, watch } = await ownerLooks();
+  await phone.tap('Test fall detection');
+  await world.fault('command', 'lose_answer');
+  await phone.tap('Start the test');
+  await phone.sees('Waiting for a test fall');
+  await world.fault('command', 'none');
+  await phone.stopsSeeing('may or may not have gone through');
+  await phone.tap('Stop the test');
+  await phone.sees('Not tested yet');
+
+  await watch.powerOff();
+  await phone.sees('A test needs the watch to be online.');
+  expect(phone.control('Test fall detection')).toBeDisabled();
 });
 
 test.each([

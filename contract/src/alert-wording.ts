@@ -26,6 +26,7 @@ export const ALERT_NAMES: Record<AlertType, string> = {
 export const FALL_OUTCOME_WORDS: Record<FallOutcome, string> = {
   real: 'a real fall',
   false_alarm: 'a false alarm',
+  test: 'a test',
 };
 
 const EARLIER: Record<EmergencyType, string> = { sos: 'an SOS', fall: 'a possible fall' };
@@ -122,5 +123,6 @@ export function describeAlertEvent(alert: Alert, helper?: string): string {
   const cleared = alert.state === 'resolved' && !alert.resolvedBy && CLEARED[alert.type];
   if (cleared) return cleared;
   const response = helper ? describeContactAnswer(helper) : responseOf(alert);
-  return response ? `${alertName(alert)}, ${response}` : alertName(alert);
+  const name = alert.fallOutcome === 'test' ? 'Test fall' : alertName(alert);
+  return response ? `${name}, ${response}` : name;
 }

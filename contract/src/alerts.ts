@@ -48,6 +48,9 @@ export interface Alert {
   /** For a fall: the level that the watch was known to hold, or null if that was not known. */
   fallLevel: FallLevel | null;
   fallOutcome: FallOutcome | null;
+  /** Set while every alarm of the alert belongs to this person's fall test. */
+  fallTesterId: string | null;
+  fallTesterName: string | null;
 }
 
 export type StepKind = 'sms' | 'call';

@@ -15,6 +15,7 @@ export const ERROR_STATUS = {
   list_changed: 409,
   list_full: 409,
   newer_alarm: 409,
+  not_a_test: 409,
   watch_offline: 409,
   too_large: 413,
   cooldown: 429,

@@ -13,7 +13,7 @@ export const FALL_LEVEL_NAMES: Record<FallLevel, string> = {
 
 /** What any fall can be marked as. Only the alert of a fall test can also be resolved as `test`. */
 export const FALL_OUTCOMES = ['real', 'false_alarm'] as const;
-export type FallOutcome = (typeof FALL_OUTCOMES)[number];
+export type FallOutcome = (typeof FALL_OUTCOMES)[number] | 'test';
 
 export type FallStatus = 'pending' | 'confirmed';
 /** Whether the watch is known to be looking out for falls, on whichever level. */

@@ -202,6 +202,8 @@ export const ROUTES = {
     }),
   ],
   'POST watches/:watchId/locate': ['member'],
+  'POST watches/:watchId/fall-sensitivity/test': ['owner', scene => scene.withoutAlerts()],
+  'DELETE watches/:watchId/fall-sensitivity/test': ['owner'],
   'GET watches/:watchId/positions/latest': ['member'],
   'GET watches/:watchId/positions': [
     'member',

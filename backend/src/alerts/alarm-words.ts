@@ -44,6 +44,6 @@ export function whatHappened(
   manner: Manner = {},
 ): string {
   const alarms = alarmsOf(alert);
-  const headline = headlineOf(watch, alert);
+  const headline = headlineOf(watch, alert) + (alert.fallTesterId ? ' during a fall test' : '');
   return alarms.length > 0 ? `${headline} ${whenRaised(watch, alarms, now, manner)}` : headline;
 }

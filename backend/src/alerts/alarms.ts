@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { alertHeadline, describeAlarmTime, describeLateness, SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
@@ -8,7 +9,7 @@ import { wearerTime } from '../watches/wearer-time.js';
 import { readAlarm, type AlarmReading, type Raised } from './alarm-reading.js';
 import { refTo, untilResolved, type AlertRef } from './alert-jobs.js';
 import { AlertLog } from './alert-log.service.js';
-import { AlertPushes, callToAction } from './alert-pushes.js';
+import { AlertPushes, callToAction, describeTest } from './alert-pushes.js';
 import {
   findUnresolved,
   insertAlert,
@@ -19,6 +20,7 @@ import {
 } from './alert-rows.js';
 import { AlertStates, deadlinesOf, RESPONSE_WINDOW_MS } from './alert-states.js';
 import { EscalationPort } from './escalation-port.js';
+import { FallTestAlertsService } from './fall-test-alerts.service.js';
 import { trackingOf } from './live-tracking.js';
 import { MissedAlarms } from './missed-alarms.service.js';
 import { addLine } from './timeline.js';
@@ -69,6 +71,7 @@ export class Alarms {
     private readonly states: AlertStates,
     private readonly pushes: AlertPushes,
     private readonly log: AlertLog,
+    private readonly fallTests: FallTestAlertsService,
     private readonly escalation: EscalationPort,
     private readonly missed: MissedAlarms,
     watches: Watches,
@@ -88,15 +91,18 @@ export class Alarms {
 
   private async open(tx: Tx, watch: WatchRow, alarm: AlarmReading): Promise<void> {
     const { type, raisedAt, positionId, fallLevel } = alarm;
+    const id = randomUUID();
     const alert = await insertAlert(tx, watch.id, type, {
+      id,
       raisedAt,
       positionId,
       escalatesAt: tx.now + RESPONSE_WINDOW_MS,
       fallLevel,
+      fallTesterId: await this.fallTests.opens(tx, watch, alarm, id),
       ...timesOf(alarm, tx.now),
     });
     const text = alertHeadline(type, watch.wearerName);
-    const detail = latenessOf(alarm, tx.now);
+    const detail = (await describeTest(tx, alert)) ?? latenessOf(alarm, tx.now);
     await addLine(tx, alert.id, { kind: 'alarm', tone: 'bad', text, detail });
     await this.pushes.send(tx, watch, alert, {
       subject: 'alarm',
@@ -129,6 +135,7 @@ export class Alarms {
           .join(', ') || null,
     });
     this.log.record(tx, alert, 'An alarm joined an alert', { alarm: alarm.type });
+    await this.fallTests.joins(tx, alert, alarm);
     if (reopens) await this.states.reopen(tx, alert);
     await this.jobs.scheduleAll(tx, [trackingOf(alert, tx.now)]);
 

@@ -1,4 +1,4 @@
-import { capitalised, isEmergency } from '@family-sos/contract';
+import { capitalised, describeFallTester, isEmergency } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
 import { KeptPushes } from '../phones/kept-pushes.js';
@@ -28,8 +28,18 @@ function withTime(watch: WatchRow, alert: AlertRow, now: number, words: string):
 }
 
 /** How an alarm's push ends: nobody is asked to respond to an alert that someone has taken. */
-export async function callToAction({ sql }: Tx, { claimedBy }: AlertRow): Promise<string> {
-  return claimedBy ? `${await nameOf(sql, claimedBy)} is on it.` : 'Tap to respond.';
+export async function callToAction(tx: Tx, alert: AlertRow): Promise<string> {
+  if (alert.claimedBy) return `${await nameOf(tx.sql, alert.claimedBy)} is on it.`;
+  const test = await describeTest(tx, alert);
+  return test ? `${test}. Tap to respond.` : 'Tap to respond.';
+}
+
+/** Who is testing, if the alert comes from a fall test. */
+export async function describeTest(
+  { sql }: Tx,
+  { fallTesterId }: AlertRow,
+): Promise<string | null> {
+  return fallTesterId && describeFallTester(await nameOf(sql, fallTesterId));
 }
 
 /** A push never holds a location, since it shows on a locked screen and outlives the 7 days. */

@@ -72,6 +72,7 @@ export async function insertAlert(
     positionId: null,
     fallLevel: null,
     fallOutcome: null,
+    fallTesterId: null,
     ...more,
   };
   await tx.run(INSERT_ALERTS, [alert]);

@@ -1,4 +1,4 @@
-import { isEmergency, SECOND } from '@family-sos/contract';
+import { FALL_TEST_GRACE_MS, isEmergency, SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
 import { Jobs, type Planned } from '../jobs/jobs.js';
@@ -16,10 +16,11 @@ const RECEIPT_WINDOW_MS = 3 * SECOND;
  * from `now`. Scheduling it again replaces one that has not run.
  */
 export function wakingOf(alert: AlertRow, now: number): Planned {
+  const testerHasUntil = alert.fallTesterId ? alert.startedAt + FALL_TEST_GRACE_MS : 0;
   return {
     kind: CHECK_RECEIPTS,
     payload: { since: now, ...refTo(alert) } satisfies typeof CHECK_RECEIPTS.payload,
-    dueAt: now + RECEIPT_WINDOW_MS,
+    dueAt: Math.max(now + RECEIPT_WINDOW_MS, testerHasUntil),
     scope: untilResponse(alert.id),
     key: alert.id,
   };

@@ -17,7 +17,11 @@ import { readTimeline } from './timeline-view.js';
 
 export const PAGE_SIZE = 30;
 
-type NamedRow = AlertRow & { claimerName: string | null; resolverName: string | null };
+type NamedRow = AlertRow & {
+  claimerName: string | null;
+  resolverName: string | null;
+  testerName: string | null;
+};
 
 function toAlert(row: NamedRow): Alert {
   const { id, watchId, type, state, claimedBy, resolvedBy, positionId, fallLevel, fallOutcome } =
@@ -33,6 +37,8 @@ function toAlert(row: NamedRow): Alert {
     claimerName: claimedBy && shownName(row.claimerName),
     resolvedAt: instant(row.resolvedAt),
     resolverName: resolvedBy && shownName(row.resolverName),
+    fallTesterId: row.fallTesterId,
+    fallTesterName: row.fallTesterId && shownName(row.testerName),
   };
 }
 
@@ -119,7 +125,9 @@ export class AlertViews {
       .selectFrom('alerts')
       .leftJoin('users as claimer', 'claimer.id', 'claimedBy')
       .leftJoin('users as resolver', 'resolver.id', 'resolvedBy')
+      .leftJoin('users as tester', 'tester.id', 'fallTesterId')
       .selectAll('alerts')
+      .select('tester.displayName as testerName')
       .select(['claimer.displayName as claimerName', 'resolver.displayName as resolverName']);
   }
 }

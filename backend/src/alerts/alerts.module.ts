@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { FallSensitivityModule } from '../fall-sensitivity/fall-sensitivity.module.js';
 import { PhonesModule } from '../phones/phones.module.js';
 import { PositionsModule } from '../positions/positions.module.js';
 import { WatchesModule } from '../watches/watches.module.js';
@@ -11,13 +12,14 @@ import { AlertViews } from './alert-views.js';
 import { AlertsController } from './alerts.controller.js';
 import { EscalationPort } from './escalation-port.js';
 import { FallOutcomes } from './fall-outcomes.service.js';
+import { FallTestAlertsService } from './fall-test-alerts.service.js';
 import { LiveTracking } from './live-tracking.js';
 import { MissedAlarms } from './missed-alarms.service.js';
 import { RecentEvents } from './recent-events.js';
 import { Responses } from './responses.js';
 
 @Module({
-  imports: [WatchesModule, PhonesModule, PositionsModule],
+  imports: [WatchesModule, PhonesModule, PositionsModule, FallSensitivityModule],
   controllers: [AlertsController],
   providers: [
     AlertPositions,
@@ -28,6 +30,7 @@ import { Responses } from './responses.js';
     AlertViews,
     EscalationPort,
     FallOutcomes,
+    FallTestAlertsService,
     LiveTracking,
     MissedAlarms,
     RecentEvents,

@@ -103,6 +103,9 @@ export class Responses {
       if (request.lastAlarmAt && Date.parse(request.lastAlarmAt) < alert.lastAlarmAt) {
         throw new Refusal('newer_alarm', 'The watch has raised another alarm. Check again first.');
       }
+      if (request.fallOutcome === 'test' && alert.fallTesterId === null) {
+        throw new Refusal('not_a_test', 'This alert is not part of a fall test. Treat it as real.');
+      }
       const fallOutcome = alert.fallHeardAt === null ? undefined : request.fallOutcome;
       if (fallOutcome) await updateAlert(tx, alert, { fallOutcome });
       await this.states.resolve(tx, alert, userId);

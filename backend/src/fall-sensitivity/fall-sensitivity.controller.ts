@@ -1,5 +1,5 @@
 import type { FallSensitivity } from '@family-sos/contract';
-import { Body, Controller, Get, Put } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpCode, Post, Put } from '@nestjs/common';
 import { Clock } from '../clock/clock.js';
 import { Database } from '../database/database.js';
 import { Allow } from '../http/access.js';
@@ -8,6 +8,7 @@ import type { Caller } from '../watches/membership.js';
 import { Watches } from '../watches/watches.js';
 import { FallLevelDto } from './dto/fall-level.dto.js';
 import { FallSettings } from './fall-settings.js';
+import { FallTestsService } from './fall-tests.service.js';
 import { viewSensitivity } from './view.js';
 
 @Controller('watches/:watchId/fall-sensitivity')
@@ -16,6 +17,7 @@ export class FallSensitivityController {
     private readonly database: Database,
     private readonly watches: Watches,
     private readonly settings: FallSettings,
+    private readonly tests: FallTestsService,
     private readonly clock: Clock,
   ) {}
 
@@ -33,6 +35,25 @@ export class FallSensitivityController {
   ): Promise<FallSensitivity> {
     return this.watches.change(caller, async (tx, watch) => {
       await this.settings.choose(tx, watch, level, caller.userId);
+      return viewSensitivity(tx.sql, watch.id, tx.now);
+    });
+  }
+
+  @Post('test')
+  @HttpCode(200)
+  @Allow('owner')
+  startTest(@CurrentCaller() caller: Caller): Promise<FallSensitivity> {
+    return this.watches.change(caller, async (tx, watch) => {
+      await this.tests.start(tx, watch, caller.userId);
+      return viewSensitivity(tx.sql, watch.id, tx.now);
+    });
+  }
+
+  @Delete('test')
+  @Allow('owner')
+  stopTest(@CurrentCaller() caller: Caller): Promise<FallSensitivity> {
+    return this.watches.change(caller, async (tx, watch) => {
+      await this.tests.abandon(tx, watch);
       return viewSensitivity(tx.sql, watch.id, tx.now);
     });
   }

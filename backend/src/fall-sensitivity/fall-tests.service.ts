@@ -104,6 +104,16 @@ export class FallTestsService {
     await updateWatch(tx, watch, { fallTestEndsAt: null });
   }
 
+  /** Whether a further fall, raised then and heard now, is within the test that opened this alert. */
+  async covers({ sql, now }: Tx, alertId: string, raisedAt: number): Promise<boolean> {
+    const test = await sql
+      .selectFrom('fallTests')
+      .select(['startedAt', 'endsAt'])
+      .where('alertId', '=', alertId)
+      .executeTakeFirst();
+    return !!test && raisedAt >= test.startedAt && now < test.endsAt;
+  }
+
   /** Keeps the level's last result, which stands if the new test is abandoned. */
   private async forgetOlder({ sql }: Tx, watchId: string, level: FallLevel | null): Promise<void> {
     const tests = await sql

@@ -16,6 +16,7 @@ import { Timeline } from '../../components/alert/Timeline';
 import { useAlertControls } from '../../components/alert/useAlertControls';
 import { WatchOfflineNote } from '../../components/alert/WatchOfflineNote';
 import { solidOf } from '../../components/alert/wording';
+import { FallTestNotice } from '../../components/fall/FallTestNotice';
 import { PositionCard } from '../../components/map/PositionCard';
 import { Button } from '../../components/ui/Button';
 import { Freshness } from '../../components/ui/Freshness';
@@ -105,6 +106,7 @@ function Alert({ alert, watch, freshness }: AlertProps) {
       }
     >
       {freshness}
+      <FallTestNotice alert={alert} />
       <AlertStatus alert={alert}>{controls.handBack}</AlertStatus>
       {callsFailed && contacts}
       {cramped && offlineNote}

@@ -1,5 +1,6 @@
 import { FallControls } from '../../components/fall/FallControls';
 import { FallHistory } from '../../components/fall/FallHistory';
+import { FallTests } from '../../components/fall/FallTests';
 import { Screen } from '../../components/ui/Screen';
 import { WithWatchPart } from '../../components/watch/WithWatch';
 import type { ScreenProps } from '../../navigation/routes';
@@ -14,6 +15,7 @@ export function FallDetectionScreen({ route }: ScreenProps<'FallDetection'>) {
         {(sensitivity, watch) => (
           <>
             <FallControls key={watchId} watch={watch} sensitivity={sensitivity} />
+            <FallTests watch={watch} sensitivity={sensitivity} />
             <FallHistory sensitivity={sensitivity} />
           </>
         )}

@@ -20,3 +20,15 @@ export function useChooseFallLevel(watchId: string) {
     onSuccess: sensitivity => showInWatch(cache, watchId, [PART], () => sensitivity),
   });
 }
+
+/** The server takes a repeat of either as done. */
+export function useFallTestCommand(watchId: string) {
+  const { server } = useSession();
+  const cache = useQueryClient();
+  const path = `watches/${watchId}/${PART}/test`;
+  return useMutation({
+    mutationFn: (action: 'start' | 'stop') =>
+      server.request<FallSensitivity>(action === 'start' ? 'POST' : 'DELETE', path),
+    onSuccess: sensitivity => showInWatch(cache, watchId, [PART], () => sensitivity),
+  });
+}

@@ -21,7 +21,7 @@ export class ResolveDto implements ResolveRequest {
   lastAlarmAt?: string;
 
   @Omittable()
-  @OneOf(FALL_OUTCOMES)
+  @OneOf([...FALL_OUTCOMES, 'test'])
   fallOutcome?: FallOutcome;
 }
 

@@ -39,6 +39,8 @@ export interface AlertTables {
     positionId: string | null;
     fallLevel: FallLevel | null;
     fallOutcome: FallOutcome | null;
+    /** Who was testing when its fall came. Null again once an alarm from outside the test joins. */
+    fallTesterId: string | null;
   };
   timelineLines: {
     alertId: string;
