@@ -50,6 +50,21 @@ test('with one line, first calls and contacts take turns, and repeats wait for b
   expect(members).toEqual(expect.arrayContaining(order.slice(6)));
 });
 
+test('a test call is hung up when an emergency needs its line', async () => {
+  const world = await startWorld({ callLines: 1 });
+  const testing = await world.family({ people: ['Anna'], contacts: 0 });
+  const { ben, watch } = await world.family({ people: ['Ben'], contacts: 0 });
+  for (const person of [testing.anna, ben]) await world.verifyNumber(person);
+  await testing.anna.post('me/test-alert');
+  await world.skip(15);
+  const testCall = await world.expectCall(testing.anna);
+  await watch.sos();
+  await world.skip(3);
+  await world.expectText(ben);
+  await world.expectCall(ben);
+  expect(await testCall.currentState()).toBe('cancelled');
+});
+
 test('whatever is asked, no number has two lines, and no line idles while an emergency waits', () => {
   const request = fc.record({
     phone: fc.constantFrom(...'abcdefgh'),

@@ -116,7 +116,8 @@ export class World {
 
   /** Waits for the sign-in code that `ask` causes to be mailed to this address. */
   async emailedCode(email, ask) {
-    const mails = async () => (await this.outbox()).emails.filter(({ to }) => to === email);
+    const isCode = ({ to, text }) => to === email && /\b\d{6}\b/.test(text);
+    const mails = async () => (await this.outbox()).emails.filter(isCode);
     const before = (await mails()).length;
     await ask();
     const mail = await until(async () => (await mails())[before], `an email to ${email}`);
