@@ -6,6 +6,7 @@ import { commandContent, toReport } from '../../src/watch-link/translation.js';
 import { ManualClock } from '../manual-clock.js';
 
 const HISTORIES = 2000;
+const MOST_EXCHANGES = 500;
 const FAULTLESS = { fate: 'applied', acks: 1 };
 const NEVER_ACKNOWLEDGED = { fate: 'applied', acks: 0 };
 
@@ -112,10 +113,17 @@ class History {
     }
   }
 
+  async answerAll(handling) {
+    for (let count = 0; this.toWatch.length + this.toServer.length > 0; count++) {
+      if (count > MOST_EXCHANGES) throw new Error('The conversation never ends');
+      await this.answer(handling);
+    }
+  }
+
   /** Ten minutes in which the watch treats every command alike. */
   async carryOn(handling) {
     for (let round = 0; round < 20; round++) {
-      while (this.toWatch.length + this.toServer.length > 0) await this.answer(handling);
+      await this.answerAll(handling);
       await this.wait({ seconds: 30 });
     }
   }
@@ -200,7 +208,7 @@ test('firmware that answers nothing but writes gets every change, and none wrong
       if (isAnswered) await history.answer({ fate: 'applied', acks: 2 });
     }
     for (let round = 0; round < 20; round++) {
-      while (history.toWatch.length > 0) await history.answer(FAULTLESS);
+      await history.answerAll(FAULTLESS);
       await history.wait({ seconds: 20 });
     }
     expect(statusesOf(history)).toEqual(ALL_SYNCED);
