@@ -225,7 +225,7 @@ describe('escalation', () => {
     await world.fault('sms', 'fail');
     await world.fault('voice', 'fail');
     await world.skip(135);
-    await phone.sees('could not be reached. Call them yourself.');
+    await phone.sees('Call the contacts yourself', 'could not be reached. Call them yourself.');
     expect(phone.text).not.toMatch(/being texted|has answered/);
     expect(phone.text).toMatch(/Call them yourself[^]*\nRuth\n[^]*Open in maps/);
   });

@@ -31,3 +31,7 @@ export interface ContactOrder {
   /** Every contact, in the new order. */
   ids: string[];
 }
+
+/** Pushed, and shown on Alert detail, when every text and call to the contacts has failed. */
+export const CALL_THEM_YOURSELF =
+  'The emergency contacts could not be reached. Call them yourself.';

@@ -86,3 +86,17 @@ test.for(RELEASES.map(({ name }) => name))(
       .toMatchObject({ confirmed: 'high', status: 'confirmed' });
   },
 );
+
+test("format 7's alerts get the kind and time of each alarm from their timelines", async () => {
+  let saved;
+  const { owner } = await reopen('format-7', ({ answers, watchId }) => {
+    saved = answers[`watches/${watchId}/alerts`].find(({ state }) => state === 'open');
+    return `insert into "timelineLines" ("alertId", number, at, kind, tone, text) values ('${saved.id}',
+      2, ${Date.parse(saved.startedAt) + 5}, 'alarm', 'bad', 'Another alarm: Hoa may have fallen')`;
+  });
+  const fallAt = new Date(Date.parse(saved.startedAt) + 5).toISOString();
+  expect((await owner.get(`alerts/${saved.id}`)).alarms).toEqual([
+    { type: 'fall', raisedAt: fallAt, heardAt: fallAt },
+    { type: 'sos', raisedAt: saved.raisedAt, heardAt: saved.startedAt },
+  ]);
+});

@@ -2,9 +2,6 @@ import type { ContactsOutcome } from '@family-sos/contract';
 import { instant } from '../database/instant.js';
 import type { StepRow } from './steps.js';
 
-export const CALL_THEM_YOURSELF =
-  'The emergency contacts could not be reached. Call them yourself.';
-
 /** A retry that is under way still counts as failing, so that the outcome does not flicker. */
 const isFailing = ({ status, failures }: StepRow): boolean =>
   status === 'failed' || (status === 'pending' && failures > 0);

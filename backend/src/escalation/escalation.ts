@@ -1,4 +1,10 @@
-import { describeSpan, MINUTE, SECOND, type EmergencyContact } from '@family-sos/contract';
+import {
+  CALL_THEM_YOURSELF,
+  describeSpan,
+  MINUTE,
+  SECOND,
+  type EmergencyContact,
+} from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { ESCALATE, type AlertRef } from '../alerts/alert-jobs.js';
 import { AlertPushes } from '../alerts/alert-pushes.js';
@@ -11,7 +17,7 @@ import type { Tx } from '../database/database.js';
 import { Jobs } from '../jobs/jobs.js';
 import { Watches, type WatchRow } from '../watches/watches.js';
 import { newsForContacts } from './contact-news.js';
-import { CALL_THEM_YOURSELF, outcomeOfRound } from './contacts-outcome.js';
+import { outcomeOfRound } from './contacts-outcome.js';
 import {
   CALL_NEXT,
   ESCALATE_AGAIN,

@@ -1,4 +1,4 @@
-import { HOUR, SECOND } from '@family-sos/contract';
+import { CALL_THEM_YOURSELF, HOUR, SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { refTo, untilResponse } from '../alerts/alert-jobs.js';
 import { AlertPushes } from '../alerts/alert-pushes.js';
@@ -8,7 +8,7 @@ import { Jobs, type Planned } from '../jobs/jobs.js';
 import { Log } from '../log/log.js';
 import { isWorthRetrying, type Outcome } from '../telephony/outcome.js';
 import type { WatchRow } from '../watches/watches.js';
-import { CALL_THEM_YOURSELF, outcomeOfRound } from './contacts-outcome.js';
+import { outcomeOfRound } from './contacts-outcome.js';
 import {
   CALL_MEMBER,
   SEND_EMAIL,

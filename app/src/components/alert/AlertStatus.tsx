@@ -6,7 +6,12 @@ import { useMe } from '../../services/queries/account';
 import { useChannels } from '../../services/queries/channels';
 import { describeMoment } from '../../utils/time';
 import { Notice, type NoticeProps } from '../ui/Notice';
-import { describeContacts, describeCountdown, describeRinging } from './describe-calls';
+import {
+  describeContacts,
+  describeCountdown,
+  describeRinging,
+  mustCallContacts,
+} from './describe-calls';
 import { ALERT_KINDS, HEALTH_WORDS } from './wording';
 
 const LOOKS: Record<AlertDetail['state'], Pick<NoticeProps, 'tone' | 'icon'>> = {
@@ -22,14 +27,17 @@ const joined = (...sentences: (string | false | null)[]) => sentences.filter(Boo
 export function AlertStatus({ alert, children }: { alert: AlertDetail; children?: ReactNode }) {
   const now = useNow();
   const channels = useChannels().data ?? {};
-  const title = describeResponse(alert, useMe().data?.id);
+  const response = describeResponse(alert, useMe().data?.id);
+  // With large text, only the title is sure to be in sight.
+  const mustCall = mustCallContacts(alert);
+  const title = mustCall ? 'Call the contacts yourself' : response;
   const calls = joined(describeContacts(alert, channels), describeRinging(alert));
   useAnnouncement([title, alert.state === 'escalating' && calls].filter(Boolean).join('. '));
 
   const when = (instant: string | null) => (instant ? describeMoment(instant, now) : '');
   const body = {
     open: joined(calls, describeCountdown(alert, channels, now)),
-    escalating: calls,
+    escalating: joined(calls, mustCall && `${response}.`),
     claimed: `Since ${when(alert.claimedAt)}.`,
     resolved: when(alert.resolvedAt),
   }[alert.state];

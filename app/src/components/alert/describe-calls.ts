@@ -1,4 +1,5 @@
 import {
+  CALL_THEM_YOURSELF,
   describeContactAnswer,
   SECOND,
   type AlertDetail,
@@ -52,9 +53,7 @@ export function describeContacts(alert: AlertDetail, channels: Channels): string
     case 'texted_only':
       return 'The emergency contacts were texted, but could not be called. Call them yourself.';
     case 'unreachable':
-      return describeReach(channels)
-        ? 'The emergency contacts could not be reached. Call them yourself.'
-        : NO_CHANNELS;
+      return describeReach(channels) ? CALL_THEM_YOURSELF : NO_CHANNELS;
     case 'trying':
       return alert.ringing.some(({ role }) => role === 'contact')
         ? null
