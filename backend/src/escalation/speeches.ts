@@ -1,3 +1,4 @@
+import anyAscii from 'any-ascii';
 import { headlineOf, whatHappened } from '../alerts/alarm-words.js';
 import type { AlertRow } from '../alerts/alert-rows.js';
 import type { Tx } from '../database/database.js';
@@ -7,16 +8,17 @@ import type { StepRow } from './steps.js';
 
 export const ALERT_IS_OVER = 'Thank you. This alert is already over.';
 
-const FEW_LATIN_WORDS = /^(?=.{1,16}$)(?:[a-zß-öø-ÿąćčęěğłńňőřśşšůűźżž]+\.?[ '’-]?){1,3}$/iu;
-const CONSONANT = '[b-df-hj-np-tv-xzßçðñþćčğłńňřśşšźżž]';
-const UNPRONOUNCEABLE = new RegExp(`${CONSONANT}{4}|(^|\\P{L})${CONSONANT}{3}($|\\P{L})`, 'iu');
-const CAPITALS = /\p{Lu}{3}/u;
+const FEW_SHORT_WORDS = /^(?=.{1,16}$)(?:[a-z]+\.?[ '-]?){1,3}$/i;
+const UNPRONOUNCEABLE = /[b-df-hj-np-tv-xz]{4}|\b[b-df-hj-np-tv-xz]{3}\b/i;
+const CAPITALS = /[A-Z]{3}/;
 
-/** A voice spells other names out, sign by sign, and the call must ask for the key within 8 s. */
-const isQuickToSay = (name: string): boolean =>
-  FEW_LATIN_WORDS.test(name) && !UNPRONOUNCEABLE.test(name) && !CAPITALS.test(name);
+/** The voice reads a name in Latin letters, and spells out any that it cannot pronounce. */
+function isQuickToSay(name: string): boolean {
+  const letters = anyAscii(name);
+  return FEW_SHORT_WORDS.test(letters) && !UNPRONOUNCEABLE.test(letters) && !CAPITALS.test(letters);
+}
 
-/** What every call says before it asks for the key. */
+/** What every call says before it asks for the key, which it must do within 8 s. */
 function openingOf(watch: WatchRow, alert: AlertRow): string {
   const wearerName = isQuickToSay(watch.wearerName) ? watch.wearerName : 'Someone';
   return `Emergency. ${headlineOf({ ...watch, wearerName }, alert)}.`;
