@@ -1,18 +1,13 @@
-import {
-  hadFall,
-  isEmergency,
-  type AlertDetail,
-  type FallOutcome,
-  type ResolveRequest,
-} from '@family-sos/contract';
+import { hadFall, isEmergency, type FallOutcome, type ResolveRequest } from '@family-sos/contract';
 import { useState } from 'react';
 import { useOffline } from '../../hooks/useOffline';
 import { Question } from '../ui/Question';
 import { FallOutcomeChoice } from './FallOutcomeChoice';
+import type { KnownAlert } from './known-alert';
 import { HEALTH_WORDS } from './wording';
 
 interface Props {
-  alert: AlertDetail;
+  alert: KnownAlert;
   onResolve(request: ResolveRequest): void;
   onCancel(): void;
 }

@@ -1,4 +1,4 @@
-import { describeResponse, isEmergency, type AlertDetail } from '@family-sos/contract';
+import { describeResponse, isEmergency } from '@family-sos/contract';
 import { useState } from 'react';
 import { useOffline } from '../../hooks/useOffline';
 import { dial } from '../../services/other-apps';
@@ -7,12 +7,13 @@ import type { AlertCommand } from '../../services/queries/alerts';
 import { Button } from '../ui/Button';
 import { Question } from '../ui/Question';
 import { SideBySide } from '../ui/SideBySide';
+import type { KnownAlert } from './known-alert';
 import { ResolveQuestion } from './ResolveQuestion';
 import { ResponderPanel } from './ResponderPanel';
 import { useResponse } from './useResponse';
 
 /** Alert detail's buttons, in parts that the screen places according to the room it has. */
-export function useAlertControls(alert: AlertDetail) {
+export function useAlertControls(alert: KnownAlert) {
   const offline = useOffline();
   const myId = useMe().data?.id;
   const { send, problem, stateOf } = useResponse(alert);

@@ -1,4 +1,4 @@
-import { SECOND, type AlertDetail } from '@family-sos/contract';
+import { SECOND, type Alert, type AlertDetail } from '@family-sos/contract';
 import * as Haptics from 'expo-haptics';
 import { useEffect, useState } from 'react';
 import { useOffline } from '../../hooks/useOffline';
@@ -34,7 +34,7 @@ const WORDS = {
 };
 
 /** Sends this person's claim, hand back or resolve, and says truly how it went. */
-export function useResponse(alert: AlertDetail) {
+export function useResponse(alert: Alert) {
   const offline = useOffline();
   const myId = useMe().data?.id;
   const command = useAlertCommand(alert.watchId, alert.id, myId);

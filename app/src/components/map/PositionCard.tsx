@@ -5,6 +5,7 @@ import {
   POSITION_FRESH_MS,
   type Position,
 } from '@family-sos/contract';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { openInMaps } from '../../services/other-apps';
@@ -23,30 +24,35 @@ interface Props {
   emergency?: boolean;
   /** It belongs to an alert that is over, and not to the present. */
   past?: boolean;
+  /** A line about what is being done to get a newer one. */
+  note?: ReactNode;
 }
 
 /**
  * The words say everything that the map does, since a build without a maps key shows no streets.
  * They come first, so that the map is never in sight without its age.
  */
-export function PositionCard({ position, emergency, past }: Props) {
+export function PositionCard({ position, emergency, past, note }: Props) {
   const now = useNow();
   const { line, fieldOutline, bad, info } = usePalette();
   const age = position ? ageOf(position.recordedAt, now) : Infinity;
   if (!position || age >= HISTORY_DAYS * DAY) {
     return (
-      <Group>
-        <Row
-          icon="map-pin"
-          solid="slate"
-          title="No position"
-          detail={
-            past
-              ? `None is kept for this alert. Positions are deleted after ${HISTORY_DAYS} days.`
-              : `None from the last ${HISTORY_DAYS} days. Older positions are deleted.`
-          }
-        />
-      </Group>
+      <>
+        <Group>
+          <Row
+            icon="map-pin"
+            solid="slate"
+            title="No position"
+            detail={
+              past
+                ? `None is kept for this alert. Positions are deleted after ${HISTORY_DAYS} days.`
+                : `None from the last ${HISTORY_DAYS} days. Older positions are deleted.`
+            }
+          />
+        </Group>
+        {note}
+      </>
     );
   }
 
@@ -66,6 +72,7 @@ export function PositionCard({ position, emergency, past }: Props) {
             </Words>
           </View>
         )}
+        {note}
         <Words variant="small" ink="secondary">
           {dotted(describeFix(position), fresh && updated)}
         </Words>

@@ -42,7 +42,7 @@ export function PositionRequestNote({ watch, position }: Props) {
   if (position && position.recordedAt >= data.askedAt) return null;
   const outcome = age > ANSWER_WITHIN_MS ? ' None has come.' : '';
   return (
-    <Words variant="small" ink="secondary" centred>
+    <Words variant="small" ink="secondary">
       {`Asked the watch for a fresh position ${describeAge(age)}.${outcome}`}
     </Words>
   );

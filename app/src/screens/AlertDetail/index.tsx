@@ -1,9 +1,9 @@
 import {
   ALERT_NAMES,
+  describeResponse,
   hadFall,
   isEmergency,
   leadingType,
-  type AlertDetail,
   type Watch,
 } from '@family-sos/contract';
 import { useEffect, type ReactNode } from 'react';
@@ -12,72 +12,69 @@ import { AlertHeading } from '../../components/alert/AlertHeading';
 import { AlertStatus } from '../../components/alert/AlertStatus';
 import { mustCallContacts } from '../../components/alert/describe-calls';
 import { MarkFall } from '../../components/alert/FallOutcomeChoice';
+import { isDetailed, listedAlert, type KnownAlert } from '../../components/alert/known-alert';
 import { Timeline } from '../../components/alert/Timeline';
 import { useAlertControls } from '../../components/alert/useAlertControls';
 import { WatchOfflineNote } from '../../components/alert/WatchOfflineNote';
 import { solidOf } from '../../components/alert/wording';
 import { FallTestNotice } from '../../components/fall/FallTestNotice';
 import { PositionCard } from '../../components/map/PositionCard';
-import { Button } from '../../components/ui/Button';
 import { Freshness } from '../../components/ui/Freshness';
 import { Loaded } from '../../components/ui/Loaded';
 import { Problem } from '../../components/ui/Problem';
 import { Screen } from '../../components/ui/Screen';
+import { Words } from '../../components/ui/Words';
 import { LapsedPlanBanner } from '../../components/watch/LapsedPlanBanner';
 import { WatchCondition } from '../../components/watch/WatchCondition';
 import type { ScreenProps } from '../../navigation/routes';
 import { dismissNotifications } from '../../services/notifications';
-import { dial } from '../../services/other-apps';
+import { useMe } from '../../services/queries/account';
 import { useAlert } from '../../services/queries/alerts';
 import { useWatch } from '../../services/queries/watches';
 import { useCramped } from '../../styles/type';
+import { AwaitedAlert } from './AwaitedAlert';
 
 export function AlertDetailScreen({ route }: ScreenProps<'AlertDetail'>) {
-  const { watchId, alertId } = route.params;
+  const { watchId, alertId, headline } = route.params;
   const query = useAlert(watchId, alertId);
-  const watch = useWatch(watchId).data;
+  const watchQuery = useWatch(watchId);
+  const watch = watchQuery.data;
+  const myId = useMe().data?.id;
 
   useEffect(() => {
     void dismissNotifications(alertId);
   }, [alertId]);
 
-  if (query.data)
-    return (
-      <Alert
-        key={alertId}
-        alert={query.data}
-        watch={watch}
-        freshness={<Freshness of={[query]} />}
-      />
-    );
-  // The wearer can be called even when the alert cannot be loaded.
+  const alert = query.data ?? (watch && listedAlert(watch, alertId, myId));
+  if (!alert) return <AwaitedAlert query={query} watch={watch} headline={headline} />;
   return (
-    <Screen
-      title="Alert"
-      footer={
-        watch && (
-          <Button
-            icon="phone"
-            label={`Call ${watch.wearerName}'s watch`}
-            onPress={() => dial(watch.phoneNumber)}
-          />
-        )
+    <Alert
+      key={alertId}
+      alert={alert}
+      watch={watch}
+      freshness={<Freshness of={[query.data ? query : watchQuery]} />}
+      awaitingDetail={
+        <>
+          <Words variant="label">{describeResponse(alert, myId)}</Words>
+          <Loaded query={query} what="the rest of this alert">
+            {() => null}
+          </Loaded>
+        </>
       }
-    >
-      <Loaded query={query} what="this alert">
-        {() => null}
-      </Loaded>
-    </Screen>
+    />
   );
 }
 
 interface AlertProps {
-  alert: AlertDetail;
+  alert: KnownAlert;
   watch?: Watch | null;
   freshness: ReactNode;
+  /** Stands where the status goes, until the detail has come. */
+  awaitingDetail: ReactNode;
 }
 
-function Alert({ alert, watch, freshness }: AlertProps) {
+function Alert({ alert, watch, freshness, awaitingDetail }: AlertProps) {
+  const detail = isDetailed(alert) && alert;
   const controls = useAlertControls(alert);
   // With large text, only the one button that matters most keeps a fixed place.
   const cramped = useCramped();
@@ -85,10 +82,10 @@ function Alert({ alert, watch, freshness }: AlertProps) {
   const paused = !urgent && watch?.planStatus === 'lapsed';
   // Until someone takes it, the news is the escalation. After that, it is whom to call.
   const claimed = alert.state === 'claimed';
-  const callsFailed = mustCallContacts(alert);
+  const callsFailed = detail && mustCallContacts(detail);
   // An alert about the watch itself shows its condition in full.
   const offlineNote = watch && isEmergency(alert.type) && <WatchOfflineNote watch={watch} />;
-  const contacts = urgent && <AlertContacts contacts={alert.contacts} />;
+  const contacts = urgent && detail && <AlertContacts contacts={detail.contacts} />;
 
   return (
     <Screen
@@ -106,8 +103,8 @@ function Alert({ alert, watch, freshness }: AlertProps) {
       }
     >
       {freshness}
-      <FallTestNotice alert={alert} />
-      <AlertStatus alert={alert}>{controls.handBack}</AlertStatus>
+      {detail && <FallTestNotice alert={detail} />}
+      {detail ? <AlertStatus alert={detail}>{controls.handBack}</AlertStatus> : awaitingDetail}
       {callsFailed && contacts}
       {cramped && offlineNote}
       {cramped && controls.others}
@@ -115,15 +112,17 @@ function Alert({ alert, watch, freshness }: AlertProps) {
       {paused ? (
         <LapsedPlanBanner watch={watch} />
       ) : (
-        <PositionCard
-          position={alert.position}
-          emergency={urgent}
-          past={alert.state === 'resolved'}
-        />
+        detail && (
+          <PositionCard
+            position={detail.position}
+            emergency={urgent}
+            past={alert.state === 'resolved'}
+          />
+        )
       )}
       {claimed && contacts}
-      {alert.state === 'resolved' && hadFall(alert) && <MarkFall alert={alert} />}
-      <Timeline alert={alert} />
+      {detail && alert.state === 'resolved' && hadFall(alert) && <MarkFall alert={detail} />}
+      {detail && <Timeline alert={detail} />}
       {!claimed && !callsFailed && contacts}
       {controls.question}
     </Screen>

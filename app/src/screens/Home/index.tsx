@@ -37,10 +37,11 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
   const position = known && !paused && (
     <Loaded query={latest} what="the position">
       {({ position }) => (
-        <>
-          <PositionCard position={position} emergency={!!emergency} />
-          <PositionRequestNote watch={known} position={position} />
-        </>
+        <PositionCard
+          position={position}
+          emergency={!!emergency}
+          note={<PositionRequestNote watch={known} position={position} />}
+        />
       )}
     </Loaded>
   );
