@@ -89,14 +89,14 @@ test('offline, a claim is disabled and never queued, and the watch can still be 
   expect(await latestAlert()).toMatchObject({ state: 'open', claimedBy: null });
 });
 
-test('a claim tapped as the signal drops is reported as lost, and is not sent later', async () => {
+test('a claim tapped as the signal drops is in doubt, and is not sent later', async () => {
   const { ben, watch, latestAlert } = await newFamily();
   await watch.sos();
   const phone = await phoneOf(ben);
   const claim = await phone.reachFor("I'm on it");
   phone.goOffline();
   claim();
-  await phone.sees('Your claim was not recorded');
+  await phone.sees('may have been recorded');
 
   phone.goOnline();
   await phone.stopsSeeing('Offline, last updated');
