@@ -147,7 +147,8 @@ test('an offline phone shows the cached level with the control disabled, and a l
   const chooseHigh = await phone.reachFor('High');
   phone.goOffline();
   chooseHigh();
-  await phone.sees('High was not saved.', 'Offline, last updated', 'Medium is confirmed');
+  await phone.sees('may or may not have gone through', 'Offline, last updated');
+  await phone.sees('Medium is confirmed');
   await phone.sees('the level cannot be changed');
   expect(phone.control('High')).toBeDisabled();
 

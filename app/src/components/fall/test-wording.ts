@@ -13,7 +13,7 @@ export const WHAT_A_TEST_DOES = `You have ${FALL_TEST_MS / MINUTE} minutes. The 
 export const howToDrop = (wearerName: string): string[] => [
   `Take the watch off ${wearerName} and strap it around a cushion.`,
   'Drop it from chest height onto a bed or a thick rug.',
-  'Leave it lying still for a minute, and press nothing.',
+  `Leave it lying still until the alert comes, then put it back on ${wearerName}.`,
 ];
 
 export function whyNoTest(watch: Watch): string | null {
