@@ -34,6 +34,8 @@ test('sign-in takes what people really type, names what is wrong, and registers 
   const code = await askForCode(phone, ` \u200E${emailOf('Ben').toUpperCase()} `, emailOf('Ben'));
   await phone.fill({ 'Sign-in code': code === '000000' ? '111111' : '000000' });
   await phone.hears(/That code/);
+  await until(async () => (await phone.field('Sign-in code')).props.value === '');
+  await phone.sees('That code is not right');
   await phone.fill({ 'Sign-in code': ` ${code.slice(0, 3)} ${code.slice(3)}\n` });
   await phone.sees('Ben', 'Margaret');
 
@@ -43,6 +45,24 @@ test('sign-in takes what people really type, names what is wrong, and registers 
   });
   await watch.sos();
   await phone.notification('Margaret pressed SOS');
+});
+
+test('the code in the inbox still works after a restart and a failed resend', async () => {
+  const phone = await newPhone();
+  phone.open();
+  const code = await askForCode(phone, emailOf('Anna'));
+  phone.kill();
+  phone.open();
+  await phone.sees('Check your email', emailOf('Anna'));
+  await world.fault('mail', 'fail');
+  await phone.tap('Send a new code');
+  await phone.sees('The email could not be sent');
+
+  await phone.fill({ 'Sign-in code': code });
+  await phone.sees('What is your name?');
+  await phone.tap('Use another email');
+  await phone.sees('Send code');
+  expect(phone.keychain.has('awaited-code')).toBe(false);
 });
 
 test('an owner shares an invite, and a relative redeems it and gets the alerts', async () => {

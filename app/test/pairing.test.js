@@ -43,19 +43,18 @@ test('acceptance check 2: after a scan, wearer details and one contact, the watc
   ]);
 });
 
-test('another QR code is named as such, and a refused label leads back to its field until the right one is scanned', async () => {
+test('another QR code is named as such, and a wrong label is refused at once, beside its field', async () => {
   const { phone, label } = await beginPairing();
   await phone.camera.show('https://example.com/manual');
   await phone.sees('That is a different QR code');
 
   const wrong = { ...label, pairingCode: 'AAAAAAAA' };
-  await scanAndDescribe(phone, wrong);
-  await phone.tap('Pair watch');
+  await phone.camera.show(writeLabel(wrong));
   await phone.seesBeside('Pairing code', 'do not match a watch');
   await phone.camera.show(writeLabel(wrong));
   expect(phone.announced.filter(said => said === 'Label scanned')).toHaveLength(1);
 
-  await phone.camera.show(writeLabel(label));
+  await scanAndDescribe(phone, label);
   await phone.tap('Pair watch');
   await phone.sees('Add emergency contacts');
 });
@@ -110,14 +109,16 @@ test('a lapsed plan and a watch that is already paired are explained, and nothin
   const taken = await newFamily({ people: ['Zed'], watch: 'none' });
   const { phone, label, imei } = await beginPairing();
   await world.setPlan(imei, 'lapsed');
-  await scanAndDescribe(phone, taken);
-  await phone.tap('Pair watch');
-  await phone.sees('already paired. Ask its owner for an invite.');
-
-  await phone.tap('Change IMEI or code');
+  await phone.camera.show(writeLabel(taken));
+  await phone.sees(SCAN_STEP, 'already paired. Ask its owner for an invite.');
   await phone.camera.show(writeLabel(label));
-  await phone.sees('Who wears it?');
+  await phone.sees(SCAN_STEP, 'no active service plan');
+
+  await world.setPlan(imei, 'active');
+  await phone.tap('Continue');
+  await phone.fill(WEARER);
   expect(phone.text).not.toContain('already paired');
+  await world.setPlan(imei, 'lapsed');
   await phone.tap('Pair watch');
   await phone.sees('no active service plan');
   await phone.tap('Back');
@@ -125,6 +126,22 @@ test('a lapsed plan and a watch that is already paired are explained, and nothin
   await world.setPlan(imei, 'active');
   await phone.tap('Keep typing', 'Pair watch');
   await phone.sees('Add emergency contacts');
+});
+
+test('a retry after a lost answer carries on, with the photo, a corrected name and the contacts', async () => {
+  const { anna, phone, label } = await beginPairing();
+  await scanAndDescribe(phone, label);
+  await takePhoto(phone, 'Add a photo');
+  await world.fault('api', 'lose_answer');
+  await phone.tap('Pair watch');
+  await phone.sees('may or may not have gone through');
+
+  await world.fault('api', 'none');
+  await phone.fill({ "Wearer's name": 'Peggy' });
+  await phone.tap('Change IMEI or code', 'Continue', 'Pair watch');
+  await phone.sees('Add emergency contacts');
+  await until(async () => (await anna.get('watches'))[0].wearerPhotoUrl);
+  expect(await anna.get('watches')).toMatchObject([{ wearerName: 'Peggy', role: 'owner' }]);
 });
 
 test('a failed photo and denied contacts do not lose the pairing', async () => {
@@ -151,7 +168,7 @@ test("a phone's time zone that the server does not know is asked for", async () 
   await phone.tap('Pair watch');
   await phone.seesBeside('Time zone', 'Enter the main city');
   await phone.fill({ 'Time zone': 'bangkok' });
-  await phone.tap('Pair watch');
+  await phone.tap(/^Bangkok Metropolis/, 'Pair watch');
   await phone.sees('Add emergency contacts');
   expect(await anna.get('watches')).toMatchObject([{ timeZone: 'Asia/Bangkok' }]);
 });

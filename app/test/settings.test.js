@@ -34,9 +34,9 @@ test("an owner changes the wearer's details, and the family sees the photo come 
   });
   await takePhoto(phone, 'Add a photo');
   await phone.tap('Save');
-  await phone.sees('Enter the main city of the time zone');
+  await phone.sees('Choose a place from the list.');
   await phone.fill({ 'Time zone': 'new york' });
-  await phone.tap('Save');
+  await phone.tap(/^United States/, 'Save');
   await phone.sees('Peggy\n+447700900999\nNew York time');
   await bens.sees('Peggy');
   const photo = await until(() => photosOn(bens)[0]);
@@ -100,7 +100,7 @@ test('a member reads the settings, and saves the number once however often they 
   expect(phone.addressBook.contacts).toMatchObject([{ phones: [{ number: phoneNumber }] }]);
 });
 
-test('a number that a contact holds without its country code is not saved again', async () => {
+test('a number that a contact holds without its country code is not saved again, and a blank one is passed over', async () => {
   const { anna, phoneNumber } = await newFamily();
   const phone = await settingsOf(anna);
   const national = phoneNumber.replace('+447700', '07700 ');

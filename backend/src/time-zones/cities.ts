@@ -53,7 +53,7 @@ function mergeLists(zones: Zones.RawTimeZone[], towns: typeof Towns.cityMapping)
       const known = namesakesOf(name, countryCode);
       const onlyTown = known.length === 1 && !known[0]?.isMain ? known[0] : undefined;
       const same = known.find(town => town.timeZone === timeZone) ?? onlyTown;
-      if (same) Object.assign(same, { timeZone, isMain: true });
+      if (same) Object.assign(same, { name, timeZone, isMain: true });
       else known.push({ name, region, timeZone, population: 0, isMain: true });
     }
   }
