@@ -8,7 +8,7 @@ async function opened(person, ...taps) {
 
 test.each([
   ['contacts', /^Emergency contacts/, "Contact's name"],
-  ['phone-book', /^Watch phone book/, 'Name'],
+  ['phone-book', /^Phone book/, 'Name'],
 ])(
   'renaming one of the %s keeps the number that someone else corrected',
   async (list, row, label) => {

@@ -36,7 +36,7 @@ test("an owner changes the wearer's details, and the family sees the photo come 
   await phone.tap('Save');
   await phone.sees('Choose a place from the list.');
   await phone.fill({ 'Time zone': 'new york' });
-  await phone.tap(/^United States/, 'Save');
+  await phone.tap(/^New York$/, 'Save');
   await phone.sees('Peggy\n+447700900999\nNew York time');
   await bens.sees('Peggy');
   const photo = await until(() => photosOn(bens)[0]);
