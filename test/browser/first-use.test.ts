@@ -23,6 +23,9 @@ test('a newcomer signs in, pairs a watch with a photo, adds a contact, saves the
   await anna.type('IMEI', imei);
   await anna.type('Pairing code', 'AAAA-AAAA');
   await anna.tap('Continue');
+  await anna.sees(/do not match a watch/);
+  await anna.type('Pairing code', pairingCode.toLowerCase());
+  await anna.tap('Continue');
   await anna.type("Wearer's name", 'Margaret');
   await anna.type('Watch phone number', '+44 (0)7700 900-123');
   const noise = { type: 'gaussian', mean: 128, sigma: 60 };
@@ -35,10 +38,6 @@ test('a newcomer signs in, pairs a watch with a photo, adds a contact, saves the
   ]);
   await chooser.setFiles({ name: 'mum.jpg', mimeType: 'image/jpeg', buffer });
   await anna.sees('Change photo');
-  await anna.tap('Pair watch');
-  // The wrong code leads back to its field, and the wearer's details are kept.
-  await anna.type('Pairing code', pairingCode.toLowerCase());
-  await anna.tap('Continue');
   await anna.tap('Pair watch');
 
   await anna.type("Contact's name", 'Ruth');

@@ -33,7 +33,7 @@ export function OtherPhonesRow() {
         <Question
           {...sending}
           title="Sign out your other phones?"
-          body="They stop getting alerts and seeing locations at once. This phone stays signed in. If your number or your email is on a lost phone, change the number here and secure the email too."
+          body="They stop getting alerts and new locations at once, and this phone stays signed in. If a lost phone can read your email, secure that too."
           confirm="Sign them out"
           onConfirm={() => signOutOthers.mutate(undefined, { onSuccess })}
           onCancel={close}

@@ -16,7 +16,7 @@ import { useChangeProfile, useMe } from '../../services/queries/account';
 import { useChannels } from '../../services/queries/channels';
 import { toast } from '../../services/toast';
 import { PHONE_HINT } from '../../utils/form-rules';
-import { DeleteAccountRow } from './DeleteAccountRow';
+import { DeleteAccount } from './DeleteAccount';
 import { OtherPhonesRow } from './OtherPhonesRow';
 import { SignOut } from './SignOut';
 
@@ -33,12 +33,12 @@ export function AccountScreen() {
             <Group heading="Signed in">
               <Row icon="mail" solid="slate" title="Email" detail={me.authSubject} />
               <OtherPhonesRow />
-              <DeleteAccountRow />
             </Group>
           </>
         )}
       </Loaded>
       <SignOut phone={query.data?.phone} />
+      <DeleteAccount />
     </Screen>
   );
 }

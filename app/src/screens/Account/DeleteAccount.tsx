@@ -1,10 +1,11 @@
 import { useState } from 'react';
+import { Button } from '../../components/ui/Button';
 import { Question } from '../../components/ui/Question';
-import { Row } from '../../components/ui/Row';
 import { useSendState } from '../../hooks/useSendState';
 import { useDeleteAccount } from '../../services/queries/account';
 
-export function DeleteAccountRow() {
+/** Last on its screen, so that a double tap meets the sheet's Cancel. */
+export function DeleteAccount() {
   const [asking, setAsking] = useState(false);
   const deletion = useDeleteAccount();
   const sending = useSendState(deletion);
@@ -16,7 +17,7 @@ export function DeleteAccountRow() {
 
   return (
     <>
-      <Row icon="trash-2" solid="slate" title="Delete my account" onPress={() => setAsking(true)} />
+      <Button kind="quiet" label="Delete my account" onPress={() => setAsking(true)} />
       {asking && (
         <Question
           {...sending}
