@@ -15,7 +15,7 @@ test.each([
     const { anna, ben, watchId } = await newFamily({ contacts: 0 });
     const path = `watches/${watchId}/${list}`;
     const { id } = await anna.post(path, { name: 'Ruth', phone: '+447700900701' });
-    const phone = await opened(ben, row, /Ruth$|^Ruth/);
+    const phone = await opened(ben, row, /^\+447700900701$/);
     await phone.fill({ [label]: 'Ruth Adler' });
     await anna.patch(`${path}/${id}`, { phone: '+447700900702' });
     await phone.tap('Save');

@@ -85,7 +85,9 @@ test('an owner shares an invite, and a relative redeems it and gets the alerts',
   await bens.seesBeside('Invite code', 'That invite code is not valid');
   await bens.fill({ 'Invite code': ` ${code.slice(0, 4)}-${code.slice(4)} `.toLowerCase() });
   await bens.tap('Join family');
-  await bens.sees("You joined Margaret's family.", 'Online');
+  await bens.sees("You joined Margaret's family.");
+  await bens.tap('Not now');
+  await bens.sees('Online');
   await annas.notification("Ben joined Margaret's family");
 
   await watch.sos();

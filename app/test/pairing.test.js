@@ -18,6 +18,11 @@ async function scanAndDescribe(phone, label) {
   await phone.fill(WEARER);
 }
 
+async function skipOwnNumber(phone) {
+  await phone.sees('Get a call in an emergency');
+  await phone.tap('Not now');
+}
+
 test('acceptance check 2: after a scan, wearer details and one contact, the watch appears with battery and online status', async () => {
   const { anna, phone, label, imei } = await beginPairing();
   await world.pretendWatch(imei, { batteryPct: 73 });
@@ -32,6 +37,7 @@ test('acceptance check 2: after a scan, wearer details and one contact, the watc
   await phone.tap('Add contact');
   await phone.sees('+447700900456');
   await phone.tap('Finish', 'Save to contacts');
+  await skipOwnNumber(phone);
 
   await phone.sees('Pair a watch', 'Margaret', 'Online', '73%');
   await until(() => photosOn(phone)[0]);
@@ -85,6 +91,7 @@ test('with the camera denied, the label, name and number are taken as people typ
   await phone.tap('Pair watch', 'Skip for now');
   await phone.sees('nobody else will be texted or called');
   await phone.tap('Skip anyway', 'Not now');
+  await skipOwnNumber(phone);
 
   await phone.sees('Bà <b>Nguyễn</b>', 'Has not connected yet');
   expect(await anna.get('watches')).toMatchObject([{ imei, phoneNumber: '+447700900123' }]);
@@ -154,6 +161,7 @@ test('a failed photo and denied contacts do not lose the pairing', async () => {
   await phone.tap('Skip for now', 'Skip anyway', 'Save to contacts');
   await phone.sees('You can save it later in Settings');
   await phone.tap('Done');
+  await skipOwnNumber(phone);
   await phone.sees('Pair a watch', 'Margaret');
   expect(await anna.get('watches')).toMatchObject([{ wearerPhotoUrl: null }]);
 });
