@@ -85,18 +85,19 @@ test('offline, a claim is disabled and never queued, and the watch can still be 
 
   phone.goOnline();
   await phone.stopsSeeing('Offline, last updated');
+  await phone.sees('Your claim has not reached the server so far. Try again.');
   await phone.reachFor("I'm on it");
   expect(await latestAlert()).toMatchObject({ state: 'open', claimedBy: null });
 });
 
-test('a claim tapped as the signal drops is in doubt, and is not sent later', async () => {
+test('a claim tapped as the signal drops is reported as unknown and then as lost, and is not sent later', async () => {
   const { ben, watch, latestAlert } = await newFamily();
   await watch.sos();
   const phone = await phoneOf(ben);
   const claim = await phone.reachFor("I'm on it");
   phone.goOffline();
   claim();
-  await phone.sees('may have been recorded');
+  await phone.sees('Your claim may have been recorded');
 
   phone.goOnline();
   await phone.stopsSeeing('Offline, last updated');
