@@ -144,6 +144,7 @@ function listRoutes(list, idName) {
  */
 export const ROUTES = {
   'GET health': ['public'],
+  'GET health/channels': ['public'],
   'POST sign-in/codes': ['public', withBody(() => ({ email: newEmail() }))],
   'POST sign-in/sessions': ['public', withBody(scene => scene.signInProof())],
   'GET text-receipts/:id': ['signed', () => ({ id: randomUUID(), query: '?status=1' })],
