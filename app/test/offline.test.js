@@ -85,7 +85,6 @@ test('offline, a claim is disabled and never queued, and the watch can still be 
 
   phone.goOnline();
   await phone.stopsSeeing('Offline, last updated');
-  await phone.sees('Your claim has not reached the server so far. Try again.');
   await phone.reachFor("I'm on it");
   expect(await latestAlert()).toMatchObject({ state: 'open', claimedBy: null });
 });
@@ -101,6 +100,7 @@ test('a claim tapped as the signal drops is reported as unknown and then as lost
 
   phone.goOnline();
   await phone.stopsSeeing('Offline, last updated');
+  await phone.sees('Your claim has not reached the server so far. Try again.');
   await phone.reachFor("I'm on it");
   expect(await latestAlert()).toMatchObject({ state: 'open', claimedBy: null });
 });
