@@ -12,7 +12,10 @@ const [DELIVERED, UNDELIVERABLE, WAITING, ACCEPTED] = [1, 2, 4, 8];
 async function heldText() {
   const requests = [];
   const port = await listenForTest(
-    createServer((request, response) => requests.push({ url: request.url, response })),
+    createServer(({ url }, response) =>
+      // A request with no receipt address is the probe.
+      url.includes('dlr-url') ? requests.push({ url, response }) : response.writeHead(400).end(),
+    ),
   );
   const world = await startSkipping(receiptsUrl => ({
     sms: kannelSms({ url: `http://127.0.0.1:${port}/`, from: 'SOS', receiptsUrl }),

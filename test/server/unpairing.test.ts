@@ -63,7 +63,7 @@ test("unpairing leaves none of the wearer's data in any table", async () => {
   const inUse = Object.keys(rest).filter(name => rest[name].length > 0 && !/^kysely/.test(name));
   expect([
     ...['users', 'sessions', 'devices', 'rateLimits', 'notes', 'workers', 'jobs'],
-    ...['watches', 'fallSettings', 'phoneBookSlots'],
+    ...['watches', 'fallSettings', 'phoneBookSlots', 'channelStates'],
   ]).toEqual(expect.arrayContaining(inUse));
 });
 

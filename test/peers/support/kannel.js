@@ -18,6 +18,7 @@ group = core
 admin-port = ${admin}
 admin-interface = 127.0.0.1
 admin-password = admin
+status-password = status
 smsbox-port = ${boxes}
 smsbox-interface = 127.0.0.1
 box-deny-ip = "*.*.*.*"
@@ -79,7 +80,7 @@ export async function startKannel({ isLinkUp = true, immediate = false } = {}) {
     configuration({ admin, boxes, sendsms, carrier: carrier.port, immediate, ...spools }),
   );
 
-  const statusUrl = `http://127.0.0.1:${admin}/status.txt?password=admin`;
+  const statusUrl = `http://127.0.0.1:${admin}/status.txt?password=status`;
   const status = () => read(statusUrl);
   const bearerbox = runForTest(['bearerbox', '-v', '1', file]);
   const link = isLinkUp ? /SMPP:.*\(online/ : /Status: running/;

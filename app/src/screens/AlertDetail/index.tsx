@@ -19,6 +19,7 @@ import { WatchOfflineNote } from '../../components/alert/WatchOfflineNote';
 import { solidOf } from '../../components/alert/wording';
 import { FallTestNotice } from '../../components/fall/FallTestNotice';
 import { PositionCard } from '../../components/map/PositionCard';
+import { FailingChannelsNotice } from '../../components/notifications/FailingChannelsNotice';
 import { Freshness } from '../../components/ui/Freshness';
 import { Loaded } from '../../components/ui/Loaded';
 import { Problem } from '../../components/ui/Problem';
@@ -108,6 +109,7 @@ function Alert({ alert, watch, freshness, awaitingDetail }: AlertProps) {
       {callsFailed && contacts}
       {cramped && offlineNote}
       {cramped && controls.others}
+      {urgent && !claimed && <FailingChannelsNotice inEmergency />}
       {watch && !urgent && alert.state !== 'resolved' && <WatchCondition watch={watch} />}
       {paused ? (
         <LapsedPlanBanner watch={watch} />
