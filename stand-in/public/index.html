@@ -188,7 +188,7 @@
         </section>
 
         <section aria-labelledby="contacts-title">
-          <h2 id="contacts-title">The emergency contacts' phones</h2>
+          <h2 id="contacts-title">Texts and calls</h2>
           <ul id="contacts" class="card rows" tabindex="0"></ul>
         </section>
 
@@ -237,6 +237,9 @@
           </p>
           <ol>
             <li>Press SOS, and tap “I'm on it” on one of the phones. Then resolve it.</li>
+            <li>
+              Close both apps and press SOS. Both phones ring. Press 1 on one, then open an app.
+            </li>
             <li>Press SOS again and skip 2 minutes. The contacts are texted, then called.</li>
             <li>Disconnect the watch and change the fall sensitivity. It stays pending.</li>
           </ol>

@@ -330,16 +330,49 @@ figure {
   max-width: 100%;
 }
 figcaption {
-  text-align: center;
+  display: flex;
+  gap: 8px;
+  align-items: center;
+  justify-content: space-between;
+  padding: 0 12px;
 }
-iframe {
-  display: block;
-  width: 100%;
-  height: clamp(580px, 100vh - 166px, 824px);
+figcaption button {
+  letter-spacing: 0;
+}
+.handset {
+  position: relative;
+  height: clamp(580px, 100vh - 196px, 824px);
+  overflow: hidden;
   border: 6px solid var(--text);
   border-radius: 32px;
   background: var(--ground);
   box-shadow: 0 8px 24px #0f172a24;
+}
+.handset > :first-child,
+iframe,
+.lock-screen {
+  display: block;
+  width: 100%;
+  height: 100%;
+  border: 0;
+}
+.lock-screen {
+  padding: 40px 12px 12px;
+  overflow-y: auto;
+  background: linear-gradient(160deg, #0e2a2b, #0f1f3d);
+}
+.lock-screen > p {
+  margin-bottom: 20px;
+  color: #e8eef7;
+  font-size: 16px;
+  text-align: center;
+}
+.incoming {
+  position: absolute;
+  right: 12px;
+  bottom: 12px;
+  left: 12px;
+  box-shadow: 0 4px 24px #0f172a66;
 }
 
 #toast {

@@ -4,6 +4,7 @@ import type {
   Invite,
   PairingRequest,
   SignedIn,
+  User,
   Watch,
 } from '@family-sos/contract';
 import { apiCaller, type ApiCaller } from './api-caller.js';
@@ -16,6 +17,10 @@ const CONTACTS = [
   { name: 'Ruth (neighbour)', phone: '+447700900201' },
   { name: 'David (brother)', phone: '+447700900202' },
 ];
+
+const NUMBERS = { Anna: '+447700900301', Ben: '+447700900302' };
+
+type SignedInPerson = Omit<SamplePerson, 'phone'>;
 
 async function isSignedIn(api: ApiCaller): Promise<boolean> {
   try {
@@ -36,7 +41,7 @@ async function signIn(
   name: string,
   role: SamplePerson['role'],
   before?: SampleFamily,
-): Promise<SamplePerson> {
+): Promise<SignedInPerson> {
   const known = before?.people.find(person => person.name === name);
   if (known && (await isSignedIn(callerFor(stage, known.token)))) return known;
 
@@ -61,6 +66,29 @@ async function pair(stage: Stage, owner: ApiCaller): Promise<Watch> {
   return watch;
 }
 
+/** Keeps a number that they have saved themselves. They must be in a family already. */
+async function verifyNumber(
+  stage: Stage,
+  person: SignedInPerson,
+  usual: string,
+): Promise<SamplePerson> {
+  const api = callerFor(stage, person.token);
+  const me = await api<User>('GET', 'me');
+  const phone = me.phone ?? usual;
+  if (!me.phoneVerified) {
+    await api('PATCH', 'me', { phone });
+    await api('POST', 'me/phone/codes');
+    // Taken out of the outbox, so that the first text there is one that the story caused.
+    const { texts } = stage.outbox.sent;
+    const [sent] = texts.splice(
+      texts.findLastIndex(({ to }) => to === phone),
+      1,
+    );
+    await api('POST', 'me/phone/verification', { code: sent?.text.match(/\d{6}/)?.[0] });
+  }
+  return { ...person, phone };
+}
+
 /** Makes the sample family through the API, or mends it after a sign-out, a leaving or unpairing. */
 export async function ensureSampleFamily(stage: Stage): Promise<SampleFamily> {
   const before = await stage.notebook.read('sample-family');
@@ -75,17 +103,20 @@ export async function ensureSampleFamily(stage: Stage): Promise<SampleFamily> {
 
   const watch = (await find(owner, before?.watchId)) ?? (await pair(stage, owner));
   const contacts = await owner<EmergencyContact[]>('GET', `watches/${watch.id}/contacts`);
-  const family = {
-    imei: watch.imei,
-    watchId: watch.id,
-    wearerName: watch.wearerName,
-    people: [anna, ben],
-    contacts: contacts.map(({ name, phone }) => ({ name, phone })),
-  };
   if (!(await find(member, watch.id))) {
     const { code } = await owner<Invite>('POST', `watches/${watch.id}/invites`);
     await member('POST', 'invites/redeem', { code });
   }
+  const family = {
+    imei: watch.imei,
+    watchId: watch.id,
+    wearerName: watch.wearerName,
+    people: [
+      await verifyNumber(stage, anna, NUMBERS.Anna),
+      await verifyNumber(stage, ben, NUMBERS.Ben),
+    ],
+    contacts: contacts.map(({ name, phone }) => ({ name, phone })),
+  };
   await stage.watches.put(watch.imei, {});
   await stage.timekeeper.settle();
   await stage.notebook.write('sample-family', family);

@@ -5,6 +5,8 @@ export interface SamplePerson {
   email: string;
   role: Role;
   token: string;
+  /** Their own number, which is verified. */
+  phone: string;
 }
 
 export interface SampleFamily {

@@ -24,19 +24,47 @@ test("one click on the stand-in's page gives two phones, and its buttons play th
     await phone.getByText('Nobody has responded', { exact: true }).waitFor();
   }
 
+  world.allowTextsAndCalls();
   await press('Skip 2 minutes');
   const { contacts } = (await world.controls.get('overview')).family;
   await world.expectTexts(contacts);
   await page.getByText('Text to David (brother)').waitFor();
   const call = await world.expectCall(contacts[0]);
-  await press('Answer and press 1');
+  await page.locator('#contacts').getByRole('button', { name: 'Answer and press 1' }).click();
   expect(await call.ended()).toBe('answered');
 
   await ben.getByRole('button', { name: "I'm on it" }).click();
   await anna.getByText('Ben is on it', { exact: true }).last().waitFor();
 
+  const { calls } = await world.outbox();
+  expect(calls.map(({ to }) => to)).not.toContain(contacts[1].phone);
+
   await page.getByLabel('Connection').selectOption('disconnected');
   await page.locator('#watch-chips').getByText('Disconnected').waitFor();
+});
+
+test('with both apps closed the phones ring, and whoever presses 1 is on it', async () => {
+  const { world, page, press } = await openPage();
+  const handset = name => page.getByRole('figure', { name, exact: true });
+  await press('Set up the sample family');
+  await press("Close Anna's app");
+  await press("Close Ben's app");
+  for (const name of ['Anna', 'Ben']) await handset(name).getByText('The app is closed.').waitFor();
+
+  await press('Press SOS');
+  for (const name of ['Anna', 'Ben']) await handset(name).getByText('Incoming call').waitFor();
+  const { people } = (await world.controls.get('overview')).family;
+  await world.expectTexts(people, 'Margaret pressed SOS');
+  const [annasCall] = await Promise.all(people.map(person => world.expectCall(person)));
+  await handset('Ben').getByRole('button', { name: 'Answer and press 1' }).click();
+
+  expect(await annasCall.ended()).toBe('cancelled');
+  await world.expectText(people[1], 'Mill Lane');
+  await handset('Ben').getByText('Mill Lane').waitFor();
+  await press("Open Anna's app");
+  const annasApp = page.frameLocator(`[title="Anna's phone"]`);
+  await annasApp.getByText('Ben is on it', { exact: true }).last().waitFor();
+  await annasApp.getByText('Timeline', { exact: true }).waitFor();
 });
 
 test("the stand-in's page shows a name as text", async () => {

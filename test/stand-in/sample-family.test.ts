@@ -22,6 +22,9 @@ describe('the sample family', () => {
     };
     expect(await anna.get('watches')).toMatchObject([{ ...watch, role: 'owner' }]);
     expect(await ben.get('watches')).toMatchObject([{ ...watch, role: 'member' }]);
+    expect(await anna.get(`watches/${family.watchId}/members`)).toMatchObject(
+      Array(2).fill({ reachedBy: 'call' }),
+    );
   });
 
   test('signs in again someone who signed out', async () => {
@@ -38,6 +41,7 @@ describe('the sample family', () => {
 
   test('survives SIGKILL, with the clock, the fall level and an alarm that the watch holds', async () => {
     const world = await startKillableWorld();
+    world.allowTextsAndCalls();
     const family = await world.controls.post('sample-family');
     const anna = phoneOf(world, family.people[0]);
     const watch = new PretendWatch(world, family.imei);

@@ -1,27 +1,19 @@
 import type { Overview } from '../controls/overview.js';
-import type { SampleFamily } from '../sample-record.js';
-import { all, byId, draw, element } from './dom.js';
+import { all, byId, draw } from './dom.js';
+import { Handset } from './handset.js';
 import { control, onUse } from './server.js';
 
-function phone({ name, email, role, token }: SampleFamily['people'][number], hasPreview: boolean) {
-  const screen = hasPreview
-    ? element('iframe', {
-        title: `${name}'s phone`,
-        src: `/?phone=${name.toLowerCase()}#token=${encodeURIComponent(token)}`,
-      })
-    : element(
-        'p',
-        { className: 'card empty' },
-        `Sign in to the app as ${email}, or run “npm start” to see this phone here.`,
-      );
-  return element('figure', {}, element('figcaption', {}, `${name}'s phone · ${role}`), screen);
-}
+let handsets: Handset[] = [];
 
-export function showFamily({ family, hasPreview }: Overview): void {
+export function showFamily({ family, hasPreview, outbox }: Overview): void {
   byId('welcome').hidden = family !== null;
   byId('previews').hidden = family === null;
   const people = family?.people ?? [];
-  draw(byId('phones'), [people, hasPreview], () => people.map(each => phone(each, hasPreview)));
+  draw(byId('phones'), [people, hasPreview], () => {
+    handsets = people.map(person => new Handset(person, hasPreview));
+    return handsets.map(({ figure }) => figure);
+  });
+  for (const handset of handsets) handset.show(outbox);
 }
 
 export function wireFamily(): void {

@@ -1,44 +1,24 @@
 import type { Overview } from '../controls/overview.js';
-import type { CallAction, CallState, PlacedCall } from '../outsiders/outbox.js';
-import { chip, drawRows, element, type Row, type Tone } from './dom.js';
-import { control, onUse } from './server.js';
-
-const CALL_STATES: Record<CallState, [string, Tone]> = {
-  ringing: ['Ringing', 'waiting'],
-  answered: ['Pressed 1', 'good'],
-  no_answer: ['No answer', 'neutral'],
-  failed: ['Failed', 'bad'],
-  cancelled: ['Hung up', 'neutral'],
-};
-
-const CALL_BUTTONS: [CallAction, string][] = [
-  ['press_1', 'Answer and press 1'],
-  ['voicemail', 'Voicemail'],
-  ['busy', 'Busy'],
-];
-
-function callRow({ id, state, speech, closingWords, at }: PlacedCall, name: string): Row {
-  const call = { title: `Call to ${name}`, at, badge: chip(...CALL_STATES[state]) };
-  if (state !== 'ringing') return closingWords ? { ...call, text: `“${closingWords}”` } : call;
-  const actions = CALL_BUTTONS.map(([action, label]) =>
-    onUse(element('button', { className: action === 'press_1' ? 'main' : '' }, label), () =>
-      control('POST', `calls/${id}`, { action }),
-    ),
-  );
-  return { ...call, text: `“${speech}”`, actions };
-}
+import { callRow } from './call-row.js';
+import { chip, drawRows, type Row } from './dom.js';
 
 export function showOutbox({ outbox: { emails, pushes, texts, calls }, family }: Overview): void {
-  const nameOf = (to: string) => family?.contacts.find(({ phone }) => phone === to)?.name ?? to;
+  const { people = [], contacts = [] } = family ?? {};
+  const nameOf = (to: string) =>
+    [...people, ...contacts].find(({ phone }) => phone === to)?.name ?? to;
+  // A member's call is answered on their own phone.
+  const listed = calls.filter(
+    ({ to, state }) => state !== 'ringing' || !people.some(({ phone }) => phone === to),
+  );
   drawRows(
     'contacts',
     [texts, calls],
     () =>
       [
         ...texts.map(({ to, text, at }): Row => ({ title: `Text to ${nameOf(to)}`, text, at })),
-        ...calls.map(call => callRow(call, nameOf(call.to))),
+        ...listed.map(call => callRow(call, `Call to ${nameOf(call.to)}`)),
       ].sort((a, b) => Date.parse(a.at ?? '') - Date.parse(b.at ?? '')),
-    'No texts or calls. They start when nobody has claimed an alert for 2 minutes.',
+    'No texts or calls. A closed app gets them 3 s after an SOS, and the contacts after 2 minutes.',
   );
   drawRows(
     'pushes',
