@@ -32,7 +32,11 @@ test('someone who joins verifies a number, saves the caller and tests their phon
   await phone.sees('That code is not right');
   await world.fault('command', 'lose_answer');
   await phone.fill({ Code: code });
-  await phone.sees('You would be woken', '+447700900803', /Emergency Bypass|Star the contact/);
+  await phone.sees(
+    'An emergency would reach you',
+    '+447700900803',
+    /Emergency Bypass|Star the contact/,
+  );
   await world.fault('command', 'none');
 
   await phone.tap('1. Save the calling number');
@@ -71,7 +75,7 @@ test('the list names who would not be woken, and asks for an old number to be ve
   const call = await world.expectCall(anna);
   await phone.sees('Answer the call');
   await phone.fill({ Code: call.speech.replace(/\D/g, '').slice(0, 6) });
-  await phone.sees('You would be woken');
+  await phone.sees('An emergency would reach you');
   await call.voicemail();
 });
 
@@ -94,7 +98,7 @@ test("a contact's row tests their phone, and shows when it last passed", async (
   const phone = await phoneOf(anna);
   const runTest = async () => {
     await phone.tap('Test Ruth', 'Start the test');
-    await world.expectText(ruth, 'Anna has you as an emergency contact for Margaret');
+    await world.expectText(ruth, 'Anna added you as an emergency contact for Margaret');
     await phone.sees('Testing…');
     expect(phone.control('Test Ruth')).toBeDisabled();
     return world.expectCall(ruth);

@@ -70,7 +70,7 @@ test('an owner invites from Family, with the share sheet', async () => {
 test('Family shows who has no phone able to get alerts', async () => {
   const { anna, ben, cara, dev } = await newFamily({ people: ['Anna', 'Ben', 'Cara', 'Dev'] });
   const phone = await atFamily(anna);
-  await showsRow(phone, 'Ben', 'Member', 'Is woken by the app');
+  await showsRow(phone, 'Ben', 'Member', 'Gets alerts with the app closed');
 
   const bens = await phoneOf(ben, { notifications: { answer: 'denied' } });
   await cara.put('devices/current', { pushToken: `local-${cara.id}`, platform: 'ios' });
@@ -85,11 +85,11 @@ test('Family shows who has no phone able to get alerts', async () => {
   await showsRow(phone, 'Cara', 'Member', 'Would not be woken. A closed app means only an email');
   await showsRow(phone, 'Dev', 'Member', 'Would not be woken. No phone can get alerts, only texts');
   await world.verifyNumber(cara);
-  await showsRow(phone, 'Cara', 'Member', 'Is woken by a call');
+  await showsRow(phone, 'Cara', 'Member', 'Gets a call in an emergency');
 
   bens.notifications.settings.status = 'granted';
   bens.open();
-  await showsRow(phone, 'Ben', 'Member', 'Is woken by the app');
+  await showsRow(phone, 'Ben', 'Member', 'Gets alerts with the app closed');
 });
 
 test('offline, nobody can be removed, and the sheet says why', async () => {

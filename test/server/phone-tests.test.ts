@@ -66,7 +66,7 @@ describe("a contact's test", () => {
     const tests = () => anna.get(`watches/${watchId}/contact-tests`);
 
     await ben.post(`${path}/test`);
-    await world.expectText(ruth, /^Test /, 'Ben has you as an emergency contact for Margaret');
+    await world.expectText(ruth, /^Test /, 'Anna added you as an emergency contact for Margaret');
     const call = await world.expectCall(ruth);
     expect(call.speech).toMatch(/^This is a test of Family SOS\. Press 1/);
     expect(await tests()).toMatchObject([{ contactId: ruth.id, status: 'running' }]);

@@ -18,10 +18,16 @@ export const CONTACT_ADDED: JobKind<{ watchId: string; contactId: string }> = {
 export function listContacts(sql: Sql, watchId: string): Promise<EmergencyContact[]> {
   return sql
     .selectFrom('contacts')
-    .selectAll()
+    .select(['id', 'watchId', 'name', 'phone', 'order'])
     .where('watchId', '=', watchId)
     .orderBy('order')
     .execute();
+}
+
+/** The id of the member who added this contact, if it is known. */
+export async function adderOf(sql: Sql, contactId: string): Promise<string | null> {
+  const query = sql.selectFrom('contacts').select('addedBy').where('id', '=', contactId);
+  return (await query.executeTakeFirstOrThrow()).addedBy;
 }
 
 async function renumber(sql: Sql, contacts: EmergencyContact[]): Promise<EmergencyContact[]> {
@@ -62,7 +68,10 @@ export class Contacts {
       const contacts = await listContacts(tx.sql, watchId);
       checkAddition(contacts, { name, phone }, CONTACT_RULES);
       const contact = { id: randomUUID(), watchId, name, phone, order: contacts.length + 1 };
-      await tx.sql.insertInto('contacts').values(contact).execute();
+      await tx.sql
+        .insertInto('contacts')
+        .values({ ...contact, addedBy: caller.userId })
+        .execute();
       await this.jobs.schedule(tx, CONTACT_ADDED, { watchId, contactId: contact.id });
       return contact;
     });

@@ -2,7 +2,7 @@ import type { ContactTest } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { Channels } from '../channels/channels.js';
 import { Clock } from '../clock/clock.js';
-import { listContacts } from '../contacts/contacts.js';
+import { adderOf, listContacts } from '../contacts/contacts.js';
 import { Database } from '../database/database.js';
 import { Refusal } from '../http/refusal.js';
 import type { JobKind, RunningJob } from '../jobs/job-kind.js';
@@ -26,8 +26,8 @@ const SEND_TEST_TEXT: JobKind<TestText> = {
   maxTries: 3,
 };
 
-function wordsOf(asker: string, wearer: string, willCall: boolean) {
-  const why = `${asker} has you as an emergency contact for ${wearer}`;
+function wordsOf(adder: string, wearer: string, willCall: boolean) {
+  const why = `${adder} added you as an emergency contact for ${wearer}`;
   const next = willCall ? ' A test call follows: please answer it and press 1.' : '';
   return {
     text: `Test from Family SOS, nobody needs help. ${why}.${next}`,
@@ -74,7 +74,9 @@ export class ContactTests {
       await requireNoEmergency(tx, watchId);
       const { phone } = contact;
       await this.limits.spendIn(tx, { 'tests-by-user': askerId, 'tests-to-number': phone });
-      const words = wordsOf(await nameOf(tx.sql, askerId), watch.wearerName, voice !== null);
+      const adderId = await adderOf(tx.sql, contactId);
+      const adder = adderId ? await nameOf(tx.sql, adderId) : 'The family';
+      const words = wordsOf(adder, watch.wearerName, voice !== null);
       const test = { testeeId: contactId, startedAt: tx.now, watchId, askerId, phone, ...words };
       const scope = scopeOf(contactId);
       await this.jobs.cancel(tx, scope);

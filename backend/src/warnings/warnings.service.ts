@@ -1,4 +1,4 @@
-import { DAY } from '@family-sos/contract';
+import { DAY, MINUTE } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
 import type { JobKind } from '../jobs/job-kind.js';
@@ -15,6 +15,8 @@ const REPEAT_OFFLINE: JobKind<{ watchId: string; alertedAt: number }> = {
 };
 
 const OFFLINE_REPEATS = 7;
+/** An app that is opened later may find the watch back, and shows how things stand anyway. */
+const REPEAT_LIFE_MS = 15 * MINUTE;
 
 /** Follows up the pushes that say that a wearer is unprotected, since a closed app gets none. */
 @Injectable()
@@ -67,6 +69,7 @@ export class Warnings {
       body: words.advice,
       opens: 'watch',
       warning: 'offline',
+      lifeMs: REPEAT_LIFE_MS,
     });
   }
 }

@@ -5,8 +5,8 @@ import type { IconName } from '../ui/Icon';
 export const ROLE_NAMES: Record<Role, string> = { owner: 'Owner', member: 'Member' };
 
 const REACH: Record<ReachedBy, { icon: IconName; solid: Solid; detail: string }> = {
-  call: { icon: 'phone-incoming', solid: 'green', detail: 'Is woken by a call' },
-  relay: { icon: 'bell', solid: 'green', detail: 'Is woken by the app, with no call' },
+  call: { icon: 'phone-incoming', solid: 'green', detail: 'Gets a call in an emergency' },
+  relay: { icon: 'bell', solid: 'green', detail: 'Gets alerts with the app closed, but no call' },
   text: {
     icon: 'bell-off',
     solid: 'amber',
@@ -25,7 +25,7 @@ const REACH: Record<ReachedBy, { icon: IconName; solid: Solid; detail: string }>
 };
 
 const WITHOUT_APP: Partial<Record<ReachedBy, string>> = {
-  call: 'Is woken by a call. No phone can show app alerts',
+  call: 'Gets a call in an emergency. No phone can show app alerts',
   text: 'Would not be woken. No phone can get alerts, only texts',
   email: 'Would not be woken. No phone can get alerts, only emails',
   nothing: 'Would not be woken. No phone can get alerts',

@@ -57,7 +57,7 @@ function TestQuestion({ contact, onClose }: { contact: EmergencyContact; onClose
       title={`Test ${contact.name}'s phone?`}
       body={
         steps.length > 0
-          ? `They get ${steps.join(', then ')}, right away. They are told that it is only a test, and that you have them as an emergency contact.`
+          ? `They get ${steps.join(', then ')}, right away. They are told that it is only a test, and who added them as an emergency contact.`
           : 'This server can neither text nor call, so the test will fail.'
       }
       confirm="Start the test"

@@ -7,7 +7,7 @@ export const NOT_WOKEN = 'An emergency would not wake you';
 
 /** What happens to the reader in an emergency. */
 export const OWN_REACH: Record<ReachedBy, string> = {
-  call: 'Your phone rings in an emergency, even with the app closed.',
+  call: 'You are called, even with the app closed. A silenced phone needs the two steps below.',
   relay: 'The app sounds in an emergency, even when it is closed, but you are not called.',
   text: 'While the app is closed, you get only a text.',
   email: 'While the app is closed, you get only an email.',

@@ -52,7 +52,7 @@ function YourPhone({ watchId }: { watchId: string }) {
         <Notice
           tone={isWoken ? 'good' : 'waiting'}
           icon={isWoken ? 'phone-incoming' : 'bell-off'}
-          title={isWoken ? 'You would be woken' : NOT_WOKEN}
+          title={isWoken ? 'An emergency would reach you' : NOT_WOKEN}
           body={OWN_REACH[reachedBy]}
         >
           {step && <Button kind="outline" label={NUMBER_STEPS[step]} onPress={openNumber} />}

@@ -4,6 +4,10 @@ import { key, partOf, required } from './columns.js';
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   await schema.alterTable('users').addColumn('phoneVerifiedAt', 'bigint').execute();
   await schema.alterTable('watches').addColumn('homeAddress', 'text').execute();
+  await schema
+    .alterTable('contacts')
+    .addColumn('addedBy', 'text', column => column.references('users.id').onDelete('set null'))
+    .execute();
 
   await schema
     .createTable('phoneTests')

@@ -67,5 +67,13 @@ export interface WatchTables {
     expiresAt: Time;
     usedBy: string | null;
   };
-  contacts: { id: string; watchId: string; name: string; phone: string; order: number };
+  contacts: {
+    id: string;
+    watchId: string;
+    name: string;
+    phone: string;
+    order: number;
+    /** Null once that account is deleted, and for contacts from before this was stored. */
+    addedBy: string | null;
+  };
 }
