@@ -100,3 +100,19 @@ test("format 7's alerts get the kind and time of each alarm from their timelines
     { type: 'sos', raisedAt: saved.raisedAt, heardAt: saved.startedAt },
   ]);
 });
+
+test('a person who was saved with thousands of phones keeps the 20 used last', async () => {
+  const { world } = await reopen(
+    'format-7',
+    ({ answers, savedAt }) => `
+      with recursive counted(n) as (select 1 union all select n + 1 from counted where n < 3641)
+      insert into sessions (id, "userId", "tokenHash", "lastUsedAt")
+        select 'extra-' || n, '${answers.me.id}', 'hash-' || n, ${savedAt} + n from counted;
+      insert into devices (id, "sessionId", "userId", "pushToken", platform)
+        select id, id, "userId", id, 'ios' from sessions where id like 'extra-%';`,
+  );
+  const devices = await world.backend.database.sql.selectFrom('devices').select('id').execute();
+  expect(devices.flatMap(({ id }) => (id.startsWith('extra-') ? id : [])).sort()).toEqual(
+    Array.from({ length: 20 }, (_, index) => `extra-${3622 + index}`),
+  );
+});
