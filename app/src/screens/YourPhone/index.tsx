@@ -44,6 +44,8 @@ function YourPhone({ watchId }: { watchId: string }) {
   const step = useNumberStep();
   const reachedBy = useOwnMembership(watchId)?.reachedBy;
   const isWoken = reachedBy && wouldWake(reachedBy);
+  // Also while calls are failing, when the steps still apply and a test still tries one.
+  const isCalled = !!me?.phoneVerified && !!channels?.voice;
   const openNumber = () => navigation.navigate('YourNumber');
 
   return (
@@ -69,8 +71,8 @@ function YourPhone({ watchId }: { watchId: string }) {
           />
         </Group>
       )}
-      {reachedBy === 'call' && <SilentMode callerNumber={channels?.callerNumber ?? null} />}
-      <OwnTest firstWatchId={watchId} isCalled={reachedBy === 'call'} />
+      {isCalled && <SilentMode callerNumber={channels?.callerNumber ?? null} />}
+      <OwnTest firstWatchId={watchId} isCalled={isCalled} />
     </>
   );
 }
