@@ -39,6 +39,11 @@ test("one click on the stand-in's page gives two phones, and its buttons play th
   const { calls } = await world.outbox();
   expect(calls.map(({ to }) => to)).not.toContain(contacts[1].phone);
 
+  await page.getByLabel('Its clock').selectOption('5 h slow');
+  await page.getByLabel('Sends').selectOption('Heartbeats only');
+  for (const chip of ['Wrong clock', 'Heartbeats only, until asked']) {
+    await page.locator('#watch-chips').getByText(chip).waitFor();
+  }
   await page.getByLabel('Connection').selectOption('disconnected');
   await page.locator('#watch-chips').getByText('Disconnected').waitFor();
 });

@@ -9,6 +9,13 @@ import { updateWatch, Watches, type WatchRow } from '../watches/watches.js';
 
 const OVERDUE_AFTER_MS = HOUR;
 
+/** Judged by the watch's row alone, so that its positions are read only about once an hour. */
+export function mayBeOverdue(watch: WatchRow, now: number): boolean {
+  const marks = [watch.pairedAt, watch.positionAskedAt, watch.positionSeenAt];
+  const isRecent = marks.some(time => time !== null && now - time < OVERDUE_AFTER_MS);
+  return !isRecent && watch.planStatus === 'active' && !hasLowBattery(watch);
+}
+
 /** Asks a watch where it is, since some send nothing but heartbeats until they are asked. */
 @Injectable()
 export class PositionRequests {
@@ -31,18 +38,13 @@ export class PositionRequests {
     });
   }
 
-  /** For a paired watch that has just spoken. It costs a statement about once an hour. */
+  /** For a paired watch that has just spoken, and `mayBeOverdue`. */
   async askIfOverdue(tx: Tx, watch: WatchRow): Promise<void> {
-    const overdueBefore = tx.now - OVERDUE_AFTER_MS;
-    const marks = [watch.pairedAt, watch.positionAskedAt, watch.positionSeenAt];
-    if (marks.some(time => time !== null && time > overdueBefore)) return;
-    if (watch.planStatus !== 'active' || hasLowBattery(watch)) return;
-
     const recent = await tx.sql
       .selectFrom('positions')
       .select('recordedAt')
       .where('watchId', '=', watch.id)
-      .where('recordedAt', '>', overdueBefore)
+      .where('recordedAt', '>', tx.now - OVERDUE_AFTER_MS)
       .orderBy('recordedAt', 'desc')
       .limit(1)
       .executeTakeFirst();

@@ -7,7 +7,7 @@ import { lesserOf, type Lesser } from '../database/lesser-work.js';
 import type { Topic } from '../database/signals.js';
 import { FallSettings } from '../fall-sensitivity/fall-settings.js';
 import { Log } from '../log/log.js';
-import { PositionRequests } from '../positions/position-requests.service.js';
+import { mayBeOverdue, PositionRequests } from '../positions/position-requests.service.js';
 import { WatchHealth } from '../watch-health/watch-health.js';
 import type { WatchReport } from '../watch-link/report.js';
 import type { WatchSession } from '../watch-link/session.js';
@@ -89,7 +89,7 @@ export class ReportRecorder {
     if (types.length > 0) await this.alarms.raise(tx, watch, { types, report, sentAt, positionId });
     if (types.includes('fall')) await lesser(part => this.fallSettings.fallReported(part, watch));
     await this.health.reported(tx, lesser, watch, before, report);
-    if (report.emergencies.length === 0 && session.isOpen) {
+    if (report.emergencies.length === 0 && session.isOpen && mayBeOverdue(watch, tx.now)) {
       await lesser(part => this.positionRequests.askIfOverdue(part, watch));
     }
   }
