@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { instant } from '../src/database/instant.js';
+import { instant } from '../src/1-base/database/instant.js';
 
 test('any run of times, near together or far apart, reads as Date writes it', () => {
   const steps = fc.array(fc.oneof(fc.integer({ min: -9e6, max: 9e6 }), fc.integer()));

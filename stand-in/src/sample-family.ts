@@ -9,7 +9,7 @@ import type {
 } from '@family-sos/contract';
 import { apiCaller, type ApiCaller } from './api-caller.js';
 import type { SampleFamily, SamplePerson } from './sample-record.js';
-import type { Stage } from './stage.js';
+import type { StandInParts } from './parts.js';
 
 // Ofcom keeps 07700 900000 to 900999 for fiction.
 const WEARER = { wearerName: 'Margaret', phoneNumber: '+447700900100' };
@@ -32,33 +32,33 @@ async function isSignedIn(api: ApiCaller): Promise<boolean> {
   }
 }
 
-function callerFor(stage: Stage, token: string): ApiCaller {
-  return apiCaller(stage.url, `Bearer ${token}`);
+function callerFor(standIn: StandInParts, token: string): ApiCaller {
+  return apiCaller(standIn.url, `Bearer ${token}`);
 }
 
 async function signIn(
-  stage: Stage,
+  standIn: StandInParts,
   name: string,
   role: SamplePerson['role'],
   before?: SampleFamily,
 ): Promise<SignedInPerson> {
   const known = before?.people.find(person => person.name === name);
-  if (known && (await isSignedIn(callerFor(stage, known.token)))) return known;
+  if (known && (await isSignedIn(callerFor(standIn, known.token)))) return known;
 
   const email = `${name.toLowerCase()}@example.com`;
-  const api = apiCaller(stage.url);
+  const api = apiCaller(standIn.url);
   await api('POST', 'sign-in/codes', { email });
-  await stage.timekeeper.settle();
-  const mail = stage.outbox.sent.emails.findLast(({ to }) => to === email);
+  await standIn.timekeeper.settle();
+  const mail = standIn.outbox.sent.emails.findLast(({ to }) => to === email);
   const code = mail?.text.match(/\b\d{6}\b/)?.[0];
   if (!code) throw new Refusal('unavailable', 'No sign-in code came. Switch the mail fault off.');
   const { token } = await api<SignedIn>('POST', 'sign-in/sessions', { email, code });
-  await callerFor(stage, token)('PATCH', 'me', { displayName: name });
+  await callerFor(standIn, token)('PATCH', 'me', { displayName: name });
   return { name, email, role, token };
 }
 
-async function pair(stage: Stage, owner: ApiCaller): Promise<Watch> {
-  const { imei, pairingCode } = await stage.backend.registry.register();
+async function pair(standIn: StandInParts, owner: ApiCaller): Promise<Watch> {
+  const { imei, pairingCode } = await standIn.backend.registry.register();
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const request: PairingRequest = { imei, pairingCode, ...WEARER, timeZone };
   const watch = await owner<Watch>('POST', 'watches', request);
@@ -68,18 +68,18 @@ async function pair(stage: Stage, owner: ApiCaller): Promise<Watch> {
 
 /** Keeps a number that they have saved themselves. They must be in a family already. */
 async function verifyNumber(
-  stage: Stage,
+  standIn: StandInParts,
   person: SignedInPerson,
   usual: string,
 ): Promise<SamplePerson> {
-  const api = callerFor(stage, person.token);
+  const api = callerFor(standIn, person.token);
   const me = await api<User>('GET', 'me');
   const phone = me.phone ?? usual;
   if (!me.phoneVerified) {
     await api('PATCH', 'me', { phone });
     await api('POST', 'me/phone/codes');
     // Taken out of the outbox, so that the first text there is one that the story caused.
-    const { texts } = stage.outbox.sent;
+    const { texts } = standIn.outbox.sent;
     const [sent] = texts.splice(
       texts.findLastIndex(({ to }) => to === phone),
       1,
@@ -90,18 +90,18 @@ async function verifyNumber(
 }
 
 /** Makes the sample family through the API, or mends it after a sign-out, a leaving or unpairing. */
-export async function ensureSampleFamily(stage: Stage): Promise<SampleFamily> {
-  const before = await stage.notebook.read('sample-family');
-  const anna = await signIn(stage, 'Anna', 'owner', before);
-  const ben = await signIn(stage, 'Ben', 'member', before);
-  const owner = callerFor(stage, anna.token);
-  const member = callerFor(stage, ben.token);
+export async function ensureSampleFamily(standIn: StandInParts): Promise<SampleFamily> {
+  const before = await standIn.savedState.read('sample-family');
+  const anna = await signIn(standIn, 'Anna', 'owner', before);
+  const ben = await signIn(standIn, 'Ben', 'member', before);
+  const owner = callerFor(standIn, anna.token);
+  const member = callerFor(standIn, ben.token);
   const find = async (api: ApiCaller, id?: string) =>
     (await api<Watch[]>('GET', 'watches')).find(watch =>
       id ? watch.id === id : watch.phoneNumber === WEARER.phoneNumber,
     );
 
-  const watch = (await find(owner, before?.watchId)) ?? (await pair(stage, owner));
+  const watch = (await find(owner, before?.watchId)) ?? (await pair(standIn, owner));
   const contacts = await owner<EmergencyContact[]>('GET', `watches/${watch.id}/contacts`);
   if (!(await find(member, watch.id))) {
     const { code } = await owner<Invite>('POST', `watches/${watch.id}/invites`);
@@ -112,13 +112,13 @@ export async function ensureSampleFamily(stage: Stage): Promise<SampleFamily> {
     watchId: watch.id,
     wearerName: watch.wearerName,
     people: [
-      await verifyNumber(stage, anna, NUMBERS.Anna),
-      await verifyNumber(stage, ben, NUMBERS.Ben),
+      await verifyNumber(standIn, anna, NUMBERS.Anna),
+      await verifyNumber(standIn, ben, NUMBERS.Ben),
     ],
     contacts: contacts.map(({ name, phone }) => ({ name, phone })),
   };
-  await stage.watches.put(watch.imei, {});
-  await stage.timekeeper.settle();
-  await stage.notebook.write('sample-family', family);
+  await standIn.watches.put(watch.imei, {});
+  await standIn.timekeeper.settle();
+  await standIn.savedState.write('sample-family', family);
   return family;
 }

@@ -5,13 +5,13 @@ import { SkippingClock } from './clock/skipping-clock.js';
 import { Timekeeper } from './clock/timekeeper.js';
 import { controls } from './controls/controls.js';
 import { previewFiles } from './controls/files.js';
-import { Notebook } from './notebook.js';
+import { SavedState } from './saved-state.js';
 import { apiFaults } from './outsiders/api-faults.js';
 import { Faults } from './outsiders/faults.js';
 import { Outbox } from './outsiders/outbox.js';
 import { townLookUps } from './outsiders/town.js';
 import { PretendWatches } from './pretend-watch/pretend-watches.js';
-import type { Stage } from './stage.js';
+import type { StandInParts } from './parts.js';
 
 export interface StandInOptions {
   /** In memory unless given. */
@@ -75,19 +75,19 @@ export async function startStandIn({
     mapLink,
     callLines,
     log,
-    prepare: async notes => {
-      clock.offsetMs = (await new Notebook(notes).read('clock-offset')) ?? 0;
+    prepare: async storedValues => {
+      clock.offsetMs = (await new SavedState(storedValues).read('clock-offset')) ?? 0;
     },
     mount: app => void app.use(routes),
   });
 
   const ownHost = host === '0.0.0.0' || host === '::' ? '127.0.0.1' : host;
   const url = `http://${isIPv6(ownHost) ? `[${ownHost}]` : ownHost}:${backend.port}`;
-  const notebook = new Notebook(backend.notes);
+  const savedState = new SavedState(backend.storedValues);
   const server = { host: ownHost, port: backend.watchPort };
-  const watches = new PretendWatches(server, clock, notebook, onError);
-  const timekeeper = new Timekeeper(clock, backend, watches, notebook);
-  const stage: Stage = {
+  const watches = new PretendWatches(server, clock, savedState, onError);
+  const timekeeper = new Timekeeper(clock, backend, watches, savedState);
+  const standIn: StandInParts = {
     url,
     backend,
     clock,
@@ -95,12 +95,12 @@ export async function startStandIn({
     faults,
     outbox,
     watches,
-    notebook,
+    savedState,
     onError,
   };
 
-  routes.use('/stand-in', controls(stage, previewDir !== undefined));
-  routes.use('/api', apiFaults(stage));
+  routes.use('/stand-in', controls(standIn, previewDir !== undefined));
+  routes.use('/api', apiFaults(standIn));
   if (previewDir) routes.use(previewFiles(previewDir));
   else routes.get('/', (_request, response) => response.redirect('/stand-in'));
   await watches.restore();

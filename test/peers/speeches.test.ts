@@ -1,6 +1,6 @@
 import anyAscii from 'any-ascii';
 import { expect, test } from 'vitest';
-import { speechForMember } from '../../backend/src/escalation/speeches.js';
+import { speechForMember } from '../../backend/src/5-alerting/escalation/speeches.js';
 import { secondsToSay } from './support/speech.js';
 
 const SILENCE_AT_PICK_UP_S = 0.5;

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
 import { createLog, SystemClock } from '@family-sos/backend';
-import { Database } from '../../backend/src/database/database.js';
+import { Database } from '../../backend/src/1-base/database/database.js';
 
 export const ALL_OFF = { CHANNELS_OFF: 'email,text,call' };
 export const IMEI = '990012345000019';

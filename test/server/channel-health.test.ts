@@ -4,7 +4,7 @@ import { startBareBackend } from '../support/bare-backend.js';
 import { send } from '../support/http.js';
 import { freshDatabase, onPostgres, startWorld } from '../support/index.js';
 import { keptLog } from '../support/logs.js';
-import { MonitoredChannels } from '../../backend/src/channels/monitored-channels.js';
+import { MonitoredChannels } from '../../backend/src/2-links/channels/monitored-channels.service.js';
 
 const ALL_WORKING = { mail: 'working', sms: 'working', voice: 'working', push: 'working' };
 

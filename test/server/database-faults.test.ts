@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { SILENCE_MS } from '../../backend/src/database/postgres-limits.js';
+import { SILENCE_MS } from '../../backend/src/1-base/database/postgres-limits.js';
 import { acknowledgeFallCommands, openLine, startFleet } from '../support/fleet/index.js';
 import { freshDatabase, onPostgres, until } from '../support/index.js';
 import { runSql } from '../support/postgres-cluster.js';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { metresBetween, pointAt } from '@family-sos/contract';
-import { placeByRouters, rangeM } from '../../backend/src/positions/router-evidence.js';
+import { placeByRouters, rangeM } from '../../backend/src/4-features/positions/router-evidence.js';
 import { HOME, locatedFamily, northOf } from './location-support.js';
 
 const MAST = [410, 1];

@@ -1,7 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { DAY, HOUR, metresBetween, SECOND } from '@family-sos/contract';
-import { Retention } from '../../backend/src/positions/retention.js';
+import { Retention } from '../../backend/src/4-features/positions/retention.service.js';
 import { freshDatabase, startWorld, until } from '../support/index.js';
 import { house, located, lookUpServer, never, NOT_FOUND } from '../support/look-up-servers.js';
 import { HOME, locatedFamily, northOf } from './location-support.js';

@@ -1,5 +1,5 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { up as addWatchHealth } from '../../backend/src/database/migrations/0004-watch-health.js';
+import { up as addWatchHealth } from '../../backend/src/1-base/database/migrations/0004-watch-health.js';
 import {
   freshDatabase,
   onPostgres,

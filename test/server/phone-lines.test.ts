@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { shareLines } from '../../backend/src/telephony/line-sharing.js';
+import { shareLines } from '../../backend/src/2-links/telephony/line-sharing.js';
 import { startWorld } from '../support/index.js';
 
 const ringingIn = async world => {

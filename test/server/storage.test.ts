@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
-import { Retention } from '../../backend/src/positions/retention.js';
+import { Retention } from '../../backend/src/4-features/positions/retention.service.js';
 import { startBareBackend } from '../support/bare-backend.js';
 import { freshDatabase, scratchFolder, startWorld } from '../support/index.js';
 

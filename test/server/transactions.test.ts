@@ -1,9 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { createLog, SystemClock } from '@family-sos/backend';
-import { Database } from '../../backend/src/database/database.js';
-import { lesserOf } from '../../backend/src/database/lesser-work.js';
-import { ReceiptsService } from '../../backend/src/phones/receipts.service.js';
+import { Database } from '../../backend/src/1-base/database/database.js';
+import { PushReceipts } from '../../backend/src/3-people/notifications/push-receipts.service.js';
 import { freshDatabase, onPostgres } from '../support/index.js';
 
 async function openDatabase() {
@@ -164,7 +163,7 @@ test('in a flood of alarms, one that fails costs the others nothing, and each is
   const signalled = [];
   database.signals.on(topic, key => signalled.push(key));
   const keys = Array.from({ length: 150 }, (_, index) => `watch ${index}`);
-  const [refused, lesserFails] = [keys[30], keys[70]];
+  const [refused, partFails] = [keys[30], keys[70]];
 
   const outcomes = await Promise.allSettled(
     keys.map(key =>
@@ -172,9 +171,8 @@ test('in a flood of alarms, one that fails costs the others nothing, and each is
         async tx => {
           tx.signal(topic, key);
           await addNotes(tx, { key, value: '' }).execute();
-          const lesser = lesserOf(tx, createLog('silent'));
-          if (key === lesserFails)
-            await lesser(part => addNotes(part, { key, value: '' }).execute());
+          if (key === partFails)
+            await tx.optional(() => addNotes(tx, { key, value: '' }).execute());
           if (key === refused) throw new Error('Refused');
           return key;
         },
@@ -217,7 +215,7 @@ test('in a flood, two alarms of one watch still take turns at its lock', async (
 
 test('other work does not wait for a flood of push receipts', async () => {
   const { database } = await openDatabase();
-  const pushes = new ReceiptsService(database);
+  const pushes = new PushReceipts(database);
   let recorded = 0;
   const receipts = Array.from({ length: 1000 }, () =>
     pushes.confirmPush({ id: 'a push', sessionId: 'a phone' }).then(() => recorded++),

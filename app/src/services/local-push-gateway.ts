@@ -7,7 +7,7 @@ import {
 } from '@family-sos/contract';
 import type { LiveSocket } from './live-socket';
 import type { PushGateway, PushHandler } from './push-gateway';
-import { isPassing, type Server } from './server';
+import { isTemporaryFailure, type Server } from './server';
 
 const RECEIPT_RETRY_MS = 2 * SECOND;
 
@@ -60,7 +60,7 @@ export class LocalPushGateway implements PushGateway {
   private async confirm(alertId: string, pushId: string): Promise<void> {
     const receipt: ReceiptRequest = { pushId };
     await this.server.request('POST', `alerts/${alertId}/receipt`, receipt).catch(error => {
-      if (!isPassing(error) || !this.isListening) return;
+      if (!isTemporaryFailure(error) || !this.isListening) return;
       const retry = setTimeout(() => {
         this.retries.delete(retry);
         void this.confirm(alertId, pushId);

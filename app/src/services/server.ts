@@ -30,7 +30,7 @@ export function outcomeIsUnknown(error: unknown): boolean {
 }
 
 /** Whether the same request may well work later, which a refusal will not. */
-export function isPassing(error: unknown): boolean {
+export function isTemporaryFailure(error: unknown): boolean {
   const codes = ['unreachable', 'timed_out', 'server_error', 'unavailable'] as const;
   return codes.some(code => failedWith(error, code));
 }

@@ -1,6 +1,6 @@
 import { SECOND } from '@family-sos/contract';
 import { Observable } from '../utils/observable';
-import { isPassing, Server } from './server';
+import { isTemporaryFailure, Server } from './server';
 import { settings } from './storage';
 import { toast } from './toast';
 
@@ -12,7 +12,7 @@ type EndedSession = Pick<Server, 'address' | 'token'>;
 function tellServer({ address, token }: EndedSession): Promise<boolean> {
   return new Server(address, token).request('DELETE', 'sign-in/sessions/current').then(
     () => true,
-    error => !isPassing(error),
+    error => !isTemporaryFailure(error),
   );
 }
 

@@ -2,7 +2,7 @@ import { SECOND } from '@family-sos/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import type { LiveSocket } from './live-socket';
 import { readAfresh, readAgain, readWatchAgain } from './queries/cache';
-import { isPassing, type Server } from './server';
+import { isTemporaryFailure, type Server } from './server';
 
 const POLL_MS = 3 * SECOND;
 
@@ -27,7 +27,7 @@ export function stayCurrent(cache: QueryClient, server: Server, socket: LiveSock
   const poll = setInterval(() => {
     const healthy = socket.connected.get() && server.reachable.get();
     void cache.refetchQueries(
-      { type: 'active', predicate: query => !healthy || isPassing(query.state.error) },
+      { type: 'active', predicate: query => !healthy || isTemporaryFailure(query.state.error) },
       { cancelRefetch: false },
     );
   }, POLL_MS);

@@ -70,9 +70,9 @@ class History {
     }
   }
 
-  /** A choice that is taken back before the courier hears of it changes nothing on the wire. */
+  /** A choice that is taken back before the sync runner hears of it changes nothing on the wire. */
   lastTurnsChoice(session) {
-    return session?.courier.conversation.seen?.requested;
+    return session?.syncRunner.machine.seen?.requested;
   }
 
   signal() {

@@ -1,11 +1,11 @@
-import { FallCourier } from '../../src/fall-sensitivity/courier.js';
-import { ASSUMED_SCALE } from '../../src/fall-sensitivity/levels.js';
-import { afterFall, choose } from '../../src/fall-sensitivity/setting.js';
-import { decode } from '../../src/watch-link/decoder.js';
-import { commandContent, toReport } from '../../src/watch-link/translation.js';
+import { FallSyncRunner } from '../../src/4-features/fall-sensitivity/sync-runner.js';
+import { ASSUMED_SCALE } from '../../src/4-features/fall-sensitivity/levels.js';
+import { afterFall, choose } from '../../src/4-features/fall-sensitivity/setting.js';
+import { decode } from '../../src/2-links/watch-link/decoder.js';
+import { commandContent, toReport } from '../../src/2-links/watch-link/translation.js';
 import { ManualClock } from '../manual-clock.js';
 
-/** The real couriers, rules, timers and wire format, with memory in place of the database. */
+/** The real sync runners, rules, timers and wire format, with memory in place of the database. */
 export class ModelServer {
   clock = new ManualClock();
   /** By wire. */
@@ -53,7 +53,7 @@ export class ModelServer {
         return true;
       },
     };
-    session.courier = new FallCourier(session, this.revise, this.clock, { error() {} });
+    session.syncRunner = new FallSyncRunner(session, this.revise, this.clock, { error() {} });
     this.sessions.set(wire, session);
   }
 
@@ -70,7 +70,7 @@ export class ModelServer {
     const report = toReport(decode(content));
     let stored = true;
     if (report.settings || report.fallAck) {
-      await session.courier.hear(report, this.revise).catch(() => (stored = false));
+      await session.syncRunner.hear(report, this.revise).catch(() => (stored = false));
     }
     const before = this.setting;
     if (report.emergencies.includes('fall')) this.setting = afterFall(before);
@@ -84,14 +84,14 @@ export class ModelServer {
 
   async signal() {
     const sessions = [...this.sessions.values()];
-    await sessions.find(({ id }) => id === this.connectionId)?.courier.wake();
+    await sessions.find(({ id }) => id === this.connectionId)?.syncRunner.wake();
   }
 
   async noticeClose(wire) {
     const session = this.sessions.get(wire);
     this.sessions.delete(wire);
     session.isOpen = false;
-    await session.courier.stop();
+    await session.syncRunner.stop();
     if (this.connectionId === session.id) this.connectionId = null;
   }
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { BookCourier } from '../../src/phone-book/courier.js';
-import { decode } from '../../src/watch-link/decoder.js';
-import { commandContent, toReport } from '../../src/watch-link/translation.js';
+import { BookSyncRunner } from '../../src/4-features/phone-book/sync-runner.js';
+import { decode } from '../../src/2-links/watch-link/decoder.js';
+import { commandContent, toReport } from '../../src/2-links/watch-link/translation.js';
 import { ManualClock } from '../manual-clock.js';
 
 const HISTORIES = 2000;
@@ -10,7 +10,7 @@ const MOST_EXCHANGES = 500;
 const FAULTLESS = { fate: 'applied', acks: 1 };
 const NEVER_ACKNOWLEDGED = { fate: 'applied', acks: 0 };
 
-/** The real courier and wire format, between slots in memory and a watch that answers in order. */
+/** The real sync runner and wire format, between slots in memory and a watch that answers in order. */
 class History {
   clock = new ManualClock();
   slots = [1, 2, 3].map(number => ({ number, wanted: null, written: false, status: 'synced' }));
@@ -35,7 +35,7 @@ class History {
   };
 
   async connect() {
-    await this.courier?.stop();
+    await this.syncRunner?.stop();
     Object.assign(this, { toWatch: [], toServer: [] });
     const commandsSeen = new Set();
     this.session = {
@@ -49,14 +49,14 @@ class History {
         return this.toWatch.push(commandContent(command)) > 0;
       },
     };
-    this.courier = new BookCourier(this.session, this.revise, this.clock, { error() {} });
-    await this.courier.startAfresh();
+    this.syncRunner = new BookSyncRunner(this.session, this.revise, this.clock, { error() {} });
+    await this.syncRunner.startAfresh();
   }
 
   async change({ index, phone }) {
     const wanted = phone && { name: 'Ann', phone };
     this.slots = this.slots.with(index, { ...this.slots[index], wanted, status: 'due' });
-    await this.courier.wake();
+    await this.syncRunner.wake();
   }
 
   /** Takes the next command. Its acknowledgements, if any, are bare and come together. */
@@ -70,7 +70,7 @@ class History {
   async read() {
     for (const content of this.toServer.shift() ?? []) {
       this.session.messageInHand = ++this.session.messagesReceived;
-      await this.courier.hear(toReport(decode(content)).bookAck, this.revise).catch(() => {});
+      await this.syncRunner.hear(toReport(decode(content)).bookAck, this.revise).catch(() => {});
       this.check();
     }
   }
@@ -85,7 +85,7 @@ class History {
   }
 
   retry() {
-    return this.courier.startAfresh();
+    return this.syncRunner.startAfresh();
   }
 
   /** The watch loses its book, and the server notices as it connects. */
@@ -115,7 +115,7 @@ class History {
 
   async answerAll(handling) {
     for (let count = 0; this.toWatch.length + this.toServer.length > 0; count++) {
-      if (count > MOST_EXCHANGES) throw new Error('The conversation never ends');
+      if (count > MOST_EXCHANGES) throw new Error('The machine never ends');
       await this.answer(handling);
     }
   }

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { decode } from '../../src/watch-link/decoder.js';
-import { Framer, writeFrame } from '../../src/watch-link/framer.js';
-import { toReport } from '../../src/watch-link/translation.js';
+import { decode } from '../../src/2-links/watch-link/decoder.js';
+import { Framer, writeFrame } from '../../src/2-links/watch-link/framer.js';
+import { toReport } from '../../src/2-links/watch-link/translation.js';
 import corpus from './watch-frames.json' with { type: 'json' };
 
 const ADDRESS = { prefix: '3G', id: '1234500001', index: null };

@@ -2,9 +2,9 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { SystemClock } from '../../src/clock/clock.js';
-import { UnstoredAlarms } from '../../src/watch-link/unstored-alarms.js';
-import { WatchLink } from '../../src/watch-link/watch-link.js';
+import { SystemClock } from '../../src/1-base/clock/clock.js';
+import { UnstoredAlarms } from '../../src/2-links/watch-link/unstored-alarms.service.js';
+import { WatchLink } from '../../src/2-links/watch-link/watch-link.service.js';
 
 const ANN = { imei: '990012345000019', id: '1234500001' };
 const BEN = { imei: '990012345000027', id: '1234500002' };

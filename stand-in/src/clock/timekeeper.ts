@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Backend } from '@family-sos/backend';
 import { Mutex } from 'async-mutex';
-import type { Notebook } from '../notebook.js';
+import type { SavedState } from '../saved-state.js';
 import type { PretendWatches } from '../pretend-watch/pretend-watches.js';
 import type { SkippingClock } from './skipping-clock.js';
 
@@ -19,7 +19,7 @@ export class Timekeeper {
     private readonly clock: SkippingClock,
     private readonly backend: Backend,
     private readonly watches: PretendWatches,
-    private readonly notebook: Notebook,
+    private readonly savedState: SavedState,
   ) {}
 
   /** Resolves when the backend and the pretend watches have nothing more to say to each other. */
@@ -34,7 +34,7 @@ export class Timekeeper {
   skip(ms: number): Promise<void> {
     return this.skipping.runExclusive(async () => {
       // Saved first, so that time cannot run backwards after a crash in the middle of a skip.
-      if (ms > 0) await this.notebook.write('clock-offset', this.clock.offsetMs + ms);
+      if (ms > 0) await this.savedState.write('clock-offset', this.clock.offsetMs + ms);
       await this.clock.skip(ms, {
         settle: () => this.settle(),
         nextDueAt: () => this.backend.jobs.nextDueAt(),

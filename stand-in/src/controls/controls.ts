@@ -5,7 +5,7 @@ import { FAULT_MODES, FAULT_TARGETS } from '../outsiders/faults.js';
 import { CALL_ACTIONS } from '../outsiders/outbox.js';
 import { ensureSampleFamily } from '../sample-family.js';
 import type { SampleFamily } from '../sample-record.js';
-import type { Stage } from '../stage.js';
+import type { StandInParts } from '../parts.js';
 import { numberFrom, oneOf, optional, readBody, wholeNumberTo } from './fields.js';
 import { pageFiles } from './files.js';
 import { guard } from './guard.js';
@@ -14,29 +14,29 @@ import { watchControls } from './watch-controls.js';
 
 const LONGEST_SKIP_SECONDS = (400 * DAY) / SECOND;
 
-function asRefusal(error: unknown, stage: Stage): Refusal {
+function asRefusal(error: unknown, standIn: StandInParts): Refusal {
   if (error instanceof Refusal) return error;
   const { status = 500 } = error as { status?: number };
   if (status === 413) return new Refusal('too_large', 'That request is too large.');
   if (status < 500) return new Refusal('invalid_input', 'The request is not valid JSON.');
-  stage.onError(error);
+  standIn.onError(error);
   return new Refusal('server_error', 'The stand-in failed. Its log says why.');
 }
 
 /** Everything under `/stand-in`. */
-export function controls(stage: Stage, hasPreview: boolean): Router {
-  const { outbox, faults, timekeeper } = stage;
+export function controls(standIn: StandInParts, hasPreview: boolean): Router {
+  const { outbox, faults, timekeeper } = standIn;
   let familyInTheMaking: Promise<SampleFamily> | undefined;
 
   const refuse: ErrorRequestHandler = (error, _request, response, next) => {
     if (response.headersSent) return next(error);
-    const { status, body } = asRefusal(error, stage);
+    const { status, body } = asRefusal(error, standIn);
     response.status(status).json(body);
   };
 
   return Router()
     .use(guard, pageFiles(), express.json({ limit: '16kb' }))
-    .use('/watches', watchControls(stage))
+    .use('/watches', watchControls(standIn))
     .get('/outbox', (_request, response) => {
       response.json(outbox.sent);
     })
@@ -47,12 +47,12 @@ export function controls(stage: Stage, hasPreview: boolean): Router {
       response.json(call);
     })
     .get('/clock', (_request, response) => {
-      response.json(readClock(stage));
+      response.json(readClock(standIn));
     })
     .post('/clock', async (request, response) => {
       const body = readBody(request.body, { advanceSeconds: numberFrom(0, LONGEST_SKIP_SECONDS) });
       await timekeeper.skip(Math.round(body.advanceSeconds * SECOND));
-      response.json(readClock(stage));
+      response.json(readClock(standIn));
     })
     .post('/faults', async (request, response) => {
       faults.set(
@@ -62,17 +62,17 @@ export function controls(stage: Stage, hasPreview: boolean): Router {
           delayMs: optional(wholeNumberTo(DAY)),
         }),
       );
-      await stage.backend.channelHealth.probeAll();
+      await standIn.backend.channelHealth.probeAll();
       response.json(faults.list());
     })
     .post('/sample-family', async (_request, response) => {
-      familyInTheMaking ??= ensureSampleFamily(stage).finally(() => {
+      familyInTheMaking ??= ensureSampleFamily(standIn).finally(() => {
         familyInTheMaking = undefined;
       });
       response.json(await familyInTheMaking);
     })
     .get('/overview', async (_request, response) => {
-      response.json(await readOverview(stage, hasPreview));
+      response.json(await readOverview(standIn, hasPreview));
     })
     .use(() => {
       throw new Refusal('not_found', 'The stand-in has no such control.');

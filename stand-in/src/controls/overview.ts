@@ -3,7 +3,7 @@ import type { Fault } from '../outsiders/faults.js';
 import type { Sent } from '../outsiders/outbox.js';
 import type { WatchView } from '../pretend-watch/pretend-watch.js';
 import type { SampleFamily } from '../sample-record.js';
-import type { Stage } from '../stage.js';
+import type { StandInParts } from '../parts.js';
 
 const NEWEST = 20;
 
@@ -23,19 +23,19 @@ export interface Overview {
   outbox: Sent;
 }
 
-export function readClock({ clock }: Stage): ClockReading {
+export function readClock({ clock }: StandInParts): ClockReading {
   return { now: new Date(clock.now()).toISOString(), aheadMs: clock.offsetMs };
 }
 
-export async function readOverview(stage: Stage, hasPreview: boolean): Promise<Overview> {
-  const family = (await stage.notebook.read('sample-family')) ?? null;
-  const { emails, pushes, texts, calls } = stage.outbox.sent;
+export async function readOverview(standIn: StandInParts, hasPreview: boolean): Promise<Overview> {
+  const family = (await standIn.savedState.read('sample-family')) ?? null;
+  const { emails, pushes, texts, calls } = standIn.outbox.sent;
   return {
-    clock: readClock(stage),
+    clock: readClock(standIn),
     hasPreview,
     family,
-    watches: stage.watches.all().map(watch => watch.view()),
-    faults: stage.faults.list(),
+    watches: standIn.watches.all().map(watch => watch.view()),
+    faults: standIn.faults.list(),
     outbox: {
       emails: emails.slice(-NEWEST),
       pushes: pushes.slice(-NEWEST),

@@ -12,7 +12,7 @@ import {
   POSITION_MODES,
 } from '../pretend-watch/memory.js';
 import type { PretendWatch } from '../pretend-watch/pretend-watch.js';
-import type { Stage } from '../stage.js';
+import type { StandInParts } from '../parts.js';
 import { imei, numberFrom, oneOf, optional, readBody, wholeNumberTo } from './fields.js';
 
 const WATCH_CHANGE = {
@@ -44,7 +44,7 @@ function imeiOf(request: Request): string {
 }
 
 /** The routes under `watches`: the operator's registry, and the pretend watches. */
-export function watchControls({ backend, watches, timekeeper }: Stage): Router {
+export function watchControls({ backend, watches, timekeeper }: StandInParts): Router {
   /** Answers with the watch, once the server has dealt with whatever the action made it send. */
   const act =
     (action: (watch: PretendWatch, body: unknown) => Promise<object | void>): RequestHandler =>

@@ -1,5 +1,5 @@
 import { Refusal, type Clock } from '@family-sos/backend';
-import type { Notebook } from '../notebook.js';
+import type { SavedState } from '../saved-state.js';
 import { factorySensor } from './fall-sensor.js';
 import type { ServerAddress } from './line.js';
 import { USUAL_SETTINGS, type WatchChange, type WatchMemory } from './memory.js';
@@ -12,12 +12,12 @@ export class PretendWatches {
   constructor(
     private readonly server: ServerAddress,
     private readonly clock: Clock,
-    private readonly notebook: Notebook,
+    private readonly savedState: SavedState,
     private readonly onError: (error: unknown) => void,
   ) {}
 
   async restore(): Promise<void> {
-    for (const memory of (await this.notebook.read('pretend-watches')) ?? []) {
+    for (const memory of (await this.savedState.read('pretend-watches')) ?? []) {
       this.add({ ...USUAL_SETTINGS, ...memory }).resume();
     }
   }
@@ -59,7 +59,7 @@ export class PretendWatches {
   private add(memory: WatchMemory): PretendWatch {
     const save = () => {
       const memories = this.all().map(watch => watch.memory);
-      return this.notebook.write('pretend-watches', memories).catch(this.onError);
+      return this.savedState.write('pretend-watches', memories).catch(this.onError);
     };
     const watch = new PretendWatch(memory, { server: this.server, clock: this.clock, save });
     this.byImei.set(memory.imei, watch);

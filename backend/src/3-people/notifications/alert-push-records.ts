@@ -1,0 +1,30 @@
+import type { Tx } from '../../1-base/database/database.js';
+
+interface AlertKey {
+  id: string;
+  watchId: string;
+}
+
+/** The users with a phone that has confirmed one of the alert's urgent pushes made from `since` on. */
+export async function whoConfirmed(tx: Tx, alert: AlertKey, since: number): Promise<Set<string>> {
+  const confirmed = await tx.sql
+    .selectFrom('pushes')
+    .select('userId')
+    .where(eb => eb.and({ watchId: alert.watchId, alertId: alert.id, priority: 'high' }))
+    .where('createdAt', '>=', since)
+    .where('confirmedAt', 'is not', null)
+    .execute();
+  return new Set(confirmed.map(({ userId }) => userId));
+}
+
+export async function deleteAlertPushes(
+  tx: Tx,
+  alert: AlertKey,
+  subject: string,
+  createdAt: number,
+): Promise<void> {
+  await tx.sql
+    .deleteFrom('pushes')
+    .where(eb => eb.and({ watchId: alert.watchId, alertId: alert.id, subject, createdAt }))
+    .execute();
+}

@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, type AlertType, type Push, type PushPriority, type Role } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import type { Tx } from '../../1-base/database/database.js';
+import type { Query } from '../../1-base/database/query.js';
+import type { Topic } from '../../1-base/database/signals.js';
+import type { Row } from '../../1-base/database/tables/index.js';
+import type { WarningKind } from '../../1-base/database/tables/people.js';
+import { Jobs } from '../../1-base/jobs/jobs.service.js';
+import { Channels } from '../../2-links/channels/channels.js';
+import { KeptPushes, toPush } from './kept-pushes.service.js';
+import { OutsidePushes } from './outside-pushes.service.js';
+import { followUpOf } from './warning-follow-up.js';
+
+export interface Notice {
+  watchId: string;
+  /** A newer push on the same subject replaces one that a closed app has not had yet. */
+  subject: string;
+  title: string;
+  body: string;
+  opens: Push['opens'];
+  /** Normal, unless given. */
+  priority?: PushPriority;
+  alert?: { id: string; type: AlertType };
+  /** It says that the wearer is unprotected, so whoever does not confirm it is texted or emailed. */
+  warning?: WarningKind | undefined;
+  /** How long it is kept for a closed app. A week, unless given. */
+  lifeMs?: number;
+}
+
+/** The whole family, unless narrowed. */
+export interface Audience {
+  role?: Role;
+  only?: string;
+  except?: string;
+  /** The phone that someone acted on. Their other phones still need the news. */
+  exceptSession?: string | undefined;
+}
+
+export const PUSHED: Topic<{ push: Push; sessionIds: string[] }> = { name: 'pushed' };
+
+const PUSH_LIFE_MS = 7 * DAY;
+/** Keeps a signal within PostgreSQL's limit. */
+const SESSIONS_PER_SIGNAL = 100;
+
+type ForEveryPhone = Omit<
+  Row<'pushes'>,
+  'sessionId' | 'userId' | 'confirmedAt' | 'socketSentAt' | 'relayFailedAt'
+>;
+
+const STORE_FOR_EACH_PHONE: Query<
+  { push: ForEveryPhone; audience: Audience },
+  Pick<Row<'pushes'>, 'sessionId' | 'userId'>
+> = ({ sql }, { push, audience: { role, only, except, exceptSession } }) => {
+  let phones = sql
+    .selectFrom('memberships')
+    .innerJoin('devices', 'devices.userId', 'memberships.userId')
+    .select(['sessionId', 'devices.userId'])
+    .select(({ val }) => Object.entries(push).map(([name, value]) => val(value).as(name)))
+    .where('memberships.watchId', '=', push.watchId);
+  if (role) phones = phones.where('role', '=', role);
+  if (only) phones = phones.where('devices.userId', '=', only);
+  if (except) phones = phones.where('devices.userId', '!=', except);
+  if (exceptSession) phones = phones.where('sessionId', '!=', exceptSession);
+  return sql
+    .insertInto('pushes')
+    .columns(['sessionId', 'userId', ...(Object.keys(push) as (keyof ForEveryPhone)[])])
+    .expression(phones)
+    .returning(['sessionId', 'userId']);
+};
+
+/** Pushes to every phone of a family. Open apps get it at the commit, with no job in between. */
+@Injectable()
+export class Notifier {
+  constructor(
+    private readonly kept: KeptPushes,
+    private readonly outside: OutsidePushes,
+    private readonly channels: Channels,
+    private readonly jobs: Jobs,
+  ) {}
+
+  async tell(tx: Tx, notice: Notice, audience: Audience = {}): Promise<void> {
+    const { watchId, subject, title, body, opens, priority = 'normal', alert } = notice;
+    const stored = {
+      id: randomUUID(),
+      watchId,
+      subject,
+      title,
+      body,
+      opens,
+      priority,
+      alertId: alert?.id ?? null,
+      alertType: alert?.type ?? null,
+      createdAt: tx.now,
+      expiresAt: tx.now + (notice.lifeMs ?? PUSH_LIFE_MS),
+      relayQueuedAt: this.channels.push ? tx.now : null,
+    };
+    const phones = await tx.run(STORE_FOR_EACH_PHONE, { push: stored, audience });
+
+    const sessionIds = phones.map(phone => phone.sessionId);
+    const push = toPush(stored);
+    for (let from = 0; from < sessionIds.length; from += SESSIONS_PER_SIGNAL) {
+      tx.signal(PUSHED, { push, sessionIds: sessionIds.slice(from, from + SESSIONS_PER_SIGNAL) });
+    }
+    await this.outside.schedule(tx, stored, phones);
+    if (notice.warning) {
+      await this.jobs.scheduleAll(tx, [followUpOf(notice.warning, stored, audience)]);
+    }
+  }
+
+  /** For someone who is out of the family: no push about this watch goes to them any more. */
+  async dropMember(tx: Tx, watchId: string, userId: string): Promise<void> {
+    // By session, for which there is an index, and not through all of the watch's pushes.
+    const sessions = tx.sql.selectFrom('sessions').select('id').where('userId', '=', userId);
+    for (const { id } of await sessions.execute()) {
+      await this.kept.withdraw(tx, watchId, { sessionId: id });
+    }
+    await this.outside.cancel(tx, watchId, userId);
+  }
+}

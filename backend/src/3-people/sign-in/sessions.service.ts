@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, HOUR, MINUTE } from '@family-sos/contract';
+import { Injectable } from '@nestjs/common';
+import { Interval } from '@nestjs/schedule';
+import { Clock } from '../../1-base/clock/clock.js';
+import { Database, type Tx } from '../../1-base/database/database.js';
+import type { Topic } from '../../1-base/database/signals.js';
+import { Refusal } from '../../1-base/http/refusal.js';
+import { USER_CHANGED } from './accounts.service.js';
+import { hashSecret, newToken } from './secrets.js';
+
+export interface Session {
+  sessionId: string;
+  userId: string;
+}
+
+export const SESSION_ENDED: Topic<string> = { name: 'session-ended' };
+
+export const signedOut = (): Refusal =>
+  new Refusal('signed_out', 'You are signed out. Sign in again.');
+
+const IDLE_LIFE_MS = 90 * DAY;
+
+@Injectable()
+export class Sessions {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Returns the token, which is stored only as a hash. */
+  async begin(userId: string): Promise<string> {
+    const token = newToken();
+    const lastUsedAt = this.clock.now();
+    await this.database.sql
+      .insertInto('sessions')
+      .values({ id: randomUUID(), userId, tokenHash: hashSecret(token), lastUsedAt })
+      .execute();
+    return token;
+  }
+
+  async find(token: string): Promise<Session | undefined> {
+    const { sql } = this.database;
+    const found = await sql
+      .selectFrom('sessions')
+      .select(['id', 'userId', 'lastUsedAt'])
+      .where('tokenHash', '=', hashSecret(token))
+      .executeTakeFirst();
+    if (!found) return undefined;
+    const now = this.clock.now();
+    if (now - found.lastUsedAt > MINUTE) {
+      // Only housekeeping reads this, so full or busy storage must not hold the request up.
+      const touch = sql.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', found.id);
+      touch.execute().catch(() => {});
+    }
+    return { sessionId: found.id, userId: found.userId };
+  }
+
+  end({ sessionId, userId }: Session): Promise<void> {
+    return this.database.transaction(tx => this.endAll(tx, userId, { only: sessionId }));
+  }
+
+  endOthers({ sessionId, userId }: Session): Promise<void> {
+    return this.database.transaction(tx => this.endAll(tx, userId, { except: sessionId }));
+  }
+
+  /** Their phones' registrations go with them, and their open apps are cut off. */
+  async endAll(
+    tx: Tx,
+    userId: string,
+    { only, except }: { only?: string; except?: string } = {},
+  ): Promise<void> {
+    let sessions = tx.sql.deleteFrom('sessions').where('userId', '=', userId);
+    if (only) sessions = sessions.where('id', '=', only);
+    if (except) sessions = sessions.where('id', '!=', except);
+    const ended = await sessions.returning('id').execute();
+    for (const { id } of ended) tx.signal(SESSION_ENDED, id);
+    tx.signal(USER_CHANGED, userId);
+  }
+
+  /** A session with a phone never expires: that phone may wait a year for its first alert. */
+  @Interval(HOUR)
+  async endAbandoned(): Promise<void> {
+    const { sql } = this.database;
+    await sql
+      .deleteFrom('sessions')
+      .where('lastUsedAt', '<', this.clock.now() - IDLE_LIFE_MS)
+      .where('id', 'not in', sql.selectFrom('devices').select('sessionId'))
+      .execute();
+  }
+}

@@ -1,0 +1,35 @@
+import type { Role } from '@family-sos/contract';
+import type { Sql } from '../../1-base/database/engine.js';
+import { Refusal } from '../../1-base/http/refusal.js';
+
+/** Someone acting on a watch, and the role that the action needs. */
+export interface Caller {
+  watchId: string;
+  userId: string;
+  needs: Role;
+  /** The signed-in phone that they act from, if it is one. */
+  sessionId?: string;
+}
+
+/** An unknown id gets this too, so that ids cannot be probed. */
+export const notAMember = (): Refusal =>
+  new Refusal('not_a_member', 'You are not in the family of this watch.');
+
+export async function roleOf(sql: Sql, watchId: string, userId: string): Promise<Role | undefined> {
+  const membership = await sql
+    .selectFrom('memberships')
+    .select('role')
+    .where('watchId', '=', watchId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return membership?.role;
+}
+
+export async function requireRole(sql: Sql, { watchId, userId, needs }: Caller): Promise<Role> {
+  const role = await roleOf(sql, watchId, userId);
+  if (!role) throw notAMember();
+  if (needs === 'owner' && role !== 'owner') {
+    throw new Refusal('not_allowed', 'Only an owner of this watch can do that.');
+  }
+  return role;
+}

@@ -1,0 +1,60 @@
+import type { FallSensitivity } from '@family-sos/contract';
+import { Body, Controller, Delete, Get, HttpCode, Post, Put } from '@nestjs/common';
+import { Clock } from '../../1-base/clock/clock.js';
+import { Database } from '../../1-base/database/database.js';
+import { Allow } from '../../1-base/http/access.js';
+import { CurrentCaller } from '../../3-people/watch-records/membership.guard.js';
+import type { Caller } from '../../3-people/watch-records/membership.js';
+import { WatchRecords } from '../../3-people/watch-records/watch-records.service.js';
+import { FallLevelDto } from './dto/fall-level.dto.js';
+import { FallSettings } from './fall-settings.service.js';
+import { FallTestsService } from './fall-tests.service.js';
+import { viewSensitivity } from './view.js';
+
+@Controller('watches/:watchId/fall-sensitivity')
+export class FallSensitivityController {
+  constructor(
+    private readonly database: Database,
+    private readonly watches: WatchRecords,
+    private readonly settings: FallSettings,
+    private readonly tests: FallTestsService,
+    private readonly clock: Clock,
+  ) {}
+
+  @Get()
+  @Allow('member')
+  read(@CurrentCaller() { watchId }: Caller): Promise<FallSensitivity> {
+    return viewSensitivity(this.database.sql, watchId, this.clock.now());
+  }
+
+  @Put()
+  @Allow('owner')
+  choose(
+    @CurrentCaller() caller: Caller,
+    @Body() { level }: FallLevelDto,
+  ): Promise<FallSensitivity> {
+    return this.watches.changeAsMember(caller, async (tx, watch) => {
+      await this.settings.choose(tx, watch, level, caller.userId);
+      return viewSensitivity(tx.sql, watch.id, tx.now);
+    });
+  }
+
+  @Post('test')
+  @HttpCode(200)
+  @Allow('owner')
+  startTest(@CurrentCaller() caller: Caller): Promise<FallSensitivity> {
+    return this.watches.changeAsMember(caller, async (tx, watch) => {
+      await this.tests.start(tx, watch, caller.userId);
+      return viewSensitivity(tx.sql, watch.id, tx.now);
+    });
+  }
+
+  @Delete('test')
+  @Allow('owner')
+  stopTest(@CurrentCaller() caller: Caller): Promise<FallSensitivity> {
+    return this.watches.changeAsMember(caller, async (tx, watch) => {
+      await this.tests.abandon(tx, watch);
+      return viewSensitivity(tx.sql, watch.id, tx.now);
+    });
+  }
+}

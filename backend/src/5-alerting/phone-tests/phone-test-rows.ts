@@ -1,0 +1,78 @@
+import { MINUTE, type PhoneTest, type PhoneTestStatus } from '@family-sos/contract';
+import type { Tx } from '../../1-base/database/database.js';
+import type { Sql } from '../../1-base/database/engine.js';
+import { instant } from '../../1-base/database/instant.js';
+import type { Row } from '../../1-base/database/tables/index.js';
+import { hashSecret } from '../../3-people/sign-in/secrets.js';
+
+/** A test that has not ended by then has failed: nobody is waiting for its call any more. */
+export const TEST_LIMIT_MS = 5 * MINUTE;
+
+/** A member or an emergency contact, with their number as it is now. */
+export interface Testee {
+  id: string;
+  phone: string | null;
+}
+
+/** Names one run of a test, in its jobs. */
+export interface TestRun {
+  testeeId: string;
+  startedAt: number;
+}
+
+/** A new test of the same person cancels the jobs of the last. */
+export const scopeOf = (testeeId: string): string => `phone-test:${testeeId}`;
+
+const hashOf = ({ id, phone }: Testee): string => hashSecret(id, phone ?? '');
+
+function toPhoneTest(row: Row<'phoneTests'>, now: number): PhoneTest {
+  const isOverdue = row.status === 'running' && now - row.startedAt > TEST_LIMIT_MS;
+  return {
+    status: isOverdue ? 'failed' : row.status,
+    startedAt: instant(row.startedAt),
+    passedAt: instant(row.passedAt),
+  };
+}
+
+/** Null if the number that they have now was never tested. */
+export async function readTest(sql: Sql, testee: Testee, now: number): Promise<PhoneTest | null> {
+  const row = await sql
+    .selectFrom('phoneTests')
+    .selectAll()
+    .where('id', '=', testee.id)
+    .where('phoneHash', '=', hashOf(testee))
+    .executeTakeFirst();
+  return row ? toPhoneTest(row, now) : null;
+}
+
+export async function beginTest(
+  { sql, now }: Tx,
+  idColumn: 'userId' | 'contactId',
+  testee: Testee,
+): Promise<PhoneTest> {
+  const phoneHash = hashOf(testee);
+  await sql
+    .deleteFrom('phoneTests')
+    .where('id', '=', testee.id)
+    .where('phoneHash', '!=', phoneHash)
+    .execute();
+  const run = { status: 'running', startedAt: now } as const;
+  const row = await sql
+    .insertInto('phoneTests')
+    .values({ id: testee.id, [idColumn]: testee.id, phoneHash, ...run })
+    .onConflict(conflict => conflict.column('id').doUpdateSet(run))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return toPhoneTest(row, now);
+}
+
+/** Changes nothing if this run has ended already, or a newer one has taken its place. */
+export async function endTest(tx: Tx, run: TestRun, status: PhoneTestStatus): Promise<void> {
+  await tx.sql
+    .updateTable('phoneTests')
+    .set({ status, ...(status === 'passed' && { passedAt: tx.now }) })
+    .where('id', '=', run.testeeId)
+    .where('startedAt', '=', run.startedAt)
+    .where('status', '=', 'running')
+    .execute();
+}

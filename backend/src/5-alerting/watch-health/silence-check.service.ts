@@ -1,0 +1,77 @@
+import { MINUTE, SECOND } from '@family-sos/contract';
+import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
+import { Database, type Tx } from '../../1-base/database/database.js';
+import type { JobKind } from '../../1-base/jobs/job-kind.js';
+import { JobRunner } from '../../1-base/jobs/job-runner.service.js';
+import { Jobs } from '../../1-base/jobs/jobs.service.js';
+import { Offline } from './offline.service.js';
+
+const QUIET_MS = 10 * MINUTE;
+/** There is at most one silence check in each stretch of this length, however many watches fall quiet. */
+const STRETCH_MS = 5 * SECOND;
+/** Few enough that an alarm does not wait long behind one transaction. */
+const WATCHES_AT_ONCE = 200;
+
+const CHECK_SILENCE: JobKind<null> = { name: 'roll-call', lane: 'routine' };
+
+const endOfStretch = (time: number): number => time - (time % STRETCH_MS) + STRETCH_MS;
+
+/**
+ * Finds the watches that have been quiet for 10 minutes. One job serves them all, due when the
+ * quietest would get there, so a report moves no deadline and a talking watch has no job.
+ */
+@Injectable()
+export class SilenceCheck implements OnApplicationBootstrap {
+  constructor(
+    private readonly database: Database,
+    private readonly jobs: Jobs,
+    private readonly offline: Offline,
+    runner: JobRunner,
+  ) {
+    runner.handle(CHECK_SILENCE, job =>
+      database.transaction(async tx => {
+        if (await job.finish(tx)) await this.call(tx);
+      }),
+    );
+  }
+
+  onApplicationBootstrap(): Promise<void> {
+    return this.database.transaction(tx => this.call(tx));
+  }
+
+  /** The silence checks stop while no watch is awaited, so each that is newly awaited books one. */
+  book(tx: Tx, awaitedSince = tx.now): Promise<void> {
+    const dueAt = endOfStretch(awaitedSince + QUIET_MS);
+    return this.jobs.schedule(tx, CHECK_SILENCE, null, {
+      dueAt,
+      key: `${dueAt}`,
+      keepExisting: true,
+    });
+  }
+
+  private async call(tx: Tx): Promise<void> {
+    const paired = tx.sql.selectFrom('watches').where('pairedAt', 'is not', null);
+    const { earliest } = await paired
+      .select(eb => eb.fn.min<number | null>('awaitedSince').as('earliest'))
+      .executeTakeFirstOrThrow();
+    if (earliest === null) return;
+    const quietBefore = tx.now - QUIET_MS;
+    if (earliest >= quietBefore) return this.book(tx, earliest);
+
+    const quiet = await tx
+      .lockOrSkip(
+        paired.select('id').where('awaitedSince', '<', quietBefore).limit(WATCHES_AT_ONCE),
+      )
+      .execute();
+    const ids = quiet.map(({ id }) => id);
+    // The quiet ones are all in the middle of another change.
+    if (ids.length === 0) return this.book(tx, quietBefore);
+    await tx.sql
+      .updateTable('watches')
+      .set({ awaitedSince: null })
+      .where('id', 'in', ids)
+      .execute();
+    await this.offline.follow(tx, ids);
+    await this.jobs.schedule(tx, CHECK_SILENCE, null);
+  }
+}

@@ -1,0 +1,81 @@
+import type { Invite, Member, UnusedInvite, Watch } from '@family-sos/contract';
+import { Body, Controller, Delete, Get, HttpCode, Param, Patch, Post } from '@nestjs/common';
+import { Allow } from '../../1-base/http/access.js';
+import { Network } from '../../1-base/http/network.js';
+import { RateLimits } from '../../3-people/sign-in/rate-limits.service.js';
+import { CurrentSession } from '../../3-people/sign-in/session.guard.js';
+import type { Session } from '../../3-people/sign-in/sessions.service.js';
+import { CurrentCaller } from '../../3-people/watch-records/membership.guard.js';
+import type { Caller } from '../../3-people/watch-records/membership.js';
+import { WatchViews } from '../watches/watch-views.service.js';
+import { RedeemDto, RoleDto } from './dto/family.dto.js';
+import { Invites } from './invites.service.js';
+import { Members } from './members.service.js';
+
+@Controller()
+export class FamilyController {
+  constructor(
+    private readonly members: Members,
+    private readonly invites: Invites,
+    private readonly views: WatchViews,
+    private readonly limits: RateLimits,
+  ) {}
+
+  @Get('watches/:watchId/members')
+  @Allow('member')
+  list(@CurrentCaller() { watchId }: Caller): Promise<Member[]> {
+    return this.members.list(watchId);
+  }
+
+  @Patch('watches/:watchId/members/:userId')
+  @Allow('owner')
+  changeRole(
+    @CurrentCaller() caller: Caller,
+    @Param('userId') userId: string,
+    @Body() { role }: RoleDto,
+  ): Promise<Member> {
+    return this.members.changeRole(caller, userId, role);
+  }
+
+  @Delete('watches/:watchId/members/:userId')
+  @Allow('member')
+  @HttpCode(204)
+  remove(@CurrentCaller() caller: Caller, @Param('userId') userId: string): Promise<void> {
+    return this.members.remove(caller, userId);
+  }
+
+  @Post('watches/:watchId/invites')
+  @Allow('owner')
+  async invite(@CurrentCaller() caller: Caller): Promise<Invite> {
+    await this.limits.spend({ 'invites-by-user': caller.userId });
+    return this.invites.create(caller);
+  }
+
+  @Get('watches/:watchId/invites')
+  @Allow('owner')
+  listInvites(@CurrentCaller() { watchId }: Caller): Promise<UnusedInvite[]> {
+    return this.invites.listUnused(watchId);
+  }
+
+  @Delete('watches/:watchId/invites/:inviteId')
+  @Allow('owner')
+  @HttpCode(204)
+  cancelInvite(@CurrentCaller() caller: Caller, @Param('inviteId') id: string): Promise<void> {
+    return this.invites.cancel(caller, id);
+  }
+
+  @Post('invites/redeem')
+  @Allow('signed-in')
+  @HttpCode(200)
+  async redeem(
+    @CurrentSession() { userId }: Session,
+    @Body() { code }: RedeemDto,
+    @Network() network: string,
+  ): Promise<Watch> {
+    const watchId = await this.limits.limitFailures(
+      { 'redemptions-by-user': userId, 'redemptions-from-network': network },
+      () => this.invites.redeem(userId, code),
+    );
+    return this.views.read(userId, watchId);
+  }
+}

@@ -1,6 +1,0 @@
-import { Typed } from '../../http/input.js';
-
-export class TimeZoneSearchDto {
-  @Typed(value => (value.trim() ? { value } : { problem: 'Enter a city or a country.' }))
-  search!: string;
-}

@@ -1,5 +1,0 @@
-import type { WatchRow } from './watches.js';
-
-export function photoUrlOf({ id, photoId }: Pick<WatchRow, 'id' | 'photoId'>): string | null {
-  return photoId && `/api/watches/${id}/photo?v=${photoId}`;
-}
