@@ -1,7 +1,21 @@
-import { npm, setUpServer } from './setup.js';
+import { setUpServer } from './setup.js';
+import { CORES, runStages } from './stages.js';
+
+/** On a larger machine, one core is left for lint and types. */
+const appWorkers = Math.max(2, CORES - 1);
 
 setUpServer();
-npm('Lint', 'run', '--silent', 'lint');
-npm("The app's types", 'run', '--silent', 'typecheck', '-w', 'app');
-npm("The server's tests", 'run', '--silent', 'test:server');
-npm("The app's tests", 'test', '--silent', '-w', 'app');
+await runStages([
+  { title: 'Lint', cores: 1, command: 'npm run --silent lint' },
+  {
+    title: "The app's tests",
+    cores: appWorkers,
+    command: `npm test --silent -w app -- --maxWorkers=${appWorkers}`,
+  },
+  { title: "The app's types", cores: 1, command: 'npm run --silent typecheck -w app' },
+  {
+    title: "The server's tests",
+    cores: CORES,
+    command: `npm run --silent test:server -- --maxWorkers=${CORES}`,
+  },
+]);

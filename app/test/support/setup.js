@@ -15,6 +15,9 @@ for (const [name, value] of Object.entries(globalThis.realNetwork)) {
 
 globalThis.fetch = likeExpoFetch(globalThis.fetch);
 
+// React records a stack for each element that it makes, which is slow at Jest's depth of 100.
+Error.stackTraceLimit = 10;
+
 let complaints;
 
 beforeEach(() => {
