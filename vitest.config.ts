@@ -10,8 +10,10 @@ const alias = ['contract', 'backend', 'stand-in'].map(name => ({
 const NEVER_ON_POSTGRES = [
   'backend/test/**',
   'test/program/test-messages.test.ts',
+  'test/server/api-docs.test.ts',
   'test/server/full-storage.test.ts',
   'test/server/look-up-adapters.test.ts',
+  'test/stand-in/node-versions.test.ts',
   'test/stand-in/unanswered-alarm.test.ts',
 ];
 

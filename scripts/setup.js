@@ -63,10 +63,18 @@ function sqliteLoads() {
   return spawnSync(process.execPath, ['-e', probe], { cwd: ROOT }).status === 0;
 }
 
+/** Whether React Native takes this version of Node. `engines` in package.json says the same. */
+export function isSupportedNode(version) {
+  const [major] = version.split('.');
+  const oldest = { 20: '20.19.4', 22: '22.13.0' }[major] ?? '24.3.0';
+  return version.localeCompare(oldest, 'en', { numeric: true }) >= 0;
+}
+
 export function install(...options) {
-  const [major, minor] = process.versions.node.split('.').map(Number);
-  if (major < 20 || (major === 20 && minor < 19)) {
-    process.stderr.write(`This needs Node 20.19 or later, and you have ${process.version}.\n`);
+  if (!isSupportedNode(process.versions.node)) {
+    process.stderr.write(
+      `This needs Node 20 from 20.19.4, 22 from 22.13, or 24.3 or later. You have ${process.version}.\n`,
+    );
     process.exit(1);
   }
   if (!isInstalled(ROOT)) {
