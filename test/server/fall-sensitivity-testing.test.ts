@@ -170,3 +170,16 @@ test('a test is refused when its fall could not arrive, or could be taken for an
   await world.controls.put(`watches/${imei}/plan`, { planStatus: 'lapsed' });
   expect(await refusal()).toBe('plan_lapsed');
 });
+
+test('whoever was told of a test is told again when it turns out to be real', async () => {
+  const { world, people, watch, contacts } = await testingFamily({ numbers: 'saved', contacts: 1 });
+  const everyone = [...people, ...contacts];
+  await watch.fall();
+  await world.skip(125);
+  await world.expectTexts(everyone, 'during a fall test');
+  await world.expectCall(contacts[0]);
+
+  await watch.sos();
+  await world.skip(3);
+  await world.expectTexts(everyone, /^Margaret pressed SOS (?!.*test)/);
+});

@@ -33,6 +33,8 @@ describe('"Test my phone"', () => {
     await live.expect({ type: 'changed' });
     expect(live.pushes.filter(push => push.priority === 'high')).toEqual([]);
     expect(await ownTest(ben)).toBeNull();
+    await ben.patch('me', { phone: ben.phone });
+    expect(await ownTest(ben)).toBeNull();
   });
 
   test('calls no number that is not verified, and gives way to a real emergency', async () => {
@@ -78,10 +80,12 @@ describe("a contact's test", () => {
     await world.fault('sms', 'fail');
     await ben.post(`${path}/test`);
     await world.settle();
-    await anna.patch(path, { name: 'Ruthie' });
+    await anna.patch(path, { name: 'Ruthie', phone: ruth.phone });
     expect(await tests()).toMatchObject([{ status: 'failed', passedAt: passed.passedAt }]);
 
     await anna.patch(path, { phone: world.fictionalNumber() });
+    expect(await tests()).toEqual([]);
+    await anna.patch(path, { phone: ruth.phone });
     expect(await tests()).toEqual([]);
     await world.fault('sms', 'none');
     await world.skip(60);

@@ -162,3 +162,23 @@ describe('on the wire', () => {
     expect(await ageInMinutes()).toBe(30);
   });
 });
+
+test.each([
+  ['live', 0, /^Margaret pressed SOS at \d\d:\d\d \(/],
+  ['held', 40, /^Margaret pressed SOS .*, (39|40) min before it reached us/],
+])("a %s SOS that is a slow clock's first report is put right later", async (_, held, words) => {
+  const world = await startWorld();
+  const { watch, contacts, latestAlert } = await world.family({ watch: 'raw', contacts: 1 });
+  const slowNow = async () => (await world.now()) - 5 * HOUR;
+  await watch.sos({ at: (await slowNow()) - held * MINUTE });
+  for (let count = 0; count < 3; count++) {
+    await world.skip(20);
+    await watch.position({ at: await slowNow() });
+  }
+  const { raisedAt, startedAt, timeline } = await latestAlert();
+  expect(Math.round((Date.parse(startedAt) - Date.parse(raisedAt)) / MINUTE)).toBe(held);
+  expect(timeline.filter(({ text }) => text === "The watch's clock is 5 h slow")).toHaveLength(1);
+  await world.skip(60);
+  await world.expectText(contacts[0], words);
+  await world.expectCall(contacts[0]);
+});

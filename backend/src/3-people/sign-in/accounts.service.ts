@@ -7,6 +7,7 @@ import type { Sql } from '../../1-base/database/engine.js';
 import { instant } from '../../1-base/database/instant.js';
 import type { Topic } from '../../1-base/database/signals.js';
 import type { Row } from '../../1-base/database/tables/index.js';
+import { forgetTest } from '../phone-test-results/phone-test-rows.js';
 
 /** Something about this user that their families see has changed. */
 export const USER_CHANGED: Topic<string> = { name: 'user-changed' };
@@ -79,10 +80,11 @@ export class Accounts {
         if (displayName !== undefined) await user.set({ displayName }).execute();
         if (phone !== undefined) {
           // What was proved of one number says nothing about another.
-          await user
+          const { numUpdatedRows } = await user
             .set({ phone: phone || null, phoneVerifiedAt: null })
             .where('phone', 'is distinct from', phone || null)
-            .execute();
+            .executeTakeFirstOrThrow();
+          if (numUpdatedRows > 0) await forgetTest(tx.sql, userId);
         }
         tx.signal(USER_CHANGED, userId);
       });

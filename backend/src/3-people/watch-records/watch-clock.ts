@@ -44,6 +44,8 @@ export interface Dating {
   sentAt: number;
   /** What is known of the clock after this report, to be stored. */
   clock: WatchRow['clock'];
+  /** Set by the one report that shows a clock, believed until now, to be this far behind. */
+  foundSlowByMs: number | null;
 }
 
 const isClose = (one: number, other: number): boolean => Math.abs(one - other) <= SLACK_MS;
@@ -116,7 +118,7 @@ export function dateReport(
   now: number,
 ): Dating {
   const { sighting, isAlarm } = report;
-  if (!sighting) return { sighting, sentAt: now, clock: watch.clock };
+  if (!sighting) return { sighting, sentAt: now, clock: watch.clock, foundSlowByMs: null };
   const known = watch.clock === null ? UNKNOWN_CLOCK : (JSON.parse(watch.clock) as WatchClock);
   const { time, datesReport, clock } = readDate(known, { sighting, isAlarm, sessionId, now });
 
@@ -126,5 +128,14 @@ export function dateReport(
     sighting: isKept ? { ...sighting, recordedAt: time } : null,
     sentAt: isKept && datesReport ? time : now,
     clock: JSON.stringify(clock),
+    foundSlowByMs: known.offsetMs === 0 && clock.offsetMs > 0 ? clock.offsetMs : null,
   };
+}
+
+/** The true time of a report that was dated before its clock was found to be slow. */
+export function redate(datedAt: number, arrivedAt: number, slowByMs: number): number {
+  const time = datedAt + slowByMs;
+  if (isClose(time, arrivedAt)) return arrivedAt;
+  // One that would come after its own arrival was not dated by the slow clock.
+  return time < arrivedAt ? time : datedAt;
 }

@@ -5,6 +5,7 @@ import type { Sql } from '../../1-base/database/engine.js';
 import { Refusal } from '../../1-base/http/refusal.js';
 import type { JobKind } from '../../1-base/jobs/job-kind.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
+import { forgetTest } from '../../3-people/phone-test-results/phone-test-rows.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
 import { checkAddition, checkEdit, findListed } from '../number-lists/checks.js';
@@ -83,6 +84,7 @@ export class Contacts {
       if (edit.phone) refuseWatchNumber(watch, edit.phone);
       const edited = checkEdit(contacts, contact, edit);
       await sql.updateTable('contacts').set(edited).where('id', '=', id).execute();
+      if (edited.phone !== contact.phone) await forgetTest(sql, id);
       return { ...contact, ...edited };
     });
   }

@@ -3,6 +3,7 @@ import { NotificationsModule } from '../../3-people/notifications/notifications.
 import { WatchRecordsModule } from '../../3-people/watch-records/watch-records.module.js';
 import { FallSensitivityModule } from '../../4-features/fall-sensitivity/fall-sensitivity.module.js';
 import { PositionsModule } from '../../4-features/positions/positions.module.js';
+import { AlarmCorrections } from './alarm-corrections.service.js';
 import { Alarms } from './alarms.service.js';
 import { AlertActions } from './alert-actions.service.js';
 import { AlertLog } from './alert-log.service.js';
@@ -23,6 +24,7 @@ import { RecentEvents } from './recent-events.service.js';
   controllers: [AlertsController],
   providers: [
     AlertPositions,
+    AlarmCorrections,
     Alarms,
     AlertLog,
     AlertPushes,
@@ -39,6 +41,7 @@ import { RecentEvents } from './recent-events.service.js';
   exports: [
     AlertPositions,
     LiveTracking,
+    AlarmCorrections,
     Alarms,
     AlertPushes,
     AlertStates,

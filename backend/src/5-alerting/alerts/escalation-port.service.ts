@@ -21,6 +21,8 @@ export interface EscalationHandler {
   /** The alert has just been claimed, opened again or resolved. */
   stateChanged(tx: Tx, alert: AlertRow): Promise<void>;
   alarmJoined(tx: Tx, alert: AlertRow): Promise<void>;
+  /** An unclaimed alert that began as a fall test is now a real one. */
+  testTurnedReal(tx: Tx, alert: AlertRow): Promise<void>;
   memberLeft(tx: Tx, alert: AlertRow, userId: string): Promise<void>;
   report(sql: Sql, alert: AlertRow): Promise<EscalationReport>;
 }

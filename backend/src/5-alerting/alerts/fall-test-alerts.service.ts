@@ -1,4 +1,3 @@
-import { FALL_TEST_GRACE_MS } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../../1-base/database/database.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
@@ -7,6 +6,7 @@ import { FallTestsService } from '../../4-features/fall-sensitivity/fall-tests.s
 import type { AlarmReading } from './alarm-reading.js';
 import { updateAlert, type AlertRow } from './alert-rows.js';
 import { wakingOf } from './alert-states.service.js';
+import { EscalationPort } from './escalation-port.service.js';
 import { addLine } from './timeline.js';
 
 /** Decides which alarms belong to a fall test. Any that might not is treated as real. */
@@ -15,6 +15,7 @@ export class FallTestAlertsService {
   constructor(
     private readonly tests: FallTestsService,
     private readonly jobs: Jobs,
+    private readonly escalation: EscalationPort,
   ) {}
 
   /** For an alarm that opens the alert `alertId`: who is testing, if it is their test's fall. */
@@ -37,7 +38,9 @@ export class FallTestAlertsService {
     if (type === 'fall' && (await this.tests.covers(tx, alert.id, raisedAt))) return;
     await updateAlert(tx, alert, { fallTesterId: null });
     await addLine(tx, alert.id, { kind: 'alarm', tone: 'bad', text: 'This is no longer a test' });
-    const isWaiting = alert.state === 'open' && tx.now < alert.startedAt + FALL_TEST_GRACE_MS;
-    if (isWaiting) await this.jobs.scheduleAll(tx, [wakingOf(alert, tx.now)]);
+    if (alert.state === 'claimed') return;
+    // The waking starts afresh, since all that has been sent so far spoke of a test.
+    await this.jobs.scheduleAll(tx, [wakingOf(alert, tx.now)]);
+    await this.escalation.handler.testTurnedReal(tx, alert);
   }
 }

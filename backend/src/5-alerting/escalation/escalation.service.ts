@@ -70,6 +70,15 @@ export class Escalation implements EscalationHandler {
     await keepGoing(this.jobs, tx, ESCALATE_AGAIN, alert, restMs);
   }
 
+  /** A text that waits for another try needs no successor: each try is worded afresh. */
+  async testTurnedReal(tx: Tx, alert: AlertRow): Promise<void> {
+    if (alert.state !== 'escalating') return;
+    const plans = (await stepsOfRound(tx.sql, alert))
+      .filter(({ kind, retryAt }) => kind === 'sms' && retryAt === null)
+      .map(text => planFor(text, 'sms'));
+    await this.tracker.start(tx, alert, plans);
+  }
+
   async memberLeft(tx: Tx, alert: AlertRow, userId: string): Promise<void> {
     await this.tracker.stop(tx, await listSteps(tx.sql, alert.id, { recipientId: userId }));
   }

@@ -46,10 +46,13 @@ export class MemberCalls {
     await this.caller.call(job, step, {
       to,
       purpose: isFirst ? 'first' : 'repeat',
+      isStillTheirs: async tx => (await this.numberOf(tx, watchId, step)) === to,
       onAnswer: (tx, watch, alert) => this.claim(tx, watch, alert, step),
       reply: replyToMember,
       isStillWanted: async (tx, alert) =>
-        isTimeToCall(alert, tx.now) && !(await this.callsTo(tx, step)).some(isWaiting),
+        // An alert that is handed back is open again, however old its alarm.
+        (alert.state === 'open' || isTimeToCall(alert, tx.now)) &&
+        !(await this.callsTo(tx, step)).some(isWaiting),
     });
   }
 
@@ -66,14 +69,18 @@ export class MemberCalls {
       await this.tracker.record(tx, watch, alert, step, failed('cut_short'), { stillWanted });
       return undefined;
     }
-    const member = await readMember(tx.sql, watch.id, step.recipientId);
-    const to = member && numberToCall(this.channels, member);
+    const to = await this.numberOf(tx, watch.id, step);
     if (!to) return void (await closeSteps(tx, [step]));
     // A call that an earlier claim hung up does not count.
     const hasRung = calls.some(
       call => isRinging(call) || (call.status === 'no_answer' && call.note === null),
     );
     return { step, to, isFirst: !hasRung };
+  }
+
+  private async numberOf({ sql }: Tx, watchId: string, step: StepRow): Promise<string | null> {
+    const member = await readMember(sql, watchId, step.recipientId);
+    return member ? numberToCall(this.channels, member) : null;
   }
 
   private callsTo({ sql }: Tx, { alertId, recipientId }: StepRow): Promise<StepRow[]> {

@@ -15,6 +15,8 @@ import { isWaiting, readStep, updateStep, type StepRow } from './steps.js';
 export interface CallScript {
   to: string;
   purpose: CallPurpose;
+  /** Whether `to` is still the number to ring, now that a line is free. */
+  isStillTheirs?(tx: Tx): Promise<boolean>;
   /** Acts on the key 1, once. */
   onAnswer(tx: Tx, watch: WatchRow, alert: AlertRow): Promise<void>;
   /** What is said after that. */
@@ -46,9 +48,10 @@ export class StepCaller {
       purpose: script.purpose,
       about: { alertId, stepId },
       prepare: () =>
-        this.watches.changeAsServer(watchId, async (tx, watch) =>
-          (await job.isHeld(tx)) ? this.begin(tx, watch, stepId) : undefined,
-        ),
+        this.watches.changeAsServer(watchId, async (tx, watch) => {
+          const mayBegin = (await job.isHeld(tx)) && ((await script.isStillTheirs?.(tx)) ?? true);
+          return mayBegin ? this.begin(tx, watch, stepId) : undefined;
+        }),
       onPressOne: async () =>
         (await this.watches.changeAsServer(watchId, (tx, watch) =>
           this.answer(tx, watch, stepId, script),
@@ -61,6 +64,8 @@ export class StepCaller {
         const alert = await readAlert(tx.sql, alertId);
         const stillWanted = await script.isStillWanted(tx, alert);
         await this.tracker.record(tx, watch, alert, step, outcome, { stillWanted });
+      } else if (step && isWaiting(step)) {
+        await this.tracker.putOff(tx, await readAlert(tx.sql, alertId), step);
       }
       await script.afterwards?.(tx);
     });

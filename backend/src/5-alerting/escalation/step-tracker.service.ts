@@ -46,10 +46,13 @@ function jobFor(alert: AlertRow, step: StepRow): Planned<StepRef> {
   return step.topic === 'resolved' ? job : { ...job, scope: untilResponse(alert.id) };
 }
 
+/** Nothing is left to cancel the text that an alert is over. */
+const isStale = ({ topic, at }: StepRow, now: number): boolean =>
+  topic === 'resolved' && now - at > HOUR;
+
 /** When a step that has just failed on our side is tried again. */
 function nextTryAt(step: StepRow, now: number): number | null {
-  // Nothing is left to cancel this one, and it is stale by then.
-  if (step.topic === 'resolved' && now - step.at > HOUR) return null;
+  if (isStale(step, now)) return null;
   return now + (step.kind === 'call' ? RETRY_MS : Math.min(SECOND * 2 ** step.failures, RETRY_MS));
 }
 
@@ -96,6 +99,12 @@ export class StepTracker {
     if (after.state === 'unreachable' && before.state !== 'unreachable') {
       await this.pushes.send(tx, watch, alert, { subject: 'nudge', body: CALL_THEM_YOURSELF });
     }
+  }
+
+  /** For a waiting step with a job of its own, which has ended without a try. */
+  async putOff(tx: Tx, alert: AlertRow, step: StepRow): Promise<void> {
+    if (isStale(step, tx.now)) return closeSteps(tx, [step]);
+    return this.jobs.scheduleAll(tx, [{ ...jobFor(alert, step), dueAt: tx.now + RETRY_MS }]);
   }
 
   /** Ends the unfinished ones. The contacts' jobs are cancelled with the alert's own. */

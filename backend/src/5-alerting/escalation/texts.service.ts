@@ -11,10 +11,10 @@ import { failed, type Outcome } from '../../2-links/telephony/outcome.js';
 import { TextSender } from '../../2-links/telephony/text-sender.service.js';
 import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
 import { headlineOf } from '../alerts/alarm-words.js';
-import { readAlert, type AlertRow } from '../alerts/alert-rows.js';
+import { findUnresolved, readAlert, type AlertRow } from '../alerts/alert-rows.js';
 import { newsForContacts } from './contact-news.js';
 import { CALL_NEXT, SEND_EMAIL, SEND_TEXT, type StepRef } from './escalation-jobs.js';
-import { readMember } from './members.js';
+import { readMember, type MemberRow } from './members.js';
 import { Messages } from './messages.service.js';
 import { StepTracker } from './step-tracker.service.js';
 import {
@@ -36,6 +36,12 @@ interface Draft {
   subject: string;
   text: string;
   about: { alertId: string; stepId: string };
+}
+
+/** A number that is not verified may be mistyped, so it is sent no position. */
+function addressOf(member: MemberRow, { kind, topic }: StepRow): string | null {
+  if (kind === 'email') return member.authSubject;
+  return topic === 'position' && member.phoneVerifiedAt === null ? null : member.phone;
 }
 
 /** Sends and records each text on its own, and the email that stands in for a member's text. */
@@ -79,17 +85,23 @@ export class Texts {
     });
   }
 
-  /** Each try is worded afresh. `to` is empty if the member has since taken their number away. */
+  /** Each try is worded afresh. `to` is empty if the member no longer has a number that will do. */
   private async draft(tx: Tx, watch: WatchRow, job: StepJob): Promise<Draft | undefined> {
     const { alertId, stepId } = job.payload;
     const step = await readStep(tx.sql, stepId);
     // A receipt may have shown that an earlier try got through after all.
     if (!step || !isWaiting(step) || !(await job.isHeld(tx))) return undefined;
     const alert = await readAlert(tx.sql, alertId);
+    // "It is over" would be taken for news of the emergency that has begun since.
+    if (step.topic === 'resolved' && (await findUnresolved(tx, watch.id, 'emergency'))) {
+      await job.finish(tx);
+      await this.tracker.putOff(tx, alert, step);
+      return undefined;
+    }
     const member =
       step.role === 'member' ? await readMember(tx.sql, watch.id, step.recipientId) : undefined;
     return {
-      to: (step.kind === 'email' ? member?.authSubject : (step.phone ?? member?.phone)) ?? '',
+      to: (member ? addressOf(member, step) : step.phone) ?? '',
       subject: headlineOf(watch, alert),
       text: await this.messages.text(tx, watch, alert, step),
       about: { alertId, stepId },

@@ -8,6 +8,7 @@ import { JobRunner } from '../../1-base/jobs/job-runner.service.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { Channels } from '../../2-links/channels/channels.js';
 import { TextSender } from '../../2-links/telephony/text-sender.service.js';
+import { beginTest, readTest, scopeOf } from '../../3-people/phone-test-results/phone-test-rows.js';
 import { nameOf } from '../../3-people/sign-in/accounts.service.js';
 import { RateLimits } from '../../3-people/sign-in/rate-limits.service.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
@@ -15,7 +16,6 @@ import { WatchRecords } from '../../3-people/watch-records/watch-records.service
 import { adderOf, listContacts } from '../../4-features/contacts/contacts.service.js';
 import { findListed } from '../../4-features/number-lists/checks.js';
 import { requireNoEmergency } from './no-emergency.js';
-import { beginTest, readTest, scopeOf } from './phone-test-rows.js';
 import { TestCalls, type TestCall } from './test-calls.service.js';
 
 type TestText = TestCall & { text: string };
@@ -26,12 +26,13 @@ const SEND_TEST_TEXT: JobKind<TestText> = {
   maxTries: 3,
 };
 
+/** They never say that nobody needs help: the same number may be another family's contact. */
 function wordsOf(adder: string, wearer: string, willCall: boolean) {
   const why = `${adder} added you as an emergency contact for ${wearer}`;
   const next = willCall ? ' A test call follows: please answer it and press 1.' : '';
   return {
-    text: `Test from Family SOS, nobody needs help. ${why}.${next}`,
-    speech: `This is a test of Family SOS. Press 1 if you can hear it. Nobody needs help. ${why}.`,
+    text: `Test from Family SOS, not an emergency. ${why}.${next}`,
+    speech: `This is a test of Family SOS. Press 1 if you can hear it. This call is not an emergency. ${why}.`,
   };
 }
 
@@ -57,7 +58,7 @@ export class ContactTests {
     const { sql } = this.database;
     const tests: ContactTest[] = [];
     for (const contact of await listContacts(sql, watchId)) {
-      const test = await readTest(sql, contact, this.clock.now());
+      const test = await readTest(sql, contact.id, this.clock.now());
       if (test) tests.push({ contactId: contact.id, ...test });
     }
     return tests;
@@ -71,7 +72,7 @@ export class ContactTests {
       if (!sms && !voice) {
         throw new Refusal('unavailable', 'Texts and calls are turned off on this server.');
       }
-      await requireNoEmergency(tx, watchId);
+      await requireNoEmergency(tx, [watchId]);
       const { phone } = contact;
       await this.limits.spendIn(tx, { 'tests-by-user': askerId, 'tests-to-number': phone });
       const adderId = await adderOf(tx.sql, contactId);
@@ -81,7 +82,7 @@ export class ContactTests {
       const scope = scopeOf(contactId);
       await this.jobs.cancel(tx, scope);
       await this.jobs.schedule(tx, SEND_TEST_TEXT, test, { scope });
-      return { contactId, ...(await beginTest(tx, 'contactId', contact)) };
+      return { contactId, ...(await beginTest(tx, 'contactId', contactId)) };
     });
   }
 

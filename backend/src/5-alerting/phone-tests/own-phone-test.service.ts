@@ -8,12 +8,16 @@ import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { Channels } from '../../2-links/channels/channels.js';
 import { Notifier } from '../../3-people/notifications/notifier.service.js';
 import { numberToCall } from '../../3-people/notifications/reach.js';
+import {
+  beginTest,
+  readTest,
+  scopeOf,
+  type TestRun,
+} from '../../3-people/phone-test-results/phone-test-rows.js';
 import { RateLimits } from '../../3-people/sign-in/rate-limits.service.js';
-import { requireAnyFamily } from '../../3-people/watch-records/any-family.js';
+import { requireAnyFamily, watchIdsOf } from '../../3-people/watch-records/any-family.js';
 import { WatchRecords } from '../../3-people/watch-records/watch-records.service.js';
-import { findUnresolved } from '../alerts/alert-rows.js';
-import { requireNoEmergency } from './no-emergency.js';
-import { beginTest, readTest, scopeOf, type TestRun } from './phone-test-rows.js';
+import { anyHasEmergency, requireNoEmergency } from './no-emergency.js';
 import { TestCalls } from './test-calls.service.js';
 
 interface OwnTest extends TestRun {
@@ -28,20 +32,20 @@ const TEST_PUSH = {
   subject: 'test',
   priority: 'high',
   title: 'Test of Family SOS',
-  body: 'This is only a test. Nobody needs help.',
+  body: 'This is only a test of your phone.',
   opens: 'watch-list',
   /** An app that is opened later has no reason to sound it. */
   lifeMs: 2 * MINUTE,
 } as const;
 
 const SPEECH =
-  'This is a test of Family SOS. Press 1 if you can hear it. Nobody needs help. ' +
+  'This is a test of Family SOS. Press 1 if you can hear it. This call is not an emergency. ' +
   'A real emergency will ring you in the same way.';
 
 const readNumber = (sql: Sql, userId: string) =>
   sql
     .selectFrom('users')
-    .select(['id', 'phone', 'phoneVerifiedAt'])
+    .select(['phone', 'phoneVerifiedAt'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
 
@@ -61,15 +65,14 @@ export class OwnPhoneTests {
     watches.onDue(RING_OWN_PHONE, (tx, _watch, test) => this.ring(tx, test));
   }
 
-  async read(userId: string): Promise<PhoneTest | null> {
-    const { sql } = this.database;
-    return readTest(sql, await readNumber(sql, userId), this.clock.now());
+  read(userId: string): Promise<PhoneTest | null> {
+    return readTest(this.database.sql, userId, this.clock.now());
   }
 
   start(userId: string): Promise<PhoneTest> {
     return this.database.transaction(async tx => {
       const watchIds = await requireAnyFamily(tx.sql, userId);
-      for (const watchId of watchIds) await requireNoEmergency(tx, watchId);
+      await requireNoEmergency(tx, watchIds);
       const user = await readNumber(tx.sql, userId);
       const phone = numberToCall(this.channels, user);
       await this.limits.spendIn(tx, {
@@ -81,13 +84,13 @@ export class OwnPhoneTests {
       const test = { testeeId: userId, startedAt: tx.now, watchId: watchIds[0], phone };
       const dueAt = tx.now + OWN_TEST_DELAY_MS;
       await this.jobs.schedule(tx, RING_OWN_PHONE, test, { dueAt, scope });
-      return beginTest(tx, 'userId', user);
+      return beginTest(tx, 'userId', userId);
     });
   }
 
   private async ring(tx: Tx, test: OwnTest): Promise<void> {
     const { testeeId, watchId, phone } = test;
-    if (await findUnresolved(tx, watchId, 'emergency')) {
+    if (await anyHasEmergency(tx, await watchIdsOf(tx.sql, testeeId))) {
       return this.testCalls.end(tx, test, 'stopped');
     }
     await this.notifier.tell(tx, { ...TEST_PUSH, watchId }, { only: testeeId });

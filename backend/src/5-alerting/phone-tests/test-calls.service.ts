@@ -5,10 +5,16 @@ import type { JobKind, RunningJob } from '../../1-base/jobs/job-kind.js';
 import { JobRunner } from '../../1-base/jobs/job-runner.service.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { CallPlacer } from '../../2-links/telephony/call-placer.service.js';
+import {
+  endTest,
+  scopeOf,
+  TEST_LIMIT_MS,
+  type TestRun,
+} from '../../3-people/phone-test-results/phone-test-rows.js';
+import { watchIdsOf } from '../../3-people/watch-records/any-family.js';
 import { roleOf } from '../../3-people/watch-records/membership.js';
 import { WATCH_CHANGED } from '../../3-people/watch-records/watch-records.service.js';
-import { findUnresolved } from '../alerts/alert-rows.js';
-import { endTest, scopeOf, TEST_LIMIT_MS, type TestRun } from './phone-test-rows.js';
+import { anyHasEmergency } from './no-emergency.js';
 
 export interface TestCall extends TestRun {
   watchId: string;
@@ -54,9 +60,11 @@ export class TestCalls {
 
   private async reasonToEnd(tx: Tx, call: TestCall): Promise<PhoneTestStatus | undefined> {
     const { testeeId, askerId, watchId, phone, startedAt } = call;
-    if (await findUnresolved(tx, watchId, 'emergency')) return 'stopped';
+    const isOwnPhone = testeeId === askerId;
+    const watchIds = isOwnPhone ? await watchIdsOf(tx.sql, askerId) : [watchId];
+    if (await anyHasEmergency(tx, watchIds)) return 'stopped';
     const sameNumber = await tx.sql
-      .selectFrom(testeeId === askerId ? 'users' : 'contacts')
+      .selectFrom(isOwnPhone ? 'users' : 'contacts')
       .select('id')
       .where('id', '=', testeeId)
       .where('phone', '=', phone)

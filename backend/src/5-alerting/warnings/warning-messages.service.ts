@@ -10,6 +10,7 @@ import { TextSender } from '../../2-links/telephony/text-sender.service.js';
 import { numberToText } from '../../3-people/notifications/reach.js';
 import type { PushedWarning } from '../../3-people/notifications/warning-follow-up.js';
 import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
+import { readMember } from '../escalation/members.js';
 import { WARNING_WORDS, type WarningWords } from './warning-words.js';
 
 /** A warning for one member. */
@@ -75,12 +76,7 @@ export class WarningMessages {
   private async prepare(tx: Tx, watch: WatchRow, warning: OwnWarning) {
     const { sql, now } = tx;
     const { watchId, userId, kind, pushId } = warning;
-    const member = await sql
-      .selectFrom('memberships')
-      .innerJoin('users', 'users.id', 'userId')
-      .select(['authSubject', 'phone', 'phoneVerifiedAt'])
-      .where(eb => eb.and({ watchId, userId }))
-      .executeTakeFirst();
+    const member = await readMember(sql, watchId, userId);
     const confirmed = await sql
       .selectFrom('pushes')
       .select('id')

@@ -10,6 +10,7 @@ import {
   mayBeOverdue,
   PositionRequests,
 } from '../../4-features/positions/position-requests.service.js';
+import { AlarmCorrections } from '../../5-alerting/alerts/alarm-corrections.service.js';
 import { Alarms } from '../../5-alerting/alerts/alarms.service.js';
 import { AlertPositions } from '../../5-alerting/alerts/alert-positions.service.js';
 import { LiveTracking } from '../../5-alerting/alerts/live-tracking.service.js';
@@ -37,6 +38,7 @@ export class ReportRecorder {
     private readonly positions: AlertPositions,
     private readonly positionRequests: PositionRequests,
     private readonly alarms: Alarms,
+    private readonly corrections: AlarmCorrections,
     private readonly tracking: LiveTracking,
     private readonly fallSettings: FallSettings,
     private readonly health: WatchHealth,
@@ -80,8 +82,12 @@ export class ReportRecorder {
     session: WatchSession,
     report: WatchReport,
   ): Promise<void> {
-    const { types, sighting, sentAt } = await this.presence.heard(tx, watch, session, report);
+    const heard = await this.presence.heard(tx, watch, session, report);
+    const { types, sighting, sentAt, foundSlowByMs } = heard;
     if (watch.pairedAt === null) return;
+    if (foundSlowByMs) {
+      await tx.optional(() => this.corrections.clockFoundSlow(tx, watch, foundSlowByMs));
+    }
     const positionId =
       sighting && (await tx.optional(() => this.positions.record(tx, watch, sighting)));
     if (types.length > 0) await this.alarms.raise(tx, watch, { types, report, sentAt, positionId });

@@ -14,7 +14,6 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('id', 'text', key)
     .addColumn('userId', 'text', column => column.references('users.id').onDelete('cascade'))
     .addColumn('contactId', 'text', column => column.references('contacts.id').onDelete('cascade'))
-    .addColumn('phoneHash', 'text', required)
     .addColumn('status', 'text', required)
     .addColumn('startedAt', 'bigint', required)
     .addColumn('passedAt', 'bigint')

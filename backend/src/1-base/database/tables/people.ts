@@ -65,14 +65,12 @@ export interface PeopleTables {
     /** When the relay first failed to take it, unless it has taken it since. */
     relayFailedAt: Time | null;
   };
-  /** The newest test of a member's own phone, or of a contact's. */
+  /** The newest test of a member's own phone, or of a contact's. It goes when the number changes. */
   phoneTests: {
     /** The id in `userId` or in `contactId`, whichever is set. */
     id: string;
     userId: string | null;
     contactId: string | null;
-    /** Of the number that was tested. The row says nothing about any other number. */
-    phoneHash: string;
     status: PhoneTestStatus;
     startedAt: Time;
     passedAt: Time | null;

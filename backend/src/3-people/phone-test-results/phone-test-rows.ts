@@ -3,16 +3,9 @@ import type { Tx } from '../../1-base/database/database.js';
 import type { Sql } from '../../1-base/database/engine.js';
 import { instant } from '../../1-base/database/instant.js';
 import type { Row } from '../../1-base/database/tables/index.js';
-import { hashSecret } from '../../3-people/sign-in/secrets.js';
 
 /** A test that has not ended by then has failed: nobody is waiting for its call any more. */
 export const TEST_LIMIT_MS = 5 * MINUTE;
-
-/** A member or an emergency contact, with their number as it is now. */
-export interface Testee {
-  id: string;
-  phone: string | null;
-}
 
 /** Names one run of a test, in its jobs. */
 export interface TestRun {
@@ -23,8 +16,6 @@ export interface TestRun {
 /** A new test of the same person cancels the jobs of the last. */
 export const scopeOf = (testeeId: string): string => `phone-test:${testeeId}`;
 
-const hashOf = ({ id, phone }: Testee): string => hashSecret(id, phone ?? '');
-
 function toPhoneTest(row: Row<'phoneTests'>, now: number): PhoneTest {
   const isOverdue = row.status === 'running' && now - row.startedAt > TEST_LIMIT_MS;
   return {
@@ -34,13 +25,12 @@ function toPhoneTest(row: Row<'phoneTests'>, now: number): PhoneTest {
   };
 }
 
-/** Null if the number that they have now was never tested. */
-export async function readTest(sql: Sql, testee: Testee, now: number): Promise<PhoneTest | null> {
+/** For a member or an emergency contact. Null if the number that they have now was never tested. */
+export async function readTest(sql: Sql, testeeId: string, now: number): Promise<PhoneTest | null> {
   const row = await sql
     .selectFrom('phoneTests')
     .selectAll()
-    .where('id', '=', testee.id)
-    .where('phoneHash', '=', hashOf(testee))
+    .where('id', '=', testeeId)
     .executeTakeFirst();
   return row ? toPhoneTest(row, now) : null;
 }
@@ -48,18 +38,12 @@ export async function readTest(sql: Sql, testee: Testee, now: number): Promise<P
 export async function beginTest(
   { sql, now }: Tx,
   idColumn: 'userId' | 'contactId',
-  testee: Testee,
+  testeeId: string,
 ): Promise<PhoneTest> {
-  const phoneHash = hashOf(testee);
-  await sql
-    .deleteFrom('phoneTests')
-    .where('id', '=', testee.id)
-    .where('phoneHash', '!=', phoneHash)
-    .execute();
   const run = { status: 'running', startedAt: now } as const;
   const row = await sql
     .insertInto('phoneTests')
-    .values({ id: testee.id, [idColumn]: testee.id, phoneHash, ...run })
+    .values({ id: testeeId, [idColumn]: testeeId, ...run })
     .onConflict(conflict => conflict.column('id').doUpdateSet(run))
     .returningAll()
     .executeTakeFirstOrThrow();
@@ -75,4 +59,9 @@ export async function endTest(tx: Tx, run: TestRun, status: PhoneTestStatus): Pr
     .where('startedAt', '=', run.startedAt)
     .where('status', '=', 'running')
     .execute();
+}
+
+/** For a number that is changing, since a result says nothing about any other. */
+export async function forgetTest(sql: Sql, testeeId: string): Promise<void> {
+  await sql.deleteFrom('phoneTests').where('id', '=', testeeId).execute();
 }
