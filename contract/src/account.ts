@@ -12,13 +12,20 @@ export interface User {
   createdAt: Instant;
 }
 
-/** `POST sign-in/sessions` */
+export interface SignInCodeRequest {
+  email: string;
+}
+
+export interface SignInRequest extends SignInCodeRequest {
+  code: string;
+}
+
 export interface SignedIn {
   token: string;
   user: User;
 }
 
-/** `PATCH me`. A null or empty phone removes the number, and a new one is not verified. */
+/** A null or empty phone removes the number, and a new one is not verified. */
 export interface ProfileChange {
   displayName?: string;
   phone?: string | null;
@@ -27,13 +34,12 @@ export interface ProfileChange {
 export const CODE_DELIVERIES = ['text', 'call'] as const;
 export type CodeDelivery = (typeof CODE_DELIVERIES)[number];
 
-/** `POST me/phone/codes`. The code goes to the number that is saved. */
+/** The code goes to the number that is saved. */
 export interface PhoneCodeRequest {
   /** A text, unless given. */
   by?: CodeDelivery;
 }
 
-/** `POST me/phone/verification`, which answers with the user. */
 export interface PhoneVerificationRequest {
   code: string;
 }
@@ -50,7 +56,6 @@ export const LOCAL_TOKEN_PREFIX = 'local-';
 export const isLocalToken = (pushToken: string): boolean =>
   pushToken.startsWith(LOCAL_TOKEN_PREFIX);
 
-/** `PUT devices/current` */
 export interface DeviceRegistration {
   pushToken: string;
   platform: Platform;
@@ -64,7 +69,6 @@ export interface Device extends DeviceRegistration {
   lastActiveAt: Instant;
 }
 
-/** `GET devices/current` */
 export interface DeviceStatus {
   registered: boolean;
   /** Whether a push can reach this phone while its app is closed. */

@@ -1,5 +1,5 @@
 import type { EmergencyContact } from './contacts.js';
-import type { FallLevel, FallOutcome } from './fall-sensitivity.js';
+import type { FallLevel, FallMark, FallOutcome } from './fall-sensitivity.js';
 import type { Position } from './positions.js';
 import { SECOND, type Instant } from './time.js';
 
@@ -100,7 +100,11 @@ export interface TimelineLine {
   detail: string | null;
 }
 
-/** `GET alerts/:id`, and the answer to a claim, a release and a resolve. */
+export interface AlertPage {
+  /** The id of the last alert of the page before. */
+  before?: string;
+}
+
 export interface AlertDetail extends Alert {
   wearerName: string;
   watchPhoneNumber: string;
@@ -120,19 +124,18 @@ export interface AlertDetail extends Alert {
   canResolve: boolean;
 }
 
-/** `POST alerts/:id/resolve` */
 export interface ResolveRequest {
   /** The `lastAlarmAt` that was on screen. A newer alarm refuses the resolve with `newer_alarm`. */
   lastAlarmAt?: Instant;
   fallOutcome?: FallOutcome;
 }
 
-/** `PUT alerts/:id/fall-outcome`, for any alert that had a fall. It answers with the detail. */
+/** For any alert that had a fall. */
 export interface FallOutcomeRequest {
-  fallOutcome: FallOutcome;
+  fallOutcome: FallMark;
 }
 
-/** `POST alerts/:id/receipt`. With no id, it confirms all of that alert's pushes to this phone. */
+/** With no id, it confirms all of that alert's pushes to this phone. */
 export interface ReceiptRequest {
   pushId?: string;
 }

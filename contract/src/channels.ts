@@ -4,10 +4,9 @@ export type ChannelKind = (typeof CHANNEL_KINDS)[number];
 
 export type ChannelState = 'working' | 'failing' | 'off';
 
-/** `GET health/channels`. With a 503 it also has the fields of an error. */
 export type ChannelStates = Record<ChannelKind, ChannelState>;
 
-/** `GET channels`: which ways out this server has. */
+/** Which ways out this server has. */
 export interface ChannelStatus {
   /** Whether pushes also go to a relay, which can wake a closed app. */
   push: boolean;
@@ -17,4 +16,13 @@ export interface ChannelStatus {
   failing: ChannelKind[];
   /** The number that calls come from, if it is known. */
   callerNumber: string | null;
+}
+
+export interface Health {
+  status: 'ok';
+}
+
+export interface TextReceiptQuery {
+  /** Kannel's number for what became of the text. Any that is not known changes nothing. */
+  status?: string;
 }

@@ -26,7 +26,6 @@ export interface EmergencyContact extends NamedNumber {
   order: number;
 }
 
-/** `PUT watches/:id/contacts/order` */
 export interface ContactOrder {
   /** Every contact, in the new order. */
   ids: string[];

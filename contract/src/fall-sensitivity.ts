@@ -13,7 +13,8 @@ export const FALL_LEVEL_NAMES: Record<FallLevel, string> = {
 
 /** What any fall can be marked as. Only the alert of a fall test can also be resolved as `test`. */
 export const FALL_OUTCOMES = ['real', 'false_alarm'] as const;
-export type FallOutcome = (typeof FALL_OUTCOMES)[number] | 'test';
+export type FallMark = (typeof FALL_OUTCOMES)[number];
+export type FallOutcome = FallMark | 'test';
 
 export type FallStatus = 'pending' | 'confirmed';
 /** Whether the watch is known to be looking out for falls, on whichever level. */
@@ -46,7 +47,6 @@ export const FALL_TEST_MS = 3 * MINUTE;
 /** How long the members' calls and texts wait when an alert comes from a test. */
 export const FALL_TEST_GRACE_MS = MINUTE;
 
-/** `POST watches/:id/fall-sensitivity/test` starts one, and `DELETE` stops it with no result. */
 export interface FallTest {
   id: string;
   /** The level that the watch was known to hold, or null if that was not known. */
@@ -61,9 +61,13 @@ export interface FallTest {
 }
 
 /**
- * `GET` and `PUT watches/:id/fall-sensitivity {level}`. Putting the level that is pending with
- * `no_reply` is "Try again". Putting it in any other state changes nothing.
+ * Choosing the requested level again is "Try again" while it is pending with `no_reply`. In any
+ * other state it changes nothing.
  */
+export interface FallLevelChoice {
+  level: FallLevel;
+}
+
 export interface FallSensitivity {
   requested: FallLevel;
   /** The level that the watch is known to hold, or null when that is not known. */

@@ -28,12 +28,10 @@ export interface Member {
   reachedBy: ReachedBy;
 }
 
-/** `PATCH watches/:id/members/:userId`, which answers with the member. */
 export interface RoleChange {
   role: Role;
 }
 
-/** A line of `GET watches/:id/invites`, which lists those that still work. */
 export interface UnusedInvite {
   id: string;
   watchId: string;
@@ -43,7 +41,11 @@ export interface UnusedInvite {
   expiresAt: Instant;
 }
 
-/** `POST watches/:id/invites`. The code is shown only here. Redeeming it answers with the watch. */
+/** The code is shown only when the invite is made. */
 export interface Invite extends UnusedInvite {
+  code: string;
+}
+
+export interface InviteRedemption {
   code: string;
 }

@@ -10,7 +10,7 @@ export const OWN_TEST_DELAY_MS = 15 * SECOND;
 export type PhoneTestStatus =
   'running' | 'passed' | 'no_answer' | 'failed' | 'stopped' | 'not_called';
 
-/** The newest test of a number. `POST me/test-alert` answers with it. */
+/** The newest test of a number. */
 export interface PhoneTest {
   status: PhoneTestStatus;
   startedAt: Instant;
@@ -18,12 +18,10 @@ export interface PhoneTest {
   passedAt: Instant | null;
 }
 
-/** `GET me/test-alert` */
 export interface OwnPhoneTest {
   test: PhoneTest | null;
 }
 
-/** `POST watches/:id/contacts/:contactId/test`, and a line of `GET watches/:id/contact-tests`. */
 export interface ContactTest extends PhoneTest {
   contactId: string;
 }

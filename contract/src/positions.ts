@@ -11,7 +11,16 @@ export interface Point {
   lng: number;
 }
 
-/** `GET watches/:id/positions?day=YYYY-MM-DD` lists them, oldest first. */
+export interface DayOfPositions {
+  /**
+   * In the wearer's time zone.
+   * @format date
+   */
+  day: string;
+  /** Leaves out the positions that were stored, and given their address, before this instant. */
+  changedSince?: Instant;
+}
+
 export interface Position extends Point {
   id: string;
   watchId: string;
@@ -21,7 +30,6 @@ export interface Position extends Point {
   address: string | null;
 }
 
-/** `GET watches/:id/positions/latest` */
 export interface LatestPosition {
   position: Position | null;
 }
@@ -29,7 +37,6 @@ export interface LatestPosition {
 /** The family can have the watch asked for a position this often. */
 export const POSITION_REQUEST_GAP_MS = 5 * MINUTE;
 
-/** `POST watches/:id/locate` */
 export interface PositionRequest {
   /** Now, or when somebody else asked a moment ago. Null if the watch cannot be asked. */
   askedAt: Instant | null;

@@ -1,4 +1,8 @@
-/** A line of `GET time-zones?search=`, which lists the best match first. */
+export interface TimeZoneSearch {
+  /** A city or a country, or the start of one. */
+  search: string;
+}
+
 export interface TimeZoneChoice {
   timeZone: string;
   city: string;

@@ -1,6 +1,9 @@
 import { cityOfZone } from './time-zones.js';
 
-/** An ISO 8601 instant in UTC. */
+/**
+ * An ISO 8601 instant in UTC.
+ * @format date-time
+ */
 export type Instant = string;
 
 export const SECOND = 1000;

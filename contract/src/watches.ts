@@ -9,8 +9,16 @@ export type PlanStatus = (typeof PLAN_STATUSES)[number];
 
 export const LOW_BATTERY_PCT = { min: 10, max: 30, usual: 20 } as const;
 
-/** The largest body of `PUT watches/:id/photo`, which is the bytes of a JPEG, PNG or WebP. */
 export const MAX_PHOTO_BYTES = 5_000_000;
+
+/** @contentMediaType image/jpeg */
+export type Jpeg = Uint8Array;
+
+/**
+ * The bytes of a JPEG, PNG or WebP.
+ * @contentMediaType image/*
+ */
+export type PhotoUpload = Uint8Array;
 
 export interface Watch {
   id: string;
@@ -28,6 +36,7 @@ export interface Watch {
   fallSensitivity: FallLevel;
   fallStatus: FallStatus;
   fallDetection: FallDetection;
+  /** The family is warned when the battery falls this low. A whole number from 10 to 30. */
   lowBatteryPct: number;
   batteryPct: number | null;
   /** It was heard in the last 15 minutes, and has not said that it is switching off. */
@@ -49,13 +58,10 @@ export type Wearer = Pick<Watch, 'wearerName' | 'phoneNumber' | 'timeZone'>;
 /** Null or empty is no address. */
 type HomeAddress = Partial<Pick<Watch, 'homeAddress'>>;
 
-/** `POST watches` */
 export type PairingRequest = Label & Wearer & HomeAddress;
 
-/** `PATCH watches/:id` */
 export type WatchChange = Partial<Wearer & HomeAddress & Pick<Watch, 'lowBatteryPct'>>;
 
-/** A line of `GET watches/:id/events`, which lists the newest first. */
 export interface WatchEvent {
   id: string;
   at: Instant;

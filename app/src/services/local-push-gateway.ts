@@ -1,10 +1,4 @@
-import {
-  SECOND,
-  type DeviceRegistration,
-  type Platform,
-  type Push,
-  type ReceiptRequest,
-} from '@family-sos/contract';
+import { SECOND, type Platform, type Push } from '@family-sos/contract';
 import type { LiveSocket } from './live-socket';
 import type { PushGateway, PushHandler } from './push-gateway';
 import { isTemporaryFailure, type Server } from './server';
@@ -26,8 +20,8 @@ export class LocalPushGateway implements PushGateway {
   ) {}
 
   async register(deviceToken: string, platform: Platform, blocked?: boolean): Promise<void> {
-    const device: DeviceRegistration = { pushToken: deviceToken, platform, blocked };
-    await this.server.request('PUT', 'devices/current', device);
+    const body = { pushToken: deviceToken, platform, blocked };
+    await this.server.request('PUT devices/current', { body });
   }
 
   onAlert(handler: PushHandler): () => void {
@@ -45,7 +39,7 @@ export class LocalPushGateway implements PushGateway {
   }
 
   unregister(): Promise<void> {
-    return this.server.request('DELETE', 'devices/current');
+    return this.server.request('DELETE devices/current');
   }
 
   private async deliver(push: Push, handler: PushHandler): Promise<void> {
@@ -58,8 +52,8 @@ export class LocalPushGateway implements PushGateway {
 
   /** The socket may be dead without showing it, and the family reads who was reached. */
   private async confirm(alertId: string, pushId: string): Promise<void> {
-    const receipt: ReceiptRequest = { pushId };
-    await this.server.request('POST', `alerts/${alertId}/receipt`, receipt).catch(error => {
+    const receipt = { alertId, body: { pushId } };
+    await this.server.request('POST alerts/:alertId/receipt', receipt).catch(error => {
       if (!isTemporaryFailure(error) || !this.isListening) return;
       const retry = setTimeout(() => {
         this.retries.delete(retry);

@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@family-sos/contract';
-import { failedWith, outcomeIsUnknown, type Server } from './server';
+import { failedWith, outcomeIsUnknown } from './server';
 
 interface Command<T> {
   send(): Promise<T>;
@@ -28,14 +28,13 @@ export async function sendCommand<T>(command: Command<T>): Promise<T> {
   }
 }
 
-/** Deletes what is at `path`. The server answers a repeat as it does anything that is not yours. */
+/** Sends a deletion. The server answers a repeat as it does anything that is not yours. */
 export async function sendRemoval(
-  server: Server,
-  path: string,
+  send: () => Promise<void>,
   isGone: () => Promise<boolean>,
 ): Promise<void> {
   await sendCommand<unknown>({
-    send: () => server.request('DELETE', path),
+    send,
     refusalsOfRepeat: ['not_a_member'],
     findResult: async () => (await isGone()) || undefined,
   });

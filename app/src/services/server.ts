@@ -1,11 +1,19 @@
-import { SECOND, SERVER_TIME_HEADER, type ErrorBody, type ErrorCode } from '@family-sos/contract';
+import {
+  SECOND,
+  SERVER_TIME_HEADER,
+  splitRoute,
+  type AnswerOf,
+  type ErrorBody,
+  type ErrorCode,
+  type Method,
+  type RouteName,
+} from '@family-sos/contract';
 import { Observable } from '../utils/observable';
+import { addressOf, type AnyInput, type InputArguments } from './route-input';
 
 const TIMEOUT_MS = 15 * SECOND;
 const JPEG = 'image/jpeg';
 const JPEG_END = [0xff, 0xd9];
-
-type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 /** A request that was refused or never answered. Its message is fit to show. */
 export class RequestError extends Error {
@@ -91,9 +99,14 @@ export class Server {
   }
 
   /** Bodies and answers are JSON, except that a JPEG is a `Uint8Array` of its bytes. */
-  async request<T = void>(method: Method, path: string, body?: object): Promise<T> {
-    const { status, answer } = await this.exchange(method, path, body);
-    if (status < 400) return answer as T;
+  async request<Name extends RouteName>(
+    route: Name,
+    ...given: InputArguments<Name>
+  ): Promise<AnswerOf<Name>> {
+    const input: AnyInput = given[0] ?? {};
+    const { method, path } = splitRoute(route);
+    const { status, answer } = await this.exchange(method, addressOf(path, input), input.body);
+    if (status < 400) return answer as AnswerOf<Name>;
 
     const {
       code,

@@ -10,7 +10,7 @@ type EndedSession = Pick<Server, 'address' | 'token'>;
 
 /** Whether the server no longer knows the session. */
 function tellServer({ address, token }: EndedSession): Promise<boolean> {
-  return new Server(address, token).request('DELETE', 'sign-in/sessions/current').then(
+  return new Server(address, token).request('DELETE sign-in/sessions/current').then(
     () => true,
     error => !isTemporaryFailure(error),
   );

@@ -1,11 +1,16 @@
-import { FALL_OUTCOMES, type AlertDetail, type FallOutcome } from '@family-sos/contract';
+import {
+  FALL_OUTCOMES,
+  type AlertDetail,
+  type FallMark,
+  type FallOutcome,
+} from '@family-sos/contract';
 import { useOffline } from '../../hooks/useOffline';
 import { useMarkFall } from '../../services/queries/alerts';
 import { Group } from '../ui/Card';
 import { Problem } from '../ui/Problem';
 import { ChoiceRow } from '../ui/Row';
 
-const NAMES: Record<(typeof FALL_OUTCOMES)[number], string> = {
+const NAMES: Record<FallMark, string> = {
   real: 'Real fall',
   false_alarm: 'False alarm',
 };
@@ -16,7 +21,7 @@ interface Props {
   /** The choice that is being saved. */
   saving?: FallOutcome;
   disabled?: boolean;
-  onChoose(outcome: FallOutcome): void;
+  onChoose(outcome: FallMark): void;
 }
 
 export function FallOutcomeChoice({ heading, chosen, saving, disabled, onChoose }: Props) {

@@ -17,7 +17,7 @@ export function ServerAddressScreen({ navigation }: ScreenProps<'ServerAddress'>
   const { submit, busy, problem } = useSubmit(form, async ({ address }) => {
     const reading = readServerAddress(address);
     if (reading.problem !== undefined) return;
-    await new Server(reading.value, null).request('GET', 'health');
+    await new Server(reading.value, null).request('GET health');
     if (reading.value === server.address) navigation.goBack();
     else await changeAddress(reading.value);
   });

@@ -1,4 +1,4 @@
-import type { ProfileChange, SignedIn, User } from '@family-sos/contract';
+import type { ProfileChange, SignInRequest } from '@family-sos/contract';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
 import { forgetAwaitedCode, rememberAwaitedCode } from '../awaited-code';
@@ -9,7 +9,7 @@ import { keys } from './keys';
 export function useSendSignInCode() {
   const { server } = useSession();
   return useMutation({
-    mutationFn: (email: string) => server.request('POST', 'sign-in/codes', { email }),
+    mutationFn: (email: string) => server.request('POST sign-in/codes', { body: { email } }),
     onSuccess: (_, email) => rememberAwaitedCode(email.trim()),
   });
 }
@@ -17,8 +17,7 @@ export function useSendSignInCode() {
 export function useSignIn() {
   const { server, begin } = useSession();
   return useMutation({
-    mutationFn: (proof: { email: string; code: string }) =>
-      server.request<SignedIn>('POST', 'sign-in/sessions', proof),
+    mutationFn: (proof: SignInRequest) => server.request('POST sign-in/sessions', { body: proof }),
     async onSuccess(signedIn) {
       await forgetAwaitedCode();
       await begin(signedIn);
@@ -28,27 +27,27 @@ export function useSignIn() {
 
 export function useMe() {
   const { server } = useSession();
-  return useQuery({ queryKey: keys.me, queryFn: () => server.request<User>('GET', 'me') });
+  return useQuery({ queryKey: keys.me, queryFn: () => server.request('GET me') });
 }
 
 export function useChangeProfile() {
   const { server } = useSession();
   const cache = useQueryClient();
   return useMutation({
-    mutationFn: (change: ProfileChange) => server.request<User>('PATCH', 'me', change),
+    mutationFn: (change: ProfileChange) => server.request('PATCH me', { body: change }),
     onSuccess: user => showAnswer(cache, keys.me, () => user),
   });
 }
 
 export function useSignOutOthers() {
   const { server } = useSession();
-  return useMutation({ mutationFn: () => server.request('DELETE', 'sign-in/sessions/others') });
+  return useMutation({ mutationFn: () => server.request('DELETE sign-in/sessions/others') });
 }
 
 export function useDeleteAccount() {
   const { server } = useSession();
   return useMutation({
-    mutationFn: () => server.endSession(() => server.request('DELETE', 'me')),
+    mutationFn: () => server.endSession(() => server.request('DELETE me')),
     onSuccess: () => toast('Your account is deleted.'),
   });
 }

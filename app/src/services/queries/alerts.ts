@@ -1,4 +1,4 @@
-import type { Alert, AlertDetail, FallOutcome, ResolveRequest } from '@family-sos/contract';
+import type { Alert, FallMark, ResolveRequest } from '@family-sos/contract';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
 import { sendCommand } from '../send-command';
@@ -7,12 +7,12 @@ import { showInWatch } from './cache';
 import { keys } from './keys';
 
 export type AlertCommand =
-  { action: 'claim' | 'release'; body?: undefined } | { action: 'resolve'; body: ResolveRequest };
+  { action: 'claim' | 'release' } | { action: 'resolve'; body: ResolveRequest };
 
 export function alertQuery(server: Server, watchId: string, alertId: string) {
   return queryOptions({
     queryKey: keys.watch(watchId, 'alerts', alertId),
-    queryFn: () => server.request<AlertDetail>('GET', `alerts/${alertId}`),
+    queryFn: () => server.request('GET alerts/:alertId', { alertId }),
   });
 }
 
@@ -30,16 +30,18 @@ export function isSettled(action: AlertCommand['action'], alert: Alert, myId?: s
 export function useAlertCommand(watchId: string, alertId: string, myId: string | undefined) {
   const { server } = useSession();
   const cache = useQueryClient();
-  const path = `alerts/${alertId}`;
   return useMutation({
-    mutationFn: ({ action, body }: AlertCommand) =>
+    mutationFn: (command: AlertCommand) =>
       sendCommand({
-        send: () => server.request<AlertDetail>('POST', `${path}/${action}`, body),
+        send: () =>
+          command.action === 'resolve'
+            ? server.request('POST alerts/:alertId/resolve', { alertId, body: command.body })
+            : server.request(`POST alerts/:alertId/${command.action}`, { alertId }),
         // A second hand back is refused once someone else has taken the alert.
-        refusalsOfRepeat: action === 'release' ? ['not_allowed'] : [],
+        refusalsOfRepeat: command.action === 'release' ? ['not_allowed'] : [],
         async findResult() {
-          const alert = await server.request<AlertDetail>('GET', path);
-          return isSettled(action, alert, myId) ? alert : undefined;
+          const alert = await server.request('GET alerts/:alertId', { alertId });
+          return isSettled(command.action, alert, myId) ? alert : undefined;
         },
       }),
     onSuccess: alert => showInWatch(cache, watchId, ['alerts', alertId], () => alert),
@@ -50,8 +52,8 @@ export function useMarkFall(watchId: string, alertId: string) {
   const { server } = useSession();
   const cache = useQueryClient();
   return useMutation({
-    mutationFn: (fallOutcome: FallOutcome) =>
-      server.request<AlertDetail>('PUT', `alerts/${alertId}/fall-outcome`, { fallOutcome }),
+    mutationFn: (fallOutcome: FallMark) =>
+      server.request('PUT alerts/:alertId/fall-outcome', { alertId, body: { fallOutcome } }),
     onSuccess: alert => showInWatch(cache, watchId, ['alerts', alertId], () => alert),
   });
 }

@@ -1,4 +1,3 @@
-import type { ChannelStatus } from '@family-sos/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
 import { keys } from './keys';
@@ -7,6 +6,6 @@ export function useChannels() {
   const { server } = useSession();
   return useQuery({
     queryKey: keys.channels,
-    queryFn: () => server.request<ChannelStatus>('GET', 'channels'),
+    queryFn: () => server.request('GET channels'),
   });
 }

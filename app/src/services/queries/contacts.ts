@@ -1,22 +1,29 @@
-import type { ContactOrder, EmergencyContact } from '@family-sos/contract';
+import type { ContactOrder } from '@family-sos/contract';
+import { useSession } from '../../contexts/session';
 import { deleteListed, useListChange } from './number-lists';
 import { useWatchPart } from './watches';
 
 export function useContacts(watchId: string) {
-  return useWatchPart<EmergencyContact[]>(watchId, 'contacts');
+  return useWatchPart(watchId, 'contacts');
 }
 
 export function useDeleteContact(watchId: string) {
-  return useListChange(watchId, 'contacts', deleteListed, (list, _, id) =>
-    list.filter(contact => contact.id !== id),
+  const { server } = useSession();
+  return useListChange(
+    watchId,
+    'contacts',
+    (id: string) => deleteListed(server, watchId, 'contacts', id),
+    (list, _, id) => list.filter(contact => contact.id !== id),
   );
 }
 
 export function useReorderContacts(watchId: string) {
-  return useListChange<ContactOrder, EmergencyContact[]>(
+  const { server } = useSession();
+  return useListChange(
     watchId,
     'contacts',
-    (server, path, order) => server.request('PUT', `${path}/order`, order),
+    (body: ContactOrder) =>
+      server.request('PUT watches/:watchId/contacts/order', { watchId, body }),
     (_, ordered) => ordered,
   );
 }

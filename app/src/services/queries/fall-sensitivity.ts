@@ -1,4 +1,4 @@
-import type { FallLevel, FallSensitivity } from '@family-sos/contract';
+import type { FallLevel } from '@family-sos/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
 import { showInWatch } from './cache';
@@ -7,7 +7,7 @@ import { useWatchPart } from './watches';
 const PART = 'fall-sensitivity';
 
 export function useFallSensitivity(watchId: string) {
-  return useWatchPart<FallSensitivity>(watchId, PART);
+  return useWatchPart(watchId, PART);
 }
 
 /** Nothing is shown ahead of the server's answer: only the server knows what the watch holds. */
@@ -16,7 +16,7 @@ export function useChooseFallLevel(watchId: string) {
   const cache = useQueryClient();
   return useMutation({
     mutationFn: (level: FallLevel) =>
-      server.request<FallSensitivity>('PUT', `watches/${watchId}/${PART}`, { level }),
+      server.request('PUT watches/:watchId/fall-sensitivity', { watchId, body: { level } }),
     onSuccess: sensitivity => showInWatch(cache, watchId, [PART], () => sensitivity),
   });
 }
@@ -25,10 +25,12 @@ export function useChooseFallLevel(watchId: string) {
 export function useFallTestCommand(watchId: string) {
   const { server } = useSession();
   const cache = useQueryClient();
-  const path = `watches/${watchId}/${PART}/test`;
   return useMutation({
     mutationFn: (action: 'start' | 'stop') =>
-      server.request<FallSensitivity>(action === 'start' ? 'POST' : 'DELETE', path),
+      server.request(
+        `${action === 'start' ? 'POST' : 'DELETE'} watches/:watchId/fall-sensitivity/test`,
+        { watchId },
+      ),
     onSuccess: sensitivity => showInWatch(cache, watchId, [PART], () => sensitivity),
   });
 }

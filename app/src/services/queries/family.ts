@@ -1,4 +1,4 @@
-import type { Invite, Member, Role, RoleChange, UnusedInvite } from '@family-sos/contract';
+import type { Member, Role, UnusedInvite } from '@family-sos/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
 import { sendCommand, sendRemoval } from '../send-command';
@@ -9,18 +9,18 @@ import { isOutOfFamily, useWatchPart } from './watches';
 type MemberChange = { userId: string; role: Role | null };
 
 export function useMembers(watchId: string) {
-  return useWatchPart<Member[]>(watchId, 'members');
+  return useWatchPart(watchId, 'members');
 }
 
 export function useUnusedInvites(watchId: string) {
-  return useWatchPart<UnusedInvite[]>(watchId, 'invites');
+  return useWatchPart(watchId, 'invites');
 }
 
 export function useCreateInvite(watchId: string) {
   const { server } = useSession();
   const cache = useQueryClient();
   return useMutation({
-    mutationFn: () => server.request<Invite>('POST', `watches/${watchId}/invites`),
+    mutationFn: () => server.request('POST watches/:watchId/invites', { watchId }),
     onSuccess: ({ id, createdBy, creatorName, createdAt, expiresAt }) =>
       showInWatch<UnusedInvite[]>(cache, watchId, ['invites'], (list = []) => [
         ...list.filter(invite => invite.id !== id),
@@ -32,11 +32,15 @@ export function useCreateInvite(watchId: string) {
 export function useCancelInvite(watchId: string) {
   const { server } = useSession();
   const cache = useQueryClient();
-  const path = `watches/${watchId}/invites`;
   return useMutation({
     mutationFn: (id: string) =>
-      sendRemoval(server, `${path}/${id}`, async () =>
-        (await server.request<UnusedInvite[]>('GET', path)).every(invite => invite.id !== id),
+      sendRemoval(
+        () =>
+          server.request('DELETE watches/:watchId/invites/:inviteId', { watchId, inviteId: id }),
+        async () =>
+          (await server.request('GET watches/:watchId/invites', { watchId })).every(
+            invite => invite.id !== id,
+          ),
       ),
     onSuccess: (_, id) =>
       showInWatch<UnusedInvite[]>(cache, watchId, ['invites'], (list = []) =>
@@ -50,16 +54,23 @@ export function useChangeMember(watchId: string, myId: string) {
   const cache = useQueryClient();
   return useMutation({
     async mutationFn({ userId, role }: MemberChange) {
-      const path = `watches/${watchId}/members`;
       const readMember = async () =>
-        (await server.request<Member[]>('GET', path)).find(member => member.userId === userId);
+        (await server.request('GET watches/:watchId/members', { watchId })).find(
+          member => member.userId === userId,
+        );
       if (!role) {
-        return sendRemoval(server, `${path}/${userId}`, async () =>
-          userId === myId ? isOutOfFamily(server, watchId) : !(await readMember()),
+        return sendRemoval(
+          () => server.request('DELETE watches/:watchId/members/:userId', { watchId, userId }),
+          async () => (userId === myId ? isOutOfFamily(server, watchId) : !(await readMember())),
         );
       }
       await sendCommand<unknown>({
-        send: () => server.request('PATCH', `${path}/${userId}`, { role } satisfies RoleChange),
+        send: () =>
+          server.request('PATCH watches/:watchId/members/:userId', {
+            watchId,
+            userId,
+            body: { role },
+          }),
         // An owner who has stepped down may no longer change roles.
         refusalsOfRepeat: ['not_allowed'],
         findResult: async () => (await readMember())?.role === role || undefined,

@@ -26,10 +26,9 @@ export function useDayOfPositions(watchId: string, day: string, timeZone: string
     queryKey: keys.watch(watchId, 'positions', day, timeZone),
     async queryFn({ client, queryKey }): Promise<Day> {
       const shown = client.getQueryData<Day>(queryKey);
-      const since = shown ? `&changedSince=${shown.completeUntil}` : '';
+      const query = { day, changedSince: shown?.completeUntil };
       const askedAt = server.now();
-      const path = `watches/${watchId}/positions?day=${day}${since}`;
-      const changed = await server.request<Position[]>('GET', path);
+      const changed = await server.request('GET watches/:watchId/positions', { watchId, query });
       return {
         positions: shown ? merged(shown.positions, changed) : changed,
         // The answer may have corrected what the app takes for the server's time.

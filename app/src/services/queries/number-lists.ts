@@ -1,4 +1,4 @@
-import { plainText, readName, type NamedNumber } from '@family-sos/contract';
+import { plainText, readName, type AnswerOf, type NamedNumber } from '@family-sos/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSession } from '../../contexts/session';
@@ -10,23 +10,34 @@ import { keys } from './keys';
 /** The lists of names and numbers that a watch has, by their part of its address. */
 export type ListPart = 'contacts' | 'phone-book';
 
+type ItemOf<Part extends ListPart> = AnswerOf<`POST watches/:watchId/${Part}`>;
+
+const ITEM_PATHS = {
+  contacts: 'watches/:watchId/contacts/:contactId',
+  'phone-book': 'watches/:watchId/phone-book/:entryId',
+} as const;
+
+/** The ids that either of those paths needs. */
+const itemIds = (watchId: string, id: string) => ({ watchId, contactId: id, entryId: id });
+
 export interface Listed extends NamedNumber {
   id: string;
 }
 
 /** A command whose answer changes the list on screen at once. The list is then read again. */
-export function useListChange<Change, Answer, Item extends Listed = Listed>(
+export function useListChange<Part extends ListPart, Answer, Change = void>(
   watchId: string,
-  part: ListPart,
-  send: (server: Server, path: string, change: Change) => Promise<Answer>,
-  show: (list: Item[], answer: Answer, change: Change) => Item[],
+  part: Part,
+  send: (change: Change) => Promise<Answer>,
+  show: (list: ItemOf<Part>[], answer: Answer, change: Change) => ItemOf<Part>[],
 ) {
-  const { server } = useSession();
   const cache = useQueryClient();
   return useMutation({
-    mutationFn: (change: Change) => send(server, `watches/${watchId}/${part}`, change),
+    mutationFn: send,
     onSuccess: (answer, change) =>
-      showInWatch<Item[]>(cache, watchId, [part], (list = []) => show(list, answer, change)),
+      showInWatch<ItemOf<Part>[]>(cache, watchId, [part], (list = []) =>
+        show(list, answer, change),
+      ),
   });
 }
 
@@ -40,27 +51,35 @@ function isAsTyped(item: Listed, typed: NamedNumber): boolean {
 }
 
 /** An item that was listed `before` the form opened is a real duplicate, and not an earlier try. */
-function addListed(server: Server, path: string, typed: NamedNumber, before: Listed[]) {
+function addListed(
+  server: Server,
+  watchId: string,
+  part: ListPart,
+  typed: NamedNumber,
+  before: Listed[],
+) {
   const isOurs = (item: Listed) =>
     isAsTyped(item, typed) && !before.some(({ id }) => id === item.id);
   return sendCommand({
-    send: () => server.request<Listed>('POST', path, typed),
+    send: () => server.request(`POST watches/:watchId/${part}`, { watchId, body: typed }),
     refusalsOfRepeat: ['duplicate'],
-    findResult: async () => (await server.request<Listed[]>('GET', path)).find(isOurs),
+    findResult: async () =>
+      (await server.request(`GET watches/:watchId/${part}`, { watchId })).find(isOurs),
   });
 }
 
 /** Edits the item with this id, or adds one. */
 export function useSaveListed(watchId: string, part: ListPart, id?: string) {
+  const { server } = useSession();
   const cache = useQueryClient();
   const [before] = useState(() => cache.getQueryData<Listed[]>(keys.watch(watchId, part)) ?? []);
-  return useListChange<{ changes: Partial<NamedNumber>; typed: NamedNumber }, Listed>(
+  return useListChange(
     watchId,
     part,
-    (server, path, { changes, typed }) =>
+    ({ changes, typed }: { changes: Partial<NamedNumber>; typed: NamedNumber }) =>
       id
-        ? server.request('PATCH', `${path}/${id}`, changes)
-        : addListed(server, path, typed, before),
+        ? server.request(`PATCH ${ITEM_PATHS[part]}`, { ...itemIds(watchId, id), body: changes })
+        : addListed(server, watchId, part, typed, before),
     (list, saved) =>
       list.some(item => item.id === saved.id)
         ? list.map(item => (item.id === saved.id ? saved : item))
@@ -68,10 +87,16 @@ export function useSaveListed(watchId: string, part: ListPart, id?: string) {
   );
 }
 
-export function deleteListed(server: Server, path: string, id: string): Promise<void> {
-  return sendRemoval(server, `${path}/${id}`, async () => {
+export function deleteListed(
+  server: Server,
+  watchId: string,
+  part: ListPart,
+  id: string,
+): Promise<void> {
+  const send = () => server.request(`DELETE ${ITEM_PATHS[part]}`, itemIds(watchId, id));
+  return sendRemoval(send, async () => {
     // A phone book entry stays listed until the watch has dropped it.
-    const list = await server.request<(Listed & { deleting?: boolean })[]>('GET', path);
-    return !list.some(item => item.id === id && !item.deleting);
+    const list = await server.request(`GET watches/:watchId/${part}`, { watchId });
+    return !list.some(item => item.id === id && !('deleting' in item && item.deleting));
   });
 }

@@ -10,7 +10,7 @@ import { showAdded } from './watches';
 export function useCheckLabel() {
   const { server } = useSession();
   return (label: Label) =>
-    server.request('POST', 'watches/label-check', label).catch((error: unknown) => {
+    server.request('POST watches/label-check', { body: label }).catch((error: unknown) => {
       if (!outcomeIsUnknown(error)) throw error;
       throw new Error('The label could not be checked. Check your connection, and try again.');
     });
@@ -18,7 +18,7 @@ export function useCheckLabel() {
 
 async function findOwned(server: Server, typedImei: string): Promise<Watch | undefined> {
   const imei = readImei(typedImei);
-  const watches = await server.request<Watch[]>('GET', 'watches');
+  const watches = await server.request('GET watches');
   return watches.find(
     watch => 'value' in imei && watch.imei === imei.value && watch.role === 'owner',
   );
@@ -37,13 +37,13 @@ export function usePairWatch() {
     if (!watch || JSON.stringify(first) === JSON.stringify(request)) return watch;
     const { wearerName, phoneNumber, timeZone } = request;
     const wearer = { wearerName, phoneNumber, timeZone };
-    return server.request<Watch>('PATCH', `watches/${watch.id}`, wearer);
+    return server.request('PATCH watches/:watchId', { watchId: watch.id, body: wearer });
   }
 
   return useMutation({
     mutationFn: (request: PairingRequest) =>
       sendCommand({
-        send: () => server.request<Watch>('POST', 'watches', request),
+        send: () => server.request('POST watches', { body: request }),
         refusalsOfRepeat: ['already_paired'],
         findResult: () => findPaired(request),
       }),

@@ -1,17 +1,18 @@
-import type { PhoneBookEntry } from '@family-sos/contract';
+import { useSession } from '../../contexts/session';
 import { deleteListed, useListChange } from './number-lists';
 import { useWatchPart } from './watches';
 
 export function usePhoneBook(watchId: string) {
-  return useWatchPart<PhoneBookEntry[]>(watchId, 'phone-book');
+  return useWatchPart(watchId, 'phone-book');
 }
 
 /** The entry stays listed until the server says that the watch no longer has it. */
 export function useDeleteEntry(watchId: string) {
-  return useListChange<string, void, PhoneBookEntry>(
+  const { server } = useSession();
+  return useListChange(
     watchId,
     'phone-book',
-    deleteListed,
+    (id: string) => deleteListed(server, watchId, 'phone-book', id),
     (list, _, id) =>
       list.map(entry =>
         entry.id === id ? { ...entry, deleting: true, syncState: 'pending' } : entry,
@@ -20,20 +21,22 @@ export function useDeleteEntry(watchId: string) {
 }
 
 export function useResendPhoneBook(watchId: string) {
-  return useListChange<void, void, PhoneBookEntry>(
+  const { server } = useSession();
+  return useListChange(
     watchId,
     'phone-book',
-    (server, path) => server.request('POST', `${path}/retry`),
+    () => server.request('POST watches/:watchId/phone-book/retry', { watchId }),
     list => list.map(entry => ({ ...entry, syncState: 'pending' })),
   );
 }
 
 /** Adds the member's own number and the emergency contacts. */
 export function useAddCallers(watchId: string) {
-  return useListChange<void, PhoneBookEntry[]>(
+  const { server } = useSession();
+  return useListChange(
     watchId,
     'phone-book',
-    (server, path) => server.request('POST', `${path}/callers`),
+    () => server.request('POST watches/:watchId/phone-book/callers', { watchId }),
     (_, entries) => entries,
   );
 }

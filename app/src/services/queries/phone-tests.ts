@@ -16,12 +16,12 @@ export function useOwnPhoneTest(firstWatchId: string) {
   const { server } = useSession();
   const cache = useQueryClient();
   const queryKey = ownTestKey(firstWatchId);
-  const read = () => server.request<OwnPhoneTest>('GET', 'me/test-alert');
+  const read = () => server.request('GET me/test-alert');
   const test = useQuery({ queryKey, queryFn: read }).data?.test;
   const start = useMutation({
     mutationFn: () =>
       sendCommand({
-        send: () => server.request<PhoneTest>('POST', 'me/test-alert'),
+        send: () => server.request('POST me/test-alert'),
         findResult: async () => ifRunning((await read()).test),
       }),
     onSuccess: started => showAnswer<OwnPhoneTest>(cache, queryKey, () => ({ test: started })),
@@ -30,7 +30,7 @@ export function useOwnPhoneTest(firstWatchId: string) {
 }
 
 export function useContactTests(watchId: string) {
-  return useWatchPart<ContactTest[]>(watchId, 'contact-tests');
+  return useWatchPart(watchId, 'contact-tests');
 }
 
 export function useTestContact(watchId: string, contactId: string) {
@@ -41,10 +41,10 @@ export function useTestContact(watchId: string, contactId: string) {
     mutationFn: () =>
       sendCommand({
         send: () =>
-          server.request<ContactTest>('POST', `watches/${watchId}/contacts/${contactId}/test`),
+          server.request('POST watches/:watchId/contacts/:contactId/test', { watchId, contactId }),
         async findResult() {
-          const path = `watches/${watchId}/contact-tests`;
-          return ifRunning((await server.request<ContactTest[]>('GET', path)).find(isOwn));
+          const tests = await server.request('GET watches/:watchId/contact-tests', { watchId });
+          return ifRunning(tests.find(isOwn));
         },
       }),
     onSuccess: started =>

@@ -1,10 +1,9 @@
-import type { PositionRequest } from '@family-sos/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
 
 export function useAskForPosition(watchId: string) {
   const { server } = useSession();
   return useMutation({
-    mutationFn: () => server.request<PositionRequest>('POST', `watches/${watchId}/locate`),
+    mutationFn: () => server.request('POST watches/:watchId/locate', { watchId }),
   });
 }

@@ -1,9 +1,4 @@
-import type {
-  CodeDelivery,
-  PhoneCodeRequest,
-  PhoneVerificationRequest,
-  User,
-} from '@family-sos/contract';
+import type { CodeDelivery, PhoneVerificationRequest } from '@family-sos/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
 import { sendCommand } from '../send-command';
@@ -33,8 +28,7 @@ export function useOwnMembership(watchId: string) {
 export function useSendPhoneCode() {
   const { server } = useSession();
   return useMutation({
-    mutationFn: (by: CodeDelivery) =>
-      server.request('POST', 'me/phone/codes', { by } satisfies PhoneCodeRequest),
+    mutationFn: (by: CodeDelivery) => server.request('POST me/phone/codes', { body: { by } }),
   });
 }
 
@@ -44,10 +38,10 @@ export function useVerifyPhone() {
   return useMutation({
     mutationFn: (proof: PhoneVerificationRequest) =>
       sendCommand({
-        send: () => server.request<User>('POST', 'me/phone/verification', proof),
+        send: () => server.request('POST me/phone/verification', { body: proof }),
         refusalsOfRepeat: ['wrong_code'],
         async findResult() {
-          const me = await server.request<User>('GET', 'me');
+          const me = await server.request('GET me');
           return me.phoneVerified ? me : undefined;
         },
       }),

@@ -1,4 +1,3 @@
-import type { TimeZoneChoice } from '@family-sos/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
 
@@ -6,8 +5,7 @@ export function useTimeZoneSearch(search: string) {
   const { server } = useSession();
   return useQuery({
     queryKey: ['time-zones', search],
-    queryFn: () =>
-      server.request<TimeZoneChoice[]>('GET', `time-zones?search=${encodeURIComponent(search)}`),
+    queryFn: () => server.request('GET time-zones', { query: { search } }),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });

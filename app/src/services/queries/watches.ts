@@ -1,4 +1,4 @@
-import type { LatestPosition, Watch, WatchEvent } from '@family-sos/contract';
+import type { AnswerOf, InviteRedemption, QueryOf, RouteName, Watch } from '@family-sos/contract';
 import {
   queryOptions,
   useMutation,
@@ -15,12 +15,12 @@ import { keys } from './keys';
 export function watchListQuery(server: Server) {
   return queryOptions({
     queryKey: keys.watchList,
-    queryFn: () => server.request<Watch[]>('GET', 'watches'),
+    queryFn: () => server.request('GET watches'),
   });
 }
 
 export async function isOutOfFamily(server: Server, watchId: string): Promise<boolean> {
-  return !(await server.request<Watch[]>('GET', 'watches')).some(({ id }) => id === watchId);
+  return !(await server.request('GET watches')).some(({ id }) => id === watchId);
 }
 
 export function useWatchList() {
@@ -40,20 +40,31 @@ export function useWatch(watchId: string) {
   });
 }
 
-/** Reads `watches/:id/<part>`. */
-function watchPartQuery<T>(server: Server, watchId: string, part: string) {
+/** What follows `watches/:watchId/` in each route that reads with no query. */
+type WatchPart = {
+  [Name in RouteName]: Name extends `GET watches/:watchId/${infer Part}`
+    ? QueryOf<Name> extends undefined
+      ? Part
+      : never
+    : never;
+}[RouteName];
+
+function watchPartQuery<Part extends WatchPart>(server: Server, watchId: string, part: Part) {
+  const route: `GET watches/:watchId/${WatchPart}` = `GET watches/:watchId/${part}`;
   return queryOptions({
     queryKey: keys.watch(watchId, part),
-    queryFn: () => server.request<T>('GET', `watches/${watchId}/${part}`),
+    // The compiler checks the request for every part, but cannot follow one part to its answer.
+    queryFn: () =>
+      server.request(route, { watchId }) as Promise<AnswerOf<`GET watches/:watchId/${Part}`>>,
   });
 }
 
-export function useWatchPart<T>(watchId: string, part: string) {
-  return useQuery(watchPartQuery<T>(useSession().server, watchId, part));
+export function useWatchPart<Part extends WatchPart>(watchId: string, part: Part) {
+  return useQuery(watchPartQuery(useSession().server, watchId, part));
 }
 
 export function latestPositionQuery(server: Server, watchId: string) {
-  return watchPartQuery<LatestPosition>(server, watchId, 'positions/latest');
+  return watchPartQuery(server, watchId, 'positions/latest');
 }
 
 export function useLatestPosition(watchId: string) {
@@ -61,7 +72,7 @@ export function useLatestPosition(watchId: string) {
 }
 
 export function useWatchEvents(watchId: string) {
-  return useWatchPart<WatchEvent[]>(watchId, 'events');
+  return useWatchPart(watchId, 'events');
 }
 
 export function useFindWatch(watchId: string) {
@@ -69,7 +80,7 @@ export function useFindWatch(watchId: string) {
   const lastWasLost = useRef(false);
   return useMutation({
     mutationFn: () =>
-      server.request('POST', `watches/${watchId}/find`).catch((error: unknown) => {
+      server.request('POST watches/:watchId/find', { watchId }).catch((error: unknown) => {
         // The cooldown shows that the try before this one went through.
         if (!lastWasLost.current || !failedWith(error, 'cooldown')) throw error;
       }),
@@ -88,8 +99,8 @@ export function useRedeemInvite() {
   const { server } = useSession();
   const cache = useQueryClient();
   return useMutation({
-    mutationFn: (invite: { code: string }) =>
-      server.request<Watch>('POST', 'invites/redeem', invite),
+    mutationFn: (invite: InviteRedemption) =>
+      server.request('POST invites/redeem', { body: invite }),
     onSuccess: watch => showAdded(cache, watch),
   });
 }

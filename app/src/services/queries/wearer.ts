@@ -27,7 +27,8 @@ export function useWearerPhoto({ id, wearerPhotoUrl: url }: Watch): Photo | null
     enabled: ({ state }) => (state.data?.url ?? null) !== url,
     queryFn: async () => ({
       url,
-      photo: url && photoFromBytes(await server.request<Uint8Array>('GET', `watches/${id}/photo`)),
+      photo:
+        url && photoFromBytes(await server.request('GET watches/:watchId/photo', { watchId: id })),
     }),
   });
   return data?.url === url ? data.photo : null;
@@ -39,9 +40,9 @@ export function useSavePhoto() {
   const cache = useQueryClient();
   return useMutation({
     async mutationFn({ watchId, photo }: { watchId: string; photo: Photo | null }) {
-      const path = `watches/${watchId}/photo`;
-      if (photo) return server.request<Watch>('PUT', path, bytesOfPhoto(photo));
-      await server.request('DELETE', path);
+      if (photo)
+        return server.request('PUT watches/:watchId/photo', { watchId, body: bytesOfPhoto(photo) });
+      await server.request('DELETE watches/:watchId/photo', { watchId });
       return { wearerPhotoUrl: null };
     },
     onSuccess: ({ wearerPhotoUrl }, { watchId }) => showChange(cache, watchId, { wearerPhotoUrl }),
@@ -53,7 +54,7 @@ export function useChangeWatch(watchId: string) {
   const cache = useQueryClient();
   return useMutation({
     mutationFn: (change: WatchChange) =>
-      server.request<Watch>('PATCH', `watches/${watchId}`, change),
+      server.request('PATCH watches/:watchId', { watchId, body: change }),
     onSuccess: watch => showChange(cache, watchId, watch),
   });
 }
@@ -64,7 +65,10 @@ export function useUnpair(watchId: string, onUnpaired: () => void) {
   const cache = useQueryClient();
   return useMutation({
     mutationFn: () =>
-      sendRemoval(server, `watches/${watchId}`, () => isOutOfFamily(server, watchId)),
+      sendRemoval(
+        () => server.request('DELETE watches/:watchId', { watchId }),
+        () => isOutOfFamily(server, watchId),
+      ),
     onSuccess() {
       onUnpaired();
       return showWithout(cache, watchId);
