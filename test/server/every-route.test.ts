@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
+import { ApiDescription } from '../support/api-description.js';
 import { startBareBackend } from '../support/bare-backend.js';
 import { startWorld } from '../support/index.js';
 import { ROUTES, Scene } from '../support/routes.js';
@@ -31,18 +32,13 @@ async function seenByOwner(scene) {
   return [watches.map(watch => ({ ...watch, lastSeenAt: null })), parts];
 }
 
-async function refusalOf(caller, request) {
-  const { status, body } = await caller.request(...request);
-  return status < 300 ? null : { status, code: body.code };
-}
-
 test('the walk knows every route that the server has', async () => {
   let express;
   const backend = await startBareBackend({ mount: server => (express = server) });
   onTestFinished(() => backend.close());
 
   const served = express.router.stack
-    .flatMap(({ route }) => (route && !route.path.startsWith('/api-docs') ? route : []))
+    .flatMap(({ route }) => route ?? [])
     .flatMap(({ path, methods }) =>
       Object.keys(methods).map(method => `${method.toUpperCase()} ${path.replace('/api/', '')}`),
     );
@@ -58,6 +54,17 @@ test.for(Object.keys(ROUTES))('%s, as each kind of caller and with foreign ids',
   const theirs = await Scene.start(world, { people: ['Stan', 'Sue'] });
   await ours.owner.delete(ours.at(`members/${ours.rita.id}`));
   const { owner, member } = ours;
+  const description = await ApiDescription.read(world.url);
+  const needsToken = !['public', 'signed'].includes(access);
+  expect(description.operation(route).security).toEqual(needsToken ? [{ bearer: [] }] : []);
+
+  /** Null for a success. The request and the answer must both be as /api-docs describes them. */
+  async function refusalOf(caller, request) {
+    const answer = await caller.request(...request);
+    expect(description.faultsOfRequest(route, request)).toEqual([]);
+    expect(description.faultsOfAnswer(route, answer)).toEqual([]);
+    return answer.status < 300 ? null : { status: answer.status, code: answer.body.code };
+  }
 
   for (const name of route.match(/(?<=:)\w+Id/g) ?? []) {
     const { ids: foreign } = await theirs.requestFor(route, theirs.owner);

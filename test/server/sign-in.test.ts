@@ -159,6 +159,6 @@ test('requests that cross are each answered as their own sender', async () => {
 test('the API describes itself, and says that it is healthy', async () => {
   const world = await startWorld();
   const { body } = await send('GET', `${world.url}/api-docs-json`);
-  expect(body.components.schemas.PairingDto.required).toContain('pairingCode');
+  expect(body.components.schemas.PairingRequest.required).toContain('pairingCode');
   expect(await world.stranger.get('health')).toEqual({ status: 'ok' });
 });

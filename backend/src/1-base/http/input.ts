@@ -5,7 +5,6 @@ import {
   type ArgumentMetadata,
   type ValidationError,
 } from '@nestjs/common';
-import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
 import { Transform } from 'class-transformer';
 import { IsIn, IsInt, Max, Min, ValidateBy, ValidateIf } from 'class-validator';
 import { Refusal } from './refusal.js';
@@ -32,7 +31,6 @@ export function Typed(rule: InputRule): PropertyDecorator {
     return outcome instanceof Unreadable ? outcome.problem : undefined;
   };
   return applyDecorators(
-    ApiProperty({ type: String }),
     Transform(({ value }) => (value === undefined ? value : read(rule, value ?? ''))),
     ValidateBy({
       name: 'typed',
@@ -45,28 +43,17 @@ export function Typed(rule: InputRule): PropertyDecorator {
 }
 
 export function OneOf(choices: readonly string[]): PropertyDecorator {
-  return applyDecorators(
-    ApiProperty({ enum: choices }),
-    IsIn(choices, { message: `Choose one of: ${choices.join(', ')}.` }),
-  );
+  return IsIn(choices, { message: `Choose one of: ${choices.join(', ')}.` });
 }
 
 export function WholeNumber({ min, max }: { min: number; max: number }): PropertyDecorator {
   const message = `Choose a whole number from ${min} to ${max}.`;
-  return applyDecorators(
-    ApiProperty({ type: 'integer', minimum: min, maximum: max }),
-    IsInt({ message }),
-    Min(min, { message }),
-    Max(max, { message }),
-  );
+  return applyDecorators(IsInt({ message }), Min(min, { message }), Max(max, { message }));
 }
 
 /** May be left out. Unlike `IsOptional`, it does not let null through. Put it first. */
 export function Omittable(): PropertyDecorator {
-  return applyDecorators(
-    ApiPropertyOptional(),
-    ValidateIf((_, value) => value !== undefined),
-  );
+  return ValidateIf((_, value) => value !== undefined);
 }
 
 /** An id or token that the app passes on as it got it. */

@@ -1,24 +1,21 @@
 import type { User } from '@family-sos/contract';
-import { Body, Controller, HttpCode, Post } from '@nestjs/common';
-import { Allow } from '../../1-base/http/access.js';
+import { Body, Controller } from '@nestjs/common';
+import { Route } from '../../1-base/http/route.decorator.js';
 import { CurrentSession } from '../sign-in/session.guard.js';
 import type { Session } from '../sign-in/sessions.service.js';
 import { PhoneCodeDto, PhoneVerificationDto } from './dto/phone-verification.dto.js';
 import { PhoneVerification } from './phone-verification.service.js';
 
-@Controller('me/phone')
-@Allow('signed-in')
+@Controller()
 export class PhoneVerificationController {
   constructor(private readonly verification: PhoneVerification) {}
 
-  @Post('codes')
-  @HttpCode(204)
+  @Route('POST me/phone/codes')
   sendCode(@CurrentSession() { userId }: Session, @Body() { by }: PhoneCodeDto): Promise<void> {
     return this.verification.sendCode(userId, by ?? 'text');
   }
 
-  @Post('verification')
-  @HttpCode(200)
+  @Route('POST me/phone/verification')
   verify(
     @CurrentSession() { userId }: Session,
     @Body() { code }: PhoneVerificationDto,

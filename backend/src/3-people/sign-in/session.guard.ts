@@ -7,7 +7,7 @@ import {
 import type { Request, RequestHandler, Response } from 'express';
 import passport from 'passport';
 import { Strategy } from 'passport-http-bearer';
-import { accessOf } from '../../1-base/http/access.js';
+import { accessOf } from '../../1-base/http/route.decorator.js';
 import { Sessions, signedOut, type Session } from './sessions.service.js';
 
 @Injectable()

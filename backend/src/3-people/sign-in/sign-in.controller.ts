@@ -1,7 +1,7 @@
 import type { SignedIn, User } from '@family-sos/contract';
-import { Body, Controller, Delete, Get, HttpCode, Patch, Post } from '@nestjs/common';
-import { Allow } from '../../1-base/http/access.js';
+import { Body, Controller } from '@nestjs/common';
 import { Network } from '../../1-base/http/network.js';
+import { Route } from '../../1-base/http/route.decorator.js';
 import { Accounts } from './accounts.service.js';
 import { ProfileDto } from './dto/profile.dto.js';
 import { CodeRequestDto, SessionRequestDto } from './dto/sign-in.dto.js';
@@ -10,7 +10,6 @@ import { CurrentSession } from './session.guard.js';
 import { Sessions, type Session } from './sessions.service.js';
 
 @Controller()
-@Allow('signed-in')
 export class SignInController {
   constructor(
     private readonly codes: EmailCodes,
@@ -18,15 +17,12 @@ export class SignInController {
     private readonly sessions: Sessions,
   ) {}
 
-  @Post('sign-in/codes')
-  @Allow('public')
-  @HttpCode(204)
+  @Route('POST sign-in/codes')
   async emailCode(@Body() { email }: CodeRequestDto, @Network() network: string): Promise<void> {
     await this.codes.send(email, network);
   }
 
-  @Post('sign-in/sessions')
-  @Allow('public')
+  @Route('POST sign-in/sessions')
   async signIn(
     @Body() { email, code }: SessionRequestDto,
     @Network() network: string,
@@ -36,24 +32,22 @@ export class SignInController {
     return { token: await this.sessions.begin(user.id), user };
   }
 
-  @Delete('sign-in/sessions/current')
-  @HttpCode(204)
+  @Route('DELETE sign-in/sessions/current')
   signOut(@CurrentSession() session: Session): Promise<void> {
     return this.sessions.end(session);
   }
 
-  @Delete('sign-in/sessions/others')
-  @HttpCode(204)
+  @Route('DELETE sign-in/sessions/others')
   signOutOthers(@CurrentSession() session: Session): Promise<void> {
     return this.sessions.endOthers(session);
   }
 
-  @Get('me')
+  @Route('GET me')
   readProfile(@CurrentSession() { userId }: Session): Promise<User> {
     return this.accounts.read(userId);
   }
 
-  @Patch('me')
+  @Route('PATCH me')
   changeProfile(@CurrentSession() { userId }: Session, @Body() change: ProfileDto): Promise<User> {
     return this.accounts.change(userId, change);
   }

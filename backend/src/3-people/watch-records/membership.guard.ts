@@ -6,7 +6,7 @@ import {
 } from '@nestjs/common';
 import { isUUID } from 'class-validator';
 import { Database } from '../../1-base/database/database.js';
-import { accessOf } from '../../1-base/http/access.js';
+import { accessOf } from '../../1-base/http/route.decorator.js';
 import { Refusal } from '../../1-base/http/refusal.js';
 import { sessionOf } from '../sign-in/session.guard.js';
 import { notAMember, requireRole, type Caller } from './membership.js';

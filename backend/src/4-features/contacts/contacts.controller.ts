@@ -1,31 +1,30 @@
 import type { EmergencyContact } from '@family-sos/contract';
-import { Body, Controller, Delete, Get, HttpCode, Param, Patch, Post, Put } from '@nestjs/common';
+import { Body, Controller, Param } from '@nestjs/common';
 import { Database } from '../../1-base/database/database.js';
-import { Allow } from '../../1-base/http/access.js';
+import { Route } from '../../1-base/http/route.decorator.js';
 import { CurrentCaller } from '../../3-people/watch-records/membership.guard.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { Contacts, listContacts } from './contacts.service.js';
 import { ContactDto, ContactEditDto, ContactOrderDto } from './dto/contact.dto.js';
 
-@Controller('watches/:watchId/contacts')
-@Allow('member')
+@Controller()
 export class ContactsController {
   constructor(
     private readonly database: Database,
     private readonly contacts: Contacts,
   ) {}
 
-  @Get()
+  @Route('GET watches/:watchId/contacts')
   list(@CurrentCaller() { watchId }: Caller): Promise<EmergencyContact[]> {
     return listContacts(this.database.sql, watchId);
   }
 
-  @Post()
+  @Route('POST watches/:watchId/contacts')
   add(@CurrentCaller() caller: Caller, @Body() contact: ContactDto): Promise<EmergencyContact> {
     return this.contacts.add(caller, contact);
   }
 
-  @Put('order')
+  @Route('PUT watches/:watchId/contacts/order')
   reorder(
     @CurrentCaller() caller: Caller,
     @Body() { ids }: ContactOrderDto,
@@ -33,7 +32,7 @@ export class ContactsController {
     return this.contacts.reorder(caller, ids);
   }
 
-  @Patch(':contactId')
+  @Route('PATCH watches/:watchId/contacts/:contactId')
   edit(
     @CurrentCaller() caller: Caller,
     @Param('contactId') id: string,
@@ -42,8 +41,7 @@ export class ContactsController {
     return this.contacts.edit(caller, id, edit);
   }
 
-  @Delete(':contactId')
-  @HttpCode(204)
+  @Route('DELETE watches/:watchId/contacts/:contactId')
   delete(@CurrentCaller() caller: Caller, @Param('contactId') id: string): Promise<void> {
     return this.contacts.delete(caller, id);
   }

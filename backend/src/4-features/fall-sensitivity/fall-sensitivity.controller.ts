@@ -1,8 +1,8 @@
 import type { FallSensitivity } from '@family-sos/contract';
-import { Body, Controller, Delete, Get, HttpCode, Post, Put } from '@nestjs/common';
+import { Body, Controller } from '@nestjs/common';
 import { Clock } from '../../1-base/clock/clock.js';
 import { Database } from '../../1-base/database/database.js';
-import { Allow } from '../../1-base/http/access.js';
+import { Route } from '../../1-base/http/route.decorator.js';
 import { CurrentCaller } from '../../3-people/watch-records/membership.guard.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { WatchRecords } from '../../3-people/watch-records/watch-records.service.js';
@@ -11,7 +11,7 @@ import { FallSettings } from './fall-settings.service.js';
 import { FallTestsService } from './fall-tests.service.js';
 import { viewSensitivity } from './view.js';
 
-@Controller('watches/:watchId/fall-sensitivity')
+@Controller()
 export class FallSensitivityController {
   constructor(
     private readonly database: Database,
@@ -21,14 +21,12 @@ export class FallSensitivityController {
     private readonly clock: Clock,
   ) {}
 
-  @Get()
-  @Allow('member')
+  @Route('GET watches/:watchId/fall-sensitivity')
   read(@CurrentCaller() { watchId }: Caller): Promise<FallSensitivity> {
     return viewSensitivity(this.database.sql, watchId, this.clock.now());
   }
 
-  @Put()
-  @Allow('owner')
+  @Route('PUT watches/:watchId/fall-sensitivity')
   choose(
     @CurrentCaller() caller: Caller,
     @Body() { level }: FallLevelDto,
@@ -39,9 +37,7 @@ export class FallSensitivityController {
     });
   }
 
-  @Post('test')
-  @HttpCode(200)
-  @Allow('owner')
+  @Route('POST watches/:watchId/fall-sensitivity/test')
   startTest(@CurrentCaller() caller: Caller): Promise<FallSensitivity> {
     return this.watches.changeAsMember(caller, async (tx, watch) => {
       await this.tests.start(tx, watch, caller.userId);
@@ -49,8 +45,7 @@ export class FallSensitivityController {
     });
   }
 
-  @Delete('test')
-  @Allow('owner')
+  @Route('DELETE watches/:watchId/fall-sensitivity/test')
   stopTest(@CurrentCaller() caller: Caller): Promise<FallSensitivity> {
     return this.watches.changeAsMember(caller, async (tx, watch) => {
       await this.tests.abandon(tx, watch);

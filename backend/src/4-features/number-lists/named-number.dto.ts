@@ -1,7 +1,6 @@
 import type { ListRules, NamedNumber } from '@family-sos/contract';
 import type { Type } from '@nestjs/common';
-import { PartialType } from '@nestjs/swagger';
-import { Typed } from '../../1-base/http/input.js';
+import { Omittable, Typed } from '../../1-base/http/input.js';
 import { readPhoneNumber } from '../../1-base/http/phone-number.js';
 
 export function additionTo({ readName }: ListRules): Type<NamedNumber> {
@@ -15,6 +14,15 @@ export function additionTo({ readName }: ListRules): Type<NamedNumber> {
   return Addition;
 }
 
-export function editOf(rules: ListRules): Type<Partial<NamedNumber>> {
-  return PartialType(additionTo(rules), { skipNullProperties: false });
+export function editOf({ readName }: ListRules): Type<Partial<NamedNumber>> {
+  class Edit {
+    @Omittable()
+    @Typed(readName)
+    name?: string;
+
+    @Omittable()
+    @Typed(readPhoneNumber)
+    phone?: string;
+  }
+  return Edit;
 }

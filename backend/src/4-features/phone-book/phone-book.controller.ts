@@ -1,39 +1,36 @@
 import type { PhoneBookEntry } from '@family-sos/contract';
-import { Body, Controller, Delete, Get, HttpCode, Param, Patch, Post } from '@nestjs/common';
-import { Allow } from '../../1-base/http/access.js';
+import { Body, Controller, Param } from '@nestjs/common';
+import { Route } from '../../1-base/http/route.decorator.js';
 import { CurrentCaller } from '../../3-people/watch-records/membership.guard.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { EntryDto, EntryEditDto } from './dto/entry.dto.js';
 import { PhoneBook } from './phone-book.service.js';
 
-@Controller('watches/:watchId/phone-book')
-@Allow('member')
+@Controller()
 export class PhoneBookController {
   constructor(private readonly book: PhoneBook) {}
 
-  @Get()
+  @Route('GET watches/:watchId/phone-book')
   list(@CurrentCaller() { watchId }: Caller): Promise<PhoneBookEntry[]> {
     return this.book.list(watchId);
   }
 
-  @Post()
+  @Route('POST watches/:watchId/phone-book')
   add(@CurrentCaller() caller: Caller, @Body() entry: EntryDto): Promise<PhoneBookEntry> {
     return this.book.add(caller, entry);
   }
 
-  @Post('callers')
-  @HttpCode(200)
+  @Route('POST watches/:watchId/phone-book/callers')
   addCallers(@CurrentCaller() caller: Caller): Promise<PhoneBookEntry[]> {
     return this.book.addCallers(caller);
   }
 
-  @Post('retry')
-  @HttpCode(204)
+  @Route('POST watches/:watchId/phone-book/retry')
   retry(@CurrentCaller() caller: Caller): Promise<void> {
     return this.book.retry(caller);
   }
 
-  @Patch(':entryId')
+  @Route('PATCH watches/:watchId/phone-book/:entryId')
   edit(
     @CurrentCaller() caller: Caller,
     @Param('entryId') id: string,
@@ -42,8 +39,7 @@ export class PhoneBookController {
     return this.book.edit(caller, id, edit);
   }
 
-  @Delete(':entryId')
-  @HttpCode(204)
+  @Route('DELETE watches/:watchId/phone-book/:entryId')
   delete(@CurrentCaller() caller: Caller, @Param('entryId') id: string): Promise<void> {
     return this.book.delete(caller, id);
   }

@@ -1,31 +1,29 @@
-import type { PositionRequest } from '@family-sos/contract';
-import { Controller, Get, HttpCode, Post, Query, type StreamableFile } from '@nestjs/common';
-import { Allow } from '../../1-base/http/access.js';
-import { jsonList } from '../../1-base/http/json-list.js';
+import type { Position, PositionRequest } from '@family-sos/contract';
+import { Controller, Query } from '@nestjs/common';
+import { jsonList, type JsonList } from '../../1-base/http/json-list.js';
+import { Route } from '../../1-base/http/route.decorator.js';
 import { CurrentCaller } from '../../3-people/watch-records/membership.guard.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { HistoryDto } from './dto/history.dto.js';
 import { History } from './history.service.js';
 import { PositionRequests } from './position-requests.service.js';
 
-@Controller('watches/:watchId')
-@Allow('member')
+@Controller()
 export class PositionsController {
   constructor(
     private readonly history: History,
     private readonly requests: PositionRequests,
   ) {}
 
-  @Get('positions')
+  @Route('GET watches/:watchId/positions')
   ofDay(
     @CurrentCaller() { watchId }: Caller,
     @Query() { day, changedSince }: HistoryDto,
-  ): Promise<StreamableFile> {
+  ): Promise<JsonList<Position>> {
     return jsonList(this.history.ofDay(watchId, day, changedSince ? Date.parse(changedSince) : 0));
   }
 
-  @Post('locate')
-  @HttpCode(200)
+  @Route('POST watches/:watchId/locate')
   locate(@CurrentCaller() caller: Caller): Promise<PositionRequest> {
     return this.requests.askForMember(caller);
   }

@@ -1,19 +1,18 @@
 import type { TimeZoneChoice } from '@family-sos/contract';
-import { Controller, Get, Query } from '@nestjs/common';
+import { Controller, Query } from '@nestjs/common';
 import { IANAZone } from 'luxon';
 import { Clock } from '../../1-base/clock/clock.js';
-import { Allow } from '../../1-base/http/access.js';
+import { Route } from '../../1-base/http/route.decorator.js';
 import { searchCities } from './cities.js';
 import { TimeZoneSearchDto } from './dto/time-zone-search.dto.js';
 
 const MAX_CHOICES = 8;
 
-@Controller('time-zones')
-@Allow('signed-in')
+@Controller()
 export class TimeZonesController {
   constructor(private readonly clock: Clock) {}
 
-  @Get()
+  @Route('GET time-zones')
   search(@Query() { search }: TimeZoneSearchDto): TimeZoneChoice[] {
     return searchCities(search)
       .slice(0, MAX_CHOICES)

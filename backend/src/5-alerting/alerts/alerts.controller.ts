@@ -1,6 +1,6 @@
 import type { Alert, AlertDetail, WatchEvent } from '@family-sos/contract';
-import { Body, Controller, Get, HttpCode, Param, Post, Put, Query } from '@nestjs/common';
-import { Allow } from '../../1-base/http/access.js';
+import { Body, Controller, Param, Query } from '@nestjs/common';
+import { Route } from '../../1-base/http/route.decorator.js';
 import { PushReceipts } from '../../3-people/notifications/push-receipts.service.js';
 import { CurrentSession } from '../../3-people/sign-in/session.guard.js';
 import type { Session } from '../../3-people/sign-in/sessions.service.js';
@@ -13,7 +13,6 @@ import { FallOutcomes } from './fall-outcomes.service.js';
 import { RecentEvents } from './recent-events.service.js';
 
 @Controller()
-@Allow('member')
 export class AlertsController {
   constructor(
     private readonly views: AlertViews,
@@ -23,30 +22,28 @@ export class AlertsController {
     private readonly receipts: PushReceipts,
   ) {}
 
-  @Get('watches/:watchId/alerts')
+  @Route('GET watches/:watchId/alerts')
   list(@CurrentCaller() { watchId }: Caller, @Query() { before }: AlertPageDto): Promise<Alert[]> {
     return this.views.page(watchId, before);
   }
 
-  @Get('watches/:watchId/events')
+  @Route('GET watches/:watchId/events')
   listEvents(@CurrentCaller() { watchId }: Caller): Promise<WatchEvent[]> {
     return this.events.of(watchId);
   }
 
-  @Get('alerts/:alertId')
+  @Route('GET alerts/:alertId')
   read(@CurrentCaller() caller: Caller, @Param('alertId') id: string): Promise<AlertDetail> {
     return this.views.detail(caller, id);
   }
 
-  @Post('alerts/:alertId/claim')
-  @HttpCode(200)
+  @Route('POST alerts/:alertId/claim')
   async claim(@CurrentCaller() caller: Caller, @Param('alertId') id: string): Promise<AlertDetail> {
     await this.alertActions.claim(caller, id);
     return this.views.detail(caller, id);
   }
 
-  @Post('alerts/:alertId/release')
-  @HttpCode(200)
+  @Route('POST alerts/:alertId/release')
   async release(
     @CurrentCaller() caller: Caller,
     @Param('alertId') id: string,
@@ -55,8 +52,7 @@ export class AlertsController {
     return this.views.detail(caller, id);
   }
 
-  @Post('alerts/:alertId/resolve')
-  @HttpCode(200)
+  @Route('POST alerts/:alertId/resolve')
   async resolve(
     @CurrentCaller() caller: Caller,
     @Param('alertId') id: string,
@@ -66,7 +62,7 @@ export class AlertsController {
     return this.views.detail(caller, id);
   }
 
-  @Put('alerts/:alertId/fall-outcome')
+  @Route('PUT alerts/:alertId/fall-outcome')
   async markFall(
     @CurrentCaller() caller: Caller,
     @Param('alertId') id: string,
@@ -76,8 +72,7 @@ export class AlertsController {
     return this.views.detail(caller, id);
   }
 
-  @Post('alerts/:alertId/receipt')
-  @HttpCode(204)
+  @Route('POST alerts/:alertId/receipt')
   confirmReceipt(
     @CurrentSession() { sessionId }: Session,
     @Param('alertId') alertId: string,

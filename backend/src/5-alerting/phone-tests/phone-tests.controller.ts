@@ -1,6 +1,6 @@
 import type { ContactTest, OwnPhoneTest, PhoneTest } from '@family-sos/contract';
-import { Controller, Get, HttpCode, Param, Post } from '@nestjs/common';
-import { Allow } from '../../1-base/http/access.js';
+import { Controller, Param } from '@nestjs/common';
+import { Route } from '../../1-base/http/route.decorator.js';
 import { CurrentSession } from '../../3-people/sign-in/session.guard.js';
 import type { Session } from '../../3-people/sign-in/sessions.service.js';
 import { CurrentCaller } from '../../3-people/watch-records/membership.guard.js';
@@ -15,28 +15,22 @@ export class PhoneTestsController {
     private readonly contactTests: ContactTests,
   ) {}
 
-  @Get('me/test-alert')
-  @Allow('signed-in')
+  @Route('GET me/test-alert')
   async readOwnTest(@CurrentSession() { userId }: Session): Promise<OwnPhoneTest> {
     return { test: await this.ownTests.read(userId) };
   }
 
-  @Post('me/test-alert')
-  @Allow('signed-in')
-  @HttpCode(202)
+  @Route('POST me/test-alert')
   testOwnPhone(@CurrentSession() { userId }: Session): Promise<PhoneTest> {
     return this.ownTests.start(userId);
   }
 
-  @Get('watches/:watchId/contact-tests')
-  @Allow('member')
+  @Route('GET watches/:watchId/contact-tests')
   listContactTests(@CurrentCaller() { watchId }: Caller): Promise<ContactTest[]> {
     return this.contactTests.list(watchId);
   }
 
-  @Post('watches/:watchId/contacts/:contactId/test')
-  @Allow('member')
-  @HttpCode(202)
+  @Route('POST watches/:watchId/contacts/:contactId/test')
   testContact(
     @CurrentCaller() caller: Caller,
     @Param('contactId') contactId: string,

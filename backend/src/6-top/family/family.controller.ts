@@ -1,7 +1,7 @@
 import type { Invite, Member, UnusedInvite, Watch } from '@family-sos/contract';
-import { Body, Controller, Delete, Get, HttpCode, Param, Patch, Post } from '@nestjs/common';
-import { Allow } from '../../1-base/http/access.js';
+import { Body, Controller, Param } from '@nestjs/common';
 import { Network } from '../../1-base/http/network.js';
+import { Route } from '../../1-base/http/route.decorator.js';
 import { RateLimits } from '../../3-people/sign-in/rate-limits.service.js';
 import { CurrentSession } from '../../3-people/sign-in/session.guard.js';
 import type { Session } from '../../3-people/sign-in/sessions.service.js';
@@ -21,14 +21,12 @@ export class FamilyController {
     private readonly limits: RateLimits,
   ) {}
 
-  @Get('watches/:watchId/members')
-  @Allow('member')
+  @Route('GET watches/:watchId/members')
   list(@CurrentCaller() { watchId }: Caller): Promise<Member[]> {
     return this.members.list(watchId);
   }
 
-  @Patch('watches/:watchId/members/:userId')
-  @Allow('owner')
+  @Route('PATCH watches/:watchId/members/:userId')
   changeRole(
     @CurrentCaller() caller: Caller,
     @Param('userId') userId: string,
@@ -37,36 +35,28 @@ export class FamilyController {
     return this.members.changeRole(caller, userId, role);
   }
 
-  @Delete('watches/:watchId/members/:userId')
-  @Allow('member')
-  @HttpCode(204)
+  @Route('DELETE watches/:watchId/members/:userId')
   remove(@CurrentCaller() caller: Caller, @Param('userId') userId: string): Promise<void> {
     return this.members.remove(caller, userId);
   }
 
-  @Post('watches/:watchId/invites')
-  @Allow('owner')
+  @Route('POST watches/:watchId/invites')
   async invite(@CurrentCaller() caller: Caller): Promise<Invite> {
     await this.limits.spend({ 'invites-by-user': caller.userId });
     return this.invites.create(caller);
   }
 
-  @Get('watches/:watchId/invites')
-  @Allow('owner')
+  @Route('GET watches/:watchId/invites')
   listInvites(@CurrentCaller() { watchId }: Caller): Promise<UnusedInvite[]> {
     return this.invites.listUnused(watchId);
   }
 
-  @Delete('watches/:watchId/invites/:inviteId')
-  @Allow('owner')
-  @HttpCode(204)
+  @Route('DELETE watches/:watchId/invites/:inviteId')
   cancelInvite(@CurrentCaller() caller: Caller, @Param('inviteId') id: string): Promise<void> {
     return this.invites.cancel(caller, id);
   }
 
-  @Post('invites/redeem')
-  @Allow('signed-in')
-  @HttpCode(200)
+  @Route('POST invites/redeem')
   async redeem(
     @CurrentSession() { userId }: Session,
     @Body() { code }: RedeemDto,

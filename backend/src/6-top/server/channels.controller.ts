@@ -1,18 +1,17 @@
 import type { ChannelStatus } from '@family-sos/contract';
-import { Controller, Get } from '@nestjs/common';
-import { Allow } from '../../1-base/http/access.js';
+import { Controller } from '@nestjs/common';
+import { Route } from '../../1-base/http/route.decorator.js';
 import { ChannelHealth } from '../../2-links/channels/channel-health.service.js';
 import { Channels } from '../../2-links/channels/channels.js';
 
-@Controller('channels')
+@Controller()
 export class ChannelsController {
   constructor(
     private readonly channels: Channels,
     private readonly health: ChannelHealth,
   ) {}
 
-  @Get()
-  @Allow('signed-in')
+  @Route('GET channels')
   async read(): Promise<ChannelStatus> {
     const { push, sms, voice } = this.channels;
     return {

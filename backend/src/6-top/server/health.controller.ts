@@ -5,11 +5,12 @@ import {
   type ChannelState,
   type ChannelStates,
   type ErrorBody,
+  type Health,
 } from '@family-sos/contract';
-import { Controller, Get, Res } from '@nestjs/common';
+import { Controller, Res } from '@nestjs/common';
 import type { Response } from 'express';
-import { Allow } from '../../1-base/http/access.js';
 import { Refusal } from '../../1-base/http/refusal.js';
+import { Route } from '../../1-base/http/route.decorator.js';
 import { JobRunner } from '../../1-base/jobs/job-runner.service.js';
 import { ChannelHealth } from '../../2-links/channels/channel-health.service.js';
 import { Channels } from '../../2-links/channels/channels.js';
@@ -17,7 +18,7 @@ import { UnstoredAlarms } from '../../2-links/watch-link/unstored-alarms.service
 
 const ANSWER_WITHIN_MS = 3 * SECOND;
 
-@Controller('health')
+@Controller()
 export class HealthController {
   constructor(
     private readonly jobs: JobRunner,
@@ -26,9 +27,8 @@ export class HealthController {
     private readonly channelHealth: ChannelHealth,
   ) {}
 
-  @Get()
-  @Allow('public')
-  async check(): Promise<{ status: 'ok' }> {
+  @Route('GET health')
+  async check(): Promise<Health> {
     const isKeepingUp = await Promise.race([
       this.jobs.isKeepingUp().catch(() => false),
       sleep(ANSWER_WITHIN_MS, false, { ref: false }),
@@ -39,8 +39,7 @@ export class HealthController {
   }
 
   /** Apart from `check`, so that no load balancer drops a working API because a trunk is down. */
-  @Get('channels')
-  @Allow('public')
+  @Route('GET health/channels')
   async checkChannels(
     @Res({ passthrough: true }) response: Response,
   ): Promise<ChannelStates & Partial<ErrorBody>> {

@@ -2,7 +2,6 @@ import { SERVER_TIME_HEADER } from '@family-sos/contract';
 import type { LoggerService } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { ExpressAdapter, type NestExpressApplication } from '@nestjs/platform-express';
-import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Database } from '../../1-base/database/database.js';
@@ -10,6 +9,7 @@ import { instant } from '../../1-base/database/instant.js';
 import { inputPipe } from '../../1-base/http/input.js';
 import { RefusalFilter } from '../../1-base/http/refusal.filter.js';
 import type { Log } from '../../1-base/log/log.js';
+import { apiDocsOnDemand } from '../api-docs/on-demand.js';
 import { RootModule, type Surroundings } from './root.module.js';
 
 const BODY_LIMIT = '16kb';
@@ -45,6 +45,7 @@ export async function createHttpApp(
     });
     next();
   });
+  server.use(apiDocsOnDemand());
   server.use(express.json({ limit: BODY_LIMIT }));
 
   const app = await NestFactory.create<NestExpressApplication>(
@@ -60,7 +61,5 @@ export async function createHttpApp(
   app.setGlobalPrefix('api');
   app.useGlobalPipes(inputPipe());
   app.useGlobalFilters(new RefusalFilter(options.log));
-  const description = new DocumentBuilder().setTitle('Family SOS API').addBearerAuth().build();
-  SwaggerModule.setup('api-docs', app, () => SwaggerModule.createDocument(app, description));
   return app.init();
 }

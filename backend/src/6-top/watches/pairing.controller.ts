@@ -1,7 +1,7 @@
 import type { Watch } from '@family-sos/contract';
-import { Body, Controller, Delete, HttpCode, Patch, Post } from '@nestjs/common';
-import { Allow } from '../../1-base/http/access.js';
+import { Body, Controller } from '@nestjs/common';
 import { Network } from '../../1-base/http/network.js';
+import { Route } from '../../1-base/http/route.decorator.js';
 import { RateLimits, type Subjects } from '../../3-people/sign-in/rate-limits.service.js';
 import { CurrentSession } from '../../3-people/sign-in/session.guard.js';
 import type { Session } from '../../3-people/sign-in/sessions.service.js';
@@ -18,7 +18,7 @@ const pairingLimits = (userId: string, network: string): Subjects => ({
   'pairings-from-network': network,
 });
 
-@Controller('watches')
+@Controller()
 export class PairingController {
   constructor(
     private readonly pairing: Pairing,
@@ -28,8 +28,7 @@ export class PairingController {
     private readonly limits: RateLimits,
   ) {}
 
-  @Post()
-  @Allow('signed-in')
+  @Route('POST watches')
   async pair(
     @CurrentSession() { userId }: Session,
     @Body() request: PairingDto,
@@ -41,9 +40,7 @@ export class PairingController {
     return this.views.read(userId, watchId);
   }
 
-  @Post('label-check')
-  @Allow('signed-in')
-  @HttpCode(204)
+  @Route('POST watches/label-check')
   checkLabel(
     @CurrentSession() { userId }: Session,
     @Body() label: LabelDto,
@@ -54,16 +51,13 @@ export class PairingController {
     );
   }
 
-  @Patch(':watchId')
-  @Allow('owner')
+  @Route('PATCH watches/:watchId')
   async change(@CurrentCaller() caller: Caller, @Body() change: WatchChangeDto): Promise<Watch> {
     await this.details.change(caller, change);
     return this.views.read(caller.userId, caller.watchId);
   }
 
-  @Delete(':watchId')
-  @Allow('owner')
-  @HttpCode(204)
+  @Route('DELETE watches/:watchId')
   unpair(@CurrentCaller() caller: Caller): Promise<void> {
     return this.unpairing.unpair(caller);
   }

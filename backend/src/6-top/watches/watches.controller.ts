@@ -1,6 +1,6 @@
 import type { Watch } from '@family-sos/contract';
-import { Controller, Get, HttpCode, Post } from '@nestjs/common';
-import { Allow } from '../../1-base/http/access.js';
+import { Controller } from '@nestjs/common';
+import { Route } from '../../1-base/http/route.decorator.js';
 import { CurrentSession } from '../../3-people/sign-in/session.guard.js';
 import type { Session } from '../../3-people/sign-in/sessions.service.js';
 import { Finder } from '../../3-people/watch-records/finder.service.js';
@@ -8,33 +8,29 @@ import { CurrentCaller } from '../../3-people/watch-records/membership.guard.js'
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { WatchViews } from './watch-views.service.js';
 
-@Controller('watches')
-@Allow('member')
+@Controller()
 export class WatchesController {
   constructor(
     private readonly views: WatchViews,
     private readonly finder: Finder,
   ) {}
 
-  @Get()
-  @Allow('signed-in')
+  @Route('GET watches')
   list(@CurrentSession() { userId }: Session): Promise<Watch[]> {
     return this.views.list(userId);
   }
 
-  @Get(':watchId')
+  @Route('GET watches/:watchId')
   read(@CurrentCaller() { userId, watchId }: Caller): Promise<Watch> {
     return this.views.read(userId, watchId);
   }
 
-  @Post(':watchId/find')
-  @HttpCode(204)
+  @Route('POST watches/:watchId/find')
   find(@CurrentCaller() caller: Caller): Promise<void> {
     return this.finder.ring(caller);
   }
 
-  @Post(':watchId/call')
-  @HttpCode(200)
+  @Route('POST watches/:watchId/call')
   async numberToCall(@CurrentCaller() caller: Caller): Promise<Pick<Watch, 'phoneNumber'>> {
     return { phoneNumber: (await this.read(caller)).phoneNumber };
   }

@@ -1,5 +1,4 @@
 import { CONTACT_RULES, type ContactOrder } from '@family-sos/contract';
-import { ApiProperty } from '@nestjs/swagger';
 import { IsArray, IsString } from 'class-validator';
 import { additionTo, editOf } from '../../number-lists/named-number.dto.js';
 
@@ -10,7 +9,6 @@ export class ContactEditDto extends editOf(CONTACT_RULES) {}
 const message = 'Send the ids of all contacts, in their new order.';
 
 export class ContactOrderDto implements ContactOrder {
-  @ApiProperty({ type: [String] })
   @IsArray({ message })
   @IsString({ each: true, message })
   ids!: string[];

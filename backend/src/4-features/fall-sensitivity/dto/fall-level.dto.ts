@@ -1,7 +1,7 @@
-import { FALL_LEVELS, type FallLevel } from '@family-sos/contract';
+import { FALL_LEVELS, type FallLevel, type FallLevelChoice } from '@family-sos/contract';
 import { OneOf } from '../../../1-base/http/input.js';
 
-export class FallLevelDto {
+export class FallLevelDto implements FallLevelChoice {
   @OneOf(FALL_LEVELS)
   level!: FallLevel;
 }

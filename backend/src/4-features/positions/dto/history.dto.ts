@@ -1,4 +1,4 @@
-import type { InputRule } from '@family-sos/contract';
+import type { DayOfPositions, InputRule } from '@family-sos/contract';
 import { DateTime } from 'luxon';
 import { Omittable, Typed } from '../../../1-base/http/input.js';
 import { readInstant } from '../../../1-base/http/instant.js';
@@ -8,12 +8,10 @@ const readDay: InputRule = value =>
     ? { value }
     : { problem: 'Give the day as a real date in the form YYYY-MM-DD.' };
 
-export class HistoryDto {
-  /** In the wearer's time zone. */
+export class HistoryDto implements DayOfPositions {
   @Typed(readDay)
   day!: string;
 
-  /** Leaves out the positions that were stored, and given their address, before this instant. */
   @Omittable()
   @Typed(readInstant)
   changedSince?: string;

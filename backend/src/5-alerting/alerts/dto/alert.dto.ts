@@ -1,5 +1,7 @@
 import {
   FALL_OUTCOMES,
+  type AlertPage,
+  type FallMark,
   type FallOutcome,
   type FallOutcomeRequest,
   type ReceiptRequest,
@@ -8,8 +10,7 @@ import {
 import { Omittable, OneOf, readOpaque, Typed } from '../../../1-base/http/input.js';
 import { readInstant } from '../../../1-base/http/instant.js';
 
-export class AlertPageDto {
-  /** The id of the last alert of the page before. */
+export class AlertPageDto implements AlertPage {
   @Omittable()
   @Typed(readOpaque)
   before?: string;
@@ -27,7 +28,7 @@ export class ResolveDto implements ResolveRequest {
 
 export class FallOutcomeDto implements FallOutcomeRequest {
   @OneOf(FALL_OUTCOMES)
-  fallOutcome!: FallOutcome;
+  fallOutcome!: FallMark;
 }
 
 export class ReceiptDto implements ReceiptRequest {

@@ -1,7 +1,13 @@
-import { readInviteCode, ROLES, type Role, type RoleChange } from '@family-sos/contract';
+import {
+  readInviteCode,
+  ROLES,
+  type InviteRedemption,
+  type Role,
+  type RoleChange,
+} from '@family-sos/contract';
 import { OneOf, Typed } from '../../../1-base/http/input.js';
 
-export class RedeemDto {
+export class RedeemDto implements InviteRedemption {
   @Typed(readInviteCode)
   code!: string;
 }
