@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { createLog, SystemClock } from '@family-sos/backend';
 import { Database } from '../../backend/src/1-base/database/database.js';
+import { PreparedQuery } from '../../backend/src/1-base/database/prepared-query.js';
 import { PushReceipts } from '../../backend/src/3-people/notifications/push-receipts.service.js';
 import { freshDatabase, onPostgres } from '../support/index.js';
 
@@ -63,7 +64,7 @@ test.skipIf(onPostgres)(
     const notes = { a: '', big: 'x'.repeat(1e6), b: '' };
     const outcomes = await Promise.allSettled(
       Object.entries(notes).map(([key, value]) =>
-        database.transaction(async tx => (await tx.run(addNotes, { key, value }))[0].key),
+        database.transaction(async tx => (await addNotes(tx, { key, value }).execute())[0].key),
       ),
     );
 
@@ -79,7 +80,7 @@ test.runIf(onPostgres)('routine work that is stuck leaves a connection for an al
   const stuck = new Promise(resolve => (release = resolve));
   const routine = Array.from({ length: 100 }, () => database.transaction(() => stuck));
 
-  await database.transaction(tx => tx.run(addNotes, { key: 'sos', value: '' }), ALARM);
+  await database.transaction(tx => addNotes(tx, { key: 'sos', value: '' }).execute(), ALARM);
   const meanwhile = await stored();
   release('done');
 
@@ -95,11 +96,11 @@ test.runIf(onPostgres)('routine work that gets no turn is refused, and never run
     Array.from({ length: 20 }, () => database.transaction(() => stuck)),
   );
 
-  const late = database.transaction(tx => tx.run(addNotes, { key: 'late', value: '' }));
+  const late = database.transaction(tx => addNotes(tx, { key: 'late', value: '' }).execute());
   await expect(late).rejects.toThrow('timeout');
   release();
   await ahead;
-  await database.transaction(tx => tx.run(addNotes, { key: 'next', value: '' }));
+  await database.transaction(tx => addNotes(tx, { key: 'next', value: '' }).execute());
 
   expect(await stored()).toEqual({ mode: 'demo', next: '' });
 });
@@ -215,7 +216,7 @@ test('in a flood, two alarms of one watch still take turns at its lock', async (
 
 test('other work does not wait for a flood of push receipts', async () => {
   const { database } = await openDatabase();
-  const pushes = new PushReceipts(database);
+  const pushes = new PushReceipts(database, { forget() {} });
   let recorded = 0;
   const receipts = Array.from({ length: 1000 }, () =>
     pushes.confirmPush({ id: 'a push', sessionId: 'a phone' }).then(() => recorded++),
@@ -230,15 +231,18 @@ test('other work does not wait for a flood of push receipts', async () => {
 
 test('a query that is built once takes new values, in any number and order', async () => {
   const { database, stored } = await openDatabase();
+  const add = PreparedQuery.insert('notes');
 
   await database.transaction(async tx => {
-    await tx.run(addNotes, [{ key: 'a', value: '1' }]);
-    await tx.run(addNotes, [{ key: 'b', value: "2'); --" }]);
-    await tx.run(addNotes, [{ value: '3', key: 'c' }]);
-    await tx.run(addNotes, [
-      { key: 'd', value: '4' },
-      { value: '5', key: 'e' },
-    ]);
+    await tx.run(add, { rows: [{ key: 'a', value: '1' }] });
+    await tx.run(add, { rows: [{ key: 'b', value: "2'); --" }] });
+    await tx.run(add, { rows: [{ value: '3', key: 'c' }] });
+    await tx.run(add, {
+      rows: [
+        { key: 'd', value: '4' },
+        { value: '5', key: 'e' },
+      ],
+    });
   });
 
   expect(await stored()).toEqual({ a: '1', b: "2'); --", c: '3', d: '4', e: '5', mode: 'demo' });

@@ -1,12 +1,11 @@
 import { Kysely } from 'kysely';
 import type { Clock } from '../clock/clock.js';
 import type { Log } from '../log/log.js';
-import { CompiledQueries } from './compiled-queries.js';
 import type { Engine, Locker, Sql, Transactor, Urgency } from './engine.js';
 import { isPostgres } from './existing.js';
 import { migrate } from './migrate.js';
 import { undoingOnFailure } from './optional-work.js';
-import type { Query } from './query.js';
+import type { PreparedQuery } from './prepared-query.js';
 import { catchUpWithStoredTime } from './reached-time.js';
 import { Signals, type Signal, type Topic } from './signals.js';
 import { StoredValues } from './stored-values.js';
@@ -20,8 +19,7 @@ export interface Tx {
   readonly now: number;
   readonly lock: Locker;
   readonly lockOrSkip: Locker;
-  /** For the path of a report, where building queries would take longer than running them. */
-  run<Values, Row>(template: Query<Values, Row>, values: Values): Promise<Row[]>;
+  run<Values, Row>(query: PreparedQuery<Values, Row>, values: Values): Promise<Row[]>;
   /** Runs a part that the rest can do without. If it fails it is undone, and the result is null. */
   optional<Result>(part: () => Promise<Result>): Promise<Result | null>;
   /** Tells every serving process, this one included, once the transaction has committed. */
@@ -50,7 +48,6 @@ export class Database {
   readonly signals: Signals;
   readonly storedValues: StoredValues;
   private readonly transactor: Transactor;
-  private readonly compiled = new CompiledQueries();
 
   private constructor(
     private readonly engine: Engine,
@@ -84,16 +81,6 @@ export class Database {
     return this.engine.shared;
   }
 
-  /** As `Tx.run`, outside a transaction unless `sql` is that of one. */
-  async run<Values, Row>(
-    template: Query<Values, Row>,
-    values: Values,
-    sql = this.sql,
-  ): Promise<Row[]> {
-    const query = this.compiled.fill(template, { sql, lock: this.engine.lock }, values);
-    return (await sql.executeQuery(query)).rows;
-  }
-
   async transaction<Result>(
     work: (tx: Tx) => Promise<Result>,
     urgency: Urgency = 'routine',
@@ -117,7 +104,8 @@ export class Database {
         },
         lock,
         lockOrSkip,
-        run: (template, values) => this.run(template, values, sql),
+        run: async (query, values) =>
+          (await sql.executeQuery(query.fill({ sql, lock }, values))).rows,
         signal: (topic, payload) => signals.push([topic.name, payload]),
         afterCommit: task => tasks.push(task),
       });

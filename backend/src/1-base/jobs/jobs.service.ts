@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../database/database.js';
-import type { Query } from '../database/query.js';
+import { PreparedQuery } from '../database/prepared-query.js';
 import type { Topic } from '../database/signals.js';
-import type { Row } from '../database/tables/index.js';
 import type { JobKind, LaneName } from './job-kind.js';
 
 export const JOBS_DUE: Topic<LaneName> = { name: 'jobs-due' };
@@ -29,24 +28,20 @@ export interface Planned<Payload = unknown> extends Timing {
 
 const NOT_STARTED = { tries: 0, workerId: null, lease: null };
 
-const ADD_IF_ABSENT: Query<Row<'jobs'>[]> = ({ sql }, rows) =>
-  sql
-    .insertInto('jobs')
-    .values(rows)
-    .onConflict(conflict => conflict.column('id').doNothing());
+const ADD_IF_ABSENT = PreparedQuery.insert('jobs', insert =>
+  insert.onConflict(conflict => conflict.column('id').doNothing()),
+);
 
-const ADD_OR_REPLACE: Query<Row<'jobs'>[]> = ({ sql }, rows) =>
-  sql
-    .insertInto('jobs')
-    .values(rows)
-    .onConflict(conflict =>
-      conflict.column('id').doUpdateSet(({ ref }) => ({
-        ...NOT_STARTED,
-        payload: ref('excluded.payload'),
-        dueAt: ref('excluded.dueAt'),
-        scope: ref('excluded.scope'),
-      })),
-    );
+const ADD_OR_REPLACE = PreparedQuery.insert('jobs', insert =>
+  insert.onConflict(conflict =>
+    conflict.column('id').doUpdateSet(({ ref }) => ({
+      ...NOT_STARTED,
+      payload: ref('excluded.payload'),
+      dueAt: ref('excluded.dueAt'),
+      scope: ref('excluded.scope'),
+    })),
+  ),
+);
 
 const keyedId = (kind: JobKind<unknown>, key: string): string => `${kind.name}:${key}`;
 
@@ -63,7 +58,7 @@ async function store(tx: Tx, query: typeof ADD_IF_ABSENT, planned: Planned[]): P
     scope,
     ...NOT_STARTED,
   }));
-  await tx.run(query, rows);
+  await tx.run(query, { rows });
   const soon = rows.filter(({ dueAt }) => dueAt <= tx.now + POLL_MS);
   for (const lane of new Set(soon.map(job => job.lane))) tx.signal(JOBS_DUE, lane);
 }

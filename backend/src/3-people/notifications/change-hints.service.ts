@@ -1,6 +1,5 @@
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
 import { Database } from '../../1-base/database/database.js';
-import type { Query } from '../../1-base/database/query.js';
 import { Log } from '../../1-base/log/log.js';
 import { CHANNEL_CHANGED } from '../../2-links/channels/channel-states.js';
 import { USER_CHANGED } from '../sign-in/accounts.service.js';
@@ -10,9 +9,6 @@ import { OpenApps, sendTo } from './open-apps.service.js';
 /** Hints are gathered this long, so that a burst of changes costs one query and one refresh. */
 const GATHER_MS = 5;
 const WATCHES_PER_QUERY = 500;
-
-const MEMBERS_OF: Query<string[], { watchId: string; userId: string }> = ({ sql }, watchIds) =>
-  sql.selectFrom('memberships').select(['watchId', 'userId']).where('watchId', 'in', watchIds);
 
 /** Tells open apps what to read again. A hint carries no data, and goes only to members. */
 @Injectable()
@@ -61,7 +57,11 @@ export class ChangeHints implements OnModuleDestroy {
     const watchIds = [...this.changed];
     this.changed.clear();
     while (watchIds.length > 0) {
-      const members = await this.database.run(MEMBERS_OF, watchIds.splice(0, WATCHES_PER_QUERY));
+      const members = await this.database.sql
+        .selectFrom('memberships')
+        .select(['watchId', 'userId'])
+        .where('watchId', 'in', watchIds.splice(0, WATCHES_PER_QUERY))
+        .execute();
       for (const { watchId, userId } of members) {
         sendTo(this.apps.of(userId), { type: 'changed', watchId });
       }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, type AlertType, type Push, type PushPriority, type Role } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { sql as raw } from 'kysely';
 import type { Tx } from '../../1-base/database/database.js';
-import type { Query } from '../../1-base/database/query.js';
+import { PreparedQuery } from '../../1-base/database/prepared-query.js';
 import type { Topic } from '../../1-base/database/signals.js';
 import type { Row } from '../../1-base/database/tables/index.js';
 import type { WarningKind } from '../../1-base/database/tables/people.js';
@@ -43,31 +44,42 @@ const PUSH_LIFE_MS = 7 * DAY;
 /** Keeps a signal within PostgreSQL's limit. */
 const SESSIONS_PER_SIGNAL = 100;
 
-type ForEveryPhone = Omit<
-  Row<'pushes'>,
-  'sessionId' | 'userId' | 'confirmedAt' | 'socketSentAt' | 'relayFailedAt'
->;
+const FOR_EVERY_PHONE = [
+  'id',
+  'watchId',
+  'subject',
+  'title',
+  'body',
+  'opens',
+  'priority',
+  'alertId',
+  'alertType',
+  'createdAt',
+  'expiresAt',
+  'relayQueuedAt',
+] as const;
 
-const STORE_FOR_EACH_PHONE: Query<
-  { push: ForEveryPhone; audience: Audience },
+/** What the audience leaves out is null here, and lets every phone through. */
+const STORE_FOR_EACH_PHONE = PreparedQuery.of<
+  Pick<Row<'pushes'>, (typeof FOR_EVERY_PHONE)[number]> & Audience,
   Pick<Row<'pushes'>, 'sessionId' | 'userId'>
-> = ({ sql }, { push, audience: { role, only, except, exceptSession } }) => {
-  let phones = sql
+>(({ sql, value }) => {
+  const phones = sql
     .selectFrom('memberships')
     .innerJoin('devices', 'devices.userId', 'memberships.userId')
     .select(['sessionId', 'devices.userId'])
-    .select(({ val }) => Object.entries(push).map(([name, value]) => val(value).as(name)))
-    .where('memberships.watchId', '=', push.watchId);
-  if (role) phones = phones.where('role', '=', role);
-  if (only) phones = phones.where('devices.userId', '=', only);
-  if (except) phones = phones.where('devices.userId', '!=', except);
-  if (exceptSession) phones = phones.where('sessionId', '!=', exceptSession);
+    .select(FOR_EVERY_PHONE.map(column => value(column).as(column)))
+    .where('memberships.watchId', '=', value('watchId'))
+    .where('role', '=', raw<Role>`coalesce(${value('role')}, role)`)
+    .where('devices.userId', '=', raw<string>`coalesce(${value('only')}, devices."userId")`)
+    .where('devices.userId', '!=', raw<string>`coalesce(${value('except')}, '')`)
+    .where('sessionId', '!=', raw<string>`coalesce(${value('exceptSession')}, '')`);
   return sql
     .insertInto('pushes')
-    .columns(['sessionId', 'userId', ...(Object.keys(push) as (keyof ForEveryPhone)[])])
+    .columns(['sessionId', 'userId', ...FOR_EVERY_PHONE])
     .expression(phones)
     .returning(['sessionId', 'userId']);
-};
+});
 
 /** Pushes to every phone of a family. Open apps get it at the commit, with no job in between. */
 @Injectable()
@@ -95,7 +107,7 @@ export class Notifier {
       expiresAt: tx.now + (notice.lifeMs ?? PUSH_LIFE_MS),
       relayQueuedAt: this.channels.push ? tx.now : null,
     };
-    const phones = await tx.run(STORE_FOR_EACH_PHONE, { push: stored, audience });
+    const phones = await tx.run(STORE_FOR_EACH_PHONE, { ...audience, ...stored });
 
     const sessionIds = phones.map(phone => phone.sessionId);
     const push = toPush(stored);

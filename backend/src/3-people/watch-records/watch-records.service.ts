@@ -2,7 +2,7 @@ import type { Role } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { Database, type Tx } from '../../1-base/database/database.js';
 import type { Sql } from '../../1-base/database/engine.js';
-import type { Query } from '../../1-base/database/query.js';
+import { PreparedQuery } from '../../1-base/database/prepared-query.js';
 import type { Topic } from '../../1-base/database/signals.js';
 import type { Row } from '../../1-base/database/tables/index.js';
 import type { JobKind } from '../../1-base/jobs/job-kind.js';
@@ -14,23 +14,22 @@ export type WatchRow = Row<'watches'>;
 /** Makes the family's open apps read this watch again. */
 export const WATCH_CHANGED: Topic<string> = { name: 'watch-changed' };
 
-const lockBy =
-  (column: 'id' | 'imei'): Query<string, WatchRow> =>
-  ({ sql, lock }, value) =>
-    lock(sql.selectFrom('watches').selectAll().where(column, '=', value));
+const lockBy = (column: 'id' | 'imei') =>
+  PreparedQuery.of<{ key: string }, WatchRow>(({ sql, lock, value }) =>
+    lock(sql.selectFrom('watches').selectAll().where(column, '=', value('key'))),
+  );
 
 const LOCK_BY = { id: lockBy('id'), imei: lockBy('imei') };
 
-const UPDATE_WATCH: Query<{ id: string; change: Partial<WatchRow> }> = ({ sql }, { id, change }) =>
-  sql.updateTable('watches').set(change).where('id', '=', id);
+const UPDATE_WATCH = PreparedQuery.update('watches');
 
 /** Every change to a watch's data takes this lock first, so changes happen one after another. */
 export async function lockWatch(
   tx: Tx,
   by: 'id' | 'imei',
-  value: string,
+  key: string,
 ): Promise<WatchRow | undefined> {
-  const lock = async () => (await tx.run(LOCK_BY[by], value))[0];
+  const lock = async () => (await tx.run(LOCK_BY[by], { key }))[0];
   // Unpairing replaces the row, and a statement that waited for its lock sees neither of the two.
   return (await lock()) ?? (by === 'imei' ? lock() : undefined);
 }

@@ -27,13 +27,15 @@ export function vicinityOf({ lat, lng, accuracyM }: Place) {
 
 export type Vicinity = ReturnType<typeof vicinityOf>;
 
-function isIn({ south, north, west, east, finestM, coarsestM }: Vicinity): Expression<SqlBool> {
+type Bounds = Record<keyof Vicinity, number | Expression<number>>;
+
+function isIn({ south, north, west, east, finestM, coarsestM }: Bounds): Expression<SqlBool> {
   return raw<SqlBool>`lat between ${south} and ${north} and lng between ${west} and ${east}
     and "accuracyM" between ${finestM} and ${coarsestM}`;
 }
 
 /** The nearest address that was looked up for this watch, so that one place is asked for once. */
-export function knownAddress(sql: Sql, watchId: string, vicinity: Vicinity) {
+export function knownAddress(sql: Sql, watchId: string | Expression<string>, vicinity: Bounds) {
   return sql
     .selectFrom('addresses')
     .select('address')

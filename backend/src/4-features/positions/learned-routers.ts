@@ -1,7 +1,7 @@
 import { METRES_PER_DEGREE, metresPerDegreeEast } from '@family-sos/contract';
 import { sql as raw, type SqlBool } from 'kysely';
 import type { Tx } from '../../1-base/database/database.js';
-import type { Query } from '../../1-base/database/query.js';
+import { PreparedQuery } from '../../1-base/database/prepared-query.js';
 import type { Place, Scan } from '../../2-links/channels/look-ups.js';
 import { KEPT_MS, type PositionRow } from './position-rows.js';
 import {
@@ -11,7 +11,6 @@ import {
   rangeM,
   SETTLED_MS,
   travels,
-  type Router,
 } from './router-evidence.js';
 
 const GOOD_FIX_M = 50;
@@ -20,16 +19,12 @@ const GOOD_FIX_M = 50;
  * A router keeps its place until it is heard better, a day later or far away: if its place followed
  * each fix, a hotspot in the wearer's pocket would never be seen to move.
  */
-const LEARN: Query<{ heard: Router[]; earshotEast: number }> = (
-  { sql },
-  { heard, earshotEast },
-) => {
-  const hasMoved = raw<SqlBool>`(abs(routers.lat - excluded.lat) > ${EARSHOT_M / METRES_PER_DEGREE}
-    or abs(routers.lng - excluded.lng) > ${earshotEast})`;
-  return sql
-    .insertInto('routers')
-    .values(heard)
-    .onConflict(conflict =>
+const LEARN = PreparedQuery.insert<'routers', { earshotEast: number }>(
+  'routers',
+  (insert, value) => {
+    const hasMoved = raw<SqlBool>`(abs(routers.lat - excluded.lat) > ${EARSHOT_M / METRES_PER_DEGREE}
+    or abs(routers.lng - excluded.lng) > ${value('earshotEast')})`;
+    return insert.onConflict(conflict =>
       conflict
         .columns(['watchId', 'mac'])
         .doUpdateSet(({ ref }) => ({
@@ -49,7 +44,8 @@ const LEARN: Query<{ heard: Router[]; earshotEast: number }> = (
           ]),
         ),
     );
-};
+  },
+);
 
 /** Notes the routers that were heard beside a satellite fix. */
 export async function learnRouters(tx: Tx, fix: PositionRow, scan: Scan): Promise<void> {
@@ -62,11 +58,8 @@ export async function learnRouters(tx: Tx, fix: PositionRow, scan: Scan): Promis
     accuracyM: fix.accuracyM + rangeM(signalDbm),
     ...here,
   }));
-  await tx.run(LEARN, { heard, earshotEast: EARSHOT_M / metresPerDegreeEast(lat) });
+  await tx.run(LEARN, { rows: heard, earshotEast: EARSHOT_M / metresPerDegreeEast(lat) });
 }
-
-const ROUTERS: Query<{ watchId: string; macs: string[] }, Router> = ({ sql }, { watchId, macs }) =>
-  sql.selectFrom('routers').selectAll().where('watchId', '=', watchId).where('mac', 'in', macs);
 
 /** Returns the scan without the routers that are known to travel, and its place if that is sure. */
 export async function recognise(
@@ -75,7 +68,16 @@ export async function recognise(
   { accessPoints, cells }: Scan,
 ): Promise<{ scan: Scan; place: Place | null }> {
   if (accessPoints.length === 0) return { scan: { accessPoints, cells }, place: null };
-  const stored = await tx.run(ROUTERS, { watchId, macs: accessPoints.map(({ mac }) => mac) });
+  const stored = await tx.sql
+    .selectFrom('routers')
+    .selectAll()
+    .where('watchId', '=', watchId)
+    .where(
+      'mac',
+      'in',
+      accessPoints.map(({ mac }) => mac),
+    )
+    .execute();
   const known = stored.filter(router => router.recordedAt > tx.now - KEPT_MS);
   const travelling = new Set(known.filter(travels).map(({ mac }) => mac));
   const isFixed = ({ mac }: { mac: string }) => !travelling.has(mac);

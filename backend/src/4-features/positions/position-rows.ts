@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, HISTORY_DAYS, type Position, type PositionSource } from '@family-sos/contract';
 import type { Tx } from '../../1-base/database/database.js';
 import { instant } from '../../1-base/database/instant.js';
-import type { Query } from '../../1-base/database/query.js';
+import { PreparedQuery } from '../../1-base/database/prepared-query.js';
 import type { Row } from '../../1-base/database/tables/index.js';
 import type { Place } from '../../2-links/channels/look-ups.js';
 import type { WatchRow } from '../../3-people/watch-records/watch-records.service.js';
@@ -33,24 +33,40 @@ export async function isLocating(watch: WatchRow, inEmergency: InEmergency): Pro
   return watch.planStatus === 'active' || inEmergency();
 }
 
-type Insert = Query<{ row: Omit<PositionRow, 'address'>; vicinity: Vicinity }, PositionRow>;
-
-const insert =
-  (replaces: boolean): Insert =>
-  ({ sql }, { row, vicinity }) =>
-    sql
+const insert = (replaces: boolean) =>
+  PreparedQuery.of<Omit<PositionRow, 'address'> & Vicinity, PositionRow>(({ sql, value }) => {
+    const point = { lat: value('lat'), lng: value('lng') };
+    const place = {
+      ...point,
+      accuracyM: value('accuracyM'),
+      source: value('source'),
+      changedAt: value('changedAt'),
+    };
+    const address = knownAddress(sql, value('watchId'), {
+      ...point,
+      south: value('south'),
+      north: value('north'),
+      west: value('west'),
+      east: value('east'),
+      finestM: value('finestM'),
+      coarsestM: value('coarsestM'),
+    });
+    return sql
       .insertInto('positions')
-      .values({ ...row, address: knownAddress(sql, row.watchId, vicinity) })
+      .values({
+        id: value('id'),
+        watchId: value('watchId'),
+        recordedAt: value('recordedAt'),
+        ...place,
+        address,
+      })
       .onConflict(conflict => {
         const sameMoment = conflict.columns(['watchId', 'recordedAt']);
         if (!replaces) return sameMoment.doNothing();
-        const { lat, lng, accuracyM, source, changedAt } = row;
-        return sameMoment.doUpdateSet(eb => ({
-          ...{ lat, lng, accuracyM, source, changedAt },
-          address: eb.ref('excluded.address'),
-        }));
+        return sameMoment.doUpdateSet(eb => ({ ...place, address: eb.ref('excluded.address') }));
       })
       .returningAll();
+  });
 
 const INSERTS = { keep: insert(false), replace: insert(true) };
 
@@ -62,6 +78,6 @@ export async function storePosition(
   sameMoment: keyof typeof INSERTS,
 ): Promise<PositionRow | undefined> {
   const row = { id: randomUUID(), ...moment, ...place, changedAt: tx.now };
-  const [stored] = await tx.run(INSERTS[sameMoment], { row, vicinity: vicinityOf(place) });
+  const [stored] = await tx.run(INSERTS[sameMoment], { ...row, ...vicinityOf(place) });
   return stored;
 }

@@ -3,7 +3,7 @@ import { isEmergency, type Alarm, type AlertType, type EmergencyType } from '@fa
 import type { Tx } from '../../1-base/database/database.js';
 import type { Sql } from '../../1-base/database/engine.js';
 import { instant } from '../../1-base/database/instant.js';
-import { insertInto, type Query } from '../../1-base/database/query.js';
+import { PreparedQuery } from '../../1-base/database/prepared-query.js';
 import type { Row } from '../../1-base/database/tables/index.js';
 import { notAMember } from '../../3-people/watch-records/membership.js';
 
@@ -30,11 +30,14 @@ export function readAlert(sql: Sql, alertId: string): Promise<AlertRow> {
   return query.executeTakeFirstOrThrow(notAMember);
 }
 
-const UNRESOLVED: Query<{ watchId: string; category: Category }, AlertRow> = (
-  { sql },
-  { watchId, category },
-) =>
-  sql.selectFrom('alerts').selectAll().where('watchId', '=', watchId).where('slot', '=', category);
+const UNRESOLVED = PreparedQuery.of<{ watchId: string; category: Category }, AlertRow>(
+  ({ sql, value }) =>
+    sql
+      .selectFrom('alerts')
+      .selectAll()
+      .where('watchId', '=', value('watchId'))
+      .where('slot', '=', value('category')),
+);
 
 export async function findUnresolved(
   tx: Tx,
@@ -44,7 +47,7 @@ export async function findUnresolved(
   return (await tx.run(UNRESOLVED, { watchId, category }))[0];
 }
 
-const INSERT_ALERTS = insertInto('alerts');
+const INSERT_ALERTS = PreparedQuery.insert('alerts');
 
 export async function insertAlert(
   tx: Tx,
@@ -79,7 +82,7 @@ export async function insertAlert(
     fallTesterId: null,
     ...more,
   };
-  await tx.run(INSERT_ALERTS, [alert]);
+  await tx.run(INSERT_ALERTS, { rows: [alert] });
   return alert;
 }
 
