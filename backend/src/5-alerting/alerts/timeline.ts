@@ -10,17 +10,15 @@ const ADD_LINE = PreparedQuery.of<Required<Line> & { alertId: string; at: number
       .selectFrom('timelineLines')
       .select(eb => eb(eb.fn.coalesce(eb.fn.max('number'), eb.lit(0)), '+', 1).as('next'))
       .where('alertId', '=', value('alertId'));
-    return sql
-      .insertInto('timelineLines')
-      .values({
-        alertId: value('alertId'),
-        number: next,
-        at: value('at'),
-        kind: value('kind'),
-        tone: value('tone'),
-        text: value('text'),
-        detail: value('detail'),
-      });
+    return sql.insertInto('timelineLines').values({
+      alertId: value('alertId'),
+      number: next,
+      at: value('at'),
+      kind: value('kind'),
+      tone: value('tone'),
+      text: value('text'),
+      detail: value('detail'),
+    });
   },
 );
 

@@ -11,13 +11,13 @@ const BREAK_MS = MINUTE;
 
 /**
  * Knows when a watch's silence may last have been the server's fault: this process started,
- * another one ended, or the database could not be written to.
+ * another one ended, the database could not be written to, or the system's clock leapt ahead.
  */
 @Injectable()
 export class Downtime {
   private endedAt: number;
   private readonly startedAt: number;
-  private lastSoundAt = performance.now();
+  private lastSoundAt: number;
   private workerIds: string[] = [];
 
   constructor(
@@ -26,7 +26,7 @@ export class Downtime {
     private readonly clock: Clock,
   ) {
     this.endedAt = clock.now();
-    this.startedAt = clock.real.now();
+    this.startedAt = this.lastSoundAt = clock.real.now();
   }
 
   async lastEndedAt(sql: Sql): Promise<number> {
@@ -38,9 +38,10 @@ export class Downtime {
       .execute();
     const ids = workers.map(({ id }) => id);
     const lostOne = this.workerIds.some(id => !ids.includes(id));
-    if (lostOne || performance.now() - this.lastSoundAt > BREAK_MS) this.endedAt = this.clock.now();
+    const now = this.clock.real.now();
+    if (lostOne || now - this.lastSoundAt > BREAK_MS) this.endedAt = this.clock.now();
     this.workerIds = ids;
-    if (this.worker.isBeating) this.lastSoundAt = performance.now();
+    if (this.worker.isBeating) this.lastSoundAt = now;
     return this.endedAt;
   }
 
