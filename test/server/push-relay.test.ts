@@ -2,22 +2,31 @@ import { createHmac } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { HOUR, MINUTE } from '@family-sos/contract';
 import { pushRelay } from '@family-sos/backend';
 import { startSkipping } from '../peers/support/worlds.js';
 import { until } from '../support/index.js';
 
 const SECRET = 'a-secret-that-only-these-tests-know';
 
-/** A stub of an operator's relay. `answers` holds a status, or 'hang', for each device token. */
+/**
+ * A stub of an operator's relay, with a clock of its own. `answers` holds a status, or 'hang', for
+ * each device token.
+ */
 async function startRelay() {
   const relay = { requests: [], answers: {} };
   const server = createServer(async (request, response) => {
     const body = await text(request);
     const message = JSON.parse(body);
-    const answer = relay.answers[message.deviceToken] ?? 204;
+    const now = performance.timeOrigin + performance.now();
+    const isStale = Math.abs(request.headers['x-relay-timestamp'] * 1000 - now) > 5 * MINUTE;
+    const answer = isStale ? 401 : (relay.answers[message.deviceToken] ?? 204);
     relay.requests.push({ path: request.url, headers: request.headers, body, message, answer });
-    if (answer !== 'hang') response.writeHead(answer, { location: '/elsewhere' }).end();
+    if (answer !== 'hang')
+      response
+        .writeHead(answer, { location: '/elsewhere', date: new Date(now).toUTCString() })
+        .end();
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => void server.close().closeAllConnections());
@@ -176,4 +185,16 @@ test.each([
   ['http://user:word@127.0.0.1/push', 'no user or password'],
 ])('the address %s is refused at once', (url, reason) => {
   expect(() => pushRelay({ url, secret: SECRET })).toThrow(reason);
+});
+
+test.each([-HOUR, HOUR])('an alarm passes the relay after a clock step of %i ms', async step => {
+  const { world, ben, watch, sentTo } = await family();
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + step, shouldAdvanceTime: true });
+  onTestFinished(() => vi.useRealTimers());
+
+  await watch.sos();
+  await until(() => sentTo(ben)[0]);
+
+  await expect.poll(() => sentTo(ben).at(-1).answer, { timeout: 5000 }).toBe(204);
+  await world.settle();
 });

@@ -23,12 +23,13 @@ function toMessage({ pushToken, platform, ...push }: AddressedPush) {
 /** POSTs each push to the operator's relay, signed. docs/push-relay.md has the format. */
 export function pushRelay({ url, secret }: { url: string; secret: string }): PushChannel {
   const relay = readWebUrl(url, 'https://host/path');
+  // A relay refuses a timestamp that is far from its own clock, so a step of ours must not show.
+  let relayAheadMs = 0;
   return {
     async send(push, signal) {
       const message = toMessage(push);
       const body = JSON.stringify(message);
-      // The relay compares this with its own clock, so it is real time.
-      const timestamp = String(Math.floor(Date.now() / SECOND));
+      const timestamp = String(Math.floor((Date.now() + relayAheadMs) / SECOND));
       const signature = createHmac('sha256', secret).update(`${timestamp}.${body}`).digest('hex');
       const response = await fetch(relay, {
         method: 'POST',
@@ -42,6 +43,7 @@ export function pushRelay({ url, secret }: { url: string; secret: string }): Pus
         redirect: 'manual',
         signal,
       });
+      relayAheadMs = Date.parse(response.headers.get('date') ?? '') - Date.now() || 0;
       await response.body?.cancel();
       if (response.status === GONE) throw new DeadToken();
       if (!response.ok) throw new Error(`The push relay answered ${response.status}`);
