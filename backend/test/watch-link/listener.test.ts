@@ -175,7 +175,7 @@ test('a source address that is not allowed is turned away', async () => {
   expect(reports).toEqual([]);
 });
 
-test('an alarm passes a crowd of waiting heartbeats, even behind a heartbeat of its own', async () => {
+test('an alarm passes a crowd of waiting heartbeats, even behind a backlog of its own', async () => {
   let release;
   const stuck = new Promise(resolve => (release = resolve));
   const begun = [];
@@ -194,13 +194,13 @@ test('an alarm passes a crowd of waiting heartbeats, even behind a heartbeat of 
   await until(() => expect(begun.length).toBeGreaterThanOrEqual(32));
 
   const ann = await dial();
-  for (const content of ['LK', 'LK', SOS]) {
+  for (const content of ['LK', ...Array(50).fill('UD2'), SOS]) {
     ann.socket.write(frame(ANN.id, content));
     await nextTurn();
   }
 
   await until(() => expect(ann.heard).toContain(frame(ANN.id, 'AL')));
-  expect(begun.length).toBeLessThan(50);
+  expect(begun.filter(imei => imei !== ANN.id).length).toBeLessThan(50);
   release();
   await until(() => expect(crowd.filter(({ heard }) => heard.includes('LK'))).toHaveLength(100));
 });

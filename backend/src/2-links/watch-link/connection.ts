@@ -17,8 +17,8 @@ const PAUSE_MS = 500;
 const IDENTIFY_MS = 60_000;
 
 const MAX_UNSENT_BYTES = 64 * 1024;
-/** Reading goes on behind a waiting heartbeat, since an alarm may follow it. */
-const MAX_WAITING_FRAMES = 8;
+/** Reading goes on behind waiting frames, even hours of buffered ones, since an alarm may follow. */
+const MAX_WAITING_BYTES = 64 * 1024;
 const ENCRYPTED_OPENING = '\xFFAQSH';
 const COMMAND_INDEX = '0001';
 
@@ -56,6 +56,7 @@ export class Connection implements WatchSession {
   private address: Address | null = null;
   private opening = '';
   private readonly waiting: Received[] = [];
+  private bytesSinceRest = 0;
   private leaveQueueNow?: () => void;
   private working: Promise<void> | null = null;
   private inputEnded = false;
@@ -118,7 +119,8 @@ export class Connection implements WatchSession {
         return this.refuse('encrypted firmware, ask the supplier for the plain protocol');
       }
     }
-    if (this.waiting.length >= MAX_WAITING_FRAMES) this.socket.pause();
+    this.bytesSinceRest += chunk.length;
+    if (this.bytesSinceRest >= MAX_WAITING_BYTES) this.socket.pause();
     this.accept(this.framer.push(chunk));
     if (this.framer.overflowed) this.refuse('more than 64 KiB without a whole frame');
   }
@@ -169,6 +171,7 @@ export class Connection implements WatchSession {
 
   private rest(): void {
     if (this.inputEnded) return this.socket.destroySoon();
+    this.bytesSinceRest = 0;
     this.socket.resume();
     this.expectPause();
   }
