@@ -26,7 +26,7 @@ test('of simultaneous transactions, one that fails leaves nothing and costs the 
   const { database, stored } = await openDatabase();
   const topic = { name: 'noted' };
   const signalled = [];
-  database.signals.on(topic, key => signalled.push(key));
+  database.signals.on(topic, 'the test', key => signalled.push(key));
 
   const outcomes = await Promise.allSettled(
     ['a', 'refused', 'b', 'mode', 'c'].map(key =>
@@ -162,7 +162,7 @@ test('in a flood of alarms, one that fails costs the others nothing, and each is
   const { database, stored } = await openDatabase();
   const topic = { name: 'noted' };
   const signalled = [];
-  database.signals.on(topic, key => signalled.push(key));
+  database.signals.on(topic, 'the test', key => signalled.push(key));
   const keys = Array.from({ length: 150 }, (_, index) => `watch ${index}`);
   const [refused, partFails] = [keys[30], keys[70]];
 

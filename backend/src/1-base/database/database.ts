@@ -1,4 +1,5 @@
 import { Kysely } from 'kysely';
+import type { Topic } from '../catalogue/topics.js';
 import type { Clock } from '../clock/clock.js';
 import type { Log } from '../log/log.js';
 import type { Engine, Locker, Sql, Transactor, Urgency } from './engine.js';
@@ -7,7 +8,7 @@ import { migrate } from './migrate.js';
 import { undoingOnFailure } from './optional-work.js';
 import type { PreparedQuery } from './prepared-query.js';
 import { catchUpWithStoredTime } from './reached-time.js';
-import { Signals, type Signal, type Topic } from './signals.js';
+import { Signals, type Signal } from './signals.js';
 import { StoredValues } from './stored-values.js';
 
 export type Mode = 'demo' | 'production';

@@ -1,28 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@family-sos/contract';
+import { requireOneHandlerEach } from '../catalogue/handler-check.js';
+import { TOPICS, type Topic } from '../catalogue/topics.js';
 import type { Log } from '../log/log.js';
 import type { Receiver } from './engine.js';
-
-/** A kind of message between processes. Keep payloads small: PostgreSQL takes 8,000 bytes. */
-export interface Topic<Payload> {
-  readonly name: string;
-  /** Never set. It carries the type. */
-  readonly payload?: Payload;
-}
 
 export type Signal = [topic: string, payload: unknown];
 
 const RESUME_TRIES = 5;
 
+const describe = (topic: Topic<unknown>, listener: string): string =>
+  `${topic.name} in ${listener}`;
+
 /** Just after an outage, a handler may well be given a connection that died in it. */
-async function insist(handler: () => unknown, triesLeft = RESUME_TRIES): Promise<void> {
+async function withRetries(handler: () => unknown, triesLeft = RESUME_TRIES): Promise<void> {
   try {
     await handler();
   } catch (error) {
     if (triesLeft === 1) throw error;
     await sleep(SECOND, undefined, { ref: false });
-    await insist(handler, triesLeft - 1);
+    await withRetries(handler, triesLeft - 1);
   }
 }
 
@@ -30,6 +28,7 @@ async function insist(handler: () => unknown, triesLeft = RESUME_TRIES): Promise
 export class Signals implements Receiver {
   private readonly origin = randomUUID();
   private readonly handlers = new Map<string, ((payload: never) => unknown)[]>();
+  private readonly listening: string[] = [];
   private readonly resumeHandlers: (() => unknown)[] = [];
   /** Each signal that went to the database has a number, which comes back with it. */
   private readonly numbers = new WeakMap<Signal, number>();
@@ -44,8 +43,20 @@ export class Signals implements Receiver {
     return this.running > 0;
   }
 
-  on<Payload>(topic: Topic<Payload>, handler: (payload: Payload) => unknown): void {
+  /** `listener` is one of the names that the catalogue gives for this topic. */
+  on<Payload>(
+    topic: Topic<Payload>,
+    listener: string,
+    handler: (payload: Payload) => unknown,
+  ): void {
+    this.listening.push(describe(topic, listener));
     this.handlers.set(topic.name, [...(this.handlers.get(topic.name) ?? []), handler]);
+  }
+
+  /** Throws unless each listener in the catalogue listens exactly once, and no other does. */
+  checkHandlers(): void {
+    const listed = TOPICS.flatMap(topic => topic.listeners.map(name => describe(topic, name)));
+    requireOneHandlerEach('signals', listed, this.listening);
   }
 
   /** Runs when signals from other processes may have been missed. */
@@ -75,7 +86,7 @@ export class Signals implements Receiver {
   }
 
   resumed(): void {
-    for (const handler of this.resumeHandlers) void this.run(() => insist(handler));
+    for (const handler of this.resumeHandlers) void this.run(() => withRetries(handler));
   }
 
   private dispatch([topic, payload]: Signal): void {

@@ -2,7 +2,7 @@ import { SECOND } from '@family-sos/contract';
 import type { Clock } from '../clock/clock.js';
 import type { Database, Tx } from '../database/database.js';
 import type { Row } from '../database/tables/index.js';
-import type { RunningJob } from './job-kind.js';
+import type { RunningJob } from './running-job.js';
 
 const MAX_BACK_OFF_MS = 30 * SECOND;
 

@@ -1,18 +1,16 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { requireOneHandlerEach } from '../catalogue/handler-check.js';
+import { JOB_KINDS, type JobKind } from '../catalogue/job-kinds.js';
+import { EMERGENCY_LANES, LANE_WIDTHS, type LaneName } from '../catalogue/lanes.js';
+import { JOBS_DUE, LEASE_ENDED } from '../catalogue/topics.js';
 import { Clock } from '../clock/clock.js';
 import { Database } from '../database/database.js';
 import { Log } from '../log/log.js';
-import {
-  EMERGENCY_LANES,
-  LANE_WIDTHS,
-  type JobHandler,
-  type JobKind,
-  type LaneName,
-} from './job-kind.js';
+import type { JobHandler } from './running-job.js';
 import { JobRun, type LeasedJob } from './job-run.js';
-import { JOBS_DUE, LEASE_ENDED, POLL_MS } from './jobs.service.js';
+import { POLL_MS } from './jobs.service.js';
 import { Lane } from './lane.js';
 import { HEARTBEAT_MS, Worker } from './worker.service.js';
 
@@ -23,7 +21,7 @@ const OVERDUE_MS = 30 * SECOND;
 /** Runs each job at least once, in whichever process gets to it first. */
 @Injectable()
 export class JobRunner {
-  private readonly kinds = new Map<string, JobKind<unknown> & { handler: JobHandler<unknown> }>();
+  private readonly handlers: { kind: JobKind<unknown>; handler: JobHandler<unknown> }[] = [];
   private readonly lanes = new Map<LaneName, Lane>();
   /** By lease. */
   private readonly runs = new Map<string, { run: JobRun; over: Promise<void> }>();
@@ -37,10 +35,22 @@ export class JobRunner {
     private readonly worker: Worker,
     private readonly clock: Clock,
     private readonly log: Log,
-  ) {}
+  ) {
+    database.signals.on(JOBS_DUE, 'JobRunner', lane => this.lanes.get(lane)?.wake());
+    database.signals.on(LEASE_ENDED, 'JobRunner', lease => this.runs.get(lease)?.run.abort());
+  }
 
   handle<Payload>(kind: JobKind<Payload>, handler: JobHandler<Payload>): void {
-    this.kinds.set(kind.name, { ...kind, handler: handler as JobHandler<unknown> });
+    this.handlers.push({ kind, handler: handler as JobHandler<unknown> });
+  }
+
+  /** Throws unless each kind in the catalogue has exactly one handler. */
+  checkHandlers(): void {
+    requireOneHandlerEach(
+      'jobs',
+      JOB_KINDS.map(({ name }) => name),
+      this.handlers.map(({ kind }) => kind.name),
+    );
   }
 
   async start(): Promise<void> {
@@ -48,7 +58,7 @@ export class JobRunner {
     await this.worker.beat();
     const host = { database, clock, log, workerId: this.worker.id, run: this.run.bind(this) };
     for (const name of Object.keys(LANE_WIDTHS) as LaneName[]) {
-      const first = [...this.kinds.values()].filter(kind => kind.lane === name && kind.goesFirst);
+      const first = JOB_KINDS.filter(kind => kind.lane === name && kind.options.goesFirst);
       this.lanes.set(
         name,
         new Lane(
@@ -58,8 +68,6 @@ export class JobRunner {
         ),
       );
     }
-    database.signals.on(JOBS_DUE, lane => this.lanes.get(lane)?.wake());
-    database.signals.on(LEASE_ENDED, lease => this.runs.get(lease)?.run.abort());
     this.loops = [
       this.every(POLL_MS, () => this.wakeAll()),
       this.every(LEASE_CHECK_MS, () => this.abortLostCalls()),
@@ -143,14 +151,14 @@ export class JobRunner {
 
   private async attempt(run: JobRun): Promise<void> {
     const { kind: job, tries } = run.row;
-    const kind = this.kinds.get(job);
+    const { kind, handler } = this.handlers.find(it => it.kind.name === job) ?? {};
     try {
-      if (!kind) throw new Error('No handler for this kind of job');
-      await kind.handler(run);
+      if (!handler) throw new Error('No handler for this kind of job');
+      await handler(run);
     } catch (err) {
       if (run.isAborted) return run.retryLater();
       this.log.warn({ err, job, tries }, 'A job failed');
-      if (tries < (kind?.maxTries ?? Infinity)) return run.retryLater();
+      if (tries < (kind?.options.maxTries ?? Infinity)) return run.retryLater();
     }
     return run.complete();
   }

@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import type { JobKind } from '../catalogue/job-kinds.js';
+import { JOBS_DUE, LEASE_ENDED } from '../catalogue/topics.js';
 import type { Tx } from '../database/database.js';
 import { PreparedQuery } from '../database/prepared-query.js';
-import type { Topic } from '../database/signals.js';
-import type { JobKind, LaneName } from './job-kind.js';
-
-export const JOBS_DUE: Topic<LaneName> = { name: 'jobs-due' };
-export const LEASE_ENDED: Topic<string> = { name: 'lease-ended' };
+import type { JobKind } from './job-kind.js';
 
 /** Every lane looks for work this often, so only sooner jobs need to wake it. */
 export const POLL_MS = SECOND;

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { LANE_WIDTHS, type LaneName } from '../catalogue/lanes.js';
 import type { Cancel, Clock } from '../clock/clock.js';
 import type { Database } from '../database/database.js';
 import type { Log } from '../log/log.js';
-import { LANE_WIDTHS, type LaneName } from './job-kind.js';
 import type { LeasedJob } from './job-run.js';
 import { POLL_MS } from './jobs.service.js';
 

@@ -6,10 +6,11 @@ import {
   type OnModuleDestroy,
 } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
+import { CHANNEL_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Database } from '../../1-base/database/database.js';
 import { Log } from '../../1-base/log/log.js';
 import { ChannelMonitor } from './channel-monitor.js';
-import { CHANNEL_CHANGED, failingChannels } from './channel-states.js';
+import { failingChannels } from './channel-states.js';
 import type { Channels } from './channels.js';
 
 /** The channels as the server was handed them. Features get `Channels`, which are monitored. */
@@ -32,7 +33,7 @@ export class ChannelHealth implements OnApplicationBootstrap, OnModuleDestroy {
     const of = (kind: ChannelKind) => new ChannelMonitor(kind, adapters, database, log);
     this.monitors = { mail: of('mail'), sms: of('sms'), voice: of('voice'), push: of('push') };
     database.signals.onResume(() => this.readFailing());
-    database.signals.on(CHANNEL_CHANGED, ({ channel, isFailing }) =>
+    database.signals.on(CHANNEL_CHANGED, 'ChannelHealth', ({ channel, isFailing }) =>
       isFailing ? this.failing.add(channel) : this.failing.delete(channel),
     );
   }

@@ -1,17 +1,13 @@
 import { CHANNEL_KINDS, type ChannelKind } from '@family-sos/contract';
+import { CHANNEL_CHANGED } from '../../1-base/catalogue/topics.js';
 import type { Tx } from '../../1-base/database/database.js';
 import type { Sql } from '../../1-base/database/engine.js';
-import type { Topic } from '../../1-base/database/signals.js';
 import type { Row } from '../../1-base/database/tables/index.js';
 
 export type ChannelStateRow = Row<'channelStates'>;
 
 /** What a probe or a real attempt showed. */
 export type Finding = Pick<ChannelStateRow, 'state' | 'foundBy' | 'reason'>;
-
-export const CHANNEL_CHANGED: Topic<{ channel: ChannelKind; isFailing: boolean }> = {
-  name: 'channel-changed',
-};
 
 /** As the servers last found them. A channel that none has looked at yet is left out. */
 export async function readChannelStates(sql: Sql): Promise<ChannelStateRow[]> {

@@ -1,5 +1,6 @@
+import type { Scan } from '../../1-base/catalogue/payloads.js';
 import { askForJson, endpointOf } from './look-up-server.js';
-import { BEST_CELL_ACCURACY_M, canBeLocated, type Locator, type Scan } from './look-ups.js';
+import { BEST_CELL_ACCURACY_M, canBeLocated, type Locator } from './look-ups.js';
 
 const BEST_WIFI_ACCURACY_M = 10;
 /** A wider circle helps nobody, and may be a guess from our own IP address that is not marked. */

@@ -1,11 +1,5 @@
 import type { Point } from '@family-sos/contract';
-import type { AccessPoint, Cell } from '../watch-link/report.js';
-
-/** The routers and masts that a watch heard at one moment. */
-export interface Scan {
-  accessPoints: AccessPoint[];
-  cells: Cell[];
-}
+import type { Scan } from '../../1-base/catalogue/payloads.js';
 
 export interface Place extends Point {
   accuracyM: number;

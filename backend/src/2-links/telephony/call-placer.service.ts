@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR, MINUTE, SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
-import type { RunningJob } from '../../1-base/jobs/job-kind.js';
+import type { RunningJob } from '../../1-base/jobs/running-job.js';
 import { Log } from '../../1-base/log/log.js';
 import { Channels, type Call, type VoiceChannel } from '../channels/channels.js';
 import type { CallPurpose } from './line-sharing.js';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND } from '@family-sos/contract';
 import { Inject, Injectable } from '@nestjs/common';
+import { LINES_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Clock } from '../../1-base/clock/clock.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
-import type { Topic } from '../../1-base/database/signals.js';
 import { StoredValues } from '../../1-base/database/stored-values.js';
 import { Worker } from '../../1-base/jobs/worker.service.js';
 import { Log } from '../../1-base/log/log.js';
@@ -14,9 +14,6 @@ export const CALL_LINES = Symbol('CALL_LINES');
 
 /** Twenty families of three, each with a call to a contact besides. */
 export const USUAL_CALL_LINES = 80;
-
-/** Names the process whose requests another process has changed. */
-const LINES_CHANGED: Topic<string> = { name: 'lines-changed' };
 
 /** A net under lost signals, failed transactions and processes that died with lines in hand. */
 const RECHECK_MS = SECOND;
@@ -56,7 +53,11 @@ export class PhoneLines {
     private readonly log: Log,
     @Inject(CALL_LINES) private readonly lines: number,
   ) {
-    database.signals.on(LINES_CHANGED, workerId => workerId === worker.id && this.update());
+    database.signals.on(
+      LINES_CHANGED,
+      'PhoneLines',
+      workerId => workerId === worker.id && this.update(),
+    );
   }
 
   onModuleDestroy(): void {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../../1-base/clock/clock.js';
-import type { RunningJob } from '../../1-base/jobs/job-kind.js';
+import type { RunningJob } from '../../1-base/jobs/running-job.js';
 import { Log } from '../../1-base/log/log.js';
 import { Channels } from '../channels/channels.js';
 import { HANDED_OVER } from '../channels/text-progress.js';

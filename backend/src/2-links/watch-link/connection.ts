@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Socket } from 'node:net';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { InstantCommand } from '../../1-base/catalogue/payloads.js';
 import type { Clock } from '../../1-base/clock/clock.js';
 import type { Log } from '../../1-base/log/log.js';
 import { CommandPrefix } from './command-prefix.js';
 import { decode, type Message } from './decoder.js';
 import { Framer, writeFrame, type Address, type Frame } from './framer.js';
-import type { InstantCommand, QueuedCommand, WatchReport } from './report.js';
+import type { QueuedCommand, WatchReport } from './report.js';
 import type { RoutineQueue } from './routine-queue.js';
 import type { WatchHandler, WatchSession } from './session.js';
 import { commandContent, toReport } from './translation.js';

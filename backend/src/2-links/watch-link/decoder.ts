@@ -1,5 +1,5 @@
+import type { Cell } from '../../1-base/catalogue/payloads.js';
 import { readPercent, readPositionBody, type PositionBody } from './position-body.js';
-import type { Cell } from './report.js';
 
 type AlarmKind =
   'sos' | 'fall' | 'low_battery' | 'removed' | 'charger_removed' | 'fence' | 'unknown';

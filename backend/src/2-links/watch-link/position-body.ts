@@ -1,4 +1,4 @@
-import type { AccessPoint, Cell } from './report.js';
+import type { AccessPoint, Cell } from '../../1-base/catalogue/payloads.js';
 
 /** The fields that position and alarm frames share. Whatever cannot be read is null or empty. */
 export interface PositionBody {

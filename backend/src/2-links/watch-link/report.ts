@@ -1,24 +1,11 @@
 import type { EmergencyType, NamedNumber } from '@family-sos/contract';
+import type { AccessPoint, Cell } from '../../1-base/catalogue/payloads.js';
 
 export interface Fix {
   lat: number;
   lng: number;
   /** Null when the watch does not say. */
   accuracyM: number | null;
-}
-
-export interface AccessPoint {
-  /** Lower case, with colons. */
-  mac: string;
-  signalDbm: number;
-}
-
-export interface Cell {
-  radio: 'gsm' | 'wcdma' | 'lte' | 'lte-or-wcdma';
-  countryCode: number;
-  networkCode: number;
-  areaCode: number;
-  cellId: number;
 }
 
 /** What the watch could tell of its whereabouts at one moment. */
@@ -75,6 +62,3 @@ export interface WatchReport {
   fallAck: FallAck | null;
   bookAck: BookAck | null;
 }
-
-/** Commands that are sent at once or not at all, and never wait for an acknowledgement. */
-export type InstantCommand = 'ring' | 'locate' | 'probe' | 'allow-fall-alarms';

@@ -1,4 +1,5 @@
-import type { InstantCommand, QueuedCommand, WatchReport } from './report.js';
+import type { InstantCommand } from '../../1-base/catalogue/payloads.js';
+import type { QueuedCommand, WatchReport } from './report.js';
 
 /** One connection of a registered watch. */
 export interface WatchSession {

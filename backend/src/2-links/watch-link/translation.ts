@@ -1,14 +1,7 @@
 import type { EmergencyType } from '@family-sos/contract';
+import type { InstantCommand } from '../../1-base/catalogue/payloads.js';
 import type { Message } from './decoder.js';
-import type {
-  BookAck,
-  FallAck,
-  FallStep,
-  InstantCommand,
-  QueuedCommand,
-  Sighting,
-  WatchReport,
-} from './report.js';
+import type { BookAck, FallAck, FallStep, QueuedCommand, Sighting, WatchReport } from './report.js';
 
 const INSTANT_WORDS: Record<InstantCommand, string> = {
   ring: 'FIND',

@@ -1,11 +1,11 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo, type Server, type Socket } from 'node:net';
 import { Injectable } from '@nestjs/common';
+import type { InstantCommand } from '../../1-base/catalogue/payloads.js';
 import { Clock } from '../../1-base/clock/clock.js';
 import { Log } from '../../1-base/log/log.js';
 import { Connection, type ConnectionHost } from './connection.js';
 import { RefusedConnections } from './refused-connections.js';
-import type { InstantCommand } from './report.js';
 import { RoutineQueue } from './routine-queue.js';
 import type { WatchHandler } from './session.js';
 import { UnstoredAlarms } from './unstored-alarms.service.js';

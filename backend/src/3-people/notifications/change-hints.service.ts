@@ -1,9 +1,7 @@
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
+import { CHANNEL_CHANGED, USER_CHANGED, WATCH_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Database } from '../../1-base/database/database.js';
 import { Log } from '../../1-base/log/log.js';
-import { CHANNEL_CHANGED } from '../../2-links/channels/channel-states.js';
-import { USER_CHANGED } from '../sign-in/accounts.service.js';
-import { WATCH_CHANGED } from '../watch-records/watch-records.service.js';
 import { OpenApps, sendTo } from './open-apps.service.js';
 
 /** Hints are gathered this long, so that a burst of changes costs one query and one refresh. */
@@ -21,9 +19,9 @@ export class ChangeHints implements OnModuleDestroy {
     private readonly apps: OpenApps,
     private readonly log: Log,
   ) {
-    database.signals.on(WATCH_CHANGED, watchId => this.note(watchId));
-    database.signals.on(CHANNEL_CHANGED, () => this.refreshAll());
-    database.signals.on(USER_CHANGED, userId => this.noteFamiliesOf(userId));
+    database.signals.on(WATCH_CHANGED, 'ChangeHints', watchId => this.note(watchId));
+    database.signals.on(CHANNEL_CHANGED, 'ChangeHints', () => this.refreshAll());
+    database.signals.on(USER_CHANGED, 'ChangeHints', userId => this.noteFamiliesOf(userId));
   }
 
   onModuleDestroy(): void {

@@ -6,10 +6,10 @@ import {
   type DeviceStatus,
 } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { USER_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
 import { instant } from '../../1-base/database/instant.js';
 import { WorkingChannels } from '../../2-links/channels/working-channels.service.js';
-import { USER_CHANGED } from '../sign-in/accounts.service.js';
 import { signedOut, type Session } from '../sign-in/sessions.service.js';
 import { isWakeable } from './reach.js';
 

@@ -9,11 +9,11 @@ import {
 import { Injectable } from '@nestjs/common';
 import { isUUID } from 'class-validator';
 import { WebSocketServer, type WebSocket } from 'ws';
+import { PUSHED, SESSION_ENDED } from '../../1-base/catalogue/topics.js';
 import { Database } from '../../1-base/database/database.js';
 import { Log } from '../../1-base/log/log.js';
-import { SESSION_ENDED, Sessions } from '../sign-in/sessions.service.js';
+import { Sessions } from '../sign-in/sessions.service.js';
 import { KeptPushes } from './kept-pushes.service.js';
-import { PUSHED } from './notifier.service.js';
 import { OpenApps, sendTo, type OpenApp } from './open-apps.service.js';
 import { PushReceipts } from './push-receipts.service.js';
 import { SocketSends } from './socket-sends.service.js';
@@ -54,13 +54,13 @@ export class LiveGateway {
     private readonly log: Log,
   ) {
     const { signals } = database;
-    signals.on(PUSHED, ({ push, sessionIds }) => {
+    signals.on(PUSHED, 'LiveGateway', ({ push, sessionIds }) => {
       this.deliver(
         sessionIds.flatMap(id => apps.of(id)),
         push,
       );
     });
-    signals.on(SESSION_ENDED, sessionId => {
+    signals.on(SESSION_ENDED, 'LiveGateway', sessionId => {
       for (const { socket } of apps.of(sessionId)) socket.close(LIVE_SIGNED_OUT);
     });
     signals.onResume(async () => {

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { DAY, type AlertType, type Push, type PushPriority, type Role } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { sql as raw } from 'kysely';
+import type { WarningKind } from '../../1-base/catalogue/payloads.js';
+import { PUSHED } from '../../1-base/catalogue/topics.js';
 import type { Tx } from '../../1-base/database/database.js';
 import { PreparedQuery } from '../../1-base/database/prepared-query.js';
-import type { Topic } from '../../1-base/database/signals.js';
 import type { Row } from '../../1-base/database/tables/index.js';
-import type { WarningKind } from '../../1-base/database/tables/people.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { Channels } from '../../2-links/channels/channels.js';
 import { KeptPushes, toPush } from './kept-pushes.service.js';
@@ -37,8 +37,6 @@ export interface Audience {
   /** The phone that someone acted on. Their other phones still need the news. */
   exceptSession?: string | undefined;
 }
-
-export const PUSHED: Topic<{ push: Push; sessionIds: string[] }> = { name: 'pushed' };
 
 const PUSH_LIFE_MS = 7 * DAY;
 /** Keeps a signal within PostgreSQL's limit. */

@@ -1,31 +1,19 @@
 import { isEmergency, SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { SEND_PUSH, SEND_URGENT_PUSH } from '../../1-base/catalogue/job-kinds.js';
+import type { PushKey } from '../../1-base/catalogue/payloads.js';
+import { WATCH_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Clock } from '../../1-base/clock/clock.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
 import type { Row } from '../../1-base/database/tables/index.js';
-import type { JobKind, RunningJob } from '../../1-base/jobs/job-kind.js';
+import type { RunningJob } from '../../1-base/jobs/running-job.js';
 import { JobRunner } from '../../1-base/jobs/job-runner.service.js';
 import { Jobs, type Planned } from '../../1-base/jobs/jobs.service.js';
 import { Log } from '../../1-base/log/log.js';
 import { Channels, DeadToken } from '../../2-links/channels/channels.js';
-import { WATCH_CHANGED } from '../watch-records/watch-records.service.js';
 import { Devices } from './devices.service.js';
 import { toPush } from './kept-pushes.service.js';
-
-interface PushKey {
-  id: string;
-  sessionId: string;
-}
-
-/** About an hour of tries. The app still gets the push when it is next opened. */
-const MAX_TRIES = 120;
 const SEND_LIMIT_MS = 10 * SECOND;
-
-/** All news of an emergency has a lane of its own, whether or not it rings. */
-const SEND_PUSH: Record<'emergency' | 'routine', JobKind<PushKey>> = {
-  emergency: { name: 'send-urgent-push', lane: 'urgent-push', maxTries: MAX_TRIES },
-  routine: { name: 'send-push', lane: 'push', maxTries: MAX_TRIES },
-};
 
 const whileMember = (watchId: string, userId: string): string => `${watchId}/${userId}/pushes`;
 
@@ -41,7 +29,7 @@ export class OutsidePushes {
     private readonly log: Log,
     runner: JobRunner,
   ) {
-    for (const kind of Object.values(SEND_PUSH)) runner.handle(kind, job => this.send(job));
+    for (const kind of [SEND_URGENT_PUSH, SEND_PUSH]) runner.handle(kind, job => this.send(job));
   }
 
   /** A push takes the place of an older one on its subject that has not gone out yet. */
@@ -52,7 +40,7 @@ export class OutsidePushes {
   ): Promise<void> {
     if (!this.channels.push) return;
     const { id, watchId, alertId, alertType, subject } = push;
-    const kind = SEND_PUSH[alertType && isEmergency(alertType) ? 'emergency' : 'routine'];
+    const kind = alertType && isEmergency(alertType) ? SEND_URGENT_PUSH : SEND_PUSH;
     const planned = phones.map(({ sessionId, userId }): Planned<PushKey> => ({
       kind,
       key: `${sessionId}/${alertId ?? watchId}/${subject}`,

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
+import { WATCH_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
 import type { Row } from '../../1-base/database/tables/index.js';
-import { WATCH_CHANGED } from '../watch-records/watch-records.service.js';
 import { SocketSends } from './socket-sends.service.js';
 
 const RECEIPTS_PER_BATCH = 100;

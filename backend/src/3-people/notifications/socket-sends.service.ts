@@ -1,15 +1,13 @@
 import { SECOND } from '@family-sos/contract';
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
+import type { PushKey } from '../../1-base/catalogue/payloads.js';
+import { WATCH_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
-import type { Row } from '../../1-base/database/tables/index.js';
 import { Log } from '../../1-base/log/log.js';
-import { WATCH_CHANGED } from '../watch-records/watch-records.service.js';
 
 /** A working app has confirmed its push by then, which leaves nothing to write. */
 const WAIT_FOR_RECEIPT_MS = SECOND;
 const SENDS_PER_BATCH = 100;
-
-type PushKey = Pick<Row<'pushes'>, 'id' | 'sessionId'>;
 
 const textOf = ({ id, sessionId }: PushKey): string => `${id} ${sessionId}`;
 

@@ -1,4 +1,5 @@
 import { MINUTE, type PhoneTest, type PhoneTestStatus } from '@family-sos/contract';
+import type { TestRun } from '../../1-base/catalogue/payloads.js';
 import type { Tx } from '../../1-base/database/database.js';
 import type { Sql } from '../../1-base/database/engine.js';
 import { instant } from '../../1-base/database/instant.js';
@@ -6,12 +7,6 @@ import type { Row } from '../../1-base/database/tables/index.js';
 
 /** A test that has not ended by then has failed: nobody is waiting for its call any more. */
 export const TEST_LIMIT_MS = 5 * MINUTE;
-
-/** Names one run of a test, in its jobs. */
-export interface TestRun {
-  testeeId: string;
-  startedAt: number;
-}
 
 /** A new test of the same person cancels the jobs of the last. */
 export const scopeOf = (testeeId: string): string => `phone-test:${testeeId}`;

@@ -1,9 +1,11 @@
 import { CODE_LIFE_MINUTES, MINUTE, type CodeDelivery, type User } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { SPEAK_CODE } from '../../1-base/catalogue/job-kinds.js';
+import type { OwnNumber } from '../../1-base/catalogue/payloads.js';
 import { Clock } from '../../1-base/clock/clock.js';
 import { Database } from '../../1-base/database/database.js';
 import { Refusal } from '../../1-base/http/refusal.js';
-import type { JobKind, RunningJob } from '../../1-base/jobs/job-kind.js';
+import type { RunningJob } from '../../1-base/jobs/running-job.js';
 import { JobRunner } from '../../1-base/jobs/job-runner.service.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { Channels } from '../../2-links/channels/channels.js';
@@ -13,18 +15,6 @@ import { Accounts } from '../sign-in/accounts.service.js';
 import { OneTimeCodes, type CodeRequest } from '../sign-in/one-time-codes.service.js';
 import { RateLimits } from '../sign-in/rate-limits.service.js';
 import { requireAnyFamily } from '../watch-records/any-family.js';
-
-interface OwnNumber {
-  userId: string;
-  phone: string;
-}
-
-/** The code is made when the job runs, so that it is stored only as a hash. */
-const SPEAK_CODE: JobKind<OwnNumber & { askedAt: number }> = {
-  name: 'speak-phone-code',
-  lane: 'voice',
-  maxTries: 4,
-};
 
 /** Later than this, whoever asked has stopped waiting for the call. */
 const CALL_WITHIN_MS = 3 * MINUTE;

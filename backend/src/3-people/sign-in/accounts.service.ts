@@ -1,16 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { ProfileChange, User } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { USER_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Clock } from '../../1-base/clock/clock.js';
 import { Database } from '../../1-base/database/database.js';
 import type { Sql } from '../../1-base/database/engine.js';
 import { instant } from '../../1-base/database/instant.js';
-import type { Topic } from '../../1-base/database/signals.js';
 import type { Row } from '../../1-base/database/tables/index.js';
 import { forgetTest } from '../phone-test-results/phone-test-rows.js';
-
-/** Something about this user that their families see has changed. */
-export const USER_CHANGED: Topic<string> = { name: 'user-changed' };
 
 const toUser = (row: Row<'users'>): User => ({
   id: row.id,

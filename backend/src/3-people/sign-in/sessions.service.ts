@@ -2,19 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
+import { SESSION_ENDED, USER_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Clock } from '../../1-base/clock/clock.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
-import type { Topic } from '../../1-base/database/signals.js';
 import { Refusal } from '../../1-base/http/refusal.js';
-import { USER_CHANGED } from './accounts.service.js';
 import { hashSecret, newToken } from './secrets.js';
 
 export interface Session {
   sessionId: string;
   userId: string;
 }
-
-export const SESSION_ENDED: Topic<string> = { name: 'session-ended' };
 
 export const signedOut = (): Refusal =>
   new Refusal('signed_out', 'You are signed out. Sign in again.');

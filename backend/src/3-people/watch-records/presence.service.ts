@@ -1,12 +1,13 @@
 import { MINUTE, type EmergencyType } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { WATCH_CHANGED } from '../../1-base/catalogue/topics.js';
 import type { Tx } from '../../1-base/database/database.js';
 import type { Sql } from '../../1-base/database/engine.js';
 import { Worker } from '../../1-base/jobs/worker.service.js';
 import type { WatchReport } from '../../2-links/watch-link/report.js';
 import type { WatchSession } from '../../2-links/watch-link/session.js';
 import { dateReport, type Dating } from './watch-clock.js';
-import { updateWatch, WATCH_CHANGED, type WatchRow } from './watch-records.service.js';
+import { updateWatch, type WatchRow } from './watch-records.service.js';
 
 export const OFFLINE_AFTER_MS = 15 * MINUTE;
 

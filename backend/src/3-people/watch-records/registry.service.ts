@@ -1,18 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { readImei, type PlanStatus } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { PLAN_CHANGED } from '../../1-base/catalogue/job-kinds.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
 import { Refusal } from '../../1-base/http/refusal.js';
-import type { JobKind } from '../../1-base/jobs/job-kind.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { hashSecret, newCode, newDigits } from '../sign-in/secrets.js';
 import { lockWatch, updateWatch, type WatchRow } from './watch-records.service.js';
-
-/** A job, because the operator's command runs in a process with no phones attached. */
-export const PLAN_CHANGED: JobKind<{ watchId: string; planStatus: PlanStatus }> = {
-  name: 'plan-changed',
-  lane: 'routine',
-};
 
 function cleanImei(typed: string): string {
   const reading = readImei(typed);

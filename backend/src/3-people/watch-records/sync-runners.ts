@@ -1,5 +1,5 @@
+import type { Topic } from '../../1-base/catalogue/topics.js';
 import type { Database, Tx } from '../../1-base/database/database.js';
-import type { Topic } from '../../1-base/database/signals.js';
 import type { WatchSession } from '../../2-links/watch-link/session.js';
 import type { SyncRunner, Revise, Revision } from '../../2-links/watch-link/sync-runner.js';
 import { lockWatch, type WatchRow } from './watch-records.service.js';
@@ -18,7 +18,7 @@ export abstract class SyncRunners<Stored, Kind extends SyncRunner<Stored, unknow
     due: Topic<string>,
     private readonly create: (session: WatchSession, revise: Revise<Stored>) => Kind,
   ) {
-    database.signals.on(due, sessionId => this.wake(sessionId));
+    database.signals.on(due, 'SyncRunners', sessionId => this.wake(sessionId));
     database.signals.onResume(async () => {
       for (const { connectionId } of await this.listWaiting()) await this.wake(connectionId);
     });

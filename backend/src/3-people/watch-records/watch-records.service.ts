@@ -1,18 +1,15 @@
 import type { Role } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import type { JobKind } from '../../1-base/catalogue/job-kinds.js';
+import { WATCH_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
 import type { Sql } from '../../1-base/database/engine.js';
 import { PreparedQuery } from '../../1-base/database/prepared-query.js';
-import type { Topic } from '../../1-base/database/signals.js';
 import type { Row } from '../../1-base/database/tables/index.js';
-import type { JobKind } from '../../1-base/jobs/job-kind.js';
 import { JobRunner } from '../../1-base/jobs/job-runner.service.js';
 import { notAMember, requireRole, type Caller } from './membership.js';
 
 export type WatchRow = Row<'watches'>;
-
-/** Makes the family's open apps read this watch again. */
-export const WATCH_CHANGED: Topic<string> = { name: 'watch-changed' };
 
 const lockBy = (column: 'id' | 'imei') =>
   PreparedQuery.of<{ key: string }, WatchRow>(({ sql, lock, value }) =>

@@ -1,20 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { CONTACT_RULES, type EmergencyContact, type NamedNumber } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { CONTACT_ADDED } from '../../1-base/catalogue/job-kinds.js';
 import type { Sql } from '../../1-base/database/engine.js';
 import { Refusal } from '../../1-base/http/refusal.js';
-import type { JobKind } from '../../1-base/jobs/job-kind.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { forgetTest } from '../../3-people/phone-test-results/phone-test-rows.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
 import { checkAddition, checkEdit, findListed } from '../number-lists/checks.js';
-
-/** Escalation handles it, so that a contact added during one is texted and called. */
-export const CONTACT_ADDED: JobKind<{ watchId: string; contactId: string }> = {
-  name: 'contact-added',
-  lane: 'deadlines',
-};
 
 export function listContacts(sql: Sql, watchId: string): Promise<EmergencyContact[]> {
   return sql

@@ -5,15 +5,13 @@ import {
   MINUTE,
 } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { FALL_LONG_PENDING } from '../../1-base/catalogue/job-kinds.js';
 import type { Tx } from '../../1-base/database/database.js';
-import type { JobKind } from '../../1-base/jobs/job-kind.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { Notifier, type Notice } from '../../3-people/notifications/notifier.service.js';
 import { nameOf } from '../../3-people/sign-in/accounts.service.js';
 import { addWatchEvent } from '../../3-people/watch-records/watch-events.js';
 import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
-
-const LONG_PENDING: JobKind<{ watchId: string }> = { name: 'fall-long-pending', lane: 'routine' };
 const LONG_PENDING_MS = 15 * MINUTE;
 
 const scopeOf = (watch: WatchRow): string => `fall-pending:${watch.id}`;
@@ -37,12 +35,12 @@ export class FallNotices {
     private readonly jobs: Jobs,
     watches: WatchRecords,
   ) {
-    watches.onDue(LONG_PENDING, (tx, watch) => this.tellOfLongWait(tx, watch));
+    watches.onDue(FALL_LONG_PENDING, (tx, watch) => this.tellOfLongWait(tx, watch));
   }
 
   async pendingBegan(tx: Tx, watch: WatchRow): Promise<void> {
     const timing = { dueAt: tx.now + LONG_PENDING_MS, key: watch.id, scope: scopeOf(watch) };
-    await this.jobs.schedule(tx, LONG_PENDING, { watchId: watch.id }, timing);
+    await this.jobs.schedule(tx, FALL_LONG_PENDING, { watchId: watch.id }, timing);
   }
 
   async pendingEnded(tx: Tx, watch: WatchRow, ownersWereTold: boolean): Promise<void> {

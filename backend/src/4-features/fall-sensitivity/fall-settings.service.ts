@@ -1,22 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { FallChange, FallLevel } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { FALL_SETTING_DUE, WATCH_CHANGED } from '../../1-base/catalogue/topics.js';
 import type { Tx } from '../../1-base/database/database.js';
-import type { Topic } from '../../1-base/database/signals.js';
 import type { Revision } from '../../2-links/watch-link/sync-runner.js';
 import { wakeSyncRunner } from '../../3-people/watch-records/sync-runners.js';
-import {
-  updateWatch,
-  WATCH_CHANGED,
-  type WatchRow,
-} from '../../3-people/watch-records/watch-records.service.js';
+import { updateWatch, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
 import { FallNotices } from './fall-notices.service.js';
 import { FallTestsService } from './fall-tests.service.js';
 import { addChange, endChange } from './history.js';
 import { ASSUMED_SCALE } from './levels.js';
 import { afterFall, ask, choose, doubt, type Setting } from './setting.js';
-
-export const FALL_SETTING_DUE: Topic<string> = { name: 'fall-setting-due' };
 
 const FIRST_LEVEL = 'medium';
 const NEVER_SET = {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { FALL_TEST_MS, type FallLevel } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { FALL_TEST_ENDS } from '../../1-base/catalogue/job-kinds.js';
 import type { Tx } from '../../1-base/database/database.js';
 import { Refusal } from '../../1-base/http/refusal.js';
-import type { JobKind } from '../../1-base/jobs/job-kind.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { isOnline } from '../../3-people/watch-records/presence.service.js';
 import {
@@ -11,9 +11,6 @@ import {
   WatchRecords,
   type WatchRow,
 } from '../../3-people/watch-records/watch-records.service.js';
-
-/** It only makes open apps read again: the time alone decides whether a test is over. */
-const TEST_ENDS: JobKind<{ watchId: string }> = { name: 'fall-test-ends', lane: 'routine' };
 
 /** Read from the watch's row, so that an alarm outside a test costs no statement. */
 const isTesting = ({ fallTestEndsAt }: WatchRow, now: number): boolean =>
@@ -53,7 +50,7 @@ export class FallTestsService {
     private readonly jobs: Jobs,
     watches: WatchRecords,
   ) {
-    watches.onDue(TEST_ENDS, () => Promise.resolve());
+    watches.onDue(FALL_TEST_ENDS, () => Promise.resolve());
   }
 
   /** While a test is running this changes nothing, so a repeated request is harmless. */
@@ -68,7 +65,7 @@ export class FallTestsService {
       .values({ id: randomUUID(), watchId, userId, level, startedAt: tx.now, endsAt })
       .execute();
     await updateWatch(tx, watch, { fallTestEndsAt: endsAt });
-    await this.jobs.schedule(tx, TEST_ENDS, { watchId }, { dueAt: endsAt, key: watchId });
+    await this.jobs.schedule(tx, FALL_TEST_ENDS, { watchId }, { dueAt: endsAt, key: watchId });
   }
 
   /** Ends a running test with no result, since "none arrived" would then mean nothing. */

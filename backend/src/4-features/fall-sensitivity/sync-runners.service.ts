@@ -1,11 +1,12 @@
 import { Injectable } from '@nestjs/common';
+import { FALL_SETTING_DUE } from '../../1-base/catalogue/topics.js';
 import { Clock } from '../../1-base/clock/clock.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
 import { Log } from '../../1-base/log/log.js';
 import type { Revision } from '../../2-links/watch-link/sync-runner.js';
 import { SyncRunners } from '../../3-people/watch-records/sync-runners.js';
 import type { WatchRow } from '../../3-people/watch-records/watch-records.service.js';
-import { FALL_SETTING_DUE, FallSettings } from './fall-settings.service.js';
+import { FallSettings } from './fall-settings.service.js';
 import type { Setting } from './setting.js';
 import { FallSyncRunner } from './sync-runner.js';
 

@@ -1,15 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
+import { PHONE_BOOK_DUE, WATCH_CHANGED } from '../../1-base/catalogue/topics.js';
 import type { Tx } from '../../1-base/database/database.js';
-import type { Topic } from '../../1-base/database/signals.js';
 import type { Revision } from '../../2-links/watch-link/sync-runner.js';
 import { wakeSyncRunner } from '../../3-people/watch-records/sync-runners.js';
-import {
-  WATCH_CHANGED,
-  type WatchRow,
-} from '../../3-people/watch-records/watch-records.service.js';
+import type { WatchRow } from '../../3-people/watch-records/watch-records.service.js';
 import type { Slot } from './sync-machine.js';
-
-export const PHONE_BOOK_DUE: Topic<string> = { name: 'phone-book-due' };
 
 async function readSlots({ sql }: Tx, watch: WatchRow): Promise<Slot[]> {
   const rows = await sql

@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
+import { PHONE_BOOK_DUE } from '../../1-base/catalogue/topics.js';
 import { Clock } from '../../1-base/clock/clock.js';
 import { Database } from '../../1-base/database/database.js';
 import { Log } from '../../1-base/log/log.js';
 import { SyncRunners } from '../../3-people/watch-records/sync-runners.js';
 import type { WatchRow } from '../../3-people/watch-records/watch-records.service.js';
-import { PHONE_BOOK_DUE, reviseSlots } from './slots.js';
+import { reviseSlots } from './slots.js';
 import type { Slot } from './sync-machine.js';
 import { BookSyncRunner } from './sync-runner.js';
 

@@ -1,11 +1,9 @@
 import { Injectable } from '@nestjs/common';
+import { ERASE_POSITIONS } from '../../1-base/catalogue/job-kinds.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
-import type { JobKind } from '../../1-base/jobs/job-kind.js';
 import { JobRunner } from '../../1-base/jobs/job-runner.service.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { deleteSome } from './deletion.js';
-
-const ERASE: JobKind<string> = { name: 'erase-positions', lane: 'routine' };
 
 /** Erases the positions of a watch id that is no more. Nobody can read them meanwhile. */
 @Injectable()
@@ -15,7 +13,7 @@ export class Erasure {
     database: Database,
     runner: JobRunner,
   ) {
-    runner.handle(ERASE, job =>
+    runner.handle(ERASE_POSITIONS, job =>
       database.transaction(async tx => {
         if (await job.finish(tx)) await this.erase(tx, job.payload);
       }),
@@ -25,7 +23,7 @@ export class Erasure {
   /** Makes a start, and leaves the rest to a job. */
   async erase(tx: Tx, watchId: string): Promise<void> {
     if (await deleteSome(tx, 'positions', [watchId], Number.MAX_SAFE_INTEGER)) {
-      await this.jobs.schedule(tx, ERASE, watchId);
+      await this.jobs.schedule(tx, ERASE_POSITIONS, watchId);
     }
   }
 }

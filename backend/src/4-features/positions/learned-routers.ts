@@ -1,8 +1,9 @@
 import { METRES_PER_DEGREE, metresPerDegreeEast } from '@family-sos/contract';
 import { sql as raw, type SqlBool } from 'kysely';
+import type { Scan } from '../../1-base/catalogue/payloads.js';
 import type { Tx } from '../../1-base/database/database.js';
 import { PreparedQuery } from '../../1-base/database/prepared-query.js';
-import type { Place, Scan } from '../../2-links/channels/look-ups.js';
+import type { Place } from '../../2-links/channels/look-ups.js';
 import { KEPT_MS, type PositionRow } from './position-rows.js';
 import {
   cellKeys,

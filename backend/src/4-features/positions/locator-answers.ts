@@ -1,7 +1,8 @@
 import { HOUR } from '@family-sos/contract';
+import type { Scan } from '../../1-base/catalogue/payloads.js';
 import type { Tx } from '../../1-base/database/database.js';
 import type { Sql } from '../../1-base/database/engine.js';
-import { BEST_CELL_ACCURACY_M, type Place, type Scan } from '../../2-links/channels/look-ups.js';
+import { BEST_CELL_ACCURACY_M, type Place } from '../../2-links/channels/look-ups.js';
 import type { SourcedPlace } from './position-rows.js';
 import { cellKeys } from './router-evidence.js';
 

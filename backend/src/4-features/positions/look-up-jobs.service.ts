@@ -1,11 +1,13 @@
 import { SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { ROUTINE_LOOK_UP, URGENT_LOOK_UP } from '../../1-base/catalogue/job-kinds.js';
+import type { LookUpRequest } from '../../1-base/catalogue/payloads.js';
 import { Clock } from '../../1-base/clock/clock.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
-import type { JobKind, RunningJob } from '../../1-base/jobs/job-kind.js';
+import type { RunningJob } from '../../1-base/jobs/running-job.js';
 import { JobRunner } from '../../1-base/jobs/job-runner.service.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
-import { LookUps, type Scan } from '../../2-links/channels/look-ups.js';
+import { LookUps } from '../../2-links/channels/look-ups.js';
 import { WatchRecords } from '../../3-people/watch-records/watch-records.service.js';
 import { giveAddress, keepAddress, knownAddress, vicinityOf } from './addresses.js';
 import { answerOf, earlierAnswer, keepAnswer, type ScanAt } from './locator-answers.js';
@@ -17,31 +19,14 @@ const REST_MS = 30 * SECOND;
 /** The most routine look-ups that wait for one watch. A prime, so that any rhythm uses them all. */
 const ROUTINE_KEYS = 31;
 
-/** A sighting that needs its address, and first its position if it has a `scan`. */
-export interface Wanted {
-  watchId: string;
-  recordedAt: number;
-  scan?: Scan;
-}
-
 /** `alarm` is the alarm's own sighting, and `emergency` one that follows it. */
 export type Need = 'alarm' | 'emergency' | 'routine';
-
-/** Its tries last some minutes, well past the texts to the emergency contacts. */
-const URGENT: JobKind<Wanted> = {
-  name: 'urgent-look-up',
-  lane: 'look-up',
-  goesFirst: true,
-  maxTries: 15,
-};
-/** The watch's next report makes up for one that fails. */
-const ROUTINE: JobKind<Wanted> = { name: 'look-up', lane: 'look-up', maxTries: 1 };
 
 /** One run of a look-up job. */
 interface Errand {
   /** It was asked for in an emergency, so it is finished even on a lapsed plan. */
   isUrgent: boolean;
-  job: RunningJob<Wanted>;
+  job: RunningJob<LookUpRequest>;
 }
 
 type LocatedListener = (tx: Tx, position: PositionRow) => Promise<void>;
@@ -60,8 +45,8 @@ export class LookUpJobs {
     private readonly clock: Clock,
     runner: JobRunner,
   ) {
-    runner.handle(URGENT, job => this.run({ job, isUrgent: true }));
-    runner.handle(ROUTINE, job => this.run({ job, isUrgent: false }));
+    runner.handle(URGENT_LOOK_UP, job => this.run({ job, isUrgent: true }));
+    runner.handle(ROUTINE_LOOK_UP, job => this.run({ job, isUrgent: false }));
   }
 
   /** Tells of each position that a look-up stores, in the transaction that stores it. */
@@ -70,13 +55,13 @@ export class LookUpJobs {
   }
 
   /** A newer look-up takes the place of one that still waits, so a watch's queue cannot grow. */
-  request(tx: Tx, wanted: Wanted, need: Need): Promise<void> {
+  request(tx: Tx, wanted: LookUpRequest, need: Need): Promise<void> {
     const { watchId, recordedAt } = wanted;
     if (need === 'routine') {
       const turn = Math.floor(recordedAt / SECOND) % ROUTINE_KEYS;
-      return this.jobs.schedule(tx, ROUTINE, wanted, { key: `${watchId}/${turn}` });
+      return this.jobs.schedule(tx, ROUTINE_LOOK_UP, wanted, { key: `${watchId}/${turn}` });
     }
-    return this.jobs.schedule(tx, URGENT, wanted, { key: `${watchId}/${need}` });
+    return this.jobs.schedule(tx, URGENT_LOOK_UP, wanted, { key: `${watchId}/${need}` });
   }
 
   /** Undefined when the server was not asked. */

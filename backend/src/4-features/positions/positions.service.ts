@@ -1,5 +1,6 @@
 import { metresBetween, POSITION_FRESH_MS, type Position } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import type { LookUpRequest } from '../../1-base/catalogue/payloads.js';
 import type { Tx } from '../../1-base/database/database.js';
 import type { Sql } from '../../1-base/database/engine.js';
 import { canBeLocated, LookUps } from '../../2-links/channels/look-ups.js';
@@ -8,7 +9,7 @@ import type { DatedSighting } from '../../3-people/watch-records/watch-clock.js'
 import type { WatchRow } from '../../3-people/watch-records/watch-records.service.js';
 import { learnRouters, recognise } from './learned-routers.js';
 import { earlierAnswer } from './locator-answers.js';
-import { LookUpJobs, type Need, type Wanted } from './look-up-jobs.service.js';
+import { LookUpJobs, type Need } from './look-up-jobs.service.js';
 import {
   isLocating,
   KEPT_MS,
@@ -99,7 +100,7 @@ export class Positions {
     tx: Tx,
     watch: WatchRow,
     sighting: Sighting,
-    moment: Wanted,
+    moment: LookUpRequest,
     need: () => Promise<Need>,
   ): Promise<SourcedPlace | null> {
     const { scan, place } = await recognise(tx, watch.id, sighting);

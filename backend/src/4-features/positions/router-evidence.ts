@@ -1,7 +1,7 @@
 import { DAY, metresBetween, offsetFrom, pointAt } from '@family-sos/contract';
+import type { Cell, Scan } from '../../1-base/catalogue/payloads.js';
 import type { Row } from '../../1-base/database/tables/index.js';
-import type { Place, Scan } from '../../2-links/channels/look-ups.js';
-import type { Cell } from '../../2-links/watch-link/report.js';
+import type { Place } from '../../2-links/channels/look-ups.js';
 
 export type Router = Row<'routers'>;
 

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { alertHeadline, describeAlarmTime, describeLateness, SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { HELD_PUSH } from '../../1-base/catalogue/job-kinds.js';
 import type { Tx } from '../../1-base/database/database.js';
-import type { JobKind } from '../../1-base/jobs/job-kind.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
 import { wearerTime } from '../../3-people/watch-records/wearer-time.js';
 import { readAlarm, type AlarmReading, type Raised } from './alarm-reading.js';
-import { refTo, untilResolved, type AlertRef } from './alert-jobs.js';
+import { refTo, untilResolved } from './alert-jobs.js';
 import { AlertLog } from './alert-log.service.js';
 import { AlertPushes, callToAction, describeTest } from './alert-pushes.service.js';
 import {
@@ -28,11 +28,6 @@ import { addLine } from './timeline.js';
 const PUSH_GAP_MS = 30 * SECOND;
 /** The same alarm this soon after a claim is the wearer still pressing, not something new. */
 const CLAIM_GRACE_MS = 60 * SECOND;
-
-const HELD_PUSH: JobKind<AlertRef & { olderAlarm?: string | undefined }> = {
-  name: 'held-alarm-push',
-  lane: 'deadlines',
-};
 
 /** The alert's columns for this alarm, unless it already has a later one of the kind. */
 function timesOf(alarm: AlarmReading, heardAt: number, alert?: AlertRow): Partial<AlertRow> {

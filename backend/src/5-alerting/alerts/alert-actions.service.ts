@@ -6,15 +6,15 @@ import {
   type Role,
 } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { REMIND_CLAIMER } from '../../1-base/catalogue/job-kinds.js';
 import type { Tx } from '../../1-base/database/database.js';
 import { Refusal } from '../../1-base/http/refusal.js';
-import type { JobKind } from '../../1-base/jobs/job-kind.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { nameOf } from '../../3-people/sign-in/accounts.service.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
 import { whatHappened } from './alarm-words.js';
-import { refTo, untilResponse, type AlertRef } from './alert-jobs.js';
+import { refTo, untilResponse } from './alert-jobs.js';
 import { AlertLog } from './alert-log.service.js';
 import { AlertPushes } from './alert-pushes.service.js';
 import { readAlert, updateAlert, type AlertRow } from './alert-rows.js';
@@ -23,11 +23,6 @@ import { EscalationPort } from './escalation-port.service.js';
 import { addLine } from './timeline.js';
 
 const CLAIM_REMINDER_MS = 15 * MINUTE;
-
-const REMIND_CLAIMER: JobKind<AlertRef & { claimerId: string; isFirst: boolean }> = {
-  name: 'remind-claimer',
-  lane: 'deadlines',
-};
 
 /** A key pressed in a call has no session. */
 type Actor = Pick<Caller, 'userId' | 'sessionId'>;

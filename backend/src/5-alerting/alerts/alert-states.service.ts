@@ -1,8 +1,10 @@
 import { FALL_TEST_GRACE_MS, isEmergency, SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { CHECK_RECEIPTS, ESCALATE } from '../../1-base/catalogue/job-kinds.js';
+import type { AlertRef } from '../../1-base/catalogue/payloads.js';
 import type { Tx } from '../../1-base/database/database.js';
 import { Jobs, type Planned } from '../../1-base/jobs/jobs.service.js';
-import { CHECK_RECEIPTS, ESCALATE, refTo, untilResolved, untilResponse } from './alert-jobs.js';
+import { refTo, untilResolved, untilResponse } from './alert-jobs.js';
 import { AlertPushes } from './alert-pushes.service.js';
 import { updateAlert, type AlertRow } from './alert-rows.js';
 import { EscalationPort } from './escalation-port.service.js';
@@ -15,11 +17,11 @@ const RECEIPT_WINDOW_MS = 3 * SECOND;
  * The job from which all of the members' first texts and calls follow, for an alert that is open
  * from `now`. Scheduling it again replaces one that has not run.
  */
-export function wakingOf(alert: AlertRow, now: number): Planned {
+export function wakingOf(alert: AlertRow, now: number): Planned<AlertRef & { since: number }> {
   const testerHasUntil = alert.fallTesterId ? alert.startedAt + FALL_TEST_GRACE_MS : 0;
   return {
     kind: CHECK_RECEIPTS,
-    payload: { since: now, ...refTo(alert) } satisfies typeof CHECK_RECEIPTS.payload,
+    payload: { since: now, ...refTo(alert) },
     dueAt: Math.max(now + RECEIPT_WINDOW_MS, testerHasUntil),
     scope: untilResponse(alert.id),
     key: alert.id,

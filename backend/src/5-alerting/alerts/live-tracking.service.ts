@@ -1,19 +1,18 @@
 import { MINUTE } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { LOCATE } from '../../1-base/catalogue/job-kinds.js';
+import type { AlertRef } from '../../1-base/catalogue/payloads.js';
 import type { Tx } from '../../1-base/database/database.js';
-import type { JobKind } from '../../1-base/jobs/job-kind.js';
 import { Jobs, type Planned } from '../../1-base/jobs/jobs.service.js';
 import { WatchCommands } from '../../3-people/watch-records/watch-commands.service.js';
 import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
-import { refTo, untilResolved, type AlertRef } from './alert-jobs.js';
+import { refTo, untilResolved } from './alert-jobs.js';
 import { findUnresolved, readAlert, type AlertRow } from './alert-rows.js';
 
 /** One request makes the watch report for about this long. */
 const BURST_MS = 3 * MINUTE;
 /** After this, its battery matters more. */
 const TRACKING_MS = 30 * MINUTE;
-
-const LOCATE: JobKind<AlertRef> = { name: 'locate', lane: 'routine' };
 
 /** The next request for positions. It replaces any that waits. */
 export const trackingOf = (alert: AlertRow, dueAt: number): Planned<AlertRef> => ({

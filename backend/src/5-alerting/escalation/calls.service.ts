@@ -1,14 +1,15 @@
 import { Injectable } from '@nestjs/common';
+import { CALL_NEXT, REMIND_FAMILY } from '../../1-base/catalogue/job-kinds.js';
+import type { AlertRef } from '../../1-base/catalogue/payloads.js';
 import type { Tx } from '../../1-base/database/database.js';
-import type { RunningJob } from '../../1-base/jobs/job-kind.js';
+import type { RunningJob } from '../../1-base/jobs/running-job.js';
 import { JobRunner } from '../../1-base/jobs/job-runner.service.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { failed } from '../../2-links/telephony/outcome.js';
 import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
-import type { AlertRef } from '../alerts/alert-jobs.js';
 import { AlertPushes } from '../alerts/alert-pushes.service.js';
 import { readAlert, updateAlert, type AlertRow } from '../alerts/alert-rows.js';
-import { CALL_NEXT, keepGoing, REMIND_FAMILY, REMINDER_MS } from './escalation-jobs.js';
+import { keepGoing, REMINDER_MS } from './escalation-jobs.js';
 import { replyToContact } from './speeches.js';
 import { StepCaller } from './step-caller.service.js';
 import { StepTracker } from './step-tracker.service.js';

@@ -6,11 +6,18 @@ import {
   type EmergencyContact,
 } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import {
+  CALL_NEXT,
+  CONTACT_ADDED,
+  ESCALATE,
+  ESCALATE_AGAIN,
+  REMIND_FAMILY,
+} from '../../1-base/catalogue/job-kinds.js';
+import type { AlertRef } from '../../1-base/catalogue/payloads.js';
 import type { Tx } from '../../1-base/database/database.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
-import { CONTACT_ADDED, listContacts } from '../../4-features/contacts/contacts.service.js';
-import { ESCALATE, type AlertRef } from '../alerts/alert-jobs.js';
+import { listContacts } from '../../4-features/contacts/contacts.service.js';
 import { AlertPushes } from '../alerts/alert-pushes.service.js';
 import { findUnresolved, readAlert, updateAlert, type AlertRow } from '../alerts/alert-rows.js';
 import { EscalationPort, type EscalationHandler } from '../alerts/escalation-port.service.js';
@@ -18,13 +25,7 @@ import { forgetOldReminders } from '../alerts/old-reminders.js';
 import { addLine } from '../alerts/timeline.js';
 import { newsForContacts } from './contact-news.js';
 import { outcomeOfRound } from './contacts-outcome.js';
-import {
-  CALL_NEXT,
-  ESCALATE_AGAIN,
-  keepGoing,
-  REMIND_FAMILY,
-  REMINDER_MS,
-} from './escalation-jobs.js';
+import { keepGoing, REMINDER_MS } from './escalation-jobs.js';
 import { FamilyWaking } from './family-waking.service.js';
 import { reportSteps } from './step-report.js';
 import { StepTracker } from './step-tracker.service.js';

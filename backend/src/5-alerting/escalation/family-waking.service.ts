@@ -1,14 +1,14 @@
 import { SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { CHECK_RECEIPTS, WAKE_EVERYONE } from '../../1-base/catalogue/job-kinds.js';
 import type { Tx } from '../../1-base/database/database.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { Channels } from '../../2-links/channels/channels.js';
 import { whoConfirmed } from '../../3-people/notifications/alert-push-records.js';
 import { numberToCall } from '../../3-people/notifications/reach.js';
 import { WatchRecords } from '../../3-people/watch-records/watch-records.service.js';
-import { CHECK_RECEIPTS, untilResponse } from '../alerts/alert-jobs.js';
+import { untilResponse } from '../alerts/alert-jobs.js';
 import { readAlert, type AlertRow } from '../alerts/alert-rows.js';
-import { WAKE_EVERYONE } from './escalation-jobs.js';
 import { isTimeToCall } from './member-calls.service.js';
 import { asRecipient, readMembers, type MemberRow } from './members.js';
 import { StepTracker } from './step-tracker.service.js';

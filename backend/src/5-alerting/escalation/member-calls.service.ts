@@ -1,7 +1,9 @@
 import { HOUR } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { CALL_MEMBER } from '../../1-base/catalogue/job-kinds.js';
+import type { StepRef } from '../../1-base/catalogue/payloads.js';
 import type { Tx } from '../../1-base/database/database.js';
-import type { RunningJob } from '../../1-base/jobs/job-kind.js';
+import type { RunningJob } from '../../1-base/jobs/running-job.js';
 import { JobRunner } from '../../1-base/jobs/job-runner.service.js';
 import { Channels } from '../../2-links/channels/channels.js';
 import { failed } from '../../2-links/telephony/outcome.js';
@@ -9,7 +11,6 @@ import { numberToCall } from '../../3-people/notifications/reach.js';
 import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
 import { AlertActions } from '../alerts/alert-actions.service.js';
 import { readAlert, type AlertRow } from '../alerts/alert-rows.js';
-import { CALL_MEMBER, type StepRef } from './escalation-jobs.js';
 import { readMember } from './members.js';
 import { replyToMember } from './speeches.js';
 import { StepCaller } from './step-caller.service.js';

@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
+import type { AlertRef } from '../../1-base/catalogue/payloads.js';
 import type { Tx } from '../../1-base/database/database.js';
-import type { RunningJob } from '../../1-base/jobs/job-kind.js';
+import type { RunningJob } from '../../1-base/jobs/running-job.js';
 import { CallPlacer } from '../../2-links/telephony/call-placer.service.js';
 import type { CallPurpose } from '../../2-links/telephony/line-sharing.js';
 import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
-import type { AlertRef } from '../alerts/alert-jobs.js';
 import { readAlert, type AlertRow } from '../alerts/alert-rows.js';
 import { Messages } from './messages.service.js';
 import { ALERT_IS_OVER } from './speeches.js';

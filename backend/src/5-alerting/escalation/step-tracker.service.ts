@@ -1,5 +1,7 @@
 import { CALL_THEM_YOURSELF, HOUR, SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { CALL_MEMBER, SEND_EMAIL, SEND_TEXT } from '../../1-base/catalogue/job-kinds.js';
+import type { StepRef } from '../../1-base/catalogue/payloads.js';
 import type { Tx } from '../../1-base/database/database.js';
 import { Jobs, type Planned } from '../../1-base/jobs/jobs.service.js';
 import { Log } from '../../1-base/log/log.js';
@@ -9,13 +11,7 @@ import { refTo, untilResponse } from '../alerts/alert-jobs.js';
 import { AlertPushes } from '../alerts/alert-pushes.service.js';
 import type { AlertRow } from '../alerts/alert-rows.js';
 import { outcomeOfRound } from './contacts-outcome.js';
-import {
-  CALL_MEMBER,
-  SEND_EMAIL,
-  SEND_TEXT,
-  untilMemberStops,
-  type StepRef,
-} from './escalation-jobs.js';
+import { untilMemberStops } from './escalation-jobs.js';
 import {
   addSteps,
   closeSteps,
@@ -30,14 +26,14 @@ import {
 /** With the 10 s that a text's try may hang, it goes out within 30 s of its channel's recovery. */
 const RETRY_MS = 20 * SECOND;
 
-const JOB_KINDS = { sms: SEND_TEXT, email: SEND_EMAIL, call: CALL_MEMBER };
+const JOB_BY_STEP = { sms: SEND_TEXT, email: SEND_EMAIL, call: CALL_MEMBER };
 
 /** The contacts' calls have none: one job takes them in turn. */
 const hasOwnJob = ({ role, kind }: StepRow): boolean => role === 'member' || kind !== 'call';
 
 function jobFor(alert: AlertRow, step: StepRow): Planned<StepRef> {
   const job = {
-    kind: JOB_KINDS[step.kind],
+    kind: JOB_BY_STEP[step.kind],
     payload: { ...refTo(alert), stepId: step.id },
     dueAt: step.retryAt ?? step.at,
   };

@@ -1,7 +1,9 @@
 import { SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { CALL_NEXT, SEND_EMAIL, SEND_TEXT } from '../../1-base/catalogue/job-kinds.js';
+import type { StepRef } from '../../1-base/catalogue/payloads.js';
 import type { Tx } from '../../1-base/database/database.js';
-import type { RunningJob } from '../../1-base/jobs/job-kind.js';
+import type { RunningJob } from '../../1-base/jobs/running-job.js';
 import { JobRunner } from '../../1-base/jobs/job-runner.service.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { Log } from '../../1-base/log/log.js';
@@ -13,7 +15,6 @@ import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-
 import { headlineOf } from '../alerts/alarm-words.js';
 import { findUnresolved, readAlert, type AlertRow } from '../alerts/alert-rows.js';
 import { newsForContacts } from './contact-news.js';
-import { CALL_NEXT, SEND_EMAIL, SEND_TEXT, type StepRef } from './escalation-jobs.js';
 import { readMember, type MemberRow } from './members.js';
 import { Messages } from './messages.service.js';
 import { StepTracker } from './step-tracker.service.js';

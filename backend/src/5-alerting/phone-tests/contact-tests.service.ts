@@ -1,9 +1,11 @@
 import type { ContactTest } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { SEND_TEST_TEXT } from '../../1-base/catalogue/job-kinds.js';
+import type { TestText } from '../../1-base/catalogue/payloads.js';
 import { Clock } from '../../1-base/clock/clock.js';
 import { Database } from '../../1-base/database/database.js';
 import { Refusal } from '../../1-base/http/refusal.js';
-import type { JobKind, RunningJob } from '../../1-base/jobs/job-kind.js';
+import type { RunningJob } from '../../1-base/jobs/running-job.js';
 import { JobRunner } from '../../1-base/jobs/job-runner.service.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { Channels } from '../../2-links/channels/channels.js';
@@ -16,15 +18,7 @@ import { WatchRecords } from '../../3-people/watch-records/watch-records.service
 import { adderOf, listContacts } from '../../4-features/contacts/contacts.service.js';
 import { findListed } from '../../4-features/number-lists/checks.js';
 import { requireNoEmergency } from './no-emergency.js';
-import { TestCalls, type TestCall } from './test-calls.service.js';
-
-type TestText = TestCall & { text: string };
-
-const SEND_TEST_TEXT: JobKind<TestText> = {
-  name: 'send-test-text',
-  lane: 'routine-messages',
-  maxTries: 3,
-};
+import { TestCalls } from './test-calls.service.js';
 
 /** They never say that nobody needs help: the same number may be another family's contact. */
 function wordsOf(adder: string, wearer: string, willCall: boolean) {

@@ -1,32 +1,20 @@
 import { MINUTE, OWN_TEST_DELAY_MS, type PhoneTest } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { RING_OWN_PHONE } from '../../1-base/catalogue/job-kinds.js';
+import type { OwnTest } from '../../1-base/catalogue/payloads.js';
 import { Clock } from '../../1-base/clock/clock.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
 import type { Sql } from '../../1-base/database/engine.js';
-import type { JobKind } from '../../1-base/jobs/job-kind.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { Channels } from '../../2-links/channels/channels.js';
 import { Notifier } from '../../3-people/notifications/notifier.service.js';
 import { numberToCall } from '../../3-people/notifications/reach.js';
-import {
-  beginTest,
-  readTest,
-  scopeOf,
-  type TestRun,
-} from '../../3-people/phone-test-results/phone-test-rows.js';
+import { beginTest, readTest, scopeOf } from '../../3-people/phone-test-results/phone-test-rows.js';
 import { RateLimits } from '../../3-people/sign-in/rate-limits.service.js';
 import { requireAnyFamily, watchIdsOf } from '../../3-people/watch-records/any-family.js';
 import { WatchRecords } from '../../3-people/watch-records/watch-records.service.js';
 import { anyHasEmergency, requireNoEmergency } from './no-emergency.js';
 import { TestCalls } from './test-calls.service.js';
-
-interface OwnTest extends TestRun {
-  /** Any watch of the member's, since a push always belongs to one. */
-  watchId: string;
-  phone: string | null;
-}
-
-const RING_OWN_PHONE: JobKind<OwnTest> = { name: 'ring-own-phone', lane: 'routine' };
 
 const TEST_PUSH = {
   subject: 'test',

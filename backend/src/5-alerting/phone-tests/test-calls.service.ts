@@ -1,7 +1,10 @@
 import type { PhoneTestStatus } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { PLACE_TEST_CALL } from '../../1-base/catalogue/job-kinds.js';
+import type { TestCall, TestRun } from '../../1-base/catalogue/payloads.js';
+import { WATCH_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
-import type { JobKind, RunningJob } from '../../1-base/jobs/job-kind.js';
+import type { RunningJob } from '../../1-base/jobs/running-job.js';
 import { JobRunner } from '../../1-base/jobs/job-runner.service.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { CallPlacer } from '../../2-links/telephony/call-placer.service.js';
@@ -9,22 +12,10 @@ import {
   endTest,
   scopeOf,
   TEST_LIMIT_MS,
-  type TestRun,
 } from '../../3-people/phone-test-results/phone-test-rows.js';
 import { watchIdsOf } from '../../3-people/watch-records/any-family.js';
 import { roleOf } from '../../3-people/watch-records/membership.js';
-import { WATCH_CHANGED } from '../../3-people/watch-records/watch-records.service.js';
 import { anyHasEmergency } from './no-emergency.js';
-
-export interface TestCall extends TestRun {
-  watchId: string;
-  /** The member who asked for the test. */
-  askerId: string;
-  phone: string;
-  speech: string;
-}
-
-const PLACE_TEST_CALL: JobKind<TestCall> = { name: 'place-test-call', lane: 'voice', maxTries: 3 };
 
 const PASSED_WORDS = 'Thank you. The test has passed. Goodbye.';
 

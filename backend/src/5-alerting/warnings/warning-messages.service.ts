@@ -1,36 +1,23 @@
 import { HOUR, SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { SEND_WARNING } from '../../1-base/catalogue/job-kinds.js';
+import type { OwnWarning } from '../../1-base/catalogue/payloads.js';
 import type { Tx } from '../../1-base/database/database.js';
-import type { JobKind, RunningJob } from '../../1-base/jobs/job-kind.js';
+import type { RunningJob } from '../../1-base/jobs/running-job.js';
 import { JobRunner } from '../../1-base/jobs/job-runner.service.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { Log } from '../../1-base/log/log.js';
 import { Channels } from '../../2-links/channels/channels.js';
 import { TextSender } from '../../2-links/telephony/text-sender.service.js';
 import { numberToText } from '../../3-people/notifications/reach.js';
-import type { PushedWarning } from '../../3-people/notifications/warning-follow-up.js';
 import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
 import { readMember } from '../escalation/members.js';
 import { WARNING_WORDS, type WarningWords } from './warning-words.js';
-
-/** A warning for one member. */
-interface OwnWarning extends Pick<PushedWarning, 'watchId' | 'kind' | 'pushId'> {
-  userId: string;
-  /** The text failed, and its words have been emailed while it is tried again. */
-  isEmailed?: boolean;
-}
 
 interface Message extends WarningWords {
   phone: string | null;
   email: string;
 }
-
-/** About an hour of tries. */
-const SEND_WARNING: JobKind<OwnWarning> = {
-  name: 'send-warning',
-  lane: 'routine-messages',
-  maxTries: 120,
-};
 
 const QUIET_MS = 6 * HOUR;
 const MAIL_LIMIT_MS = 30 * SECOND;

@@ -1,6 +1,6 @@
 import { describeSpan, FALL_LEVEL_NAMES } from '@family-sos/contract';
+import type { WarningKind } from '../../1-base/catalogue/payloads.js';
 import type { Sql } from '../../1-base/database/engine.js';
-import type { WarningKind } from '../../1-base/database/tables/people.js';
 import type { WatchRow } from '../../3-people/watch-records/watch-records.service.js';
 
 export interface WarningWords {

@@ -1,21 +1,13 @@
 import { DAY, MINUTE } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { FOLLOW_UP_WARNING, REPEAT_OFFLINE } from '../../1-base/catalogue/job-kinds.js';
+import type { PushedWarning } from '../../1-base/catalogue/payloads.js';
 import type { Tx } from '../../1-base/database/database.js';
-import type { JobKind } from '../../1-base/jobs/job-kind.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { Notifier } from '../../3-people/notifications/notifier.service.js';
-import {
-  FOLLOW_UP_WARNING,
-  type PushedWarning,
-} from '../../3-people/notifications/warning-follow-up.js';
 import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
 import { WarningMessages } from './warning-messages.service.js';
 import { offlineWords } from './warning-words.js';
-
-const REPEAT_OFFLINE: JobKind<{ watchId: string; alertedAt: number }> = {
-  name: 'repeat-offline-warning',
-  lane: 'routine',
-};
 
 const OFFLINE_REPEATS = 7;
 /** An app that is opened later may find the watch back, and shows how things stand anyway. */

@@ -1,7 +1,7 @@
 import { describeSpan, HOUR, MINUTE } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { CHECK_SILENCE, CHECK_STEADY } from '../../1-base/catalogue/job-kinds.js';
 import type { Tx } from '../../1-base/database/database.js';
-import type { JobKind } from '../../1-base/jobs/job-kind.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { isOnline, OFFLINE_AFTER_MS } from '../../3-people/watch-records/presence.service.js';
 import { WatchCommands } from '../../3-people/watch-records/watch-commands.service.js';
@@ -18,17 +18,10 @@ const TIME_TO_RECONNECT_MS = 10 * MINUTE;
 /** Once an alert has been held this long in all, further restarts no longer hold it. */
 const MOST_HELD_MS = 30 * MINUTE;
 
-const CHECK_SILENCE: JobKind<{ watchId: string; heldMs: number }> = {
-  name: 'check-silence',
-  lane: 'routine',
-};
-
 /** A power-off after this many offline alerts within an hour is taken as power cycling. */
 const ALERTS_BEFORE_CYCLING = 2;
 /** The alert of a watch that is power cycling stays open until it has been on for this long. */
 const STEADY_MS = 5 * MINUTE;
-
-const CHECK_STEADY: JobKind<{ watchId: string }> = { name: 'check-steady', lane: 'routine' };
 
 const ADVICE = 'SOS and fall alerts cannot reach you until it is back.';
 

@@ -1,7 +1,7 @@
 import type { PlanStatus } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { PLAN_CHANGED } from '../../1-base/catalogue/job-kinds.js';
 import { Notifier } from '../../3-people/notifications/notifier.service.js';
-import { PLAN_CHANGED } from '../../3-people/watch-records/registry.service.js';
 import { WatchRecords } from '../../3-people/watch-records/watch-records.service.js';
 import { WatchHealth } from './watch-health.service.js';
 

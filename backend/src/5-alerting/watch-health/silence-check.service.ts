@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@family-sos/contract';
 import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
+import { FIND_QUIET_WATCHES } from '../../1-base/catalogue/job-kinds.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
-import type { JobKind } from '../../1-base/jobs/job-kind.js';
 import { JobRunner } from '../../1-base/jobs/job-runner.service.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { Offline } from './offline.service.js';
@@ -11,8 +11,6 @@ const QUIET_MS = 10 * MINUTE;
 const STRETCH_MS = 5 * SECOND;
 /** Few enough that an alarm does not wait long behind one transaction. */
 const WATCHES_AT_ONCE = 200;
-
-const CHECK_SILENCE: JobKind<null> = { name: 'roll-call', lane: 'routine' };
 
 const endOfStretch = (time: number): number => time - (time % STRETCH_MS) + STRETCH_MS;
 
@@ -28,7 +26,7 @@ export class SilenceCheck implements OnApplicationBootstrap {
     private readonly offline: Offline,
     runner: JobRunner,
   ) {
-    runner.handle(CHECK_SILENCE, job =>
+    runner.handle(FIND_QUIET_WATCHES, job =>
       database.transaction(async tx => {
         if (await job.finish(tx)) await this.call(tx);
       }),
@@ -42,7 +40,7 @@ export class SilenceCheck implements OnApplicationBootstrap {
   /** The silence checks stop while no watch is awaited, so each that is newly awaited books one. */
   book(tx: Tx, awaitedSince = tx.now): Promise<void> {
     const dueAt = endOfStretch(awaitedSince + QUIET_MS);
-    return this.jobs.schedule(tx, CHECK_SILENCE, null, {
+    return this.jobs.schedule(tx, FIND_QUIET_WATCHES, null, {
       dueAt,
       key: `${dueAt}`,
       keepExisting: true,
@@ -72,6 +70,6 @@ export class SilenceCheck implements OnApplicationBootstrap {
       .where('id', 'in', ids)
       .execute();
     await this.offline.follow(tx, ids);
-    await this.jobs.schedule(tx, CHECK_SILENCE, null);
+    await this.jobs.schedule(tx, FIND_QUIET_WATCHES, null);
   }
 }

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
+import { REVIEW_HEALTH } from '../../1-base/catalogue/job-kinds.js';
 import type { Tx } from '../../1-base/database/database.js';
-import type { JobKind } from '../../1-base/jobs/job-kind.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import type { WatchReport } from '../../2-links/watch-link/report.js';
 import {
@@ -12,17 +12,6 @@ import { LowBattery } from './low-battery.service.js';
 import { Offline } from './offline.service.js';
 import { SilenceCheck } from './silence-check.service.js';
 
-/** What a report has left to do. */
-interface Review {
-  watchId: string;
-  /** The report ended a long silence. */
-  returned: boolean;
-  /** It had a current battery reading. The stored one may be from before a night on the charger. */
-  measured: boolean;
-}
-
-const REVIEW: JobKind<Review> = { name: 'review-health', lane: 'routine' };
-
 /** Where the other features tell of what may open or clear a battery or offline alert. */
 @Injectable()
 export class WatchHealth {
@@ -33,7 +22,7 @@ export class WatchHealth {
     private readonly silenceCheck: SilenceCheck,
     watches: WatchRecords,
   ) {
-    watches.onDue(REVIEW, async (tx, watch, { returned, measured }) => {
+    watches.onDue(REVIEW_HEALTH, async (tx, watch, { returned, measured }) => {
       if (returned) await silenceCheck.book(tx, watch.awaitedSince ?? tx.now);
       await this.review(tx, watch, measured);
     });
@@ -52,7 +41,7 @@ export class WatchHealth {
     if (!isNews) return;
     // An emergency's commit does not wait for battery and offline alerts.
     if (report.emergencies.length > 0) {
-      await this.jobs.schedule(tx, REVIEW, { watchId: watch.id, returned, measured });
+      await this.jobs.schedule(tx, REVIEW_HEALTH, { watchId: watch.id, returned, measured });
       return;
     }
     // The next report makes up for a review that fails, but would not book the silence check.

@@ -1,12 +1,9 @@
 import { Injectable } from '@nestjs/common';
+import { WATCH_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
 import { Refusal } from '../../1-base/http/refusal.js';
 import { Sessions } from '../../3-people/sign-in/sessions.service.js';
-import {
-  lockWatch,
-  WATCH_CHANGED,
-  type WatchRow,
-} from '../../3-people/watch-records/watch-records.service.js';
+import { lockWatch, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
 import { Members } from './members.service.js';
 
 /** In the order of their ids, so that two deletions cannot wait for each other. */

@@ -1,10 +1,10 @@
 import type { Member, Role } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { USER_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
 import { Refusal } from '../../1-base/http/refusal.js';
 import { WorkingChannels } from '../../2-links/channels/working-channels.service.js';
 import { Notifier } from '../../3-people/notifications/notifier.service.js';
-import { USER_CHANGED } from '../../3-people/sign-in/accounts.service.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
 import { AlertActions } from '../../5-alerting/alerts/alert-actions.service.js';

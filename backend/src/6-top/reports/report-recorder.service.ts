@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
+import { SESSION_REPLACED } from '../../1-base/catalogue/topics.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
-import type { Topic } from '../../1-base/database/signals.js';
 import type { WatchReport } from '../../2-links/watch-link/report.js';
 import type { WatchSession } from '../../2-links/watch-link/session.js';
 import { isOnline, Presence } from '../../3-people/watch-records/presence.service.js';
@@ -15,11 +15,6 @@ import { Alarms } from '../../5-alerting/alerts/alarms.service.js';
 import { AlertPositions } from '../../5-alerting/alerts/alert-positions.service.js';
 import { LiveTracking } from '../../5-alerting/alerts/live-tracking.service.js';
 import { WatchHealth } from '../../5-alerting/watch-health/watch-health.service.js';
-
-/** A newer connection has taken over, perhaps in another process than the one with this session. */
-export const SESSION_REPLACED: Topic<{ imei: string; sessionId: string }> = {
-  name: 'session-replaced',
-};
 
 /** Whether a report made its connection the watch's own, or ended a silence on it. */
 export type Arrival = 'connected' | 'returned' | null;

@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
+import { SESSION_REPLACED } from '../../1-base/catalogue/topics.js';
 import { Database } from '../../1-base/database/database.js';
 import type { WatchReport } from '../../2-links/watch-link/report.js';
 import type { WatchHandler, WatchSession } from '../../2-links/watch-link/session.js';
 import { WatchLink } from '../../2-links/watch-link/watch-link.service.js';
 import { Registry } from '../../3-people/watch-records/registry.service.js';
-import { ReportRecorder, SESSION_REPLACED, type WatchWork } from './report-recorder.service.js';
+import { ReportRecorder, type WatchWork } from './report-recorder.service.js';
 import { isAboutSettings, SettingsRouter } from './settings-router.service.js';
 
 /** Takes what a watch says down one of two paths. Only an answer about a setting waits for a sync runner. */
@@ -18,7 +19,9 @@ export class ReportRouter implements WatchHandler {
     link: WatchLink,
   ) {
     link.handOver(this);
-    database.signals.on(SESSION_REPLACED, ({ imei, sessionId }) => link.drop(imei, sessionId));
+    database.signals.on(SESSION_REPLACED, 'ReportRouter', ({ imei, sessionId }) =>
+      link.drop(imei, sessionId),
+    );
   }
 
   lookUp(wireId: string): Promise<string | undefined> {

@@ -59,6 +59,8 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
       () => jobs.stop(),
       () => link.close(),
     );
+    jobs.checkHandlers();
+    database.signals.checkHandlers();
     await jobs.start();
     const watchPort = await link.listen({ host: watchHost, port: options.watchPort, allows });
     gateway.attach(server);

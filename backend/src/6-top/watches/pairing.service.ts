@@ -1,5 +1,6 @@
 import type { Label, PairingRequest } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
+import { WATCH_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
 import { Refusal } from '../../1-base/http/refusal.js';
 import { hashSecret } from '../../3-people/sign-in/secrets.js';
@@ -7,7 +8,6 @@ import { roleOf } from '../../3-people/watch-records/membership.js';
 import {
   lockWatch,
   updateWatch,
-  WATCH_CHANGED,
   type WatchRow,
 } from '../../3-people/watch-records/watch-records.service.js';
 import { FallSettings } from '../../4-features/fall-sensitivity/fall-settings.service.js';

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
+import { USER_CHANGED } from '../../1-base/catalogue/topics.js';
 import type { Tx } from '../../1-base/database/database.js';
 import { Refusal } from '../../1-base/http/refusal.js';
 import { Notifier } from '../../3-people/notifications/notifier.service.js';
-import { nameOf, USER_CHANGED } from '../../3-people/sign-in/accounts.service.js';
+import { nameOf } from '../../3-people/sign-in/accounts.service.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
 import { clearPhoneBook } from '../../4-features/phone-book/slots.js';

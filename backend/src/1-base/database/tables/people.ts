@@ -5,10 +5,8 @@ import type {
   Push,
   PushPriority,
 } from '@family-sos/contract';
+import type { WarningKind } from '../../catalogue/payloads.js';
 import type { Time } from './time.js';
-
-export type WarningKind =
-  'low_battery' | 'offline' | 'plan_lapsed' | 'missed_alarm' | 'fall_off' | 'fall_pending';
 
 export interface PeopleTables {
   rateLimits: { key: string; used: number; resetAt: Time };
