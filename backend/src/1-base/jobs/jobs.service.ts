@@ -5,7 +5,6 @@ import type { JobKind } from '../catalogue/job-kinds.js';
 import { JOBS_DUE, LEASE_ENDED } from '../catalogue/topics.js';
 import type { Tx } from '../database/database.js';
 import { PreparedQuery } from '../database/prepared-query.js';
-import type { JobKind } from './job-kind.js';
 
 /** Every lane looks for work this often, so only sooner jobs need to wake it. */
 export const POLL_MS = SECOND;
