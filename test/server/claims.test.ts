@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { startWorld } from '../support/index.js';
 
@@ -115,24 +116,51 @@ describe('a claim that races', () => {
     expect(alert.steps.filter(step => step.status === 'pending')).toEqual([]);
   }
 
-  const pause = ms => new Promise(resolve => setTimeout(resolve, ms));
-  const HEAD_STARTS_MS = [0, 1, 2, 4, 8, 16, 32];
+  const after = (ms, act) => (ms < 0 ? act() : pause(ms).then(act));
+  const LAGS_MS = [-4, 0, 1, 2, 4, 8, 16, 32];
 
-  test.each(HEAD_STARTS_MS)('the deadline, %i ms behind it, leaves no call', async ms => {
-    const { world, ben, path, latestAlert } = await emergency();
-    world.allowTextsAndCalls();
-    await Promise.all([world.skip(120), pause(ms).then(() => ben.post(`${path}/claim`))]);
-    await expectNoMoreCalls(world, latestAlert);
-  });
+  /**
+   * Runs the race with the claim each lag behind its rival, and then with wider lags until each has
+   * come first. `prepare` returns the `rival`, and `rivalWon`, which reads the order from the outcome.
+   */
+  async function expectNoCallInEitherOrder(options, prepare) {
+    const winners = new Set();
+    async function race(lagMs) {
+      const scene = await emergency(options);
+      const { world, ben, path, latestAlert } = scene;
+      world.allowTextsAndCalls();
+      const { rival, rivalWon } = await prepare(scene);
+      await Promise.all([after(-lagMs - 1, rival), after(lagMs, () => ben.post(`${path}/claim`))]);
+      await expectNoMoreCalls(world, latestAlert);
+      winners.add((await rivalWon()) ? 'rival' : 'claim');
+      await world.close();
+    }
+    for (const lagMs of LAGS_MS) await race(lagMs);
+    for (let ms = 64; winners.size < 2 && ms <= 4096; ms *= 4) {
+      await race(winners.has('claim') ? ms : -ms);
+    }
+    expect(winners).toEqual(new Set(['claim', 'rival']));
+  }
 
-  test.each(HEAD_STARTS_MS)('the start of a call, %i ms behind it, leaves no call', async ms => {
-    const { world, ben, contacts, path, latestAlert } = await emergency({ contacts: 3 });
-    world.allowTextsAndCalls();
-    await world.skip(120);
-    const first = await world.expectCall(contacts[0]);
-    // The claim may hang this call up before it can be marked busy.
-    const busy = first.busy().catch(() => {});
-    await Promise.all([busy, pause(ms).then(() => ben.post(`${path}/claim`))]);
-    await expectNoMoreCalls(world, latestAlert);
-  });
+  test('the deadline leaves no call, whichever comes first', () =>
+    expectNoCallInEitherOrder({}, async ({ world, latestAlert }) => {
+      // A long skip takes so long to reach the deadline that the claim would always win.
+      await world.skip(110);
+      return {
+        rival: () => world.skip(10),
+        rivalWon: async () => (await latestAlert()).steps.length > 0,
+      };
+    }));
+
+  test('the start of a call leaves no call, whichever comes first', () =>
+    expectNoCallInEitherOrder({ contacts: 3 }, async ({ world, contacts }) => {
+      await world.skip(120);
+      const first = await world.expectCall(contacts[0]);
+      return {
+        // The claim may hang this call up before it can be marked busy.
+        rival: () => first.busy().catch(() => {}),
+        rivalWon: async () =>
+          (await world.outbox()).calls.some(({ to }) => to === contacts[1].phone),
+      };
+    }));
 });
