@@ -4,8 +4,23 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 import { noImportCircles } from './eslint-import-circles.js';
+import { noUntypedFloatingPromises } from './eslint-untyped-promises.js';
 
 const EXPO_PUSH_SERVICE = '/^(getExpoPushTokenAsync|setAutoServerRegistrationEnabledAsync)$/';
+
+/** Catches a dropped `await` in these files, with the types of this TypeScript project. */
+const everyPromiseAwaited = (files, project) => ({
+  files,
+  languageOptions: {
+    parser: typescript.parser,
+    parserOptions: { project, tsconfigRootDir: import.meta.dirname },
+  },
+  plugins: {
+    typed: typescript.plugin,
+    untyped: { rules: { 'no-floating-promises': noUntypedFloatingPromises } },
+  },
+  rules: { 'typed/no-floating-promises': 'error', 'untyped/no-floating-promises': 'error' },
+});
 
 export default defineConfig(
   globalIgnores(['**/dist/', 'app/ios/', 'app/android/', '**/.expo/', 'data/']),
@@ -45,4 +60,14 @@ export default defineConfig(
     files: ['app/test/**', 'app/scripts/**', 'app/*.js'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
+  everyPromiseAwaited(
+    ['{test,backend/test,bench,chaos,scripts}/**/*.{js,ts}'],
+    'tsconfig.lint.json',
+  ),
+  everyPromiseAwaited(
+    ['app/*.{ts,tsx}', 'app/{src,test}/**/*.{js,ts,tsx}'],
+    'app/tsconfig.lint.json',
+  ),
+  // These use none of the helpers whose names the rule goes by.
+  { files: ['backend/test/**'], rules: { 'untyped/no-floating-promises': 'off' } },
 );

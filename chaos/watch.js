@@ -23,7 +23,7 @@ export class Watch {
   }
 
   close() {
-    this.line?.close();
+    void this.line?.close();
   }
 
   /** Returns how many repeats it took. */

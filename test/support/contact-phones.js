@@ -14,6 +14,7 @@ export class ContactPhones {
   expected = { texts: new Set(), calls: new Set() };
   allowed = false;
 
+  /** @param {import('./world.js').World} world */
   constructor(world) {
     this.world = world;
   }

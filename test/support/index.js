@@ -15,6 +15,7 @@ export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
 const log = createLog(process.env.TEST_LOG ?? 'silent');
 
+/** @type {<W extends World>(world: W) => W} */
 function closeWithTest(world) {
   onTestFinished(() => world.close());
   return world;

@@ -6,6 +6,7 @@ const STATUS = { none: '00000000', sos: '00010000', fall: '00200000' };
 
 /** The stand-in's pretend watch. Each action returns its state once the server has dealt with it. */
 export class PretendWatch {
+  /** @param {import('./world.js').World} world */
   constructor(world, imei) {
     this.controls = world.controls;
     this.imei = imei;

@@ -201,6 +201,7 @@ export class World {
     watch: kind = {},
     numbers = 'none',
   } = {}) {
+    /** @type {Phone[]} */
     const people = [];
     for (const [index, name] of names.entries()) {
       people.push(await this.signIn(name, { platform: index % 2 ? 'android' : 'ios' }));
@@ -221,13 +222,16 @@ export class World {
       if (numbers === 'verified') await this.verifyNumber(person);
     }
 
+    /** @type {PretendWatch & RawWatch} */
     let watch = null;
     if (kind === 'raw') watch = await this.rawWatch(imei);
     else if (kind !== 'none') watch = await this.pretendWatch(imei, kind);
     await this.settle();
 
+    /** @type {Record<'anna' | 'ben' | 'cara', Phone>} */
+    const byName = Object.fromEntries(people.map(phone => [phone.name.toLowerCase(), phone]));
     return {
-      ...Object.fromEntries(people.map(phone => [phone.name.toLowerCase(), phone])),
+      ...byName,
       ...pairing,
       watchId,
       watch,

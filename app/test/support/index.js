@@ -25,7 +25,10 @@ export { until };
 
 const FAULT_TARGETS = ['api', 'command', 'claim', 'push', 'sms', 'voice', 'mail'];
 
-/** The stand-in, as in the server's tests. */
+/**
+ * The stand-in, as in the server's tests.
+ * @type {import('../../../test/support/world.js').World}
+ */
 export let world;
 let folder, domain, phones, families;
 
