@@ -1,7 +1,7 @@
 import type { EmergencyContact } from './contacts.js';
 import type { FallLevel, FallMark, FallOutcome } from './fall-sensitivity.js';
 import type { Position } from './positions.js';
-import { SECOND, type Instant } from './time.js';
+import type { Instant } from './time.js';
 
 export type EmergencyType = 'sos' | 'fall';
 export type AlertType = EmergencyType | 'low_battery' | 'offline';
@@ -10,9 +10,6 @@ export type AlertState = 'open' | 'claimed' | 'escalating' | 'resolved';
 export function isEmergency(type: AlertType): type is EmergencyType {
   return type === 'sos' || type === 'fall';
 }
-
-/** A member is texted when no phone of theirs has confirmed an unclaimed emergency by then. */
-export const BACKUP_TEXT_AFTER_MS = 30 * SECOND;
 
 /** One press of SOS, or one fall. */
 export interface Alarm {
