@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { DateTime } from 'luxon';
 import { expect, test } from 'vitest';
 import { DAY, HOUR, SECOND } from '@family-sos/contract';
@@ -53,8 +52,7 @@ test.each([
 
   const days = [];
   for (const ago of [1, 0, -1]) {
-    const parts = Readable.from(history.ofDay(watchId, dayOf(noon - ago * DAY)));
-    days.push((await parts.toArray()).flat());
+    days.push(await history.ofDay(watchId, dayOf(noon - ago * DAY)));
   }
   expect(days.map(({ length }) => length)).toEqual([24, hours, 24]);
   expect(new Set(timesOf(days.flat())).size).toBe(48 + hours);

@@ -19,15 +19,12 @@ import {
   type ExecutionContext,
   type StreamableFile,
 } from '@nestjs/common';
-import type { JsonList } from './json-list.js';
 
 const ACCESS = 'access';
 const METHODS = { GET: Get, POST: Post, PUT: Put, PATCH: Patch, DELETE: Delete };
 
-/** What a handler may return in order to send this answer. */
-type Sending<Answer> = [Answer] extends [Uint8Array]
-  ? StreamableFile
-  : Answer | ([Answer] extends [(infer Item)[]] ? JsonList<Item> : never);
+/** Nest sends bytes from a `StreamableFile`. */
+type Sending<Answer> = [Answer] extends [Uint8Array] ? StreamableFile : Answer;
 
 /** Validation reads null as empty text, so a DTO has no nulls. */
 type Validated<Shape> = { [Field in keyof Shape]: Exclude<Shape[Field], null> };

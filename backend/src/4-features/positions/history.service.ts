@@ -24,8 +24,8 @@ export class History {
     private readonly clock: Clock,
   ) {}
 
-  /** The positions of one day where the wearer lives, oldest first, some at a time. */
-  async *ofDay(watchId: string, day: string, changedSince = 0): AsyncGenerator<Position[]> {
+  /** The positions of one day where the wearer lives, oldest first. */
+  async ofDay(watchId: string, day: string, changedSince = 0): Promise<Position[]> {
     const { sql } = this.database;
     const watch = await readWatch(sql, watchId);
     if (watch.planStatus !== 'active') {
@@ -34,6 +34,7 @@ export class History {
     const noon = DateTime.fromISO(`${day}T12`, { zone: watch.timeZone });
     const end = firstMidnight(noon.plus({ days: 1 }));
     let after = Math.max(firstMidnight(noon) - 1, this.clock.now() - KEPT_MS);
+    const positions: Position[] = [];
     for (;;) {
       const rows = await sql
         .selectFrom('positions')
@@ -45,9 +46,9 @@ export class History {
         .orderBy('recordedAt')
         .limit(ROWS_PER_READ)
         .execute();
-      yield rows.map(row => toPosition(watchId, row));
+      positions.push(...rows.map(row => toPosition(watchId, row)));
       const last = rows[ROWS_PER_READ - 1];
-      if (!last) return;
+      if (!last) return positions;
       after = last.recordedAt;
       await nextTurn();
     }

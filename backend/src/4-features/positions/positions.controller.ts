@@ -1,6 +1,5 @@
 import type { Position, PositionRequest } from '@family-sos/contract';
 import { Controller, Query } from '@nestjs/common';
-import { jsonList, type JsonList } from '../../1-base/http/json-list.js';
 import { Route } from '../../1-base/http/route.decorator.js';
 import { CurrentCaller } from '../../3-people/watch-records/membership.guard.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
@@ -19,8 +18,8 @@ export class PositionsController {
   ofDay(
     @CurrentCaller() { watchId }: Caller,
     @Query() { day, changedSince }: HistoryDto,
-  ): Promise<JsonList<Position>> {
-    return jsonList(this.history.ofDay(watchId, day, changedSince ? Date.parse(changedSince) : 0));
+  ): Promise<Position[]> {
+    return this.history.ofDay(watchId, day, changedSince ? Date.parse(changedSince) : 0);
   }
 
   @Route('POST watches/:watchId/locate')
