@@ -88,8 +88,8 @@ function describeRefusals({ access, refusals = [] }: RouteFacts, { query, body, 
     [...possible].map(code => {
       const status = ERROR_STATUS[code];
       const codes = [...possible].filter(other => ERROR_STATUS[other] === status);
-      const shape = (refusals.includes(code) && refusal) || ERROR_BODY;
-      const schema = { allOf: [shape, { type: 'object', properties: { code: { enum: codes } } }] };
+      const shape = resolve((refusals.includes(code) && refusal) || ERROR_BODY);
+      const schema = { ...shape, properties: { ...shape.properties, code: { enum: codes } } };
       return [
         status,
         { description: codes.join(', '), content: { 'application/json': { schema } } },
