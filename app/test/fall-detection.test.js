@@ -222,6 +222,11 @@ test('an owner runs a fall test that is noticed on High and missed on Low, and a
   await phone.tapNotification(FALL);
   await phone.tap('That was the test');
   await phone.sees('Resolved by you');
+  await bens.sees('What was the fall?');
+  await bens.tap('False alarm');
+  await phone.sees('Ben marked it as a false alarm');
+  await bens.tap('Test fall');
+  await phone.sees('Ben marked it as a test');
   await phone.tap('Back');
   await phone.sees(/^High noticed a test fall on \d+ \w+$/, /^No fall alerts$/);
 
@@ -260,6 +265,7 @@ test.each([
   const phone = await phoneOf(anna);
   await phone.tap('Resolve');
   await phone.sees('What was it? (optional)');
+  expect(phone.control('Test fall')).toBeNull();
   if (kept) await phone.tap(answer);
   await phone.tap('Resolve alert');
 

@@ -1,5 +1,5 @@
 import type { EmergencyContact } from './contacts.js';
-import type { FallLevel, FallMark, FallOutcome } from './fall-sensitivity.js';
+import type { FallLevel, FallOutcome } from './fall-sensitivity.js';
 import type { Position } from './positions.js';
 import type { Instant } from './time.js';
 
@@ -129,7 +129,7 @@ export interface ResolveRequest {
 
 /** For any alert that had a fall. */
 export interface FallOutcomeRequest {
-  fallOutcome: FallMark;
+  fallOutcome: FallOutcome;
 }
 
 /** With no id, it confirms all of that alert's pushes to this phone. */

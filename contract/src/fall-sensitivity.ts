@@ -11,10 +11,9 @@ export const FALL_LEVEL_NAMES: Record<FallLevel, string> = {
   high: 'High',
 };
 
-/** What any fall can be marked as. Only the alert of a fall test can also be resolved as `test`. */
-export const FALL_OUTCOMES = ['real', 'false_alarm'] as const;
-export type FallMark = (typeof FALL_OUTCOMES)[number];
-export type FallOutcome = FallMark | 'test';
+/** What a fall can be marked as. `test` is only for the alert of a fall test. */
+export const FALL_OUTCOMES = ['real', 'false_alarm', 'test'] as const;
+export type FallOutcome = (typeof FALL_OUTCOMES)[number];
 
 export type FallStatus = 'pending' | 'confirmed';
 /** Whether the watch is known to be looking out for falls, on whichever level. */

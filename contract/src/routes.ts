@@ -249,9 +249,10 @@ export const ROUTES = {
     refusals: ['not_allowed', 'newer_alarm', 'not_a_test'],
   }),
   'PUT alerts/:alertId/fall-outcome': route<{ body: FallOutcomeRequest; answer: AlertDetail }>({
-    summary: "Mark an alert's fall as real or as a false alarm",
+    summary: "Mark an alert's fall as real, a false alarm or a test",
     access: 'member',
     status: 200,
+    refusals: ['not_a_test'],
   }),
   'POST alerts/:alertId/receipt': route<{ body: ReceiptRequest }>({
     summary: 'Confirm that this phone has shown a push',

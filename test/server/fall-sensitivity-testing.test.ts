@@ -104,6 +104,21 @@ test('an SOS that joins ends the wait, and cannot be dismissed as the test', asy
   expect(await read()).toMatchObject({ tests: [], last30Days: [{ level: 'high', real: 1 }] });
 });
 
+test('a wrong tap can be corrected to a test, but only on the alert of one', async () => {
+  const { ben, watch, resolve, read, latestAlert } = await testingFamily();
+  const markAsTest = async () =>
+    ben.request('PUT', `alerts/${(await latestAlert()).id}/fall-outcome`, { fallOutcome: 'test' });
+  await watch.fall();
+  await resolve('false_alarm');
+  await markAsTest();
+  expect(await read()).toMatchObject({ tests: [{ result: 'noticed' }], last30Days: [] });
+
+  await watch.fall();
+  await resolve();
+  expect((await markAsTest()).body.code).toBe('not_a_test');
+  expect((await read()).last30Days).toMatchObject([{ alerts: 1 }]);
+});
+
 test('an SOS first is a plain SOS, and ends the test with no result', async () => {
   const { world, watch, resolve, read, latestAlert } = await testingFamily();
   world.allowTextsAndCalls();

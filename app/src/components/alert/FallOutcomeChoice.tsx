@@ -1,37 +1,43 @@
-import {
-  FALL_OUTCOMES,
-  type AlertDetail,
-  type FallMark,
-  type FallOutcome,
-} from '@family-sos/contract';
+import { FALL_OUTCOMES, type AlertDetail, type FallOutcome } from '@family-sos/contract';
 import { useOffline } from '../../hooks/useOffline';
 import { useMarkFall } from '../../services/queries/alerts';
 import { Group } from '../ui/Card';
 import { Problem } from '../ui/Problem';
 import { ChoiceRow } from '../ui/Row';
 
-const NAMES: Record<FallMark, string> = {
+const NAMES: Record<FallOutcome, string> = {
   real: 'Real fall',
   false_alarm: 'False alarm',
+  test: 'Test fall',
 };
 
 interface Props {
   heading: string;
+  /** The alert came from a fall test, so its fall may have been the dropped watch. */
+  isOfTest: boolean;
   chosen: FallOutcome | null | undefined;
   /** The choice that is being saved. */
   saving?: FallOutcome;
   disabled?: boolean;
-  onChoose(outcome: FallMark): void;
+  onChoose(outcome: FallOutcome): void;
 }
 
-export function FallOutcomeChoice({ heading, chosen, saving, disabled, onChoose }: Props) {
+export function FallOutcomeChoice({
+  heading,
+  isOfTest,
+  chosen,
+  saving,
+  disabled,
+  onChoose,
+}: Props) {
+  const outcomes = FALL_OUTCOMES.filter(outcome => isOfTest || outcome !== 'test');
   return (
     <Group
       role="radiogroup"
       heading={heading}
       footnote="This helps the family choose a fall sensitivity."
     >
-      {FALL_OUTCOMES.map(outcome => (
+      {outcomes.map(outcome => (
         <ChoiceRow
           key={outcome}
           title={NAMES[outcome]}
@@ -53,6 +59,7 @@ export function MarkFall({ alert }: { alert: AlertDetail }) {
     <>
       <FallOutcomeChoice
         heading="What was the fall?"
+        isOfTest={alert.fallTesterId !== null}
         chosen={alert.fallOutcome}
         saving={mark.isPending ? mark.variables : undefined}
         disabled={offline || mark.isPending}

@@ -32,6 +32,7 @@ export function ResolveQuestion({ alert, onResolve, onCancel }: Props) {
       {hadFall(alert) && (
         <FallOutcomeChoice
           heading={`What was ${alert.type === 'fall' ? 'it' : 'the fall'}? (optional)`}
+          isOfTest={alert.fallTesterId !== null}
           chosen={fallOutcome}
           onChoose={outcome => setFallOutcome(outcome === fallOutcome ? undefined : outcome)}
         />

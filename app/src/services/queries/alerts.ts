@@ -1,4 +1,4 @@
-import type { Alert, FallMark, ResolveRequest } from '@family-sos/contract';
+import type { Alert, FallOutcome, ResolveRequest } from '@family-sos/contract';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
 import { sendCommand } from '../send-command';
@@ -52,7 +52,7 @@ export function useMarkFall(watchId: string, alertId: string) {
   const { server } = useSession();
   const cache = useQueryClient();
   return useMutation({
-    mutationFn: (fallOutcome: FallMark) =>
+    mutationFn: (fallOutcome: FallOutcome) =>
       server.request('PUT alerts/:alertId/fall-outcome', { alertId, body: { fallOutcome } }),
     onSuccess: alert => showInWatch(cache, watchId, ['alerts', alertId], () => alert),
   });

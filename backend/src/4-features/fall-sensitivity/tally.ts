@@ -1,10 +1,4 @@
-import {
-  DAY,
-  FALL_LEVELS,
-  FALL_OUTCOMES,
-  type FallLevel,
-  type FallSensitivity,
-} from '@family-sos/contract';
+import { DAY, FALL_LEVELS, type FallLevel, type FallSensitivity } from '@family-sos/contract';
 import type { Sql } from '../../1-base/database/engine.js';
 
 const TALLY_MS = 30 * DAY;
@@ -30,7 +24,7 @@ export async function tallyFalls(
     .where('watchId', '=', watchId)
     .where('fallHeardAt', '>', now - TALLY_MS)
     // A test is no part of the figures.
-    .where(eb => eb.or([eb('fallOutcome', 'is', null), eb('fallOutcome', 'in', FALL_OUTCOMES)]))
+    .where('fallOutcome', 'is distinct from', 'test')
     .$narrowType<{ fallHeardAt: number }>()
     .execute();
 

@@ -4,8 +4,14 @@ import { Refusal } from '../../1-base/http/refusal.js';
 import { nameOf } from '../../3-people/sign-in/accounts.service.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { WatchRecords } from '../../3-people/watch-records/watch-records.service.js';
-import { readAlert, updateAlert } from './alert-rows.js';
+import { readAlert, updateAlert, type AlertRow } from './alert-rows.js';
 import { addLine } from './timeline.js';
+
+export function refuseFalseTest(alert: AlertRow, fallOutcome: FallOutcome | undefined): void {
+  if (fallOutcome === 'test' && alert.fallTesterId === null) {
+    throw new Refusal('not_a_test', 'This alert is not part of a fall test. Treat it as real.');
+  }
+}
 
 /** Lets any member say whether an alert's fall was real, or correct what was said. */
 @Injectable()
@@ -18,6 +24,7 @@ export class FallOutcomes {
       if (alert.fallHeardAt === null) {
         throw new Refusal('invalid_input', 'The watch reported no fall in this alert.');
       }
+      refuseFalseTest(alert, fallOutcome);
       if (alert.fallOutcome === fallOutcome) return;
       await updateAlert(tx, alert, { fallOutcome });
       const name = await nameOf(tx.sql, caller.userId);

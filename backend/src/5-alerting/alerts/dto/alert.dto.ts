@@ -1,7 +1,6 @@
 import {
   FALL_OUTCOMES,
   type AlertPage,
-  type FallMark,
   type FallOutcome,
   type FallOutcomeRequest,
   type ReceiptRequest,
@@ -22,13 +21,13 @@ export class ResolveDto implements ResolveRequest {
   lastAlarmAt?: string;
 
   @Omittable()
-  @OneOf([...FALL_OUTCOMES, 'test'])
+  @OneOf(FALL_OUTCOMES)
   fallOutcome?: FallOutcome;
 }
 
 export class FallOutcomeDto implements FallOutcomeRequest {
   @OneOf(FALL_OUTCOMES)
-  fallOutcome!: FallMark;
+  fallOutcome!: FallOutcome;
 }
 
 export class ReceiptDto implements ReceiptRequest {
