@@ -20,6 +20,7 @@ import { AlertPushes } from './alert-pushes.service.js';
 import { readAlert, updateAlert, type AlertRow } from './alert-rows.js';
 import { AlertStates } from './alert-states.service.js';
 import { EscalationPort } from './escalation-port.service.js';
+import { refuseFalseTest } from './fall-outcomes.service.js';
 import { addLine } from './timeline.js';
 
 const CLAIM_REMINDER_MS = 15 * MINUTE;
@@ -98,9 +99,7 @@ export class AlertActions {
       if (request.lastAlarmAt && Date.parse(request.lastAlarmAt) < alert.lastAlarmAt) {
         throw new Refusal('newer_alarm', 'The watch has raised another alarm. Check again first.');
       }
-      if (request.fallOutcome === 'test' && alert.fallTesterId === null) {
-        throw new Refusal('not_a_test', 'This alert is not part of a fall test. Treat it as real.');
-      }
+      refuseFalseTest(alert, request.fallOutcome);
       const fallOutcome = alert.fallHeardAt === null ? undefined : request.fallOutcome;
       if (fallOutcome) await updateAlert(tx, alert, { fallOutcome });
       await this.states.resolve(tx, alert, userId);
