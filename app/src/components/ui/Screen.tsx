@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { use, type ReactNode } from 'react';
+import { use, useCallback, useRef, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gradient } from '../../styles/gradient';
 import { RADIUS, SIZE, SOLID, SPACE, usePalette, type Solid } from '../../styles/tokens';
 import { RoundButton } from './Button';
+import { ScrollToTop } from './scroll-to-top';
 import { UrgentNews } from './urgent-news';
 import { Words } from './Words';
 
@@ -54,6 +55,12 @@ export function Screen({
   const navigation = useNavigation();
   const focused = useIsFocused();
   const news = use(UrgentNews);
+  const scroller = useRef<ScrollView>(null);
+  const page = useRef<View>(null);
+  const scrollToTop = useCallback((part: View) => {
+    if (!page.current) return;
+    part.measureLayout(page.current, (_, y) => scroller.current?.scrollTo({ y: y - SPACE.s }));
+  }, []);
   const darkTop = useColorScheme() === 'dark' || !!banner;
   const top = banner && { backgroundColor: SOLID[banner.solid] };
   const bottom = { paddingBottom: insets.bottom + SPACE.l };
@@ -98,6 +105,7 @@ export function Screen({
       {!leadsWithNews && <View style={styles.news}>{news}</View>}
       {scrolls ? (
         <ScrollView
+          ref={scroller}
           keyboardShouldPersistTaps="handled"
           style={styles.scroller}
           contentContainerStyle={styles.grow}
@@ -107,7 +115,9 @@ export function Screen({
               <View style={[styles.page, styles.banner]}>{banner.content}</View>
             </View>
           )}
-          <View style={[content, styles.grow]}>{children}</View>
+          <View ref={page} collapsable={false} style={[content, styles.grow]}>
+            <ScrollToTop value={scrollToTop}>{children}</ScrollToTop>
+          </View>
         </ScrollView>
       ) : (
         <View style={[content, styles.fill]}>{children}</View>

@@ -1,8 +1,10 @@
 import { cityOfZone, MINUTE, type TimeZoneChoice } from '@family-sos/contract';
-import { useState } from 'react';
+import { use, useRef, useState } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useTimeZoneSearch } from '../../services/queries/time-zones';
+import { SPACE } from '../../styles/tokens';
 import { readTimeZone } from '../../utils/form-rules';
 import { timeOfDayIn } from '../../utils/time';
 import { dotted } from '../../utils/words';
@@ -10,6 +12,7 @@ import { LabelledInput, useRuledInput } from '../forms/Field';
 import { Group } from '../ui/Card';
 import { Loaded } from '../ui/Loaded';
 import { Row } from '../ui/Row';
+import { ScrollToTop } from '../ui/scroll-to-top';
 import { Words } from '../ui/Words';
 
 const timeAt = ({ utcOffsetMinutes }: TimeZoneChoice, now: number) =>
@@ -33,6 +36,14 @@ export function TimeZoneField<Values extends FieldValues>({
   const [text, setText] = useState(() => cityOfZone(timeZone));
   const [chosen, setChosen] = useState<TimeZoneChoice>();
   const time = timeZone && (chosen ? timeAt(chosen, now) : timeOfDayIn(timeZone, now));
+  const isChoosing = !timeZone && !!text.trim();
+  const scrollToTop = use(ScrollToTop);
+  const frame = useRef<View>(null);
+
+  // The field is the last of its form, so its choices would otherwise lie under the keyboard.
+  function keepChoicesInSight() {
+    if (isChoosing && frame.current) scrollToTop(frame.current);
+  }
 
   function search(typed: string) {
     setText(typed);
@@ -46,7 +57,7 @@ export function TimeZoneField<Values extends FieldValues>({
   }
 
   return (
-    <>
+    <View ref={frame} style={styles.frame} onLayout={keepChoicesInSight}>
       <LabelledInput
         {...state}
         input={{ ...input, value: text, onChangeText: search }}
@@ -60,8 +71,8 @@ export function TimeZoneField<Values extends FieldValues>({
         onEnter={onEnter}
         last
       />
-      {!timeZone && !!text.trim() && <Choices search={text.trim()} onChoose={choose} />}
-    </>
+      {isChoosing && <Choices search={text.trim()} onChoose={choose} />}
+    </View>
   );
 }
 
@@ -90,3 +101,5 @@ function Choices({ search, onChoose }: { search: string; onChoose(choice: TimeZo
     </Loaded>
   );
 }
+
+const styles = StyleSheet.create({ frame: { gap: SPACE.l } });
