@@ -102,11 +102,12 @@ test('a lost phone is signed out from another, and forgets the family', async ()
   expect(lost.saved).toBe('');
 });
 
-test('an account is deleted once its family has another owner', async () => {
+test('an account is deleted once its family has another owner, though the answer is lost', async () => {
   const { anna, ben, watchId } = await newFamily();
   const phone = await opened(anna, 'Account', 'Delete my account', 'Delete for good');
   await phone.sees("Margaret's family: You are the only owner.");
   await anna.patch(`watches/${watchId}/members/${ben.id}`, { role: 'owner' });
+  await world.fault('command', 'lose_answer');
   await phone.tap('Delete for good');
 
   await phone.sees('Your account is deleted.', 'Send code');

@@ -1,4 +1,4 @@
-import { newFamily, phoneOf, until, world } from './support';
+import { emailOf, newFamily, newPhone, phoneOf, until, world } from './support';
 import { PICTURE, photosOn } from './support/pictures';
 
 const IN_DOUBT = 'may or may not have gone through';
@@ -114,4 +114,34 @@ test('an answer or a photo that was cut off is not taken for a whole one', async
   phone.signal.cutAnswers(/content-type: application\/json/i, 0);
   await phone.tap('Emergency contacts');
   await phone.sees('Could not load', 'The server cannot be reached');
+});
+
+test("a phone's test that began without an answer is shown as running, and not asked again", async () => {
+  const { anna } = await newFamily({ contacts: 1 });
+  world.allowTextsAndCalls();
+  const phone = await phoneOf(anna);
+  await phone.tap('Margaret', 'Emergency contacts', 'Test Ruth');
+  await tapAndHearNothing(phone, 'Start the test');
+  await phone.stopsSeeing(IN_DOUBT);
+  await phone.sees('Testing…');
+  expect((await world.outbox()).texts).toHaveLength(1);
+
+  await phone.tap('Back', 'Back', 'Account', /^Your phone/);
+  await tapAndHearNothing(phone, 'Test my phone');
+  await phone.stopsSeeing(IN_DOUBT);
+  await phone.sees('Lock and silence your phone now.');
+});
+
+test('a sign-in code that was sent without an answer can be entered', async () => {
+  const email = emailOf('Cara');
+  const phone = await newPhone();
+  phone.open();
+  await phone.fill({ Email: email });
+  await world.fault('command', 'lose_answer');
+  const code = await world.emailedCode(email, () => phone.tap('Send code'));
+  await phone.sees(IN_DOUBT);
+  await world.fault('command', 'none');
+  await phone.tap('I have the code');
+  await phone.fill({ 'Sign-in code': code });
+  await phone.sees('What is your name?');
 });

@@ -1,7 +1,8 @@
 import type { FallSensitivity, FallTest, Watch } from '@family-sos/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFailure } from '../../hooks/useFailure';
 import { useNow } from '../../hooks/useNow';
 import { useOffline } from '../../hooks/useOffline';
 import { useFallTestCommand } from '../../services/queries/fall-sensitivity';
@@ -65,12 +66,8 @@ export function FallTests({ watch, sensitivity }: { watch: Watch; sensitivity: F
     tests.length === 0 || (isDetecting && !tests.some(test => test.level === confirmed));
   const obstacle = whyNoTest(watch);
   const owner = watch.role === 'owner';
-  // A command whose answer was lost may have been carried out all the same.
-  const failed = command.isError && (command.variables === 'start') !== !!running;
-  const { isError, reset } = command;
-  useEffect(() => {
-    if (isError && !failed) reset();
-  }, [failed, isError, reset]);
+  const action = command.variables ?? 'start';
+  const failure = useFailure(command, (action === 'start') === !!running);
   const latest = results[0] ? describeResult(results[0]).title : '';
   useAnnouncement(running ? 'Waiting for a test fall' : latest);
 
@@ -102,7 +99,7 @@ export function FallTests({ watch, sensitivity }: { watch: Watch; sensitivity: F
           onStop={() => command.mutate('stop')}
         />
       )}
-      {failed && <Problem message={describeFailure(command.error, FAILURES[command.variables])} />}
+      {failure && <Problem message={describeFailure(failure, FAILURES[action])} />}
       {owner && !running && (
         <Button
           kind="outline"

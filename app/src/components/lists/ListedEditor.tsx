@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useLeave } from '../../hooks/useLeave';
-import { useSendState } from '../../hooks/useSendState';
+import { useQuestion } from '../../hooks/useQuestion';
 import type { Listed, ListPart } from '../../services/queries/number-lists';
 import { Button } from '../ui/Button';
 import { Question } from '../ui/Question';
@@ -47,8 +47,7 @@ function Controls({
   // As it was on opening, so that what is typed stays if someone else deletes it.
   const [item] = useState(found);
   const [saved, setSaved] = useState(false);
-  const [asking, setAsking] = useState(false);
-  const sending = useSendState(deletion);
+  const question = useQuestion(deletion);
   const finished = saved || deletion.isSuccess;
   useLeave(finished ? goBack : null);
 
@@ -63,22 +62,16 @@ function Controls({
         onSaved={() => setSaved(true)}
       />
       {item && (
-        <Button
-          kind="outline"
-          icon="trash-2"
-          label={`Delete ${noun}`}
-          onPress={() => setAsking(true)}
-        />
+        <Button kind="outline" icon="trash-2" label={`Delete ${noun}`} onPress={question.open} />
       )}
-      {item && asking && !finished && (
+      {item && question.isOpen && !finished && (
         <Question
-          {...sending}
+          {...question.props}
           title={`Delete ${item.name}?`}
           body={consequence}
           confirm="Delete"
           cancel="Keep"
           onConfirm={() => deletion.mutate(item.id)}
-          onCancel={() => setAsking(false)}
         />
       )}
     </>

@@ -19,7 +19,10 @@ export function ContactTestLine({ contact }: { contact: EmergencyContact }) {
   const [asking, setAsking] = useState(false);
   const tests = useContactTests(contact.watchId).data;
   const test = tests?.find(({ contactId }) => contactId === contact.id) ?? null;
-  const disabled = offline || test?.status === 'running';
+  const isRunning = test?.status === 'running';
+  const disabled = offline || isRunning;
+  // Its answer was lost, or someone else began it. Starting again would cut its call short.
+  if (asking && isRunning) setAsking(false);
 
   return (
     <View style={styles.line}>

@@ -1,31 +1,23 @@
-import { useState } from 'react';
 import { Button } from '../../components/ui/Button';
 import { Question } from '../../components/ui/Question';
-import { useSendState } from '../../hooks/useSendState';
+import { useQuestion } from '../../hooks/useQuestion';
 import { useDeleteAccount } from '../../services/queries/account';
 
 /** Last on its screen, so that a double tap meets the sheet's Cancel. */
 export function DeleteAccount() {
-  const [asking, setAsking] = useState(false);
   const deletion = useDeleteAccount();
-  const sending = useSendState(deletion);
-
-  function close() {
-    setAsking(false);
-    deletion.reset();
-  }
+  const question = useQuestion(deletion);
 
   return (
     <>
-      <Button kind="quiet" label="Delete my account" onPress={() => setAsking(true)} />
-      {asking && (
+      <Button kind="quiet" label="Delete my account" onPress={question.open} />
+      {question.isOpen && (
         <Question
-          {...sending}
+          {...question.props}
           title="Delete your account?"
           body="You leave every family, and all alerts, texts and calls to you stop. An alert that you are on opens again. Your email and number are erased for good, and your name stays only in what the family was already told."
           confirm="Delete for good"
           onConfirm={deletion.mutate}
-          onCancel={close}
         />
       )}
     </>

@@ -13,6 +13,7 @@ import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import { emailAwaitingCode } from '../../services/awaited-code';
 import { useSendSignInCode } from '../../services/queries/account';
+import { outcomeIsUnknown } from '../../services/server';
 import { builtInServer } from '../../services/storage';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
@@ -23,9 +24,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const untold = useSyncExternalStore(unfinished.subscribe, unfinished.get).length > 0;
   const sendCode = useSendSignInCode();
   const form = useForm({ defaultValues: { email: '' } });
+  const enterCode = (email: string) => navigation.navigate('SignInCode', { email: email.trim() });
   const { submit, busy, problem } = useSubmit(form, async ({ email }) => {
     await sendCode.mutateAsync(email);
-    navigation.navigate('SignInCode', { email: email.trim() });
+    enterCode(email);
   });
 
   useEffect(() => {
@@ -71,6 +73,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       />
       <Problem message={problem} />
       <Button label="Send code" busy={busy} onPress={submit} />
+      {sendCode.isError && outcomeIsUnknown(sendCode.error) && (
+        <Button
+          kind="outline"
+          label="I have the code"
+          onPress={() => enterCode(sendCode.variables)}
+        />
+      )}
       {builtInServer.changeable && (
         <Button
           kind="quiet"

@@ -4,6 +4,7 @@ import { describeTest } from '../../components/reach/wording';
 import { Group } from '../../components/ui/Card';
 import { Row } from '../../components/ui/Row';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFailure } from '../../hooks/useFailure';
 import { useNow } from '../../hooks/useNow';
 import { useOwnPhoneTest } from '../../services/queries/phone-tests';
 
@@ -20,6 +21,7 @@ export function OwnTest({ firstWatchId, isCalled }: { firstWatchId: string; isCa
   const { test, start } = useOwnPhoneTest(firstWatchId);
   const { text, tone } = describeTest(test ?? null, useNow());
   const isRunning = test?.status === 'running';
+  const failure = useFailure(start, isRunning);
   const what = isCalled ? 'a test alert and a call arrive' : 'a test alert arrives';
   const detail = isRunning
     ? `Lock and silence your phone now.${isCalled ? ' When it rings, answer and press 1.' : ''}`
@@ -39,7 +41,7 @@ export function OwnTest({ firstWatchId, isCalled }: { firstWatchId: string; isCa
       <SendButton
         label="Test my phone"
         busy={start.isPending || isRunning}
-        problem={start.error?.message}
+        problem={failure?.message}
         onPress={start.mutate}
       />
     </>

@@ -2,6 +2,8 @@ import type { ProfileChange, SignInRequest } from '@family-sos/contract';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../../contexts/session';
 import { forgetAwaitedCode, rememberAwaitedCode } from '../awaited-code';
+import { sendCommand } from '../send-command';
+import { failedWith } from '../server';
 import { toast } from '../toast';
 import { showAnswer } from './cache';
 import { keys } from './keys';
@@ -47,7 +49,17 @@ export function useSignOutOthers() {
 export function useDeleteAccount() {
   const { server } = useSession();
   return useMutation({
-    mutationFn: () => server.endSession(() => server.request('DELETE me')),
+    mutationFn: () =>
+      server.endSession(async () => {
+        await sendCommand<unknown>({
+          send: () => server.request('DELETE me'),
+          findResult: () =>
+            server.request('GET me').then(
+              () => undefined,
+              (error: unknown) => failedWith(error, 'signed_out') || undefined,
+            ),
+        });
+      }),
     onSuccess: () => toast('Your account is deleted.'),
   });
 }
