@@ -1,10 +1,12 @@
-import { SECOND } from '@family-sos/contract';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { HOUR, SECOND } from '@family-sos/contract';
 import type { Clock } from '../clock/clock.js';
 import type { Database, Tx } from '../database/database.js';
 import type { Row } from '../database/tables/index.js';
 import type { RunningJob } from './running-job.js';
 
 const MAX_BACK_OFF_MS = 30 * SECOND;
+const OUTCOME_KEPT_MS = HOUR;
 
 export type LeasedJob = Row<'jobs'> & { lease: string };
 
@@ -69,6 +71,15 @@ export class JobRun implements RunningJob<unknown> {
     );
   }
 
+  async storeOutcome(store: () => Promise<unknown>): Promise<void> {
+    await store().catch(async () => {
+      await this.callOut(OUTCOME_KEPT_MS, async signal => {
+        while (!(await this.canWrite())) await sleep(SECOND, undefined, { signal });
+      });
+      await store();
+    });
+  }
+
   async callOut<Result>(
     limitMs: number,
     call: (signal: AbortSignal) => Promise<Result>,
@@ -94,5 +105,17 @@ export class JobRun implements RunningJob<unknown> {
       cancelLimit();
       stopped.removeEventListener('abort', stop);
     }
+  }
+
+  private canWrite(): Promise<boolean> {
+    const { id, lease } = this.row;
+    const rewrite = this.database.sql
+      .updateTable('jobs')
+      .set({ lease })
+      .where(eb => eb.and({ id, lease }));
+    return rewrite.execute().then(
+      () => true,
+      () => false,
+    );
   }
 }

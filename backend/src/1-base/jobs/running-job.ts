@@ -10,6 +10,11 @@ export interface RunningJob<Payload> {
   finish(tx: Tx): Promise<boolean>;
   /** Waits for an outsider. Aborts and rejects at the time limit, a cancel or a shutdown. */
   callOut<Result>(limitMs: number, call: (signal: AbortSignal) => Promise<Result>): Promise<Result>;
+  /**
+   * Stores what came of a text or a call, which a new run of the job would send again. If `store`
+   * fails, it is run once more when the database takes writes.
+   */
+  storeOutcome(store: () => Promise<unknown>): Promise<void>;
 }
 
 export type JobHandler<Payload> = (job: RunningJob<Payload>) => Promise<void>;

@@ -57,18 +57,20 @@ export class StepCaller {
           this.answer(tx, watch, stepId, script),
         )) ?? ALERT_IS_OVER,
     });
-    await this.watches.changeAsServer(watchId, async (tx, watch) => {
-      if (!(await job.finish(tx))) return;
-      const step = await readStep(tx.sql, stepId);
-      if (step && outcome && step.status !== 'answered') {
-        const alert = await readAlert(tx.sql, alertId);
-        const stillWanted = await script.isStillWanted(tx, alert);
-        await this.tracker.record(tx, watch, alert, step, outcome, { stillWanted });
-      } else if (step && isWaiting(step)) {
-        await this.tracker.putOff(tx, await readAlert(tx.sql, alertId), step);
-      }
-      await script.afterwards?.(tx);
-    });
+    await job.storeOutcome(() =>
+      this.watches.changeAsServer(watchId, async (tx, watch) => {
+        if (!(await job.finish(tx))) return;
+        const step = await readStep(tx.sql, stepId);
+        if (step && outcome && step.status !== 'answered') {
+          const alert = await readAlert(tx.sql, alertId);
+          const stillWanted = await script.isStillWanted(tx, alert);
+          await this.tracker.record(tx, watch, alert, step, outcome, { stillWanted });
+        } else if (step && isWaiting(step)) {
+          await this.tracker.putOff(tx, await readAlert(tx.sql, alertId), step);
+        }
+        await script.afterwards?.(tx);
+      }),
+    );
   }
 
   private async begin(tx: Tx, watch: WatchRow, stepId: string): Promise<string | undefined> {

@@ -78,12 +78,14 @@ export class Texts {
     );
     if (!draft) return;
     const outcome = draft.to ? await send(draft) : failed('cancelled');
-    await this.watches.changeAsServer(watchId, async (tx, watch) => {
-      const isHeld = await job.finish(tx);
-      // A text that got out is recorded even if a claim has cancelled it meanwhile.
-      if (isHeld || isHandedOver(outcome))
-        await this.advance(tx, watch, stepId, outcome, { isHeld });
-    });
+    await job.storeOutcome(() =>
+      this.watches.changeAsServer(watchId, async (tx, watch) => {
+        const isHeld = await job.finish(tx);
+        // A text that got out is recorded even if a claim has cancelled it meanwhile.
+        if (isHeld || isHandedOver(outcome))
+          await this.advance(tx, watch, stepId, outcome, { isHeld });
+      }),
+    );
   }
 
   /** Each try is worded afresh. `to` is empty if the member no longer has a number that will do. */

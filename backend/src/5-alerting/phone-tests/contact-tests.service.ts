@@ -85,12 +85,14 @@ export class ContactTests {
     if (!(await this.testCalls.mayGoOn(call))) return;
     const about = { watchId: call.watchId, testeeId: call.testeeId };
     const { status, note } = await this.texts.send(job, { to: call.phone, text, about });
-    await this.database.transaction(async tx => {
-      if (!(await job.finish(tx))) return;
-      const hasFailed = status === 'failed' && note !== 'channel_off';
-      if (hasFailed) await this.testCalls.end(tx, call, 'failed');
-      else if (this.channels.voice) await this.testCalls.schedule(tx, call);
-      else await this.testCalls.end(tx, call, 'not_called');
-    });
+    await job.storeOutcome(() =>
+      this.database.transaction(async tx => {
+        if (!(await job.finish(tx))) return;
+        const hasFailed = status === 'failed' && note !== 'channel_off';
+        if (hasFailed) await this.testCalls.end(tx, call, 'failed');
+        else if (this.channels.voice) await this.testCalls.schedule(tx, call);
+        else await this.testCalls.end(tx, call, 'not_called');
+      }),
+    );
   }
 }

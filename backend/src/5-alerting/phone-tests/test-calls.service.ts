@@ -77,8 +77,9 @@ export class TestCalls {
       prepare: async () => ((await this.mayGoOn(call)) ? call.speech : undefined),
       onPressOne: () => end('passed').then(() => PASSED_WORDS),
     });
-    if (outcome?.status === 'no_answer') await end('no_answer');
+    if (outcome?.status === 'no_answer') await job.storeOutcome(() => end('no_answer'));
     if (outcome?.status !== 'failed') return;
-    await end(outcome.note === 'cut_short' && !job.isAborted ? 'stopped' : 'failed');
+    const status = outcome.note === 'cut_short' && !job.isAborted ? 'stopped' : 'failed';
+    await job.storeOutcome(() => end(status));
   }
 }

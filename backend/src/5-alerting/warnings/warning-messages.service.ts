@@ -56,7 +56,9 @@ export class WarningMessages {
     } else if (!warning.isEmailed) {
       await this.email(job, message);
     }
-    await this.watches.changeAsServerQuietly(watchId, tx => this.recordSent(tx, warning));
+    await job.storeOutcome(() =>
+      this.watches.changeAsServerQuietly(watchId, tx => this.recordSent(tx, warning)),
+    );
   }
 
   /** Gives nothing if the warning is not to be sent now. */
