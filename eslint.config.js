@@ -4,6 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 import { noImportCircles } from './eslint-import-circles.js';
+import { backendLayers } from './eslint-layers.js';
 import { noUntypedFloatingPromises } from './eslint-untyped-promises.js';
 
 const EXPO_PUSH_SERVICE = '/^(getExpoPushTokenAsync|setAutoServerRegistrationEnabledAsync)$/';
@@ -40,6 +41,7 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  backendLayers,
   { files: ['stand-in/page/**', 'test/browser/**'], languageOptions: { globals: globals.browser } },
   {
     files: ['app/**/*.{js,mjs,cjs,ts,tsx}'],

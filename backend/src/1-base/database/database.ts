@@ -24,7 +24,7 @@ export interface Tx {
   /** Runs a part that the rest can do without. If it fails it is undone, and the result is null. */
   optional<Result>(part: () => Promise<Result>): Promise<Result | null>;
   /** Tells every serving process, this one included, once the transaction has committed. */
-  signal<Payload>(topic: Topic<Payload>, payload: Payload): void;
+  signal<Payload>(topic: Topic<Payload>, payload: NoInfer<Payload>): void;
   /** Runs in this process after the commit, once whoever waits for it has had their answer. */
   afterCommit(task: () => void): void;
 }

@@ -18,9 +18,18 @@ interface Timing {
   key?: string;
 }
 
-export interface Planned<Payload = unknown> extends Timing {
-  kind: JobKind<Payload>;
-  payload: Payload;
+/** A job that is ready to store. Make it with `planJob`, which checks its payload. */
+export interface Planned extends Timing {
+  kind: JobKind<unknown>;
+  payloadJson: string;
+}
+
+export function planJob<Payload>(
+  kind: JobKind<Payload>,
+  payload: NoInfer<Payload>,
+  timing: Timing = {},
+): Planned {
+  return { kind, payloadJson: JSON.stringify(payload), ...timing };
 }
 
 const NOT_STARTED = { tries: 0, workerId: null, lease: null };
@@ -46,11 +55,11 @@ async function store(tx: Tx, query: typeof ADD_IF_ABSENT, planned: Planned[]): P
   if (planned.length === 0) return;
   // Ids that begin alike share a page of the index.
   const batch = randomUUID();
-  const rows = planned.map(({ kind, payload, dueAt = tx.now, scope = null, key }, index) => ({
+  const rows = planned.map(({ kind, payloadJson, dueAt = tx.now, scope = null, key }, index) => ({
     id: key === undefined ? `${batch}:${index}` : keyedId(kind, key),
     kind: kind.name,
     lane: kind.lane,
-    payload: JSON.stringify(payload),
+    payload: payloadJson,
     dueAt,
     scope,
     ...NOT_STARTED,
@@ -67,21 +76,23 @@ export class Jobs {
   schedule<Payload>(
     tx: Tx,
     kind: JobKind<Payload>,
-    payload: Payload,
+    payload: NoInfer<Payload>,
     { keepExisting, ...timing }: Timing & { keepExisting?: boolean } = {},
   ): Promise<void> {
-    return store(tx, keepExisting ? ADD_IF_ABSENT : ADD_OR_REPLACE, [{ kind, payload, ...timing }]);
+    return store(tx, keepExisting ? ADD_IF_ABSENT : ADD_OR_REPLACE, [
+      planJob(kind, payload, timing),
+    ]);
   }
 
   scheduleEach<Payload>(
     tx: Tx,
     kind: JobKind<Payload>,
-    payloads: Payload[],
+    payloads: NoInfer<Payload>[],
     timing: Omit<Timing, 'key'> = {},
   ): Promise<void> {
     return this.scheduleAll(
       tx,
-      payloads.map(payload => ({ kind, payload, ...timing })),
+      payloads.map(payload => planJob(kind, payload, timing)),
     );
   }
 
@@ -108,6 +119,11 @@ export class Jobs {
       .where('dueAt', '>', tx.now)
       .execute();
     tx.signal(JOBS_DUE, kind.lane);
+  }
+
+  /** Deletes every job whose payload holds this id. */
+  async deleteAllAbout(tx: Tx, id: string): Promise<void> {
+    await tx.sql.deleteFrom('jobs').where('payload', 'like', `%${id}%`).execute();
   }
 
   /** Deletes the jobs of these scopes, and aborts those that are running, in any process. */

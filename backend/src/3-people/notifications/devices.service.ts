@@ -10,7 +10,7 @@ import { USER_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
 import { instant } from '../../1-base/database/instant.js';
 import { WorkingChannels } from '../../2-links/channels/working-channels.service.js';
-import { signedOut, type Session } from '../sign-in/sessions.service.js';
+import { markSessionUsed, type Session } from '../sign-in/sessions.service.js';
 import { isWakeable } from './reach.js';
 
 /** Every alert stores a push for each phone, so one person's phones must not be without number. */
@@ -43,12 +43,7 @@ export class Devices {
     const { sessionId, userId } = session;
     return this.database.transaction(async tx => {
       await tx.lock(tx.sql.selectFrom('users').select('id').where('id', '=', userId)).execute();
-      await tx.sql
-        .updateTable('sessions')
-        .set({ lastUsedAt: tx.now })
-        .where('id', '=', sessionId)
-        .returning('id')
-        .executeTakeFirstOrThrow(signedOut);
+      await markSessionUsed(tx, sessionId);
       const replaced = await tx.sql
         .deleteFrom('devices')
         .where(eb => eb.or([eb('sessionId', '=', sessionId), eb('pushToken', '=', pushToken)]))

@@ -3,6 +3,7 @@ import { SignInModule } from '../sign-in/sign-in.module.js';
 import { ChangeHints } from './change-hints.service.js';
 import { DevicesController } from './devices.controller.js';
 import { Devices } from './devices.service.js';
+import { IdleSessions } from './idle-sessions.service.js';
 import { KeptPushes } from './kept-pushes.service.js';
 import { LiveGateway } from './live.gateway.js';
 import { Notifier } from './notifier.service.js';
@@ -17,6 +18,7 @@ import { SocketSends } from './socket-sends.service.js';
   providers: [
     ChangeHints,
     Devices,
+    IdleSessions,
     KeptPushes,
     LiveGateway,
     Notifier,

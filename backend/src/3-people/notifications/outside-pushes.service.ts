@@ -8,7 +8,7 @@ import { Database, type Tx } from '../../1-base/database/database.js';
 import type { Row } from '../../1-base/database/tables/index.js';
 import type { RunningJob } from '../../1-base/jobs/running-job.js';
 import { JobRunner } from '../../1-base/jobs/job-runner.service.js';
-import { Jobs, type Planned } from '../../1-base/jobs/jobs.service.js';
+import { Jobs, planJob } from '../../1-base/jobs/jobs.service.js';
 import { Log } from '../../1-base/log/log.js';
 import { Channels, DeadToken } from '../../2-links/channels/channels.js';
 import { Devices } from './devices.service.js';
@@ -41,12 +41,16 @@ export class OutsidePushes {
     if (!this.channels.push) return;
     const { id, watchId, alertId, alertType, subject } = push;
     const kind = alertType && isEmergency(alertType) ? SEND_URGENT_PUSH : SEND_PUSH;
-    const planned = phones.map(({ sessionId, userId }): Planned<PushKey> => ({
-      kind,
-      key: `${sessionId}/${alertId ?? watchId}/${subject}`,
-      payload: { id, sessionId },
-      scope: whileMember(watchId, userId),
-    }));
+    const planned = phones.map(({ sessionId, userId }) =>
+      planJob(
+        kind,
+        { id, sessionId },
+        {
+          key: `${sessionId}/${alertId ?? watchId}/${subject}`,
+          scope: whileMember(watchId, userId),
+        },
+      ),
+    );
     await this.jobs.scheduleAll(tx, planned);
   }
 

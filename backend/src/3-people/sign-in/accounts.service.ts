@@ -3,7 +3,7 @@ import type { ProfileChange, User } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { USER_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Clock } from '../../1-base/clock/clock.js';
-import { Database } from '../../1-base/database/database.js';
+import { Database, type Tx } from '../../1-base/database/database.js';
 import type { Sql } from '../../1-base/database/engine.js';
 import { instant } from '../../1-base/database/instant.js';
 import type { Row } from '../../1-base/database/tables/index.js';
@@ -28,6 +28,10 @@ export async function nameOf(sql: Sql, userId: string): Promise<string> {
     .where('id', '=', userId)
     .executeTakeFirst();
   return shownName(user?.displayName ?? null);
+}
+
+export async function deleteUser({ sql }: Tx, userId: string): Promise<void> {
+  await sql.deleteFrom('users').where('id', '=', userId).execute();
 }
 
 @Injectable()

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, HOUR, MINUTE } from '@family-sos/contract';
+import { DAY, MINUTE } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
-import { Interval } from '@nestjs/schedule';
+import type { Expression } from 'kysely';
 import { SESSION_ENDED, USER_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Clock } from '../../1-base/clock/clock.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
@@ -17,6 +17,16 @@ export const signedOut = (): Refusal =>
   new Refusal('signed_out', 'You are signed out. Sign in again.');
 
 const IDLE_LIFE_MS = 90 * DAY;
+
+/** Refuses if the session has ended meanwhile. */
+export async function markSessionUsed({ sql, now }: Tx, sessionId: string): Promise<void> {
+  await sql
+    .updateTable('sessions')
+    .set({ lastUsedAt: now })
+    .where('id', '=', sessionId)
+    .returning('id')
+    .executeTakeFirstOrThrow(signedOut);
+}
 
 @Injectable()
 export class Sessions {
@@ -75,14 +85,12 @@ export class Sessions {
     tx.signal(USER_CHANGED, userId);
   }
 
-  /** A session with a phone never expires: that phone may wait a year for its first alert. */
-  @Interval(HOUR)
-  async endAbandoned(): Promise<void> {
-    const { sql } = this.database;
-    await sql
+  /** Ends the sessions that have long been unused, but for those whose ids `except` selects. */
+  async endIdle({ except }: { except: Expression<string> }): Promise<void> {
+    await this.database.sql
       .deleteFrom('sessions')
       .where('lastUsedAt', '<', this.clock.now() - IDLE_LIFE_MS)
-      .where('id', 'not in', sql.selectFrom('devices').select('sessionId'))
+      .where('id', 'not in', except)
       .execute();
   }
 }

@@ -1,4 +1,5 @@
 import type { Role } from '@family-sos/contract';
+import type { Tx } from '../../1-base/database/database.js';
 import type { Sql } from '../../1-base/database/engine.js';
 import { Refusal } from '../../1-base/http/refusal.js';
 
@@ -32,4 +33,32 @@ export async function requireRole(sql: Sql, { watchId, userId, needs }: Caller):
     throw new Refusal('not_allowed', 'Only an owner of this watch can do that.');
   }
   return role;
+}
+
+type MembershipKey = Pick<Caller, 'watchId' | 'userId'>;
+
+export async function addMembership(
+  { sql, now }: Tx,
+  key: MembershipKey,
+  role: Role,
+): Promise<void> {
+  await sql
+    .insertInto('memberships')
+    .values({ ...key, role, joinedAt: now })
+    .execute();
+}
+
+export async function setRole({ sql }: Tx, key: MembershipKey, role: Role): Promise<void> {
+  await sql
+    .updateTable('memberships')
+    .set({ role })
+    .where(eb => eb.and(key))
+    .execute();
+}
+
+export async function deleteMembership({ sql }: Tx, key: MembershipKey): Promise<void> {
+  await sql
+    .deleteFrom('memberships')
+    .where(eb => eb.and(key))
+    .execute();
 }

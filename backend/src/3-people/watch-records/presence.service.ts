@@ -36,6 +36,15 @@ interface Heard extends Omit<Dating, 'clock'> {
   types: EmergencyType[];
 }
 
+/** For locked watches whose silence has been noticed, until they next speak. */
+export async function stopAwaiting({ sql }: Tx, watchIds: string[]): Promise<void> {
+  await sql
+    .updateTable('watches')
+    .set({ awaitedSince: null })
+    .where('id', 'in', watchIds)
+    .execute();
+}
+
 /** What the last messages say about the watch itself. */
 @Injectable()
 export class Presence {

@@ -2,7 +2,7 @@ import type { EmergencyContact } from '@family-sos/contract';
 import { Body, Controller, Param } from '@nestjs/common';
 import { Database } from '../../1-base/database/database.js';
 import { Route } from '../../1-base/http/route.decorator.js';
-import { CurrentCaller } from '../../3-people/watch-records/membership.guard.js';
+import { CurrentCaller } from '../../3-people/watch-records/caller.decorator.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { Contacts, listContacts } from './contacts.service.js';
 import { ContactDto, ContactEditDto, ContactOrderDto } from './dto/contact.dto.js';

@@ -7,7 +7,7 @@ import type { Revision } from '../../2-links/watch-link/sync-runner.js';
 import { wakeSyncRunner } from '../../3-people/watch-records/sync-runners.js';
 import { updateWatch, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
 import { FallNotices } from './fall-notices.service.js';
-import { FallTestsService } from './fall-tests.service.js';
+import { FallTests } from './fall-tests.service.js';
 import { addChange, endChange } from './history.js';
 import { ASSUMED_SCALE } from './levels.js';
 import { afterFall, ask, choose, doubt, type Setting } from './setting.js';
@@ -41,7 +41,7 @@ function causeOf(before: Setting, after: Setting, author?: Author): FallChange['
 export class FallSettings {
   constructor(
     private readonly notices: FallNotices,
-    private readonly tests: FallTestsService,
+    private readonly tests: FallTests,
   ) {}
 
   async startPairing(tx: Tx, watch: WatchRow, userId: string): Promise<void> {

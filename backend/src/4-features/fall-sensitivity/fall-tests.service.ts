@@ -22,7 +22,7 @@ const runningTest = ({ id, fallTestEndsAt }: WatchRow) => ({
   endsAt: fallTestEndsAt ?? 0,
 });
 
-async function requireTestable({ sql, now }: Tx, watch: WatchRow): Promise<void> {
+function requireTestable(watch: WatchRow, now: number, hasEmergency: boolean): void {
   if (watch.planStatus === 'lapsed') {
     throw new Refusal('plan_lapsed', 'The plan has lapsed, so a fall would not raise an alert.');
   }
@@ -32,12 +32,7 @@ async function requireTestable({ sql, now }: Tx, watch: WatchRow): Promise<void>
   if (!isOnline(watch, now)) {
     throw new Refusal('watch_offline', 'The watch is offline, so it could not report the fall.');
   }
-  const emergency = await sql
-    .selectFrom('alerts')
-    .select('id')
-    .where(eb => eb.and({ watchId: watch.id, slot: 'emergency' }))
-    .executeTakeFirst();
-  if (emergency) {
+  if (hasEmergency) {
     const message = `${watch.wearerName} has an unresolved emergency. Resolve it before a test.`;
     throw new Refusal('emergency_unresolved', message);
   }
@@ -45,7 +40,7 @@ async function requireTestable({ sql, now }: Tx, watch: WatchRow): Promise<void>
 
 /** The minutes in which an owner drops a locked watch on purpose, and what came of them. */
 @Injectable()
-export class FallTestsService {
+export class FallTests {
   constructor(
     private readonly jobs: Jobs,
     watches: WatchRecords,
@@ -54,9 +49,9 @@ export class FallTestsService {
   }
 
   /** While a test is running this changes nothing, so a repeated request is harmless. */
-  async start(tx: Tx, watch: WatchRow, userId: string): Promise<void> {
+  async start(tx: Tx, watch: WatchRow, userId: string, hasEmergency: boolean): Promise<void> {
     if (isTesting(watch, tx.now)) return;
-    await requireTestable(tx, watch);
+    requireTestable(watch, tx.now, hasEmergency);
     const { id: watchId, fallConfirmed: level } = watch;
     const endsAt = tx.now + FALL_TEST_MS;
     await this.forgetOlder(tx, watchId, level);

@@ -1,7 +1,7 @@
 import type { PhoneBookEntry } from '@family-sos/contract';
 import { Body, Controller, Param } from '@nestjs/common';
 import { Route } from '../../1-base/http/route.decorator.js';
-import { CurrentCaller } from '../../3-people/watch-records/membership.guard.js';
+import { CurrentCaller } from '../../3-people/watch-records/caller.decorator.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { EntryDto, EntryEditDto } from './dto/entry.dto.js';
 import { PhoneBook } from './phone-book.service.js';

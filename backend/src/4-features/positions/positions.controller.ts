@@ -1,7 +1,7 @@
 import type { Position, PositionRequest } from '@family-sos/contract';
 import { Controller, Query } from '@nestjs/common';
 import { Route } from '../../1-base/http/route.decorator.js';
-import { CurrentCaller } from '../../3-people/watch-records/membership.guard.js';
+import { CurrentCaller } from '../../3-people/watch-records/caller.decorator.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { HistoryDto } from './dto/history.dto.js';
 import { History } from './history.service.js';

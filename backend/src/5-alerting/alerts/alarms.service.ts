@@ -20,7 +20,7 @@ import {
 } from './alert-rows.js';
 import { AlertStates, deadlinesOf, RESPONSE_WINDOW_MS } from './alert-states.service.js';
 import { EscalationPort } from './escalation-port.service.js';
-import { FallTestAlertsService } from './fall-test-alerts.service.js';
+import { FallTestAlerts } from './fall-test-alerts.service.js';
 import { trackingOf } from './live-tracking.service.js';
 import { MissedAlarms } from './missed-alarms.service.js';
 import { addLine } from './timeline.js';
@@ -66,7 +66,7 @@ export class Alarms {
     private readonly states: AlertStates,
     private readonly pushes: AlertPushes,
     private readonly log: AlertLog,
-    private readonly fallTests: FallTestAlertsService,
+    private readonly fallTests: FallTestAlerts,
     private readonly escalation: EscalationPort,
     private readonly missed: MissedAlarms,
     watches: WatchRecords,

@@ -7,16 +7,7 @@ import type { WatchRow } from '../../3-people/watch-records/watch-records.servic
 import { LookUpJobs } from '../../4-features/positions/look-up-jobs.service.js';
 import type { PositionRow } from '../../4-features/positions/position-rows.js';
 import { Positions } from '../../4-features/positions/positions.service.js';
-
-async function hasEmergency(sql: Sql, watchId: string): Promise<boolean> {
-  const emergency = await sql
-    .selectFrom('alerts')
-    .select('id')
-    .where('watchId', '=', watchId)
-    .where('slot', '=', 'emergency')
-    .executeTakeFirst();
-  return emergency !== undefined;
-}
+import { hasEmergency } from './alert-rows.js';
 
 /** An emergency that came with no position gets the one that a look-up finds for that time. */
 async function giveToEmergency({ sql }: Tx, position: PositionRow): Promise<void> {

@@ -25,6 +25,16 @@ export function alarmsOf(alert: AlertRow): Alarm[] {
     .sort((a, b) => Date.parse(b.raisedAt) - Date.parse(a.raisedAt));
 }
 
+export async function hasEmergency(sql: Sql, watchId: string): Promise<boolean> {
+  const emergency = await sql
+    .selectFrom('alerts')
+    .select('id')
+    .where('watchId', '=', watchId)
+    .where('slot', '=', 'emergency')
+    .executeTakeFirst();
+  return emergency !== undefined;
+}
+
 export function readAlert(sql: Sql, alertId: string): Promise<AlertRow> {
   const query = sql.selectFrom('alerts').selectAll().where('id', '=', alertId);
   return query.executeTakeFirstOrThrow(notAMember);

@@ -1,9 +1,8 @@
 import { FALL_TEST_GRACE_MS, isEmergency, SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { CHECK_RECEIPTS, ESCALATE } from '../../1-base/catalogue/job-kinds.js';
-import type { AlertRef } from '../../1-base/catalogue/payloads.js';
 import type { Tx } from '../../1-base/database/database.js';
-import { Jobs, type Planned } from '../../1-base/jobs/jobs.service.js';
+import { Jobs, planJob, type Planned } from '../../1-base/jobs/jobs.service.js';
 import { refTo, untilResolved, untilResponse } from './alert-jobs.js';
 import { AlertPushes } from './alert-pushes.service.js';
 import { updateAlert, type AlertRow } from './alert-rows.js';
@@ -17,15 +16,14 @@ const RECEIPT_WINDOW_MS = 3 * SECOND;
  * The job from which all of the members' first texts and calls follow, for an alert that is open
  * from `now`. Scheduling it again replaces one that has not run.
  */
-export function wakingOf(alert: AlertRow, now: number): Planned<AlertRef & { since: number }> {
+export function wakingOf(alert: AlertRow, now: number): Planned {
   const testerHasUntil = alert.fallTesterId ? alert.startedAt + FALL_TEST_GRACE_MS : 0;
-  return {
-    kind: CHECK_RECEIPTS,
-    payload: { since: now, ...refTo(alert) },
+  const check = { since: now, ...refTo(alert) };
+  return planJob(CHECK_RECEIPTS, check, {
     dueAt: Math.max(now + RECEIPT_WINDOW_MS, testerHasUntil),
     scope: untilResponse(alert.id),
     key: alert.id,
-  };
+  });
 }
 
 /** What falls due for an alert that is open from `now`, unless somebody responds. */
@@ -33,7 +31,7 @@ export function deadlinesOf(alert: AlertRow, now: number): Planned[] {
   if (alert.escalatesAt === null) return [];
   const scope = untilResponse(alert.id);
   return [
-    { kind: ESCALATE, payload: refTo(alert), dueAt: alert.escalatesAt, scope },
+    planJob(ESCALATE, refTo(alert), { dueAt: alert.escalatesAt, scope }),
     wakingOf(alert, now),
   ];
 }

@@ -4,7 +4,7 @@ import { Route } from '../../1-base/http/route.decorator.js';
 import { PushReceipts } from '../../3-people/notifications/push-receipts.service.js';
 import { CurrentSession } from '../../3-people/sign-in/session.guard.js';
 import type { Session } from '../../3-people/sign-in/sessions.service.js';
-import { CurrentCaller } from '../../3-people/watch-records/membership.guard.js';
+import { CurrentCaller } from '../../3-people/watch-records/caller.decorator.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { AlertActions } from './alert-actions.service.js';
 import { AlertViews } from './alert-views.service.js';

@@ -14,7 +14,7 @@ import { AlertViews } from './alert-views.service.js';
 import { AlertsController } from './alerts.controller.js';
 import { EscalationPort } from './escalation-port.service.js';
 import { FallOutcomes } from './fall-outcomes.service.js';
-import { FallTestAlertsService } from './fall-test-alerts.service.js';
+import { FallTestAlerts } from './fall-test-alerts.service.js';
 import { LiveTracking } from './live-tracking.service.js';
 import { MissedAlarms } from './missed-alarms.service.js';
 import { RecentEvents } from './recent-events.service.js';
@@ -32,7 +32,7 @@ import { RecentEvents } from './recent-events.service.js';
     AlertViews,
     EscalationPort,
     FallOutcomes,
-    FallTestAlertsService,
+    FallTestAlerts,
     LiveTracking,
     MissedAlarms,
     RecentEvents,

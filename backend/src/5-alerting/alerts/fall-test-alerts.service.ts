@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Tx } from '../../1-base/database/database.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import type { WatchRow } from '../../3-people/watch-records/watch-records.service.js';
-import { FallTestsService } from '../../4-features/fall-sensitivity/fall-tests.service.js';
+import { FallTests } from '../../4-features/fall-sensitivity/fall-tests.service.js';
 import type { AlarmReading } from './alarm-reading.js';
 import { updateAlert, type AlertRow } from './alert-rows.js';
 import { wakingOf } from './alert-states.service.js';
@@ -11,9 +11,9 @@ import { addLine } from './timeline.js';
 
 /** Decides which alarms belong to a fall test. Any that might not is treated as real. */
 @Injectable()
-export class FallTestAlertsService {
+export class FallTestAlerts {
   constructor(
-    private readonly tests: FallTestsService,
+    private readonly tests: FallTests,
     private readonly jobs: Jobs,
     private readonly escalation: EscalationPort,
   ) {}

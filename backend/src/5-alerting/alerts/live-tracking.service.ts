@@ -1,9 +1,8 @@
 import { MINUTE } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { LOCATE } from '../../1-base/catalogue/job-kinds.js';
-import type { AlertRef } from '../../1-base/catalogue/payloads.js';
 import type { Tx } from '../../1-base/database/database.js';
-import { Jobs, type Planned } from '../../1-base/jobs/jobs.service.js';
+import { Jobs, planJob, type Planned } from '../../1-base/jobs/jobs.service.js';
 import { WatchCommands } from '../../3-people/watch-records/watch-commands.service.js';
 import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
 import { refTo, untilResolved } from './alert-jobs.js';
@@ -15,13 +14,8 @@ const BURST_MS = 3 * MINUTE;
 const TRACKING_MS = 30 * MINUTE;
 
 /** The next request for positions. It replaces any that waits. */
-export const trackingOf = (alert: AlertRow, dueAt: number): Planned<AlertRef> => ({
-  kind: LOCATE,
-  payload: refTo(alert),
-  dueAt,
-  scope: untilResolved(alert.id),
-  key: alert.id,
-});
+export const trackingOf = (alert: AlertRow, dueAt: number): Planned =>
+  planJob(LOCATE, refTo(alert), { dueAt, scope: untilResolved(alert.id), key: alert.id });
 
 /** Keeps a watch reporting its position during an emergency. */
 @Injectable()

@@ -1,5 +1,5 @@
 import type { Tx } from '../../1-base/database/database.js';
-import { deleteAlertPushes } from '../../3-people/notifications/alert-push-records.js';
+import { deletePushes } from '../../3-people/notifications/push-rows.js';
 import type { AlertRow } from './alert-rows.js';
 
 /** The last hour's. */
@@ -21,5 +21,6 @@ export async function forgetOldReminders(tx: Tx, alert: AlertRow): Promise<void>
     .where('number', 'not in', newest)
     .returning('at')
     .execute();
-  for (const { at } of forgotten) await deleteAlertPushes(tx, alert, 'nudge', at);
+  const reminders = { watchId: alert.watchId, alertId: alert.id, subject: 'nudge' };
+  for (const { at } of forgotten) await deletePushes(tx, { ...reminders, createdAt: at });
 }

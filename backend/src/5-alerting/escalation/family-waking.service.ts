@@ -4,7 +4,7 @@ import { CHECK_RECEIPTS, WAKE_EVERYONE } from '../../1-base/catalogue/job-kinds.
 import type { Tx } from '../../1-base/database/database.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { Channels } from '../../2-links/channels/channels.js';
-import { whoConfirmed } from '../../3-people/notifications/alert-push-records.js';
+import { whoConfirmed } from '../../3-people/notifications/push-rows.js';
 import { numberToCall } from '../../3-people/notifications/reach.js';
 import { WatchRecords } from '../../3-people/watch-records/watch-records.service.js';
 import { untilResponse } from '../alerts/alert-jobs.js';

@@ -1,9 +1,8 @@
 import { CALL_THEM_YOURSELF, HOUR, SECOND } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { CALL_MEMBER, SEND_EMAIL, SEND_TEXT } from '../../1-base/catalogue/job-kinds.js';
-import type { StepRef } from '../../1-base/catalogue/payloads.js';
 import type { Tx } from '../../1-base/database/database.js';
-import { Jobs, type Planned } from '../../1-base/jobs/jobs.service.js';
+import { Jobs, planJob, type Planned } from '../../1-base/jobs/jobs.service.js';
 import { Log } from '../../1-base/log/log.js';
 import { isWorthRetrying, type Outcome } from '../../2-links/telephony/outcome.js';
 import type { WatchRow } from '../../3-people/watch-records/watch-records.service.js';
@@ -31,12 +30,9 @@ const JOB_BY_STEP = { sms: SEND_TEXT, email: SEND_EMAIL, call: CALL_MEMBER };
 /** The contacts' calls have none: one job takes them in turn. */
 const hasOwnJob = ({ role, kind }: StepRow): boolean => role === 'member' || kind !== 'call';
 
-function jobFor(alert: AlertRow, step: StepRow): Planned<StepRef> {
-  const job = {
-    kind: JOB_BY_STEP[step.kind],
-    payload: { ...refTo(alert), stepId: step.id },
-    dueAt: step.retryAt ?? step.at,
-  };
+function jobFor(alert: AlertRow, step: StepRow): Planned {
+  const ref = { ...refTo(alert), stepId: step.id };
+  const job = planJob(JOB_BY_STEP[step.kind], ref, { dueAt: step.retryAt ?? step.at });
   if (step.role === 'member')
     return { ...job, scope: untilMemberStops(alert.id, step.recipientId) };
   return step.topic === 'resolved' ? job : { ...job, scope: untilResponse(alert.id) };

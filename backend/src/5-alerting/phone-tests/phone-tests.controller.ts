@@ -3,7 +3,7 @@ import { Controller, Param } from '@nestjs/common';
 import { Route } from '../../1-base/http/route.decorator.js';
 import { CurrentSession } from '../../3-people/sign-in/session.guard.js';
 import type { Session } from '../../3-people/sign-in/sessions.service.js';
-import { CurrentCaller } from '../../3-people/watch-records/membership.guard.js';
+import { CurrentCaller } from '../../3-people/watch-records/caller.decorator.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { ContactTests } from './contact-tests.service.js';
 import { OwnPhoneTests } from './own-phone-test.service.js';

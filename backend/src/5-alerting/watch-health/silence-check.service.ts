@@ -4,10 +4,11 @@ import { FIND_QUIET_WATCHES } from '../../1-base/catalogue/job-kinds.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
 import { JobRunner } from '../../1-base/jobs/job-runner.service.js';
 import { Jobs } from '../../1-base/jobs/jobs.service.js';
+import { stopAwaiting } from '../../3-people/watch-records/presence.service.js';
 import { Offline } from './offline.service.js';
 
 const QUIET_MS = 10 * MINUTE;
-/** There is at most one silence check in each stretch of this length, however many watches fall quiet. */
+/** At most one check falls in each stretch of this length, however many watches fall quiet. */
 const STRETCH_MS = 5 * SECOND;
 /** Few enough that an alarm does not wait long behind one transaction. */
 const WATCHES_AT_ONCE = 200;
@@ -28,13 +29,13 @@ export class SilenceCheck implements OnApplicationBootstrap {
   ) {
     runner.handle(FIND_QUIET_WATCHES, job =>
       database.transaction(async tx => {
-        if (await job.finish(tx)) await this.call(tx);
+        if (await job.finish(tx)) await this.findQuiet(tx);
       }),
     );
   }
 
   onApplicationBootstrap(): Promise<void> {
-    return this.database.transaction(tx => this.call(tx));
+    return this.database.transaction(tx => this.findQuiet(tx));
   }
 
   /** The silence checks stop while no watch is awaited, so each that is newly awaited books one. */
@@ -47,7 +48,7 @@ export class SilenceCheck implements OnApplicationBootstrap {
     });
   }
 
-  private async call(tx: Tx): Promise<void> {
+  private async findQuiet(tx: Tx): Promise<void> {
     const paired = tx.sql.selectFrom('watches').where('pairedAt', 'is not', null);
     const { earliest } = await paired
       .select(eb => eb.fn.min<number | null>('awaitedSince').as('earliest'))
@@ -64,11 +65,7 @@ export class SilenceCheck implements OnApplicationBootstrap {
     const ids = quiet.map(({ id }) => id);
     // The quiet ones are all in the middle of another change.
     if (ids.length === 0) return this.book(tx, quietBefore);
-    await tx.sql
-      .updateTable('watches')
-      .set({ awaitedSince: null })
-      .where('id', 'in', ids)
-      .execute();
+    await stopAwaiting(tx, ids);
     await this.offline.follow(tx, ids);
     await this.jobs.schedule(tx, FIND_QUIET_WATCHES, null);
   }

@@ -2,6 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { WATCH_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
 import { Refusal } from '../../1-base/http/refusal.js';
+import { deletePushes } from '../../3-people/notifications/push-rows.js';
+import { deleteUser } from '../../3-people/sign-in/accounts.service.js';
 import { Sessions } from '../../3-people/sign-in/sessions.service.js';
 import { lockWatch, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
 import { Members } from './members.service.js';
@@ -37,7 +39,7 @@ export class AccountDeletion {
       for (const watch of await lockWatchesOf(tx, userId)) await this.leave(tx, watch, userId);
 
       await this.sessions.endAll(tx, userId);
-      await sql.deleteFrom('users').where('id', '=', userId).execute();
+      await deleteUser(tx, userId);
     });
   }
 
@@ -49,10 +51,7 @@ export class AccountDeletion {
       throw new Refusal(error.code, `${watch.wearerName}'s family: ${error.message}`);
     }
     const watchId = watch.id;
-    await tx.sql
-      .deleteFrom('pushes')
-      .where(eb => eb.and({ watchId, userId }))
-      .execute();
+    await deletePushes(tx, { watchId, userId });
     await tx.sql
       .deleteFrom('invites')
       .where(eb => eb.and({ watchId, usedBy: userId }))

@@ -9,7 +9,7 @@ import { Refusal } from '../../1-base/http/refusal.js';
 import { Notifier } from '../../3-people/notifications/notifier.service.js';
 import { nameOf, shownName } from '../../3-people/sign-in/accounts.service.js';
 import { hashSecret, newCode } from '../../3-people/sign-in/secrets.js';
-import { roleOf, type Caller } from '../../3-people/watch-records/membership.js';
+import { addMembership, roleOf, type Caller } from '../../3-people/watch-records/membership.js';
 import { WatchRecords } from '../../3-people/watch-records/watch-records.service.js';
 
 const unusable = (reason: string): Refusal => new Refusal('wrong_code', reason, 'code');
@@ -129,10 +129,7 @@ export class Invites {
         .set({ usedBy: userId })
         .where('codeHash', '=', codeHash)
         .execute();
-      await tx.sql
-        .insertInto('memberships')
-        .values({ watchId, userId, role: 'member', joinedAt: tx.now })
-        .execute();
+      await addMembership(tx, { watchId, userId }, 'member');
       const title = `${await nameOf(tx.sql, userId)} joined ${watch.wearerName}'s family`;
       const body = 'They now get the alerts and can see the location.';
       const subject = `member ${userId}`;

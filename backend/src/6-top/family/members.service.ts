@@ -5,7 +5,7 @@ import { Database, type Tx } from '../../1-base/database/database.js';
 import { Refusal } from '../../1-base/http/refusal.js';
 import { WorkingChannels } from '../../2-links/channels/working-channels.service.js';
 import { Notifier } from '../../3-people/notifications/notifier.service.js';
-import type { Caller } from '../../3-people/watch-records/membership.js';
+import { deleteMembership, setRole, type Caller } from '../../3-people/watch-records/membership.js';
 import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
 import { AlertActions } from '../../5-alerting/alerts/alert-actions.service.js';
 import { lapseInvites } from './invites.service.js';
@@ -52,11 +52,7 @@ export class Members {
       const family = await listMembers(tx.sql, this.channels, watchId);
       const member = findIn(family, userId);
       if (role !== 'owner') await giveUpOwnership(tx, family, member);
-      await tx.sql
-        .updateTable('memberships')
-        .set({ role })
-        .where(eb => eb.and({ watchId, userId }))
-        .execute();
+      await setRole(tx, { watchId, userId }, role);
       return { ...member, role };
     });
   }
@@ -80,10 +76,7 @@ export class Members {
     const family = await listMembers(tx.sql, this.channels, watchId);
     const member = findIn(family, userId);
     await giveUpOwnership(tx, family, member);
-    await tx.sql
-      .deleteFrom('memberships')
-      .where(eb => eb.and({ watchId, userId }))
-      .execute();
+    await deleteMembership(tx, { watchId, userId });
     // They may hold a spare code, from any owner.
     if (!isLeaving) await lapseInvites(tx, { watchId });
     await this.notifier.dropMember(tx, watchId, userId);

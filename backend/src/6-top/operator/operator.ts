@@ -14,6 +14,7 @@ import {
 import { hashSecret, newCode } from '../../3-people/sign-in/secrets.js';
 import { Registry } from '../../3-people/watch-records/registry.service.js';
 import { updateWatch, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
+import { deleteWatch } from '../../3-people/watch-records/watch-removal.js';
 import { findTroubledWatches, type TroubledWatch } from './attention.js';
 
 /** Several of a server's heartbeats. */
@@ -106,7 +107,7 @@ export class Operator {
           'That watch is paired. Its owner must unpair it first.',
         );
       }
-      await tx.sql.deleteFrom('watches').where('id', '=', watch.id).execute();
+      await deleteWatch(tx, watch);
     });
   }
 }

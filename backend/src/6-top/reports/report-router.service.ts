@@ -8,7 +8,7 @@ import { Registry } from '../../3-people/watch-records/registry.service.js';
 import { ReportRecorder, type WatchWork } from './report-recorder.service.js';
 import { isAboutSettings, SettingsRouter } from './settings-router.service.js';
 
-/** Takes what a watch says down one of two paths. Only an answer about a setting waits for a sync runner. */
+/** Sends each report down the alarm's path or the settings', so that no alarm waits for a setting. */
 @Injectable()
 export class ReportRouter implements WatchHandler {
   constructor(

@@ -14,18 +14,19 @@ import { CALL_LINES, USUAL_CALL_LINES } from '../../2-links/telephony/phone-line
 import { PhoneVerificationModule } from '../../3-people/phone-verification/phone-verification.module.js';
 import { SessionGuard } from '../../3-people/sign-in/session.guard.js';
 import { SignInModule } from '../../3-people/sign-in/sign-in.module.js';
-import { MembershipGuard } from '../../3-people/watch-records/membership.guard.js';
 import { ContactsModule } from '../../4-features/contacts/contacts.module.js';
 import { PhoneBookModule } from '../../4-features/phone-book/phone-book.module.js';
 import { EscalationModule } from '../../5-alerting/escalation/escalation.module.js';
 import { MAP_LINK } from '../../5-alerting/escalation/messages.service.js';
 import { PhoneTestsModule } from '../../5-alerting/phone-tests/phone-tests.module.js';
 import { WarningsModule } from '../../5-alerting/warnings/warnings.module.js';
+import { FallDetectionModule } from '../fall-detection/fall-detection.module.js';
 import { FamilyModule } from '../family/family.module.js';
 import { ReportsModule } from '../reports/reports.module.js';
 import { WatchesModule } from '../watches/watches.module.js';
 import { ChannelsController } from './channels.controller.js';
 import { HealthController } from './health.controller.js';
+import { MembershipGuard } from './membership.guard.js';
 
 /** What the server is handed, and every feature may inject. */
 export interface Surroundings {
@@ -46,6 +47,7 @@ export interface Surroundings {
     SignInModule,
     ContactsModule,
     EscalationModule,
+    FallDetectionModule,
     FamilyModule,
     WatchesModule,
     PhoneBookModule,

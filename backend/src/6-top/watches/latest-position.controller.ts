@@ -3,7 +3,7 @@ import { Controller } from '@nestjs/common';
 import { Clock } from '../../1-base/clock/clock.js';
 import { Database } from '../../1-base/database/database.js';
 import { Route } from '../../1-base/http/route.decorator.js';
-import { CurrentCaller } from '../../3-people/watch-records/membership.guard.js';
+import { CurrentCaller } from '../../3-people/watch-records/caller.decorator.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { readWatch } from '../../3-people/watch-records/watch-records.service.js';
 import { AlertPositions } from '../../5-alerting/alerts/alert-positions.service.js';

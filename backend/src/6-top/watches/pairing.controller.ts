@@ -5,7 +5,7 @@ import { Route } from '../../1-base/http/route.decorator.js';
 import { RateLimits, type Subjects } from '../../3-people/sign-in/rate-limits.service.js';
 import { CurrentSession } from '../../3-people/sign-in/session.guard.js';
 import type { Session } from '../../3-people/sign-in/sessions.service.js';
-import { CurrentCaller } from '../../3-people/watch-records/membership.guard.js';
+import { CurrentCaller } from '../../3-people/watch-records/caller.decorator.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { LabelDto, PairingDto, WatchChangeDto } from './dto/pairing.dto.js';
 import { Pairing } from './pairing.service.js';

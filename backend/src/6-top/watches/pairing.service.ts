@@ -4,7 +4,7 @@ import { WATCH_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
 import { Refusal } from '../../1-base/http/refusal.js';
 import { hashSecret } from '../../3-people/sign-in/secrets.js';
-import { roleOf } from '../../3-people/watch-records/membership.js';
+import { addMembership, roleOf } from '../../3-people/watch-records/membership.js';
 import {
   lockWatch,
   updateWatch,
@@ -57,10 +57,7 @@ export class Pairing {
       const watch = await lockPairable(tx, userId, { imei, pairingCode });
       const homeAddress = wearer.homeAddress || null;
       await updateWatch(tx, watch, { ...wearer, homeAddress, pairedAt: tx.now });
-      await tx.sql
-        .insertInto('memberships')
-        .values({ watchId: watch.id, userId, role: 'owner', joinedAt: tx.now })
-        .execute();
+      await addMembership(tx, { watchId: watch.id, userId }, 'owner');
       await this.fallSettings.startPairing(tx, watch, userId);
       await this.health.paired(tx, watch);
       tx.signal(WATCH_CHANGED, watch.id);

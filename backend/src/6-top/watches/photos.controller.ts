@@ -4,7 +4,7 @@ import type { Request } from 'express';
 import { readRawBody } from '../../1-base/http/raw-body.js';
 import { Refusal } from '../../1-base/http/refusal.js';
 import { Route } from '../../1-base/http/route.decorator.js';
-import { CurrentCaller } from '../../3-people/watch-records/membership.guard.js';
+import { CurrentCaller } from '../../3-people/watch-records/caller.decorator.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { Photos } from './photos.service.js';
 import { toPortrait } from './portrait.js';

@@ -1,58 +1,18 @@
-import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { USER_CHANGED } from '../../1-base/catalogue/topics.js';
 import type { Tx } from '../../1-base/database/database.js';
 import { Refusal } from '../../1-base/http/refusal.js';
+import { Jobs } from '../../1-base/jobs/jobs.service.js';
 import { Notifier } from '../../3-people/notifications/notifier.service.js';
+import { deletePushes } from '../../3-people/notifications/push-rows.js';
 import { nameOf } from '../../3-people/sign-in/accounts.service.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
+import { deleteWatch, registerAgain } from '../../3-people/watch-records/watch-removal.js';
+import { readFallScale, storeFallScale } from '../../4-features/fall-sensitivity/scale.js';
 import { clearPhoneBook } from '../../4-features/phone-book/slots.js';
 import { Erasure } from '../../4-features/positions/erasure.service.js';
 import { findUnresolved } from '../../5-alerting/alerts/alert-rows.js';
-
-/** All that outlives a pairing. A column that is not named here goes back to its default. */
-function hardwareOf(watch: WatchRow) {
-  return {
-    imei: watch.imei,
-    shortId: watch.shortId,
-    pairingCodeHash: watch.pairingCodeHash,
-    planStatus: watch.planStatus,
-    batteryPct: watch.batteryPct,
-    lastSeenAt: watch.lastSeenAt,
-    poweredOffAt: watch.poweredOffAt,
-    connectionId: watch.connectionId,
-    connectionWorkerId: watch.connectionWorkerId,
-    flags: watch.flags,
-    flagsAt: watch.flagsAt,
-    clock: watch.clock,
-    commandPrefix: watch.commandPrefix,
-  };
-}
-
-/** Deletes the watch's row with all that hangs on it, and registers the hardware under a new id. */
-async function startAfresh({ sql, now }: Tx, watch: WatchRow): Promise<void> {
-  // A watch may state its scale of fall levels only when it connects.
-  const fall = await sql
-    .selectFrom('fallSettings')
-    .select('scale')
-    .where('watchId', '=', watch.id)
-    .executeTakeFirst();
-  await sql.deleteFrom('watches').where('id', '=', watch.id).execute();
-  await sql.deleteFrom('jobs').where('payload', 'like', `%${watch.id}%`).execute();
-
-  const watchId = randomUUID();
-  await sql
-    .insertInto('watches')
-    .values({ id: watchId, unpairedAt: now, ...hardwareOf(watch) })
-    .execute();
-  if (fall) {
-    await sql
-      .insertInto('fallSettings')
-      .values({ watchId, ...fall })
-      .execute();
-  }
-}
 
 @Injectable()
 export class Unpairing {
@@ -60,6 +20,7 @@ export class Unpairing {
     private readonly watches: WatchRecords,
     private readonly notifier: Notifier,
     private readonly erasure: Erasure,
+    private readonly jobs: Jobs,
   ) {}
 
   unpair(caller: Caller): Promise<void> {
@@ -70,9 +31,18 @@ export class Unpairing {
       }
       await this.tellFamily(tx, watch, caller.userId);
       await clearPhoneBook(tx, watch);
-      await startAfresh(tx, watch);
+      await this.startAfresh(tx, watch);
       await this.erasure.erase(tx, watch.id);
     });
+  }
+
+  /** Deletes the watch with all that hangs on it, and registers the hardware under a new id. */
+  private async startAfresh(tx: Tx, watch: WatchRow): Promise<void> {
+    const scale = await readFallScale(tx, watch.id);
+    await deleteWatch(tx, watch);
+    await this.jobs.deleteAllAbout(tx, watch.id);
+    const newId = await registerAgain(tx, watch);
+    if (scale !== undefined) await storeFallScale(tx, newId, scale);
   }
 
   /** This push takes the place of all earlier ones, and is forgotten when it expires. */
@@ -83,7 +53,7 @@ export class Unpairing {
       .where('watchId', '=', watch.id)
       .execute();
     const owner = await nameOf(tx.sql, ownerId);
-    await tx.sql.deleteFrom('pushes').where('watchId', '=', watch.id).execute();
+    await deletePushes(tx, { watchId: watch.id });
     await this.notifier.tell(
       tx,
       {

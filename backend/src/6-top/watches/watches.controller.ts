@@ -3,8 +3,8 @@ import { Controller } from '@nestjs/common';
 import { Route } from '../../1-base/http/route.decorator.js';
 import { CurrentSession } from '../../3-people/sign-in/session.guard.js';
 import type { Session } from '../../3-people/sign-in/sessions.service.js';
+import { CurrentCaller } from '../../3-people/watch-records/caller.decorator.js';
 import { Finder } from '../../3-people/watch-records/finder.service.js';
-import { CurrentCaller } from '../../3-people/watch-records/membership.guard.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { WatchViews } from './watch-views.service.js';
 

@@ -1,6 +1,6 @@
 import { CONTACT_RULES, type ContactOrder } from '@family-sos/contract';
 import { IsArray, IsString } from 'class-validator';
-import { additionTo, editOf } from '../../number-lists/named-number.dto.js';
+import { additionTo, editOf } from '../../number-lists/dto/named-number.dto.js';
 
 export class ContactDto extends additionTo(CONTACT_RULES) {}
 

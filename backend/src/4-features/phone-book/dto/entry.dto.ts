@@ -1,5 +1,5 @@
 import { PHONE_BOOK_RULES } from '@family-sos/contract';
-import { additionTo, editOf } from '../../number-lists/named-number.dto.js';
+import { additionTo, editOf } from '../../number-lists/dto/named-number.dto.js';
 
 export class EntryDto extends additionTo(PHONE_BOOK_RULES) {}
 

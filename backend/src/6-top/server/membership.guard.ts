@@ -1,15 +1,10 @@
-import {
-  createParamDecorator,
-  Injectable,
-  type CanActivate,
-  type ExecutionContext,
-} from '@nestjs/common';
+import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { isUUID } from 'class-validator';
 import { Database } from '../../1-base/database/database.js';
 import { accessOf } from '../../1-base/http/route.decorator.js';
 import { Refusal } from '../../1-base/http/refusal.js';
-import { sessionOf } from '../sign-in/session.guard.js';
-import { notAMember, requireRole, type Caller } from './membership.js';
+import { sessionOf } from '../../3-people/sign-in/session.guard.js';
+import { notAMember, requireRole, type Caller } from '../../3-people/watch-records/membership.js';
 
 interface FamilyRequest {
   /** Every route parameter is an id. */
@@ -43,7 +38,3 @@ export class MembershipGuard implements CanActivate {
     return (await query.executeTakeFirst())?.watchId;
   }
 }
-
-export const CurrentCaller = createParamDecorator(
-  (_, context) => context.switchToHttp().getRequest<FamilyRequest>().caller,
-);

@@ -3,21 +3,22 @@ import { Body, Controller } from '@nestjs/common';
 import { Clock } from '../../1-base/clock/clock.js';
 import { Database } from '../../1-base/database/database.js';
 import { Route } from '../../1-base/http/route.decorator.js';
-import { CurrentCaller } from '../../3-people/watch-records/membership.guard.js';
+import { CurrentCaller } from '../../3-people/watch-records/caller.decorator.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { WatchRecords } from '../../3-people/watch-records/watch-records.service.js';
+import { FallSettings } from '../../4-features/fall-sensitivity/fall-settings.service.js';
+import { FallTests } from '../../4-features/fall-sensitivity/fall-tests.service.js';
+import { hasEmergency } from '../../5-alerting/alerts/alert-rows.js';
 import { FallLevelDto } from './dto/fall-level.dto.js';
-import { FallSettings } from './fall-settings.service.js';
-import { FallTestsService } from './fall-tests.service.js';
 import { viewSensitivity } from './view.js';
 
 @Controller()
-export class FallSensitivityController {
+export class FallDetectionController {
   constructor(
     private readonly database: Database,
     private readonly watches: WatchRecords,
     private readonly settings: FallSettings,
-    private readonly tests: FallTestsService,
+    private readonly tests: FallTests,
     private readonly clock: Clock,
   ) {}
 
@@ -40,7 +41,7 @@ export class FallSensitivityController {
   @Route('POST watches/:watchId/fall-sensitivity/test')
   startTest(@CurrentCaller() caller: Caller): Promise<FallSensitivity> {
     return this.watches.changeAsMember(caller, async (tx, watch) => {
-      await this.tests.start(tx, watch, caller.userId);
+      await this.tests.start(tx, watch, caller.userId, await hasEmergency(tx.sql, watch.id));
       return viewSensitivity(tx.sql, watch.id, tx.now);
     });
   }

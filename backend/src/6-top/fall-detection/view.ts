@@ -4,7 +4,7 @@ import { instant } from '../../1-base/database/instant.js';
 import { notAMember } from '../../3-people/watch-records/membership.js';
 import { isReachable } from '../../3-people/watch-records/presence.service.js';
 import type { WatchRow } from '../../3-people/watch-records/watch-records.service.js';
-import { listChanges } from './history.js';
+import { listChanges } from '../../4-features/fall-sensitivity/history.js';
 import { tallyFalls } from './tally.js';
 import { listTests } from './test-results.js';
 

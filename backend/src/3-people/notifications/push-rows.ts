@@ -1,4 +1,5 @@
 import type { Tx } from '../../1-base/database/database.js';
+import type { Row } from '../../1-base/database/tables/index.js';
 
 interface AlertKey {
   id: string;
@@ -17,14 +18,13 @@ export async function whoConfirmed(tx: Tx, alert: AlertKey, since: number): Prom
   return new Set(confirmed.map(({ userId }) => userId));
 }
 
-export async function deleteAlertPushes(
-  tx: Tx,
-  alert: AlertKey,
-  subject: string,
-  createdAt: number,
-): Promise<void> {
-  await tx.sql
+type PushFilter = { watchId: string } & Partial<
+  Pick<Row<'pushes'>, 'userId' | 'alertId' | 'subject' | 'createdAt'>
+>;
+
+export async function deletePushes({ sql }: Tx, which: PushFilter): Promise<void> {
+  await sql
     .deleteFrom('pushes')
-    .where(eb => eb.and({ watchId: alert.watchId, alertId: alert.id, subject, createdAt }))
+    .where(eb => eb.and(which))
     .execute();
 }

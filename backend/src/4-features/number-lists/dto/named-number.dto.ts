@@ -1,7 +1,7 @@
 import type { ListRules, NamedNumber } from '@family-sos/contract';
 import type { Type } from '@nestjs/common';
-import { Omittable, Typed } from '../../1-base/http/input.js';
-import { readPhoneNumber } from '../../1-base/http/phone-number.js';
+import { Omittable, Typed } from '../../../1-base/http/input.js';
+import { readPhoneNumber } from '../../../1-base/http/phone-number.js';
 
 export function additionTo({ readName }: ListRules): Type<NamedNumber> {
   class Addition {
