@@ -29,6 +29,15 @@ export const FALL_OUTCOME_WORDS: Record<FallOutcome, string> = {
   test: 'a test',
 };
 
+/** Until the contacts are turned to, and from then on. */
+export const NO_RESPONSE = {
+  open: 'nobody has responded',
+  escalating: 'no family member has responded',
+};
+
+export const NEEDS_CHARGING = 'The watch needs charging';
+export const OFFLINE_ADVICE = 'SOS and fall alerts cannot reach you until it is back.';
+
 const EARLIER: Record<EmergencyType, string> = { sos: 'an SOS', fall: 'a possible fall' };
 
 /** The kind that the wording leads with. An alert's own `type` stays `sos` once it has had one. */
@@ -99,7 +108,7 @@ function responseOf(alert: Alert, myId?: string): string | null {
     return `${nameOf(alert.claimedBy, alert.claimerName)} ${verb} on it`;
   }
   if (!isEmergency(alert.type)) return null;
-  return alert.state === 'open' ? 'nobody has responded' : 'no family member has responded';
+  return alert.state === 'open' ? NO_RESPONSE.open : NO_RESPONSE.escalating;
 }
 
 export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
@@ -109,6 +118,9 @@ export function describeResponse(alert: Alert, myId?: string): string | null {
   const response = responseOf(alert, myId);
   return response && capitalised(response);
 }
+
+/** What the emergency contacts are told, in a text and in a call. */
+export const NO_FAMILY_RESPONSE = `${capitalised(NO_RESPONSE.escalating)}.`;
 
 export const describeContactAnswer = (contactName: string): string =>
   `${contactName} answered the call and pressed 1`;

@@ -1,5 +1,6 @@
 import {
   isEmergency,
+  NEEDS_CHARGING,
   type Alert,
   type AlertType,
   type EmergencyType,
@@ -26,7 +27,7 @@ export const HEALTH_WORDS: Record<
 > = {
   low_battery: {
     past: 'watch battery was low',
-    title: 'The watch needs charging',
+    title: NEEDS_CHARGING,
     advice:
       'A flat watch cannot send an SOS or detect a fall. This alert clears once it has charged.',
     afterResolve: 'There is no new battery alert until the watch has been charged.',

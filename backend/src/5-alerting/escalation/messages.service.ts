@@ -1,4 +1,4 @@
-import { describeZone } from '@family-sos/contract';
+import { describeZone, NO_FAMILY_RESPONSE } from '@family-sos/contract';
 import { Inject, Injectable } from '@nestjs/common';
 import type { Tx } from '../../1-base/database/database.js';
 import { fitsFirstPart } from '../../2-links/channels/text-parts.js';
@@ -61,7 +61,7 @@ export class Messages {
     }
     const where = await this.whereaboutsOf(tx, watch);
     const { place, essence, brief, more } = writePlace(where, this.mapLink);
-    const standing = role === 'member' ? 'You are on it.' : 'No family member has responded.';
+    const standing = role === 'member' ? 'You are on it.' : NO_FAMILY_RESPONSE;
     const text = [story, place, standing, `Watch: ${phoneNumber}.`, ...more].join(' ');
     return withSummary(watch, alert, { text, essence: `${story} ${essence}`, brief });
   }

@@ -1,3 +1,4 @@
+import { NO_FAMILY_RESPONSE } from '@family-sos/contract';
 import anyAscii from 'any-ascii';
 import type { Tx } from '../../1-base/database/database.js';
 import { nameOf } from '../../3-people/sign-in/accounts.service.js';
@@ -44,11 +45,7 @@ export const speechForContact = (
   alert: AlertRow,
   now: number,
   place: string,
-): string =>
-  speech(watch, alert, now, 'Press 1 if you will help.', [
-    'No family member has responded.',
-    place,
-  ]);
+): string => speech(watch, alert, now, 'Press 1 if you will help.', [NO_FAMILY_RESPONSE, place]);
 
 export async function replyToMember(tx: Tx, alert: AlertRow, step: StepRow): Promise<string> {
   if (alert.state === 'resolved') return ALERT_IS_OVER;

@@ -1,4 +1,4 @@
-import { describeSpan, FALL_LEVEL_NAMES } from '@family-sos/contract';
+import { describeSpan, FALL_LEVEL_NAMES, OFFLINE_ADVICE } from '@family-sos/contract';
 import type { WarningKind } from '../../1-base/catalogue/payloads.js';
 import type { Sql } from '../../1-base/database/engine.js';
 import type { WatchRow } from '../../3-people/watch-records/watch-records.service.js';
@@ -25,7 +25,7 @@ export function offlineWords(watch: WatchRow, now: number): MaybeWords {
   const state = watch.poweredOffAt === null ? 'offline' : 'switched off';
   return {
     headline: `${watch.wearerName}'s watch has been ${state} for ${span}`,
-    advice: 'SOS and fall alerts cannot reach you until it is back.',
+    advice: OFFLINE_ADVICE,
   };
 }
 

@@ -1,3 +1,4 @@
+import { NEEDS_CHARGING } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import type { Tx } from '../../1-base/database/database.js';
 import { hasLowBattery, isOnline } from '../../3-people/watch-records/presence.service.js';
@@ -27,7 +28,7 @@ export class LowBattery {
     if (hasRunLow(watch, tx.now)) {
       await this.alerts.open(tx, watch, 'low_battery', {
         cause: `The battery is down to ${watch.batteryPct}%`,
-        advice: 'The watch needs charging.',
+        advice: `${NEEDS_CHARGING}.`,
       });
     } else if (hasCharged(watch)) {
       const cause = `The battery has charged to ${watch.batteryPct}%`;
