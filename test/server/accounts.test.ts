@@ -1,4 +1,7 @@
 import { describe, expect, test } from 'vitest';
+import { DAY } from '@family-sos/contract';
+import { IdleSessions } from '../../backend/src/3-people/notifications/idle-sessions.service.js';
+import { Sessions } from '../../backend/src/3-people/sign-in/sessions.service.js';
 import { startWorld } from '../support/index.js';
 
 const statusOf = async phone => (await phone.request('GET', 'me')).status;
@@ -97,4 +100,19 @@ describe('deleting an account', () => {
     const answers = await Promise.all([anna, ben].map(owner => owner.request('DELETE', 'me')));
     expect(answers.map(({ status }) => status).sort()).toEqual([204, 409]);
   });
+});
+
+test('a session that is unused for 90 days ends, unless it has a phone', async () => {
+  const world = await startWorld();
+  const [anna, ben] = [await world.signIn('Anna'), await world.signIn('Ben')];
+  await ben.delete('devices/current');
+  const { database } = world.backend;
+  const statusesAfter = async days => {
+    const sessions = new Sessions(database, { now: () => Date.now() + days * DAY });
+    await new IdleSessions(database, sessions).endAbandoned();
+    return Promise.all([anna, ben].map(statusOf));
+  };
+
+  expect(await statusesAfter(89)).toEqual([200, 200]);
+  expect(await statusesAfter(91)).toEqual([200, 401]);
 });

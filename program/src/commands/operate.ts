@@ -8,5 +8,5 @@ export function operate(
   settings: Settings,
   work: (operator: Operator) => Promise<void>,
 ): Promise<void> {
-  return Operator.visit(settings.require(DATABASE).DATABASE_URL, work).catch(blameDatabase);
+  return Operator.withDatabase(settings.require(DATABASE).DATABASE_URL, work).catch(blameDatabase);
 }

@@ -37,7 +37,7 @@ class MigrationAwareAdapter extends PostgresAdapter {
  * Closes a connection that has gone silent, which fails its statement. pg's own `query_timeout`
  * would hand that connection to the next caller, perhaps in the middle of a transaction.
  */
-export class ImpatientDialect extends PostgresDialect {
+export class TimeLimitedDialect extends PostgresDialect {
   private readonly adapter = new MigrationAwareAdapter();
 
   constructor(pool: pg.Pool) {

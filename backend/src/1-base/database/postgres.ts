@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import pg from 'pg';
 import type { Log } from '../log/log.js';
 import type { Engine } from './engine.js';
-import { ImpatientDialect, SILENCE_MS } from './postgres-limits.js';
+import { TimeLimitedDialect, SILENCE_MS } from './postgres-limits.js';
 import { PostgresListener, SIGNAL_CHANNEL } from './postgres-listener.js';
 import { CONNECTIONS, takingTurns, WAIT_LIMIT_MS } from './postgres-turns.js';
 
@@ -27,7 +27,7 @@ export function postgresEngine(url: string, log: Log): Engine {
   let listener: PostgresListener | undefined;
 
   return {
-    dialect: new ImpatientDialect(pool),
+    dialect: new TimeLimitedDialect(pool),
     shared: true,
     lock: query => query.forNoKeyUpdate(),
     lockOrSkip: query => query.forUpdate().skipLocked(),

@@ -42,7 +42,7 @@ export interface State {
   machine: SyncMachine;
 }
 
-export interface Speech extends State {
+export interface Turn extends State {
   /** To be sent once the setting is stored. */
   commands: FallCommand[];
 }
@@ -157,14 +157,14 @@ export function hearAcknowledgement(
   return isProof ? prove(state, said.kind, now) : state;
 }
 
-/** When `speak` next has something to do. */
+/** When `sendDue` next has something to do. */
 export function nextTurnAt({ setting, machine: { awaited, unproven, burst } }: State): number {
   if (awaited) return awaited.dueAt;
   const restUntil = burst.count >= MAX_BURST ? burst.lastAt + SLOW_WAIT_MS : 0;
   return Math.max(unproven.length > 0 ? 0 : checkAt(setting), restUntil);
 }
 
-function send(state: State, kinds: Runs.Kind[], awaited: SyncMachine['awaited']): Speech {
+function send(state: State, kinds: Runs.Kind[], awaited: SyncMachine['awaited']): Turn {
   const { setting, machine } = state;
   const commands = kinds.map(kind => commandOf(kind, setting.requested, setting.scale));
   const runs = commands.reduce(Runs.addCommand, machine.runs);
@@ -175,7 +175,7 @@ function send(state: State, kinds: Runs.Kind[], awaited: SyncMachine['awaited'])
   };
 }
 
-function beginDelivery(state: State, now: number): Speech {
+function beginDelivery(state: State, now: number): Turn {
   const { requested, scale } = state.setting;
   const { runs, burst, unproven: left } = state.machine;
   const unproven = left.length > 0 ? left : kindsOf(requested, scale);
@@ -194,7 +194,7 @@ function beginDelivery(state: State, now: number): Speech {
   });
 }
 
-function markUnanswered({ setting, machine }: State, connectionId: string): Speech {
+function markUnanswered({ setting, machine }: State, connectionId: string): Turn {
   return {
     setting: { ...setting, status: 'pending', unansweredOn: connectionId },
     machine,
@@ -203,7 +203,7 @@ function markUnanswered({ setting, machine }: State, connectionId: string): Spee
 }
 
 /** Whatever is due: a new delivery, its next round, or another try. */
-export function speak(state: State, connectionId: string, now: number): Speech {
+export function sendDue(state: State, connectionId: string, now: number): Turn {
   const { awaited, unproven, runs } = state.machine;
   if (now < nextTurnAt(state)) {
     const isResting = !awaited && state.setting.status === 'pending';

@@ -8,8 +8,8 @@ import {
   hearDescription,
   NEW_MACHINE,
   nextTurnAt,
-  speak,
-  type Speech,
+  sendDue,
+  type Turn,
   type State,
 } from './sync-machine.js';
 
@@ -31,19 +31,19 @@ export class FallSyncRunner extends SyncRunner<Setting, FallAck> {
 
   protected async takeTurn(revise: Revise<Setting>, said: FallAck | null): Promise<void> {
     const { description } = this;
-    let outcome: Speech | undefined;
+    let outcome: Turn | undefined;
     await revise((setting, { now, connectionId }) => {
       let state: State = { setting, machine: this.machine };
       if (description) state = hearDescription(state, description.fall);
       const isNewest = connectionId === this.session.id;
-      outcome = isNewest ? this.converse(state, said, now) : { ...state, commands: [] };
+      outcome = isNewest ? this.advance(state, said, now) : { ...state, commands: [] };
       return outcome.setting;
     });
     if (this.description === description) this.description = null;
     if (outcome) this.carryOut(outcome);
   }
 
-  private converse(state: State, said: FallAck | null, now: number): Speech {
+  private advance(state: State, said: FallAck | null, now: number): Turn {
     const { session, messagesBefore } = this;
     state = catchUp(state, now);
     if (said) {
@@ -53,23 +53,23 @@ export class FallSyncRunner extends SyncRunner<Setting, FallAck> {
       };
       state = hearAcknowledgement(state, said, order, now);
     }
-    const maySpeak = this.started && session.isOpen && state.setting.askedAt !== null;
-    const speech = maySpeak ? speak(state, session.id, now) : { ...state, commands: [] };
-    return { ...speech, machine: { ...speech.machine, seen: speech.setting } };
+    const maySend = this.started && session.isOpen && state.setting.askedAt !== null;
+    const turn = maySend ? sendDue(state, session.id, now) : { ...state, commands: [] };
+    return { ...turn, machine: { ...turn.machine, seen: turn.setting } };
   }
 
-  private carryOut(speech: Speech): void {
+  private carryOut(turn: Turn): void {
     const { session } = this;
-    this.machine = speech.machine;
-    for (const command of speech.commands) {
+    this.machine = turn.machine;
+    for (const command of turn.commands) {
       const last = session.messagesReceived;
       this.messagesBefore = { first: Math.min(this.messagesBefore.first, last), last };
       if (command.kind === 'fall-switch' && command.on) session.send('allow-fall-alarms');
       session.send(command);
     }
 
-    if (speech.setting.askedAt === null || !this.started) return;
-    const waitMs = nextTurnAt(speech) - this.clock.now();
+    if (turn.setting.askedAt === null || !this.started) return;
+    const waitMs = nextTurnAt(turn) - this.clock.now();
     // What is overdue and was not sent waits for this connection to be the newest.
     this.wakeIn(waitMs > 0 ? waitMs : QUICK_WAIT_MS);
   }

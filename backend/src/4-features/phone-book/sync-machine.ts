@@ -186,7 +186,7 @@ function nextCommand(slot: Slot, { inFlight, last }: SyncMachine): BookCommand {
 }
 
 /** Puts the next command in flight, if there is one. The slots must be stored before it is sent. */
-export function speak(state: State, now: number): State {
+export function sendDue(state: State, now: number): State {
   const { slots, machine } = state;
   const overdue = machine.inFlight;
   const next = slots.find(isDue);

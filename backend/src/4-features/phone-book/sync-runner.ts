@@ -6,7 +6,7 @@ import {
   NEW_MACHINE,
   passOverAt,
   retryFailed,
-  speak,
+  sendDue,
   wait,
   type SyncMachine,
   type Slot,
@@ -43,18 +43,18 @@ export class BookSyncRunner extends SyncRunner<Slot[], BookAck> {
         slots: owesRetry ? retryFailed(slots) : slots,
         machine: this.machine,
       };
-      outcome = this.converse(state, said, now);
+      outcome = this.advance(state, said, now);
       return outcome.slots;
     });
     if (owesRetry) this.owesRetry = false;
     if (outcome) this.carryOut(outcome.machine);
   }
 
-  private converse(state: State, said: BookAck | null, now: number): State {
+  private advance(state: State, said: BookAck | null, now: number): State {
     const { sender } = this;
     if (said && sender.mayBeAnswered) state = hearAcknowledgement(state, said, sender.timesSent);
     if (!this.started || !this.session.isOpen) return state;
-    return speak(wait(state, now, sender.unanswered), now);
+    return sendDue(wait(state, now, sender.unanswered), now);
   }
 
   private carryOut(machine: SyncMachine): void {

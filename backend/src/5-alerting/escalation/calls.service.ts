@@ -1,3 +1,4 @@
+import { describeContactAnswer } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { CALL_NEXT, REMIND_FAMILY } from '../../1-base/catalogue/job-kinds.js';
 import type { AlertRef } from '../../1-base/catalogue/payloads.js';
@@ -9,7 +10,7 @@ import { failed } from '../../2-links/telephony/outcome.js';
 import { WatchRecords, type WatchRow } from '../../3-people/watch-records/watch-records.service.js';
 import { AlertPushes } from '../alerts/alert-pushes.service.js';
 import { readAlert, updateAlert, type AlertRow } from '../alerts/alert-rows.js';
-import { keepGoing, REMINDER_MS } from './escalation-jobs.js';
+import { startChain, REMINDER_MS } from './escalation-jobs.js';
 import { replyToContact } from './speeches.js';
 import { StepCaller } from './step-caller.service.js';
 import { StepTracker } from './step-tracker.service.js';
@@ -94,7 +95,7 @@ export class Calls {
 
   private async hearAnswer(tx: Tx, watch: WatchRow, alert: AlertRow, step: StepRow): Promise<void> {
     if (alert.state === 'resolved') return;
-    const body = `${step.recipientName} answered the call and pressed 1 to help.`;
+    const body = `${describeContactAnswer(step.recipientName)} to help.`;
     await this.pushes.send(tx, watch, alert, { subject: 'news', body });
     if (step.round !== alert.round) return;
     const round = await stepsOfRound(tx.sql, alert);
@@ -104,11 +105,11 @@ export class Calls {
   private async moveOn(tx: Tx, alert: AlertRow): Promise<void> {
     const calls = (await stepsOfRound(tx.sql, alert)).filter(isCall);
     if (calls.some(call => isUntried(call) || isRinging(call))) {
-      return keepGoing(this.jobs, tx, CALL_NEXT, alert, 0);
+      return startChain(this.jobs, tx, CALL_NEXT, alert, 0);
     }
     const retryAt = Math.min(...calls.flatMap(call => call.retryAt ?? []));
-    if (retryAt < Infinity) await keepGoing(this.jobs, tx, CALL_NEXT, alert, retryAt - tx.now);
+    if (retryAt < Infinity) await startChain(this.jobs, tx, CALL_NEXT, alert, retryAt - tx.now);
     if (alert.callsEndedAt === null) await updateAlert(tx, alert, { callsEndedAt: tx.now });
-    return keepGoing(this.jobs, tx, REMIND_FAMILY, alert, REMINDER_MS);
+    return startChain(this.jobs, tx, REMIND_FAMILY, alert, REMINDER_MS);
   }
 }

@@ -13,7 +13,7 @@ export const untilMemberStops = (alertId: string, userId: string): string =>
   `${alertId}/member/${userId}`;
 
 /** An alert has one chain of calls and one of reminders. This starts a chain unless it runs. */
-export function keepGoing(
+export function startChain(
   jobs: Jobs,
   tx: Tx,
   kind: JobKind<AlertRef>,

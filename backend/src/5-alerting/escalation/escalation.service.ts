@@ -1,7 +1,9 @@
 import {
   CALL_THEM_YOURSELF,
+  capitalised,
   describeSpan,
   MINUTE,
+  NO_RESPONSE,
   SECOND,
   type EmergencyContact,
 } from '@family-sos/contract';
@@ -25,7 +27,7 @@ import { forgetOldReminders } from '../alerts/old-reminders.js';
 import { addLine } from '../alerts/timeline.js';
 import { newsForContacts } from './contact-news.js';
 import { outcomeOfRound } from './contacts-outcome.js';
-import { keepGoing, REMINDER_MS } from './escalation-jobs.js';
+import { startChain, REMINDER_MS } from './escalation-jobs.js';
 import { FamilyWaking } from './family-waking.service.js';
 import { reportSteps } from './step-report.js';
 import { StepTracker } from './step-tracker.service.js';
@@ -50,10 +52,10 @@ export class Escalation implements EscalationHandler {
   ) {
     port.connect(this);
     watches.onDue(ESCALATE, (tx, watch, ref) =>
-      this.beginRound(tx, watch, ref, 'Nobody has responded'),
+      this.beginRound(tx, watch, ref, capitalised(NO_RESPONSE.open)),
     );
     watches.onDue(ESCALATE_AGAIN, (tx, watch, ref) =>
-      this.beginRound(tx, watch, ref, 'Another alarm, and nobody has responded'),
+      this.beginRound(tx, watch, ref, `Another alarm, and ${NO_RESPONSE.open}`),
     );
     watches.onDue(REMIND_FAMILY, (tx, watch, ref) => this.remind(tx, watch, ref));
     watches.onDue(CONTACT_ADDED, (tx, watch, { contactId }) => this.admit(tx, watch, contactId));
@@ -68,7 +70,7 @@ export class Escalation implements EscalationHandler {
   async alarmJoined(tx: Tx, alert: AlertRow): Promise<void> {
     if (alert.state !== 'escalating' || alert.callsEndedAt === null) return;
     const restMs = alert.callsEndedAt + REST_BETWEEN_ROUNDS_MS - tx.now;
-    await keepGoing(this.jobs, tx, ESCALATE_AGAIN, alert, restMs);
+    await startChain(this.jobs, tx, ESCALATE_AGAIN, alert, restMs);
   }
 
   /** A text that waits for another try needs no successor: each try is worded afresh. */
@@ -101,7 +103,7 @@ export class Escalation implements EscalationHandler {
     await addLine(tx, alert.id, { kind: 'escalation', tone: 'bad', text, detail });
     await this.pushes.send(tx, watch, alert, { subject: 'nudge', body: `${text}: ${detail}.` });
     if (hasContacts) await this.reach(tx, alert, contacts, ['sms', 'call']);
-    else await keepGoing(this.jobs, tx, REMIND_FAMILY, alert, REMINDER_MS);
+    else await startChain(this.jobs, tx, REMIND_FAMILY, alert, REMINDER_MS);
   }
 
   /** A contact added during an escalation joins its end, and is called unless another has pressed 1. */
@@ -128,7 +130,7 @@ export class Escalation implements EscalationHandler {
       ),
     );
     await this.tracker.start(tx, alert, plans);
-    await keepGoing(this.jobs, tx, CALL_NEXT, alert, TEXTS_HEAD_START_MS);
+    await startChain(this.jobs, tx, CALL_NEXT, alert, TEXTS_HEAD_START_MS);
   }
 
   private async remind(tx: Tx, watch: WatchRow, ref: AlertRef): Promise<void> {
@@ -140,6 +142,6 @@ export class Escalation implements EscalationHandler {
     await this.pushes.send(tx, watch, alert, { subject: 'nudge', body });
     await forgetOldReminders(tx, alert);
     await this.waking.callAgain(tx, alert);
-    await keepGoing(this.jobs, tx, REMIND_FAMILY, alert, REMINDER_MS);
+    await startChain(this.jobs, tx, REMIND_FAMILY, alert, REMINDER_MS);
   }
 }

@@ -1,4 +1,4 @@
-import { describeSpan, HOUR, MINUTE } from '@family-sos/contract';
+import { describeSpan, HOUR, MINUTE, OFFLINE_ADVICE } from '@family-sos/contract';
 import { Injectable } from '@nestjs/common';
 import { CHECK_SILENCE, CHECK_STEADY } from '../../1-base/catalogue/job-kinds.js';
 import type { Tx } from '../../1-base/database/database.js';
@@ -11,7 +11,7 @@ import {
   type WatchRow,
 } from '../../3-people/watch-records/watch-records.service.js';
 import { findUnresolved } from '../alerts/alert-rows.js';
-import { Downtime } from './downtime.service.js';
+import { ServerBreaks } from './server-breaks.service.js';
 import { HealthAlerts, isArmed } from './health-alerts.service.js';
 
 const TIME_TO_RECONNECT_MS = 10 * MINUTE;
@@ -22,8 +22,6 @@ const MOST_HELD_MS = 30 * MINUTE;
 const ALERTS_BEFORE_CYCLING = 2;
 /** The alert of a watch that is power cycling stays open until it has been on for this long. */
 const STEADY_MS = 5 * MINUTE;
-
-const ADVICE = 'SOS and fall alerts cannot reach you until it is back.';
 
 const isBack = (watch: WatchRow, now: number): boolean =>
   watch.offlineAlertedAt !== null && watch.powerCyclingSince === null && isOnline(watch, now);
@@ -53,7 +51,7 @@ export class Offline {
     private readonly jobs: Jobs,
     private readonly alerts: HealthAlerts,
     private readonly commands: WatchCommands,
-    private readonly downtime: Downtime,
+    private readonly serverBreaks: ServerBreaks,
     watches: WatchRecords,
   ) {
     watches.onDue(CHECK_SILENCE, (tx, watch, { heldMs }) => this.checkSilence(tx, watch, heldMs));
@@ -96,7 +94,7 @@ export class Offline {
     const isCycling = await isPowerCycling(tx, watch.id);
     await updateWatch(tx, watch, { powerCyclingSince: isCycling ? tx.now : null });
     const cause = isCycling ? 'The watch keeps switching off and on' : 'The watch was switched off';
-    await this.alerts.open(tx, watch, 'offline', { cause, advice: ADVICE });
+    await this.alerts.open(tx, watch, 'offline', { cause, advice: OFFLINE_ADVICE });
   }
 
   private async checkSteady(tx: Tx, watch: WatchRow): Promise<void> {
@@ -115,7 +113,7 @@ export class Offline {
     }
     if (!isArmed(watch, 'offline')) return;
 
-    const holdMs = (await this.downtime.lastEndedAt(tx.sql)) + TIME_TO_RECONNECT_MS - tx.now;
+    const holdMs = (await this.serverBreaks.lastEndedAt(tx.sql)) + TIME_TO_RECONNECT_MS - tx.now;
     if (holdMs > 0 && heldMs < MOST_HELD_MS) {
       return this.checkAgain(tx, watch, tx.now + holdMs, heldMs + holdMs);
     }
@@ -123,7 +121,7 @@ export class Offline {
       watch.lastSeenAt === since
         ? `The watch has been silent for ${describeSpan(tx.now - since)}`
         : 'The watch has not connected since it was paired';
-    await this.alerts.open(tx, watch, 'offline', { cause, advice: ADVICE });
+    await this.alerts.open(tx, watch, 'offline', { cause, advice: OFFLINE_ADVICE });
   }
 
   private checkAgain(tx: Tx, { id }: WatchRow, dueAt: number, heldMs: number): Promise<void> {

@@ -38,8 +38,8 @@ export class SilenceCheck implements OnApplicationBootstrap {
     return this.database.transaction(tx => this.findQuiet(tx));
   }
 
-  /** The silence checks stop while no watch is awaited, so each that is newly awaited books one. */
-  book(tx: Tx, awaitedSince = tx.now): Promise<void> {
+  /** The silence checks stop while no watch is awaited, so each that is newly awaited schedules one. */
+  schedule(tx: Tx, awaitedSince = tx.now): Promise<void> {
     const dueAt = endOfStretch(awaitedSince + QUIET_MS);
     return this.jobs.schedule(tx, FIND_QUIET_WATCHES, null, {
       dueAt,
@@ -55,7 +55,7 @@ export class SilenceCheck implements OnApplicationBootstrap {
       .executeTakeFirstOrThrow();
     if (earliest === null) return;
     const quietBefore = tx.now - QUIET_MS;
-    if (earliest >= quietBefore) return this.book(tx, earliest);
+    if (earliest >= quietBefore) return this.schedule(tx, earliest);
 
     const quiet = await tx
       .lockOrSkip(
@@ -64,7 +64,7 @@ export class SilenceCheck implements OnApplicationBootstrap {
       .execute();
     const ids = quiet.map(({ id }) => id);
     // The quiet ones are all in the middle of another change.
-    if (ids.length === 0) return this.book(tx, quietBefore);
+    if (ids.length === 0) return this.schedule(tx, quietBefore);
     await stopAwaiting(tx, ids);
     await this.offline.follow(tx, ids);
     await this.jobs.schedule(tx, FIND_QUIET_WATCHES, null);

@@ -23,7 +23,7 @@ export class WatchHealth {
     watches: WatchRecords,
   ) {
     watches.onDue(REVIEW_HEALTH, async (tx, watch, { returned, measured }) => {
-      if (returned) await silenceCheck.book(tx, watch.awaitedSince ?? tx.now);
+      if (returned) await silenceCheck.schedule(tx, watch.awaitedSince ?? tx.now);
       await this.review(tx, watch, measured);
     });
   }
@@ -44,14 +44,14 @@ export class WatchHealth {
       await this.jobs.schedule(tx, REVIEW_HEALTH, { watchId: watch.id, returned, measured });
       return;
     }
-    // The next report makes up for a review that fails, but would not book the silence check.
-    if (returned) await this.silenceCheck.book(tx);
+    // The next report makes up for a review that fails, but would not schedule the silence check.
+    if (returned) await this.silenceCheck.schedule(tx);
     await tx.optional(() => this.review(tx, watch, measured));
   }
 
   async paired(tx: Tx, watch: WatchRow): Promise<void> {
     await updateWatch(tx, watch, { awaitedSince: tx.now });
-    await this.silenceCheck.book(tx);
+    await this.silenceCheck.schedule(tx);
     await this.battery.review(tx, watch);
   }
 

@@ -40,7 +40,7 @@ export class Operator {
   }
 
   /** Opens a production database that exists already, for the length of `work`. */
-  static async visit(
+  static async withDatabase(
     databaseUrl: string,
     work: (operator: Operator) => Promise<void>,
   ): Promise<void> {

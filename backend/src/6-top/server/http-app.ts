@@ -10,11 +10,11 @@ import { inputPipe } from '../../1-base/http/input.js';
 import { RefusalFilter } from '../../1-base/http/refusal.filter.js';
 import type { Log } from '../../1-base/log/log.js';
 import { apiDocsOnDemand } from '../api-docs/on-demand.js';
-import { RootModule, type Surroundings } from './root.module.js';
+import { RootModule, type Dependencies } from './root.module.js';
 
 const BODY_LIMIT = '16kb';
 
-export interface HttpOptions extends Surroundings {
+export interface HttpOptions extends Dependencies {
   /** Adds routes of the caller's own, ahead of the API's. */
   mount?: (server: Express) => void;
   /** Whether the X-Forwarded-For of a peer at this address is believed. None is, unless given. */
@@ -49,7 +49,7 @@ export async function createHttpApp(
   server.use(express.json({ limit: BODY_LIMIT }));
 
   const app = await NestFactory.create<NestExpressApplication>(
-    RootModule.around(database, options),
+    RootModule.register(database, options),
     new ExpressAdapter(server),
     {
       logger: errorsTo(options.log),

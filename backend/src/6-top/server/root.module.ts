@@ -29,7 +29,7 @@ import { HealthController } from './health.controller.js';
 import { MembershipGuard } from './membership.guard.js';
 
 /** What the server is handed, and every feature may inject. */
-export interface Surroundings {
+export interface Dependencies {
   clock: Clock;
   channels: Channels;
   lookUps: LookUps;
@@ -63,9 +63,9 @@ export interface Surroundings {
   ],
 })
 export class RootModule {
-  static around(
+  static register(
     database: Database,
-    { clock, channels, lookUps, log, mapLink, callLines = USUAL_CALL_LINES }: Surroundings,
+    { clock, channels, lookUps, log, mapLink, callLines = USUAL_CALL_LINES }: Dependencies,
   ): DynamicModule {
     const providers = [
       { provide: Database, useValue: database },

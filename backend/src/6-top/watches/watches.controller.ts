@@ -4,7 +4,7 @@ import { Route } from '../../1-base/http/route.decorator.js';
 import { CurrentSession } from '../../3-people/sign-in/session.guard.js';
 import type { Session } from '../../3-people/sign-in/sessions.service.js';
 import { CurrentCaller } from '../../3-people/watch-records/caller.decorator.js';
-import { Finder } from '../../3-people/watch-records/finder.service.js';
+import { FindMyWatch } from '../../3-people/watch-records/find-my-watch.service.js';
 import type { Caller } from '../../3-people/watch-records/membership.js';
 import { WatchViews } from './watch-views.service.js';
 
@@ -12,7 +12,7 @@ import { WatchViews } from './watch-views.service.js';
 export class WatchesController {
   constructor(
     private readonly views: WatchViews,
-    private readonly finder: Finder,
+    private readonly findMyWatch: FindMyWatch,
   ) {}
 
   @Route('GET watches')
@@ -27,7 +27,7 @@ export class WatchesController {
 
   @Route('POST watches/:watchId/find')
   find(@CurrentCaller() caller: Caller): Promise<void> {
-    return this.finder.ring(caller);
+    return this.findMyWatch.ring(caller);
   }
 
   @Route('POST watches/:watchId/call')

@@ -14,7 +14,7 @@ const BREAK_MS = MINUTE;
  * another one ended, the database could not be written to, or the system's clock leapt ahead.
  */
 @Injectable()
-export class Downtime {
+export class ServerBreaks {
   private endedAt: number;
   private readonly startedAt: number;
   private lastSoundAt: number;

@@ -8,9 +8,9 @@ import { updateWatch, WatchRecords } from './watch-records.service.js';
 
 const COOLDOWN_MS = 60 * SECOND;
 
-/** Find my watch. The cooldown is the whole family's, and the watch's lock upholds it. */
+/** The cooldown is the whole family's, and the watch's lock upholds it. */
 @Injectable()
-export class Finder {
+export class FindMyWatch {
   constructor(
     private readonly watches: WatchRecords,
     private readonly commands: WatchCommands,
