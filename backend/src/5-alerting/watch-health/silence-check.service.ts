@@ -38,7 +38,7 @@ export class SilenceCheck implements OnApplicationBootstrap {
     return this.database.transaction(tx => this.findQuiet(tx));
   }
 
-  /** The silence checks stop while no watch is awaited, so each that is newly awaited schedules one. */
+  /** The checks stop while no watch is awaited, so each newly awaited watch schedules one. */
   schedule(tx: Tx, awaitedSince = tx.now): Promise<void> {
     const dueAt = endOfStretch(awaitedSince + QUIET_MS);
     return this.jobs.schedule(tx, FIND_QUIET_WATCHES, null, {
