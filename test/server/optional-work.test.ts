@@ -29,7 +29,7 @@ describe('a fault in an optional feature', () => {
     expect(watch.heard).toContain('AL');
     expect(await ben.pushes(urgent)).toHaveLength(1);
     expect((await world.stranger.request('GET', 'health')).status).toBe(200);
-    await logged('an optional part');
+    await logged('An optional part');
   });
 
   test('in the fall setting costs neither the alarm of a returning watch nor its position', async () => {

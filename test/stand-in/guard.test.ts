@@ -89,7 +89,7 @@ describe("the stand-in's guard", () => {
       ['POST', 'clock', { advanceSeconds: 1e12 }, 400, /advanceSeconds/],
       ['POST', 'clock', { seconds: 5 }, 400, /Unknown field "seconds".*advanceSeconds/],
       ['POST', 'clock', { advanceSeconds: 'x'.repeat(20_000) }, 413, /too large/],
-      ['POST', 'faults', { target: 'fax', mode: 'fail' }, 400, /api, push, sms/],
+      ['POST', 'faults', { target: 'fax', mode: 'fail' }, 400, /api, command, push, sms/],
       ['POST', 'faults', { target: 'sms', mode: 'conflict' }, 400, /claim/],
       ['POST', 'calls/nothing', { action: 'press_1' }, 404, /No call/],
       ['POST', 'watches', { imei: '123' }, 400, /15 digits/],
