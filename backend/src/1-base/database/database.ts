@@ -82,6 +82,12 @@ export class Database {
     return this.engine.shared;
   }
 
+  /** As `Tx.run`, outside a transaction. */
+  async read<Values, Row>(query: PreparedQuery<Values, Row>, values: Values): Promise<Row[]> {
+    const { sql, engine } = this;
+    return (await sql.executeQuery(query.fill({ sql, lock: engine.lock }, values))).rows;
+  }
+
   async transaction<Result>(
     work: (tx: Tx) => Promise<Result>,
     urgency: Urgency = 'routine',

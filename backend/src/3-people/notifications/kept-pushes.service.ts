@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import { Clock } from '../../1-base/clock/clock.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
+import { PreparedQuery } from '../../1-base/database/prepared-query.js';
 import { instant } from '../../1-base/database/instant.js';
 import type { Row } from '../../1-base/database/tables/index.js';
 
@@ -23,6 +24,16 @@ export function toPush(row: Pick<Row<'pushes'>, keyof Push>): Push {
 
 type PushFilter = Partial<Pick<Row<'pushes'>, 'id' | 'sessionId' | 'alertId' | 'subject'>>;
 
+const UNEXPIRED = PreparedQuery.of<{ sessionId: string; now: number }, Row<'pushes'>>(
+  ({ sql, value }) =>
+    sql
+      .selectFrom('pushes')
+      .selectAll()
+      .where('sessionId', '=', value('sessionId'))
+      .where('expiresAt', '>', value('now'))
+      .orderBy('createdAt'),
+);
+
 /** The stored pushes that a closed app has yet to get. */
 @Injectable()
 export class KeptPushes {
@@ -33,13 +44,7 @@ export class KeptPushes {
 
   /** Oldest first. Of several on one subject only the newest counts, so a phone rings once. */
   async waitingFor(sessionId: string): Promise<Push[]> {
-    const rows = await this.database.sql
-      .selectFrom('pushes')
-      .selectAll()
-      .where('sessionId', '=', sessionId)
-      .where('expiresAt', '>', this.clock.now())
-      .orderBy('createdAt')
-      .execute();
+    const rows = await this.database.read(UNEXPIRED, { sessionId, now: this.clock.now() });
     const newest = new Map(rows.map(row => [`${row.watchId} ${row.alertId} ${row.subject}`, row]));
     return [...newest.values()]
       .filter(row => row.confirmedAt === null)

@@ -5,8 +5,11 @@ import type { Expression } from 'kysely';
 import { SESSION_ENDED, USER_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Clock } from '../../1-base/clock/clock.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
+import { PreparedQuery } from '../../1-base/database/prepared-query.js';
+import type { Row } from '../../1-base/database/tables/index.js';
 import { Refusal } from '../../1-base/http/refusal.js';
 import { hashSecret, newToken } from './secrets.js';
+import { SessionUse } from './session-use.service.js';
 
 export interface Session {
   sessionId: string;
@@ -17,6 +20,10 @@ export const signedOut = (): Refusal =>
   new Refusal('signed_out', 'You are signed out. Sign in again.');
 
 const IDLE_LIFE_MS = 90 * DAY;
+
+const BY_TOKEN = PreparedQuery.of<{ tokenHash: string }, Row<'sessions'>>(({ sql, value }) =>
+  sql.selectFrom('sessions').selectAll().where('tokenHash', '=', value('tokenHash')),
+);
 
 /** Refuses if the session has ended meanwhile. */
 export async function markSessionUsed({ sql, now }: Tx, sessionId: string): Promise<void> {
@@ -33,6 +40,7 @@ export class Sessions {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly use: SessionUse,
   ) {}
 
   /** Returns the token, which is stored only as a hash. */
@@ -47,19 +55,9 @@ export class Sessions {
   }
 
   async find(token: string): Promise<Session | undefined> {
-    const { sql } = this.database;
-    const found = await sql
-      .selectFrom('sessions')
-      .select(['id', 'userId', 'lastUsedAt'])
-      .where('tokenHash', '=', hashSecret(token))
-      .executeTakeFirst();
+    const [found] = await this.database.read(BY_TOKEN, { tokenHash: hashSecret(token) });
     if (!found) return undefined;
-    const now = this.clock.now();
-    if (now - found.lastUsedAt > MINUTE) {
-      // Only housekeeping reads this, so full or busy storage must not hold the request up.
-      const touch = sql.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', found.id);
-      touch.execute().catch(() => {});
-    }
+    if (this.clock.now() - found.lastUsedAt > MINUTE) this.use.note(found.id);
     return { sessionId: found.id, userId: found.userId };
   }
 
