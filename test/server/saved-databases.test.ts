@@ -79,6 +79,10 @@ test.for(RELEASES.map(({ name }) => name))(
     await world.skip(121);
     await world.expectTexts(contacts, 'Małgorzata 王');
     await world.expectCall(contacts[0]);
+    if (answers.me.phoneVerified) {
+      world.allowTextsAndCalls();
+      expect((await world.outbox()).calls.map(({ to }) => to)).toContain(answers.me.phone);
+    }
 
     await world.pretendWatch(imei, { connection: 'connected' });
     await expect
