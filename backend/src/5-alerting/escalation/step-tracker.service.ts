@@ -43,9 +43,11 @@ const isStale = ({ topic, at }: StepRow, now: number): boolean =>
   topic === 'resolved' && now - at > HOUR;
 
 /** When a step that has just failed on our side is tried again. */
-function nextTryAt(step: StepRow, now: number): number | null {
+function nextTryAt(step: StepRow, { note }: Outcome, now: number): number | null {
   if (isStale(step, now)) return null;
-  return now + (step.kind === 'call' ? RETRY_MS : Math.min(SECOND * 2 ** step.failures, RETRY_MS));
+  // A call that a dead process held has already waited for another to take it over.
+  const isRefusedCall = step.kind === 'call' && note !== 'cut_short';
+  return now + (isRefusedCall ? RETRY_MS : Math.min(SECOND * 2 ** step.failures, RETRY_MS));
 }
 
 /** Starts steps, records what became of them and stops them. Call it with the watch locked. */
@@ -75,7 +77,7 @@ export class StepTracker {
     { stillWanted }: { stillWanted: boolean },
   ): Promise<void> {
     const hasFailed = isWorthRetrying(outcome);
-    const retryAt = hasFailed && stillWanted ? nextTryAt(step, tx.now) : null;
+    const retryAt = hasFailed && stillWanted ? nextTryAt(step, outcome, tx.now) : null;
     const isOfRound = step.role === 'contact' && alert.state === 'escalating';
     const round = isOfRound ? await stepsOfRound(tx.sql, alert) : [];
     await updateStep(tx, step, {
