@@ -5,7 +5,7 @@ const AT_ONCE = 32;
 /** Connections in this many turns of the event loop in a row mean that more are waiting. */
 const CROWD_TURNS = 8;
 /** A crowd that never ends must not stop routine messages altogether. */
-const LONGEST_HOLD_MS = 500;
+const LONGEST_HOLD_MS = 2000;
 
 /**
  * Where heartbeats and other routine messages wait. Node accepts one connection in each turn of its
