@@ -25,6 +25,6 @@ if (inputs.some(path => changedAt(join(ROOT, path)) >= changedAt(compiled('bundl
     },
     platform: 'node',
     external: LEFT_OUT,
-    output: { dir: compiled('bundle'), keepNames: true },
+    output: { dir: compiled('bundle'), keepNames: true, comments: { jsdoc: false } },
   });
 }
