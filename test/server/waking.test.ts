@@ -13,11 +13,13 @@ async function familyIn(world, { verified = true, ...options } = {}) {
     if (verified) await world.verifyNumber(person);
     else await person.patch('me', { phone: (person.phone = world.fictionalNumber()) });
   }
+  /** By name, since the members are reached side by side. Each one's are oldest first. */
   const lines = async (...kinds) =>
     (await made.latestAlert()).timeline
       .filter(({ kind }) => kinds.includes(kind))
       .map(({ text, detail }) => `${text.replace(/^\w+ to /, '')}: ${detail}`)
-      .reverse();
+      .reverse()
+      .sort((a, b) => a.split(':')[0].localeCompare(b.split(':')[0]));
   return {
     world,
     ...made,
