@@ -1,21 +1,20 @@
 import { Injectable } from '@nestjs/common';
+import type { PushKey } from '../../1-base/catalogue/payloads.js';
 import { WATCH_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
 import type { Row } from '../../1-base/database/tables/index.js';
+import { selectKeys, textOfKey } from './push-rows.js';
 import { SocketSends } from './socket-sends.service.js';
 
 const RECEIPTS_PER_BATCH = 100;
 
 type PushRow = Row<'pushes'>;
-type PushKey = Pick<PushRow, 'id' | 'sessionId'> & { alertId?: string };
 
 interface Waiting {
   push: PushKey;
   /** Says whether the batch confirmed this push. */
   settle(isConfirmed: Promise<boolean>): void;
 }
-
-const textOf = ({ id, sessionId }: Omit<PushKey, 'alertId'>): string => `${id} ${sessionId}`;
 
 const confirming = ({ sql, now }: Tx) =>
   sql
@@ -31,16 +30,12 @@ function refreshTimelines(tx: Tx, confirmed: Pick<PushRow, 'watchId' | 'priority
 
 /** Passes over rows in use: a batch that waited for one could deadlock with a claim. */
 async function confirmTogether(tx: Tx, pushes: PushKey[]): Promise<Set<string>> {
-  const rows = tx.sql
-    .selectFrom('pushes')
-    .select(['id', 'sessionId'])
-    .where(eb => eb.or(pushes.map(push => eb.and(push))));
-  const free = tx.lockOrSkip(rows).$asTuple('id', 'sessionId');
+  const free = tx.lockOrSkip(selectKeys(tx, pushes)).$asTuple('id', 'sessionId');
   const confirmed = await confirming(tx)
     .where(eb => eb(eb.refTuple('id', 'sessionId'), 'in', free))
     .execute();
   refreshTimelines(tx, confirmed);
-  return new Set(confirmed.map(textOf));
+  return new Set(confirmed.map(textOfKey));
 }
 
 /**
@@ -57,7 +52,7 @@ export class PushReceipts {
     private readonly sends: SocketSends,
   ) {}
 
-  async confirmPush(push: PushKey): Promise<void> {
+  async confirmPush(push: PushKey & { alertId?: string }): Promise<void> {
     const isConfirmed = await new Promise<boolean>(settle => {
       this.waiting.push({ push, settle });
       if (!this.isStoring) void this.storeWaiting();
@@ -80,7 +75,7 @@ export class PushReceipts {
       const batch = this.waiting.splice(0, RECEIPTS_PER_BATCH);
       const pushes = batch.map(({ push }) => push);
       const stored = this.database.transaction(tx => confirmTogether(tx, pushes));
-      for (const { push, settle } of batch) settle(stored.then(done => done.has(textOf(push))));
+      for (const { push, settle } of batch) settle(stored.then(done => done.has(textOfKey(push))));
       await Promise.allSettled([stored]);
     }
     this.isStoring = false;

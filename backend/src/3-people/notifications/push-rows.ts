@@ -1,3 +1,4 @@
+import type { PushKey } from '../../1-base/catalogue/payloads.js';
 import type { Tx } from '../../1-base/database/database.js';
 import type { Row } from '../../1-base/database/tables/index.js';
 
@@ -5,6 +6,15 @@ interface AlertKey {
   id: string;
   watchId: string;
 }
+
+export const textOfKey = ({ id, sessionId }: PushKey): string => `${id} ${sessionId}`;
+
+/** Selects the keys of the stored pushes that match any of these. */
+export const selectKeys = ({ sql }: Tx, pushes: PushKey[]) =>
+  sql
+    .selectFrom('pushes')
+    .select(['id', 'sessionId'])
+    .where(eb => eb.or(pushes.map(push => eb.and(push))));
 
 /** The users with a phone that has confirmed one of the alert's urgent pushes made from `since` on. */
 export async function whoConfirmed(tx: Tx, alert: AlertKey, since: number): Promise<Set<string>> {

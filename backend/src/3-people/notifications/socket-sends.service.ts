@@ -4,19 +4,15 @@ import type { PushKey } from '../../1-base/catalogue/payloads.js';
 import { WATCH_CHANGED } from '../../1-base/catalogue/topics.js';
 import { Database, type Tx } from '../../1-base/database/database.js';
 import { Log } from '../../1-base/log/log.js';
+import { selectKeys, textOfKey } from './push-rows.js';
 
 /** A working app has confirmed its push by then, which leaves nothing to write. */
 const WAIT_FOR_RECEIPT_MS = SECOND;
 const SENDS_PER_BATCH = 100;
 
-const textOf = ({ id, sessionId }: PushKey): string => `${id} ${sessionId}`;
-
 /** Passes over rows in use: a batch that waited for one could deadlock with a claim. */
 async function storeSends(tx: Tx, pushes: PushKey[]): Promise<PushKey[]> {
-  const unrecorded = tx.sql
-    .selectFrom('pushes')
-    .select(['id', 'sessionId'])
-    .where(eb => eb.or(pushes.map(push => eb.and(push))))
+  const unrecorded = selectKeys(tx, pushes)
     .where('confirmedAt', 'is', null)
     .where('socketSentAt', 'is', null);
   const free = tx.lockOrSkip(unrecorded).$asTuple('id', 'sessionId');
@@ -48,18 +44,18 @@ export class SocketSends implements OnModuleDestroy {
   ) {}
 
   add(push: PushKey): void {
-    this.unstored.set(textOf(push), push);
+    this.unstored.set(textOfKey(push), push);
     this.storeSoon();
   }
 
   /** For a push that its phone has confirmed. */
   forget(push: PushKey): void {
-    this.unstored.delete(textOf(push));
+    this.unstored.delete(textOfKey(push));
   }
 
   /** Whether this process has sent it and has yet to store that. */
   has(push: PushKey): boolean {
-    return this.unstored.has(textOf(push));
+    return this.unstored.has(textOfKey(push));
   }
 
   onModuleDestroy(): void {
